@@ -1,0 +1,52 @@
+import { DAY, MINUTE, SECOND } from './time.js';
+
+const KIB = 1024;
+const MIB = 1024 * KIB;
+
+/** Lengths of what people type, in code points after trimming. */
+export const LENGTHS = {
+  workspaceName: { min: 2, max: 60 },
+  projectName: { min: 1, max: 60 },
+  displayName: { min: 1, max: 60 },
+  name: { min: 1, max: 60 },
+  title: { min: 3, max: 120 },
+  description: { min: 0, max: 20_000 },
+  comment: { min: 1, max: 4000 },
+  label: { min: 1, max: 30 },
+  environment: { min: 1, max: 64 },
+  search: { min: 0, max: 200 },
+};
+
+export const MAX_LABELS = 10;
+export const PAGE_SIZE = { usual: 50, max: 200 };
+export const MAX_API_BODY_BYTES = MIB;
+
+/** What a source may send. Sizes are refused; everything else is cut and marked as cut. */
+export const INGEST = {
+  // Sentry's own limit for an event, so that no SDK is surprised.
+  eventBytes: MIB,
+  // After decompression, so that a small body cannot grow to fill memory.
+  requestBytes: 20 * MIB,
+  messageLength: 8192,
+  stackLength: 64 * KIB,
+  releaseLength: 200,
+  tags: 100,
+  tagLength: 200,
+  frames: 250,
+  // Far deeper than real payloads, and far from the call stack's end.
+  depth: 20,
+  // Per project, so that one project's storm leaves room for the others.
+  queuedEvents: 5000,
+  // Bounds how long one transaction keeps other writers waiting.
+  batchEvents: 500,
+};
+
+export const REGRESSION_WINDOW = 14 * DAY;
+export const SESSION_LIFETIME = 90 * DAY;
+export const SIGN_IN_LINK_LIFETIME = 10 * MINUTE;
+export const INVITE_LIFETIME = 7 * DAY;
+export const COUNT_RETENTION = 400 * DAY;
+// As long as a session lasts, so that any queue that can still be replayed is harmless.
+export const IDEMPOTENCY_LIFETIME = SESSION_LIFETIME;
+export const CALL_TIMEOUT = 15 * SECOND;
+export const UNDO_WINDOW = 5 * SECOND;

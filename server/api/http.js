@@ -1,0 +1,86 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { MAX_API_BODY_BYTES } from '../../rules/limits.js';
+import { invalid, notFound } from '../core/errors.js';
+import { importFolder } from '../core/importFolder.js';
+import { version } from '../core/product.js';
+import { sendError } from './plumbing/errors.js';
+import { addRoute } from './plumbing/route.js';
+import { webApp } from './plumbing/webApp.js';
+
+const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
+
+const openapi = {
+  openapi: '3.1.0',
+  info: { title: 'Watchpost', version },
+  components: {
+    securitySchemes: { session: bearer('A session token'), ingestKey: bearer('An ingest key') },
+  },
+};
+
+// Credentials travel only in headers that a page must set itself, so any origin is safe.
+const crossOrigin = {
+  origin: '*',
+  methods: ['GET', 'POST', 'DELETE'],
+  exposedHeaders: ['x-sentry-error', 'x-sentry-rate-limits', 'retry-after'],
+  maxAge: 3600,
+};
+
+async function jsonRoutes(http, { ctx, definitions }) {
+  const parse = http.getDefaultJsonParser('error', 'error');
+  http.removeAllContentTypeParsers();
+  http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parse(request, text, done),
+  );
+  for (const definition of definitions) addRoute(http, ctx, definition);
+}
+
+async function rawRoutes(http, { ctx, definitions }) {
+  http.removeAllContentTypeParsers();
+  http.addContentTypeParser('*', (_request, _stream, done) => done(null));
+  for (const definition of definitions) addRoute(http, ctx, definition);
+}
+
+/** Builds the HTTP server from every file in routes/. `routeTable` lists what it answers. */
+export async function createHttp(ctx) {
+  const { trustProxy } = ctx.settings;
+  const http = Fastify({
+    loggerInstance: ctx.log,
+    // Request lines would hold keys and tokens from the address.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_API_BODY_BYTES,
+    trustProxy: trustProxy.length > 0 && trustProxy,
+    routerOptions: { maxParamLength: 500 },
+    frameworkErrors: (_error, request, reply) =>
+      sendError(invalid('That address is malformed'), request, reply),
+  });
+  const routeTable = [];
+  http.addHook('onRoute', ({ method, url, config }) => {
+    routeTable.push({ method, url, access: config?.access });
+  });
+  http.decorateRequest('caller', null);
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendError);
+  http.setNotFoundHandler((request, reply) => sendError(notFound('That route'), request, reply));
+
+  const definitions = (await importFolder(new URL('routes/', import.meta.url))).flat();
+  await http.register(cors, crossOrigin);
+  await http.register(swagger, { openapi, transform: jsonSchemaTransform });
+  await http.register(jsonRoutes, {
+    ctx,
+    definitions: definitions.filter(({ rawBody }) => !rawBody),
+  });
+  await http.register(rawRoutes, {
+    ctx,
+    definitions: definitions.filter(({ rawBody }) => rawBody),
+  });
+  await http.register(webApp);
+  return { http, routeTable };
+}

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { alreadyCreated, writeOnce } from '../../services/appliedWrites.js';
+import { transact } from '../../services/transact.js';
+
+const errorReply = z.looseObject({ error: z.object({ code: z.string(), message: z.string() }) });
+
+const SECURITY = { member: 'session', signedIn: 'session', ingestKey: 'ingestKey' };
+
+function ownersOf({ userId, workspaceId, projectId }) {
+  if (projectId) return { projectId };
+  return workspaceId ? { workspaceId } : { ownerId: userId };
+}
+
+function runWrite(ctx, { write, creates }, call, { method, url, headers, body }) {
+  return transact(ctx, (tx) => {
+    async function apply() {
+      const ownId = creates && body.id;
+      if (ownId && (await alreadyCreated(tx, creates, ownId, ownersOf(call)))) return { id: ownId };
+      return write(tx, call);
+    }
+    const key = headers['idempotency-key'];
+    return key && call.userId
+      ? writeOnce(tx, { ...call, key, request: [method, url, body] }, apply)
+      : apply();
+  });
+}
+
+async function answer(ctx, definition, request, reply) {
+  const { params, query, body, caller } = request;
+  const call = { ...caller, id: params.id?.toLowerCase(), params, query, body };
+  if (definition.handle) return definition.handle(ctx, call, request, reply);
+  const written = definition.write && (await runWrite(ctx, definition, call, request));
+  if (!definition.read) return reply.code(204).send();
+  const { id = call.id, ...shownOnce } = written ?? {};
+  return { ...(await definition.read(ctx, { ...call, id })), ...shownOnce };
+}
+
+/**
+ * Adds a route from its definition:
+ * - `route`, such as "POST /alerts/:id/mute", and a `summary`;
+ * - `access`, a rule from services/access/rules.js;
+ * - `query`, `body` and `reply`, as zod schemas;
+ * - `write(tx, call)`, run in one transaction and once per Idempotency-Key. It may return the `id`
+ *   to read, and secrets that only this first reply shows;
+ * - `creates`, the table in which a body's own `id` marks a repeat;
+ * - `read(ctx, call)`, which makes the reply. Without it, the reply is 204;
+ * - or `handle(ctx, call, request, reply)` in place of `write` and `read`;
+ * - `rawBody`, to be handed the request's stream unparsed, with `body` only describing it;
+ * - `options`, for Fastify.
+ *
+ * `call` is the caller that the access rule found, with `id`, `params`, `query` and `body`.
+ */
+export function addRoute(http, ctx, definition) {
+  const { route, summary, access, query, body, reply, rawBody, options } = definition;
+  if (!access) throw new Error(`${route} declares no access rule`);
+  const [method, url] = route.split(' ');
+  http.route({
+    method: method.split('|'),
+    url,
+    schema: {
+      summary,
+      security: SECURITY[access.kind] ? [{ [SECURITY[access.kind]]: [] }] : [],
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { ...(reply && { 200: reply }), ...(!rawBody && { '4xx': errorReply }) },
+    },
+    ...(rawBody && { validatorCompiler: () => () => true }),
+    async onRequest(request) {
+      request.caller = await access.check(ctx, request);
+    },
+    ...(body &&
+      !rawBody && {
+        async preValidation(request) {
+          request.body ??= {};
+        },
+      }),
+    handler: (request, response) => answer(ctx, definition, request, response),
+    ...options,
+    config: { ...options?.config, access },
+  });
+}

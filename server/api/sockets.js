@@ -1,0 +1,67 @@
+import { Server } from 'socket.io';
+import { Refusal } from '../core/errors.js';
+import { rooms } from '../core/rooms.js';
+import { findMembership } from '../services/access/membership.js';
+import { authenticate } from '../services/accounts/sessions.js';
+
+/** Events that also end access, so that no service can announce the one and forget the other. */
+const EVICTIONS = {
+  'session:ended': (sockets) => sockets.disconnectSockets(),
+  'workspace:gone': (sockets, { workspaceId }) =>
+    sockets.socketsLeave(rooms.workspace(workspaceId)),
+};
+
+const acknowledge = (callback, reply) => typeof callback === 'function' && callback(reply);
+
+function serve(ctx, socket) {
+  const { userId, sessionId } = socket.data;
+  socket.join([rooms.user(userId), rooms.session(sessionId)]);
+
+  socket.on('join', async (message, callback) => {
+    const workspaceId = String(message?.workspaceId).toLowerCase();
+    const isMember = () => findMembership(ctx, userId, workspaceId).then(Boolean, () => false);
+    let ok = await isMember();
+    if (ok) {
+      socket.join(rooms.workspace(workspaceId));
+      // A removal between the check and the join would have found nothing to evict.
+      ok = await isMember();
+      if (!ok) socket.leave(rooms.workspace(workspaceId));
+    }
+    acknowledge(callback, { ok });
+  });
+
+  socket.on('leave', (message, callback) => {
+    socket.leave(rooms.workspace(String(message?.workspaceId).toLowerCase()));
+    acknowledge(callback, { ok: true });
+  });
+}
+
+export function createSockets(ctx, httpServer) {
+  const io = new Server(httpServer, {
+    serveClient: false,
+    cors: { origin: '*' },
+    maxHttpBufferSize: 16_384,
+  });
+
+  io.use(async (socket, next) => {
+    try {
+      const { token } = socket.handshake.auth;
+      socket.data = await authenticate(ctx, typeof token === 'string' ? token : undefined);
+      next();
+    } catch (error) {
+      const code = error instanceof Refusal ? error.code : 'unavailable';
+      next(Object.assign(new Error(code), { data: { code } }));
+    }
+  });
+  io.on('connection', (socket) => serve(ctx, socket));
+
+  return {
+    publish(room, event, data) {
+      io.to(room).emit(event, data);
+      EVICTIONS[event]?.(io.in(room), data);
+    },
+    audienceOf: (room) => io.sockets.adapter.rooms.get(room)?.size ?? 0,
+    /** Drops the connections without saying goodbye, so that clients reconnect by themselves. */
+    close: () => io.engine.close(),
+  };
+}

@@ -1,0 +1,55 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { SECOND } from '../../rules/time.js';
+import { OperatorError } from '../core/errors.js';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+
+/** Times, counts and sums all fit in a double, and SQLite returns them as numbers. */
+const types = {
+  getTypeParser: (oid, format) =>
+    oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid, format),
+};
+
+function createPool(connectionString, max, log) {
+  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: 5 * SECOND });
+  // Without a handler on the pool and on each client, a lost connection ends the process.
+  pool.on('error', (err) => log.warn({ err }, 'lost a database connection'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+export async function openPostgres(url, log) {
+  const pool = createPool(url, 20, log);
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await pool.end();
+    throw new OperatorError(
+      `Cannot connect to the database in WATCHPOST_DATABASE_URL (${error.message || error.code})`,
+    );
+  }
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return {
+    name: 'postgres',
+    db,
+    pool,
+    types: { bytes: 'bytea', serial: 'bigserial' },
+    /** Runs `work` unless another server is running it. The lock ends with the connection. */
+    exclusively: (name, work) =>
+      db.connection().execute(async (connection) => {
+        const key = sql`hashtext(${name})`;
+        const { rows } = await sql`select pg_try_advisory_lock(${key}) as held`.execute(connection);
+        if (!rows[0].held) return undefined;
+        try {
+          return await work();
+        } finally {
+          await sql`select pg_advisory_unlock(${key})`.execute(connection);
+        }
+      }),
+    matchesWordStarts: (words) => {
+      const query = words.map((word) => `'${word}':*`).join(' & ');
+      return sql`array_to_tsvector(string_to_array(search_entries.words, ' ')) @@ ${query}::tsquery`;
+    },
+  };
+}

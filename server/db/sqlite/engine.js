@@ -1,0 +1,70 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, sql } from 'kysely';
+import { OperatorError } from '../../core/errors.js';
+import { createDriver, startThread } from './driver.js';
+
+export const IN_MEMORY = ':memory:';
+
+const WRITER_PRAGMAS = [
+  'auto_vacuum = incremental',
+  'journal_mode = wal',
+  'synchronous = full',
+  'secure_delete = on',
+  'foreign_keys = on',
+  'journal_size_limit = 67108864',
+];
+const READER_PRAGMAS = ['query_only = on'];
+
+/** Without this, Kysely leaves a failed migration half applied. */
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/** SQLite gives its log files the mode of the database file, so that file is made first. */
+async function createPrivateFile(file) {
+  try {
+    await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+    await writeFile(file, '', { flag: 'a', mode: 0o600 });
+  } catch ({ code }) {
+    throw new OperatorError(
+      `Cannot write to the data folder ${dirname(file)} (${code}). Set WATCHPOST_DATA_DIR to a folder that you own`,
+    );
+  }
+}
+
+async function startThreads(file) {
+  if (file === IN_MEMORY) return { writer: await startThread(file, WRITER_PRAGMAS) };
+  await createPrivateFile(file);
+  try {
+    const writer = await startThread(file, WRITER_PRAGMAS);
+    return { writer, reader: await startThread(file, READER_PRAGMAS) };
+  } catch (error) {
+    throw new OperatorError(`Cannot open the database ${file} (${error.message ?? error.code})`);
+  }
+}
+
+export async function openSqlite(file) {
+  const threads = await startThreads(file);
+  const db = new Kysely({
+    dialect: {
+      createAdapter: () => new TransactionalAdapter(),
+      createDriver: () => createDriver(threads),
+      createIntrospector: (handle) => new SqliteIntrospector(handle),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+  });
+  return {
+    name: 'sqlite',
+    db,
+    file,
+    types: { bytes: 'blob', serial: 'integer' },
+    exclusively: (_name, work) => work(),
+    matchesWordStarts: (words) => {
+      const query = words.map((word) => `"${word}"*`).join(' ');
+      return sql`search_entries.seq in (select rowid from search_index(${query}))`;
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { can } from '../../../rules/permissions.js';
+import { archived, forbidden, notFound } from '../../core/errors.js';
+import { bearerToken } from '../../core/tokens.js';
+import { authenticate } from '../accounts/sessions.js';
+import { findMembership, findMembershipByProject, findMembershipByRecord } from './membership.js';
+
+// Every route declares one of these rules. Its `check(ctx, request)` refuses the call, or
+// resolves to the caller: `{userId, sessionId}` and, for members, `{workspaceId, role}` and
+// `{projectId}` where the record has one.
+
+/** Needs no credentials, or checks a single-purpose token of its own. */
+export const anyone = { kind: 'anyone', check: async () => ({}) };
+
+export const signedIn = {
+  kind: 'signedIn',
+  check: (ctx, { headers }) => authenticate(ctx, bearerToken(headers.authorization)),
+};
+
+/** The route finds its project by ingest key, wherever its protocol carries that. */
+export const ingestKey = { kind: 'ingestKey', check: anyone.check };
+
+function memberRule({ table, permission, evenIfArchived = false }, find) {
+  return {
+    kind: 'member',
+    table,
+    permission,
+    evenIfArchived,
+    async check(ctx, request) {
+      const session = await signedIn.check(ctx, request);
+      const id = request.params.id.toLowerCase();
+      const membership = /^[\da-f-]{36}$/.test(id) && (await find(ctx, session.userId, id));
+      if (!membership) throw notFound('That record');
+      if (!can(membership.role, permission)) throw forbidden('Your role does not allow this');
+      if (membership.archived && permission !== 'read' && !evenIfArchived) throw archived();
+      return { ...session, ...membership };
+    },
+  };
+}
+
+/** `:id` is a workspace. */
+export const inWorkspace = (permission) =>
+  memberRule({ table: 'workspaces', permission }, findMembership);
+
+/** `:id` is a row of a table that has a `workspaceId` and no project. */
+export const onWorkspaceRecord = (table, permission) =>
+  memberRule({ table, permission }, (ctx, userId, id) =>
+    findMembershipByRecord(ctx, userId, table, id),
+  );
+
+/** `:id` is a row of a table that has a `projectId`. An archived project can only be read. */
+export const onProjectRecord = (table, permission, options) =>
+  memberRule({ table, permission, ...options }, (ctx, userId, id) =>
+    findMembershipByProject(ctx, userId, table, id),
+  );
+
+/** `:id` is a project. */
+export const inProject = (permission, options) => onProjectRecord('projects', permission, options);

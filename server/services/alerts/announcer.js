@@ -1,0 +1,76 @@
+import { rooms } from '../../core/rooms.js';
+import { publishRecord } from '../views.js';
+import { readAlerts } from './records.js';
+import { alertView } from './views.js';
+
+const WINDOW_MS = 250;
+const PACKETS_PER_WINDOW = 2000;
+const MAX_RECORDS_PER_WINDOW = 250;
+
+/**
+ * Tells open screens of changed alerts. A first change goes at once and later ones once a window,
+ * while urgent ones (new, escalated, or changed by a member) do not wait. What a window has no
+ * room for becomes one `alert:changed`, on which clients refetch, so a storm's cost is bounded.
+ */
+export function createAnnouncer(ctx, audienceOf) {
+  const windows = new Map();
+
+  async function send(workspaceId, changes) {
+    try {
+      for (const alert of await readAlerts(ctx, [...changes.keys()])) {
+        const event = changes.get(alert.id).isNew ? 'alert:new' : 'alert:update';
+        publishRecord(ctx, workspaceId, event, alertView, alert);
+      }
+    } catch (err) {
+      ctx.log.warn({ err }, 'could not announce alerts');
+    }
+  }
+
+  function openWindow(workspaceId) {
+    const audience = audienceOf(rooms.workspace(workspaceId));
+    const window = {
+      room: Math.min(MAX_RECORDS_PER_WINDOW, Math.ceil(PACKETS_PER_WINDOW / audience)),
+      sent: new Set(),
+      held: new Map(),
+      overflowed: false,
+      timer: setTimeout(() => closeWindow(workspaceId), WINDOW_MS).unref(),
+    };
+    windows.set(workspaceId, window);
+    return window;
+  }
+
+  function closeWindow(workspaceId) {
+    const { held, overflowed } = windows.get(workspaceId);
+    windows.delete(workspaceId);
+    if (overflowed) ctx.publish(rooms.workspace(workspaceId), 'alert:changed', { workspaceId });
+    if (held.size > 0) announce(workspaceId, held.values());
+  }
+
+  /** Each change is `{id, isNew, urgent}`. */
+  function announce(workspaceId, changes) {
+    if (audienceOf(rooms.workspace(workspaceId)) === 0) return;
+    const window = windows.get(workspaceId) ?? openWindow(workspaceId);
+    const due = new Map();
+    for (const change of changes) {
+      // Half of a window is kept for urgent changes, so that counts cannot crowd them out.
+      const hasRoom = change.urgent ? window.room > 0 : window.room > window.sent.size;
+      if (window.sent.has(change.id) && !change.urgent) {
+        window.held.set(change.id, change);
+      } else if (hasRoom) {
+        window.room -= 1;
+        window.sent.add(change.id);
+        due.set(change.id, change);
+      } else {
+        window.overflowed = true;
+      }
+    }
+    if (due.size > 0) send(workspaceId, due);
+  }
+
+  return {
+    announce,
+    stop() {
+      for (const { timer } of windows.values()) clearTimeout(timer);
+    },
+  };
+}

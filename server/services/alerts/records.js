@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { severityRank } from '../../../rules/severity.js';
+import { notFound } from '../../core/errors.js';
+import { insertRows } from '../../db/insertRows.js';
+import { lockProject } from '../projects/projects.js';
+
+/** Alerts as `alertView` needs them. */
+export const readAlerts = ({ db }, ids) =>
+  db.selectFrom('alerts').selectAll().where('id', 'in', ids).execute();
+
+export async function readAlert(ctx, id) {
+  const [alert] = await readAlerts(ctx, [id]);
+  if (!alert) throw notFound('That alert');
+  return alert;
+}
+
+/** An alert's row, which ingest and other members cannot change until the transaction ends. */
+export async function lockAlert(tx, { projectId, id }) {
+  await lockProject(tx, projectId);
+  return tx.db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('That alert'));
+}
+
+export const severityColumns = (severity) => ({ severity, severityRank: severityRank(severity) });
+
+export const searchEntryOf = (alert) => ({
+  recordId: alert.id,
+  projectId: alert.projectId,
+  text: `${alert.title} ${alert.message}`,
+});
+
+/** Each entry is `{alert, kind, at, actorId, details}`, with the alert as it is after the change. */
+export const addHistory = ({ db }, entries) =>
+  insertRows(
+    db,
+    'alert_history',
+    entries.map(({ alert, kind, at, actorId = null, details = {} }) => ({
+      id: randomUUID(),
+      alertId: alert.id,
+      projectId: alert.projectId,
+      version: alert.version,
+      kind,
+      actorId,
+      details: JSON.stringify(details),
+      at,
+    })),
+  );
+
+/** Changes a locked alert, writes `{kind, actorId, details}` to its history and announces it. */
+export async function changeAlert(tx, alert, changes, historyEntry) {
+  const changed = await tx.db
+    .updateTable('alerts')
+    .set({ ...changes, version: alert.version + 1 })
+    .where('id', '=', alert.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await addHistory(tx, [{ ...historyEntry, alert: changed, at: tx.clock.now() }]);
+  tx.announceAlerts(alert.workspaceId, [{ id: alert.id, urgent: true }]);
+  return changed;
+}

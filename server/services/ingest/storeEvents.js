@@ -1,0 +1,133 @@
+import { sql } from 'kysely';
+import { floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
+import { addToTotals, insertRows } from '../../db/insertRows.js';
+import { addHistory, searchEntryOf } from '../alerts/records.js';
+import { queuePushes } from '../push/causes.js';
+import { addToSearch } from '../search/entries.js';
+import { createGrouping } from './grouping.js';
+
+const GROUPING_COLUMNS = [
+  'id',
+  'workspaceId',
+  'projectId',
+  'groupKey',
+  'status',
+  'severity',
+  'eventCount',
+  'lastSeen',
+  'lastRelease',
+  'resolvedAt',
+  'version',
+];
+
+const findCandidates = ({ db }, projectId, events) =>
+  db
+    .selectFrom('alerts')
+    .select(GROUPING_COLUMNS)
+    .where('projectId', '=', projectId)
+    .where('groupKey', 'in', [...new Set(events.map((event) => event.groupKey))])
+    .execute();
+
+async function findKnownIds({ db }, projectId, events) {
+  const ids = events.map((event) => event.eventId).filter(Boolean);
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('event_ids')
+    .select(['eventId', 'alertId'])
+    .where('projectId', '=', projectId)
+    .where('eventId', 'in', ids)
+    .execute();
+  return new Map(rows.map(({ eventId, alertId }) => [eventId, alertId]));
+}
+
+/** One statement for every alert that events joined. Both engines name these columns alike. */
+function saveTallies({ db }, alerts) {
+  const rows = alerts.map(
+    (alert) =>
+      sql`(${alert.id}, ${alert.eventCount}, ${alert.lastSeen}, ${alert.version}, ${alert.lastRelease})`,
+  );
+  return sql`
+    update alerts set
+      "eventCount" = cast(tally.column2 as bigint),
+      "lastSeen" = cast(tally.column3 as bigint),
+      version = cast(tally.column4 as bigint),
+      "lastRelease" = tally.column5
+    from (values ${sql.join(rows)}) as tally
+    where alerts.id = tally.column1`.execute(db);
+}
+
+async function saveAlerts(tx, touched) {
+  const opened = touched.filter(({ isNew }) => isNew).map(({ alert }) => alert);
+  const joined = touched.filter(({ isNew }) => !isNew);
+  await insertRows(tx.db, 'alerts', opened);
+  await addToSearch(tx, 'alert', opened.map(searchEntryOf));
+  for (const { alert, changes } of joined) {
+    if (changes)
+      await tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute();
+  }
+  if (joined.length > 0)
+    await saveTallies(
+      tx,
+      joined.map(({ alert }) => alert),
+    );
+}
+
+async function saveCounts({ db }, projectId, rows) {
+  const byAlertHour = new Map();
+  const byQuarter = new Map();
+  for (const { alertId, receivedAt } of rows) {
+    const hour = floorTo(receivedAt, HOUR);
+    const quarter = floorTo(receivedAt, QUARTER_HOUR);
+    const key = alertId + hour;
+    if (!byAlertHour.has(key)) byAlertHour.set(key, { alertId, projectId, hour, count: 0 });
+    if (!byQuarter.has(quarter)) byQuarter.set(quarter, { projectId, quarter, count: 0 });
+    byAlertHour.get(key).count += 1;
+    byQuarter.get(quarter).count += 1;
+  }
+  const amounts = ['count'];
+  await addToTotals(db, 'alert_counts', [...byAlertHour.values()], {
+    key: ['alertId', 'hour'],
+    amounts,
+  });
+  await addToTotals(db, 'project_counts', [...byQuarter.values()], {
+    key: ['projectId', 'quarter'],
+    amounts,
+  });
+}
+
+/**
+ * The one path by which events become alerts, whatever their source. The project must be locked.
+ * Resolves to each event's alert id.
+ */
+export async function storeEvents(tx, project, events) {
+  const projectId = project.id;
+  const knownIds = await findKnownIds(tx, projectId, events);
+  const grouping = createGrouping(project, await findCandidates(tx, projectId, events));
+  const eventRows = [];
+  const idRows = [];
+
+  const alertIds = events.map((event) => {
+    const { eventId, receivedAt, body } = event;
+    if (knownIds.has(eventId)) return knownIds.get(eventId);
+    const alertId = grouping.add(event).id;
+    eventRows.push({ alertId, projectId, receivedAt, body });
+    if (eventId) {
+      knownIds.set(eventId, alertId);
+      idRows.push({ projectId, eventId, alertId, receivedAt });
+    }
+    return alertId;
+  });
+
+  const touched = [...grouping.touched.values()];
+  await saveAlerts(tx, touched);
+  await insertRows(tx.db, 'events', eventRows);
+  await insertRows(tx.db, 'event_ids', idRows);
+  await saveCounts(tx, projectId, eventRows);
+  await addHistory(tx, grouping.history);
+  tx.announceAlerts(
+    project.workspaceId,
+    touched.map(({ alert, isNew, changes }) => ({ id: alert.id, isNew, urgent: Boolean(changes) })),
+  );
+  await queuePushes(tx, grouping.causes);
+  return alertIds;
+}

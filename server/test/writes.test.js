@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { startServer } from './support/server.js';
+
+const acme = { name: 'Acme', projectName: 'Web' };
+
+test('a repeated Idempotency-Key writes once and shows the secret once', async (t) => {
+  const user = await (await startServer(t)).signIn();
+  const headers = { 'idempotency-key': 'first' };
+
+  const replies = await Promise.all([1, 2, 3].map(() => user.post('/workspaces', acme, headers)));
+
+  assert.equal(new Set(replies.map((reply) => reply.workspace.id)).size, 1);
+  assert.equal(replies.filter((reply) => reply.ingestKey).length, 1);
+  const reused = await user.send('POST', '/workspaces', { ...acme, name: 'Other' }, headers);
+  assert.equal(reused.status, 409);
+});
+
+test('a create with its own id can be repeated, but not by someone else', async (t) => {
+  const server = await startServer(t);
+  const [user, stranger] = [await server.signIn(), await server.signIn('Stranger')];
+  const body = { ...acme, id: randomUUID() };
+
+  await user.post('/workspaces', body);
+
+  assert.equal((await user.post('/workspaces', body)).ingestKey, undefined);
+  assert.equal((await user.get('/workspaces')).data.length, 1);
+  assert.equal((await stranger.send('POST', '/workspaces', body)).status, 409);
+});
+
+test('bad input is refused with a message that names the cause', async (t) => {
+  const user = await (await startServer(t)).signIn();
+  const refusal = async (body, headers) => {
+    const reply = await user.send('POST', '/workspaces', body, headers);
+    return [reply.status, reply.body.error.message];
+  };
+
+  assert.deepEqual(await refusal({ ...acme, name: ' A ' }), [
+    400,
+    'Workspace name must be 2–60 characters',
+  ]);
+  assert.deepEqual(await refusal(undefined), [400, 'Workspace name must be 2–60 characters']);
+  assert.match((await refusal('{"name":'))[1], /JSON/);
+  assert.match(
+    (await refusal('name=Acme', { 'content-type': 'text/plain' }))[1],
+    /application\/json/,
+  );
+  assert.deepEqual(await refusal({ name: 'x'.repeat(2 ** 20) }), [
+    413,
+    'The body is over the limit of 1 MiB',
+  ]);
+});
+
+test('the OpenAPI description is made from the routes', async (t) => {
+  const { paths } = await (await startServer(t)).client().get('/openapi.json');
+  const { schema } = paths['/workspaces'].post.requestBody.content['application/json'];
+  assert.deepEqual(schema.required, ['name', 'projectName']);
+});
