@@ -1,0 +1,4 @@
+import { installPackages } from './install.js';
+
+installPackages('.');
+installPackages('app');
