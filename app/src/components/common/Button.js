@@ -1,0 +1,77 @@
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  primary: { fill: 'primary', ink: 'onFill' },
+  secondary: { fill: 'inset', ink: 'text', border: 'border' },
+  danger: { fill: 'danger', ink: 'onFill' },
+  plain: { ink: 'link' },
+};
+
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  small,
+  busy,
+  disabled,
+  onPress,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const { fill, ink, border = fill } = KINDS[kind];
+  const scale = useSharedValue(1);
+  const pressedLook = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const springTo = (value) => () => scale.set(withSpring(value, { duration: 150 }));
+
+  return (
+    <Animated.View style={[pressedLook, style]}>
+      <Pressable
+        role="button"
+        aria-busy={busy}
+        disabled={disabled || busy}
+        onPress={() => onPress()}
+        onPressIn={springTo(0.96)}
+        onPressOut={springTo(1)}
+        style={[
+          styles.button,
+          small && styles.small,
+          { backgroundColor: colors[fill], borderColor: colors[border] ?? 'transparent' },
+          disabled && styles.disabled,
+        ]}
+        {...props}
+      >
+        {busy ? (
+          <ActivityIndicator color={colors[ink]} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} size={18} color={ink} />
+        )}
+        <Text variant={small ? 'chip' : 'rowTitle'} color={ink} style={styles.label}>
+          {label}
+        </Text>
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: 50,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  small: { minHeight: TOUCH_TARGET, paddingHorizontal: 12, borderRadius: RADIUS.row, gap: 6 },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,114 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+// All of these take `options` as `[{value, label, tone}]`, and a `label` for screen readers.
+
+/** Wrapping chips with a tick on the chosen. With `multiple`, `value` is a list. */
+export function ChipGroup({ label, options, value, onChange, multiple = false }) {
+  const { colors, tones } = useTheme();
+  const toggled = (chosen) =>
+    value.includes(chosen) ? value.filter((kept) => kept !== chosen) : [...value, chosen];
+  return (
+    <Row wrap role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+      {options.map(({ tone = 'blue', ...option }) => {
+        const chosen = multiple ? value.includes(option.value) : value === option.value;
+        const look = chosen
+          ? { backgroundColor: tones[tone].fill, borderColor: tones[tone].accent }
+          : { backgroundColor: colors.card, borderColor: colors.border };
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={multiple ? 'checkbox' : 'radio'}
+            aria-checked={chosen}
+            onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
+            style={[styles.chip, look]}
+          >
+            {chosen && <Icon name="checkmark" size={15} tone={tone} />}
+            <Text
+              variant="chip"
+              tone={chosen ? tone : undefined}
+              numberOfLines={1}
+              style={styles.shrink}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+function Choices({ options, value, onChange, touchStyle, faceStyle }) {
+  const { colors } = useTheme();
+  return options.map((option) => {
+    const chosen = option.value === value;
+    return (
+      <Touchable
+        key={String(option.value)}
+        role="radio"
+        aria-checked={chosen}
+        onPress={() => onChange(option.value)}
+        style={[styles.choice, touchStyle]}
+      >
+        <View style={[faceStyle, chosen && { backgroundColor: colors.primary }]}>
+          <Text variant="chip" color={chosen ? 'onFill' : 'secondary'} numberOfLines={1}>
+            {option.label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
+}
+
+/** One choice in a row that scrolls, from edge to edge above a list. */
+export function Pills({ label, ...choices }) {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.pills}>
+      <Row gap={2} role="radiogroup" aria-label={label} style={styles.pillRow}>
+        <Choices {...choices} faceStyle={styles.pill} />
+      </Row>
+    </ScrollView>
+  );
+}
+
+/** One of a few choices, sharing the width. */
+export function Segmented({ label, ...choices }) {
+  const { colors } = useTheme();
+  return (
+    <Row
+      gap={0}
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.segmented, { backgroundColor: colors.inset }]}
+    >
+      <Choices {...choices} touchStyle={styles.segmentTouch} faceStyle={styles.segment} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+  },
+  shrink: { flexShrink: 1 },
+  choice: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pills: { flexGrow: 0, flexShrink: 0 },
+  pillRow: { paddingHorizontal: SPACE.gutter },
+  pill: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: RADIUS.round, maxWidth: 220 },
+  segmented: { borderRadius: RADIUS.row, paddingHorizontal: 4 },
+  segmentTouch: { flexGrow: 1, flexShrink: 1 },
+  segment: { padding: 9, borderRadius: RADIUS.field, alignItems: 'center' },
+});

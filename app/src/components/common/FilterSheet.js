@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { Button } from './Button';
+import { ChipField } from './ChoiceFields';
+import { Sheet } from './Sheet';
+
+/** Edits `value`, an object, through `groups` of chips: `[{name, label, options, multiple}]`. */
+export function FilterSheet({ groups, value, usual, onApply, onClose }) {
+  const [draft, setDraft] = useState(value);
+  function apply() {
+    onApply(draft);
+    onClose();
+  }
+  return (
+    <Sheet
+      title="Filters"
+      onClose={onClose}
+      action={<Button label="Reset" kind="plain" small onPress={() => setDraft(usual)} />}
+      footer={<Button label="Apply filters" onPress={apply} />}
+    >
+      {groups.map(({ name, ...group }) => (
+        <ChipField
+          key={name}
+          {...group}
+          value={draft[name] ?? (group.multiple ? [] : undefined)}
+          onChange={(chosen) => setDraft({ ...draft, [name]: chosen })}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { UNDO_WINDOW } from '../../../../rules/limits';
+import { useQuestion } from '../../services/confirm';
+import { hideToast, useToast } from '../../services/toast';
+import { RADIUS } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+// A little less than the window, so that Undo is never offered for a write that has gone.
+const TOAST_MS = UNDO_WINDOW - 400;
+
+/** Shows what `showToast` was given, clear of the tab bar and of pinned buttons. */
+export function ToastHost() {
+  const toast = useToast((state) => state.toast);
+  return (
+    toast && (
+      <Snackbar
+        key={toast.id}
+        visible
+        elevation={0}
+        duration={TOAST_MS}
+        onDismiss={hideToast}
+        action={toast.action}
+        wrapperStyle={styles.toastFrame}
+        style={styles.toast}
+      >
+        {toast.message}
+      </Snackbar>
+    )
+  );
+}
+
+/** Asks what `confirm` was given. */
+export function QuestionHost() {
+  const { colors } = useTheme();
+  const question = useQuestion((state) => state.question);
+  if (!question) return null;
+  const { title, message, action, danger, answer } = question;
+  return (
+    <Modal transparent statusBarTranslucent onRequestClose={() => answer(false)} aria-label={title}>
+      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <Card style={styles.dialog}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text color="secondary">{message}</Text>
+          <Row gap={10} wrap>
+            <Button
+              label="Cancel"
+              kind="secondary"
+              onPress={() => answer(false)}
+              style={styles.answer}
+            />
+            <Button
+              label={action}
+              kind={danger ? 'danger' : 'primary'}
+              onPress={() => answer(true)}
+              style={styles.answer}
+            />
+          </Row>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastFrame: { bottom: 72, maxWidth: 480, alignSelf: 'center' },
+  toast: { borderRadius: RADIUS.row },
+  scrim: { flex: 1, justifyContent: 'center', padding: 24 },
+  dialog: { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: RADIUS.sheet },
+  answer: { flexGrow: 1 },
+});

@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN, SPACE } from '../../theme/tokens';
+import { NotLoaded, Skeleton } from './States';
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A list from `useRecordList`, with its loading, error and `empty` states, for a still Screen. */
+export function PagedList({ list, renderRecord, empty, ...props }) {
+  const [isRefreshing, setRefreshing] = useState(false);
+  async function refresh() {
+    setRefreshing(true);
+    await list.refetch();
+    setRefreshing(false);
+  }
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        data={list.data ?? []}
+        keyExtractor={(record) => record.id}
+        renderItem={({ item }) => renderRecord(item)}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={list.data ? empty : <NotLoaded query={list} />}
+        ListFooterComponent={list.hasMore && !list.error ? <Skeleton rows={1} /> : null}
+        ListFooterComponentStyle={styles.footer}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1.5}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...COLUMN, flex: 1 },
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  gap: { height: SPACE.list },
+  footer: { paddingTop: SPACE.list },
+});

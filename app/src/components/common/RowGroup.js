@@ -1,0 +1,84 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { useTheme } from '../../theme/useTheme';
+import { Card, SectionLabel } from './Card';
+import { Icon, IconSquare } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Rows in one card with lines between them, as in Settings. */
+export function RowGroup({ title, action, note, children }) {
+  const { colors } = useTheme();
+  return (
+    <Column gap={8}>
+      {title && <SectionLabel action={action}>{title}</SectionLabel>}
+      <Card style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      {note && (
+        <Text variant="small" color="secondary">
+          {note}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** `leading` replaces the icon, and `trailing` the chevron that a row with `onPress` has. */
+export function GroupRow({
+  icon,
+  tone,
+  leading,
+  label,
+  detail,
+  trailing,
+  danger,
+  onPress,
+  ...props
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} onPress={onPress && (() => onPress())} {...props}>
+      {leading ?? (icon && <IconSquare name={icon} tone={danger ? 'rose' : tone} />)}
+      <Column grow>
+        <Text variant="strong" color={danger ? 'dangerText' : 'text'}>
+          {label}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={16} />)}
+    </Container>
+  );
+}
+
+export function SwitchRow({ value, onChange, ...row }) {
+  const { colors } = useTheme();
+  const toggle = (
+    <Switch aria-label={row.label} value={value} onValueChange={onChange} color={colors.primary} />
+  );
+  return <GroupRow {...row} trailing={toggle} />;
+}
+
+const styles = StyleSheet.create({
+  group: { padding: 0, gap: 0, overflow: 'hidden' },
+  line: { height: 1, marginLeft: 16 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useProfile } from '../../hooks/workspaces';
+import { COLUMN, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
+import { Avatar } from './Avatar';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function Frame({ header, footer, still = false, bottomInset = 0, scrollRef, children }) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const bar = { backgroundColor: colors.card, borderColor: colors.border };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <View style={[styles.header, bar, { paddingTop: top }]}>{header}</View>
+      <ConnectionBanner />
+      {still ? (
+        <View style={[styles.fill, COLUMN]}>{children}</View>
+      ) : (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            !footer && { paddingBottom: SPACE.section + bottomInset },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={[styles.footerBar, bar, { paddingBottom: bottomInset }]}>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+// Both screens scroll their children, 16 apart, unless `still`. `footer` is pinned beneath them.
+
+/** A tab: its title, any `actions`, and the avatar that opens Settings. */
+export function TabScreen({ title, actions, ...frame }) {
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const header = (
+    <Row gap={0} style={[styles.headerRow, styles.tabRow]}>
+      <Text variant="tabTitle" role="heading" aria-level={1} numberOfLines={1} style={styles.fill}>
+        {title}
+      </Text>
+      {actions}
+      <Touchable
+        aria-label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+        style={styles.avatar}
+      >
+        <Avatar name={profile?.displayName ?? ''} />
+      </Touchable>
+    </Row>
+  );
+  return <Frame header={header} {...frame} />;
+}
+
+/** A pushed screen: a way back, a centred title and any `actions`. */
+export function StackScreen({ title, actions, ...frame }) {
+  const goBack = useGoBack();
+  const header = (
+    <Row gap={0} style={styles.headerRow}>
+      <View style={styles.side}>
+        <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+      </View>
+      <Text
+        variant="stackTitle"
+        color="secondary"
+        role="heading"
+        aria-level={1}
+        numberOfLines={1}
+        style={styles.stackTitle}
+      >
+        {title}
+      </Text>
+      <Row gap={0} style={[styles.side, styles.rightSide]}>
+        {actions}
+      </Row>
+    </Row>
+  );
+  return <Frame header={header} bottomInset={useSafeAreaInsets().bottom} {...frame} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { borderBottomWidth: 1 },
+  headerRow: { ...COLUMN, minHeight: 56, paddingHorizontal: 6 },
+  tabRow: { paddingLeft: SPACE.gutter, paddingRight: 12 },
+  avatar: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  side: { flex: 1, minWidth: TOUCH_TARGET },
+  rightSide: { justifyContent: 'flex-end' },
+  stackTitle: { flexShrink: 1 },
+  content: { ...COLUMN, padding: SPACE.gutter, gap: SPACE.cards },
+  footerBar: { borderTopWidth: 1 },
+  footer: { ...COLUMN, paddingHorizontal: SPACE.gutter, paddingVertical: 12, gap: 10 },
+});

@@ -1,0 +1,88 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { GroupRow, RowGroup } from './RowGroup';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A bottom sheet that is open for as long as it is rendered. `footer` stays pinned. */
+export function Sheet({ title, action, footer, onClose, children }) {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={{ flex: 1, minHeight: top + 40 }}
+        />
+        <View style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: bottom }]}>
+          <Row style={[styles.header, { borderColor: colors.border }]}>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            {action}
+            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+          </Row>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A sheet of `[{value, label, icon, tone, detail, danger}]` that closes on a choice. */
+export function OptionSheet({ title, options, value, onChoose, onClose }) {
+  function choose(option) {
+    onClose();
+    onChoose(option.value);
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <RowGroup>
+        {options.map(({ value: optionValue, ...row }, index) => (
+          <GroupRow
+            key={String(optionValue)}
+            {...row}
+            trailing={optionValue === value && <Icon name="checkmark" color="link" />}
+            aria-current={optionValue === value}
+            onPress={() => choose(options[index])}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  sheet: {
+    ...COLUMN,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  header: { paddingLeft: 20, paddingRight: 8, paddingVertical: 8, borderBottomWidth: 1 },
+  title: { flex: 1 },
+  content: { padding: SPACE.gutter, gap: 20 },
+  footer: { padding: SPACE.gutter, gap: 10, borderTopWidth: 1 },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A small status label. Spread a look from config/ into it. */
+export function Tag({ label, icon, tone = 'grey' }) {
+  const { tones } = useTheme();
+  return (
+    <Row gap={4} style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
+      {icon && <Icon name={icon} size={12} tone={tone} />}
+      <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** Marks a record whose changes are still in the write queue. */
+export const NotSentTag = ({ record }) =>
+  record.notSent ? <Tag label="Not sent yet" icon="cloud-upload-outline" /> : null;
+
+const styles = StyleSheet.create({
+  tag: { borderRadius: RADIUS.tag, paddingHorizontal: 7, paddingVertical: 3, flexShrink: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,22 @@
+// A look is `{label, icon, tone}`, so that a colour never stands without a word or an icon.
+
+export const SEVERITY_LOOKS = {
+  critical: { label: 'Critical', icon: 'flame', tone: 'rose' },
+  error: { label: 'Error', icon: 'alert-circle', tone: 'orange' },
+  warning: { label: 'Warning', icon: 'warning', tone: 'amber' },
+  info: { label: 'Info', icon: 'information-circle', tone: 'sky' },
+};
+
+export const ALERT_STATUS_LOOKS = {
+  open: { label: 'Open', icon: 'radio-button-on', tone: 'grey' },
+  acknowledged: { label: 'Acknowledged', icon: 'eye', tone: 'blue' },
+  muted: { label: 'Muted', icon: 'notifications-off', tone: 'grey' },
+  resolved: { label: 'Resolved', icon: 'checkmark-circle', tone: 'green' },
+};
+
+export const ALERT_ACTION_LOOKS = {
+  acknowledge: { label: 'Acknowledge', done: 'Acknowledged', icon: 'eye', tone: 'blue' },
+  resolve: { label: 'Resolve', done: 'Resolved', icon: 'checkmark-circle', tone: 'green' },
+  mute: { label: 'Mute', done: 'Muted', icon: 'notifications-off', tone: 'grey' },
+  unmute: { label: 'Unmute', done: 'Unmuted', icon: 'notifications', tone: 'grey' },
+};

@@ -1,0 +1,66 @@
+import { can, FORMER_MEMBER } from '../../../rules/permissions';
+import { api } from '../services/http';
+import { queryClient } from '../services/queryClient';
+import { openWorkspace, useSession } from '../services/session';
+import { rememberKey } from '../services/shownOnceKeys';
+import { deviceTimeZone } from '../utils/format';
+import { useRead } from './reads';
+import { useAction } from './useAction';
+
+// Every row of a list reads these, so they are refetched by events and not by mounting.
+const SHARED = { staleTime: Infinity, select: (reply) => reply.data };
+
+export const useWorkspaces = (options) =>
+  useRead('/workspaces', { watches: ['workspace'], ...SHARED, ...options });
+
+export const useWorkspaceId = () => useSession((session) => session.workspaceId);
+
+/** The start of the open workspace's routes. */
+export const useWorkspacePath = () => `/workspaces/${useWorkspaceId()}`;
+
+export function useWorkspace() {
+  const id = useWorkspaceId();
+  return useWorkspaces().data?.find((workspace) => workspace.id === id);
+}
+
+export function useCan(permission) {
+  const workspace = useWorkspace();
+  return Boolean(workspace) && can(workspace.role, permission);
+}
+
+export const useProfile = () => useSession((session) => session.profile);
+
+export const useMembers = () =>
+  useRead(`${useWorkspacePath()}/members`, { watches: ['member'], ...SHARED });
+
+/** A workspace of one shows nothing about assignees or mentions. */
+export const useIsSolo = () => (useMembers().data?.length ?? 1) === 1;
+
+export function useMemberName() {
+  const members = useMembers().data;
+  return (userId) =>
+    members?.find((member) => member.userId === userId)?.displayName ??
+    (members ? FORMER_MEMBER : '…');
+}
+
+/** Every project, archived ones included. */
+export const useProjects = () =>
+  useRead(`${useWorkspacePath()}/projects`, { watches: ['project'], ...SHARED });
+
+/** The projects that pickers offer. */
+export function useActiveProjects() {
+  const projects = useProjects();
+  return { ...projects, data: projects.data?.filter((project) => !project.archived) };
+}
+
+export const useProject = (id) => useProjects().data?.find((project) => project.id === id);
+
+export const useCreateWorkspace = () =>
+  useAction((fields) => api.post('/workspaces', { ...fields, timeZone: deviceTimeZone() }), {
+    inline: true,
+    async onDone({ workspace, project, ...key }) {
+      rememberKey(project.id, key);
+      await queryClient.refetchQueries({ queryKey: ['/workspaces'] });
+      openWorkspace(workspace.id);
+    },
+  });

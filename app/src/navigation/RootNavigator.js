@@ -1,0 +1,44 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { NotLoaded } from '../components/common/States';
+import { navigationTheme } from '../theme/libraryThemes';
+import { COLUMN, SPACE } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+import { ROUTES } from './routes';
+import { Tabs } from './Tabs';
+import { useStage } from './useStage';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const { stage, workspaces } = useStage();
+  if (!stage) {
+    return (
+      <SafeAreaView style={styles.waiting}>
+        <NotLoaded query={workspaces} />
+      </SafeAreaView>
+    );
+  }
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme(theme)}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {stage === 'inWorkspace' && <Stack.Screen name="Tabs" component={Tabs} />}
+        {ROUTES.filter(({ stages }) => stages.includes(stage)).map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { ...COLUMN, padding: SPACE.gutter } });

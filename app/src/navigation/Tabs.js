@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/common/Icon';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { ReleasesScreen } from '../screens/releases/ReleasesScreen';
+import { WorkScreen } from '../screens/work/WorkScreen';
+import { fontFamily } from '../theme/type';
+import { useTheme } from '../theme/useTheme';
+
+const Tab = createBottomTabNavigator();
+
+export const TABS = [
+  { name: 'Dashboard', path: '', icon: 'grid', component: DashboardScreen },
+  { name: 'Alerts', path: 'alerts', icon: 'notifications', component: AlertsScreen },
+  { name: 'Work', path: 'work', icon: 'checkbox', component: WorkScreen },
+  { name: 'Releases', path: 'releases', icon: 'rocket', component: ReleasesScreen },
+  { name: 'Insights', path: 'insights', icon: 'stats-chart', component: InsightsScreen },
+];
+
+const tabOptions = ({ name, icon }) => ({
+  tabBarAccessibilityLabel: name,
+  tabBarIcon: ({ focused }) => (
+    <Icon
+      name={focused ? icon : `${icon}-outline`}
+      size={24}
+      color={focused ? 'text' : 'secondary'}
+    />
+  ),
+});
+
+export function Tabs() {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarStyle: { height: 62 + bottom, paddingTop: 4 },
+        tabBarLabelStyle: {
+          fontFamily: fontFamily(600),
+          fontSize: 11,
+          lineHeight: 15,
+          marginHorizontal: -5,
+        },
+      }}
+    >
+      {TABS.map((tab) => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={tabOptions(tab)}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

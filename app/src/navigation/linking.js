@@ -1,0 +1,10 @@
+import { ROUTES } from './routes';
+import { TABS } from './Tabs';
+
+const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+/** The same path opens a screen under the server's /app/ and under watchpost://app/. */
+export const linking = {
+  prefixes: ['watchpost://'],
+  config: { path: 'app', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(ROUTES) } },
+};

@@ -1,0 +1,27 @@
+import { accountRoutes } from './routes/accounts';
+import { alertRoutes } from './routes/alerts';
+import { connectRoutes } from './routes/connect';
+import { deletionRoutes } from './routes/deletion';
+import { insightRoutes } from './routes/insights';
+import { monitorRoutes } from './routes/monitors';
+import { pushRoutes } from './routes/push';
+import { syncRoutes } from './routes/sync';
+import { workRoutes } from './routes/work';
+
+/**
+ * Every screen outside the tabs, as `{name, path, component, stages}`. A stage is signedOut,
+ * noWorkspace or, unless the route says otherwise, inWorkspace. A stage opens on its first route.
+ */
+export const ROUTES = [
+  accountRoutes,
+  alertRoutes,
+  connectRoutes,
+  monitorRoutes,
+  pushRoutes,
+  workRoutes,
+  insightRoutes,
+  syncRoutes,
+  deletionRoutes,
+]
+  .flat()
+  .map((route) => ({ stages: ['inWorkspace'], ...route }));

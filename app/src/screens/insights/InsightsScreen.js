@@ -1,0 +1,3 @@
+import { TabScreen } from '../../components/common/Screen';
+
+export const InsightsScreen = () => <TabScreen title="Insights" />;

@@ -1,0 +1,3 @@
+import { TabScreen } from '../../components/common/Screen';
+
+export const ReleasesScreen = () => <TabScreen title="Releases" />;

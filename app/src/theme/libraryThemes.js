@@ -1,0 +1,48 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { fontFamily } from './type';
+
+/** Paper's theme in our colours, with its elevation tints turned off. */
+export function paperTheme({ dark, colors, tones }) {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  const flat = Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, colors.card]));
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: fontFamily(500), fontWeight: 'normal' } }),
+    colors: {
+      ...base.colors,
+      primary: colors.link,
+      onPrimary: colors.card,
+      primaryContainer: tones.blue.fill,
+      onPrimaryContainer: tones.blue.text,
+      background: colors.page,
+      surface: colors.card,
+      surfaceVariant: colors.inset,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.secondary,
+      outline: colors.outline,
+      outlineVariant: colors.border,
+      error: colors.dangerText,
+      backdrop: colors.scrim,
+      inverseSurface: colors.toast,
+      inverseOnSurface: colors.onFill,
+      inversePrimary: colors.toastAction,
+      elevation: { level0: 'transparent', ...flat },
+    },
+  };
+}
+
+export function navigationTheme({ dark, colors }) {
+  const font = (weight) => ({ fontFamily: fontFamily(weight), fontWeight: 'normal' });
+  return {
+    dark,
+    colors: {
+      primary: colors.text,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+    fonts: { regular: font(400), medium: font(600), bold: font(700), heavy: font(800) },
+  };
+}
