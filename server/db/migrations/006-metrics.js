@@ -18,6 +18,19 @@ async function up(db) {
   await defineIndex(db, 'metric_points', ['projectId', 'series', 'day', 'source'])
     .unique()
     .execute();
+  await defineIndex(db, 'metric_points', ['workspaceId', 'day']).execute();
+
+  await defineTable(db, 'reports', {
+    id: 'text',
+    workspaceId: 'text',
+    // Null for a report on all projects.
+    projectId: 'text?',
+    authorId: 'text?',
+    periodDays: 'int',
+    createdAt: 'time',
+    snapshot: 'text',
+  }).execute();
+  await defineIndex(db, 'reports', ['workspaceId', 'createdAt']).execute();
 }
 
 export default { name: '006-metrics', up };
