@@ -39,3 +39,9 @@ export const initialsOf = (name) =>
     .toUpperCase();
 
 export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** "99.5%", "1,250 ms" */
+export function formatMeasure(value, unit, decimals = 6) {
+  const number = value.toLocaleString('en', { maximumFractionDigits: decimals });
+  return unit === '%' || !unit ? number + (unit ?? '') : `${number} ${unit}`;
+}
