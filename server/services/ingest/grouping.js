@@ -3,10 +3,14 @@ import { REGRESSION_WINDOW } from '../../../rules/limits.js';
 import { isWorse, oneStepWorse } from '../../../rules/severity.js';
 import { severityColumns } from '../alerts/records.js';
 
+const REOPENED = { status: 'open', resolvedAt: null, acknowledgedBy: null };
+
 /**
  * Applies one project's events to its alerts, in memory and in order of arrival. `candidates` are
  * the stored alerts that share a group key with an event. What there is to write collects in
  * `touched` (by alert id: `{alert, isNew, changes}`), `history` and `causes`.
+ *
+ * An event that a member caused has their `actorId`, and may name the `alertId` of a new alert.
  */
 export function createGrouping(project, candidates) {
   const touched = new Map();
@@ -20,24 +24,30 @@ export function createGrouping(project, candidates) {
     return touched.get(alert.id);
   }
 
+  function change(alert, changes) {
+    const entry = touch(alert);
+    entry.changes = { ...entry.changes, ...changes };
+    Object.assign(alert, changes);
+  }
+
+  function record(alert, event, kind, changes, details) {
+    change(alert, changes);
+    alert.version += 1;
+    const { actorId, receivedAt: at } = event;
+    history.push({ alert: { ...alert }, kind, actorId, at, details });
+  }
+
   function escalate(alert, event, cause, changes, details) {
     const at = event.receivedAt;
-    const entry = touch(alert);
-    entry.changes = { ...entry.changes, ...changes, escalatedAt: at };
-    Object.assign(alert, entry.changes);
-    alert.version += 1;
-    history.push({
-      alert: { ...alert },
-      kind: cause,
-      at,
-      details: { release: event.release, severity: alert.severity, ...details },
-    });
+    const severity = changes.severity ?? alert.severity;
+    const facts = { release: event.release, severity, ...details };
+    record(alert, event, cause, { ...changes, escalatedAt: at }, facts);
     causes.push({ alert, cause, at });
   }
 
   function open(event) {
     const alert = {
-      id: randomUUID(),
+      id: event.alertId ?? randomUUID(),
       workspaceId: project.workspaceId,
       projectId: project.id,
       groupKey: event.groupKey,
@@ -52,6 +62,10 @@ export function createGrouping(project, candidates) {
       lastRelease: event.release,
       firstSeen: event.receivedAt,
       lastSeen: event.receivedAt,
+      resolvedAt: null,
+      mutedUntil: null,
+      acknowledgedBy: null,
+      regressedAt: null,
       eventCount: 0,
       version: 0,
     };
@@ -61,14 +75,12 @@ export function createGrouping(project, candidates) {
     return alert;
   }
 
-  function reopen(alert, event) {
+  function regress(alert, event) {
     const predatesResolve = event.timestamp !== null && event.timestamp < alert.resolvedAt;
     const changes = {
-      status: 'open',
+      ...REOPENED,
       ...severityColumns(oneStepWorse(alert.severity)),
       regressedAt: event.receivedAt,
-      resolvedAt: null,
-      acknowledgedBy: null,
     };
     escalate(alert, event, 'regression', changes, { from: alert.severity, predatesResolve });
   }
@@ -80,10 +92,13 @@ export function createGrouping(project, candidates) {
     if (!alert || (isResolved && event.receivedAt - alert.lastSeen > REGRESSION_WINDOW)) {
       alert = open(event);
     } else if (isResolved) {
-      reopen(alert, event);
+      regress(alert, event);
     }
     if (event.statesSeverity && isWorse(event.severity, alert.severity)) {
       escalate(alert, event, 'rise', severityColumns(event.severity), { from: alert.severity });
+    }
+    if (alert.status === 'muted' && alert.firedInMuteUntil !== alert.mutedUntil) {
+      change(alert, { firedInMuteUntil: alert.mutedUntil });
     }
     touch(alert);
     alert.eventCount += 1;
@@ -93,7 +108,16 @@ export function createGrouping(project, candidates) {
     return alert;
   }
 
-  return { add, touched, history, causes };
+  return {
+    add,
+    matchOf: (event) => matches.get(event.groupKey),
+    /** For a source that goes on failing after a resolve: no new event, and no rise. */
+    reopen: (alert, event) => escalate(alert, event, 'still_failing', REOPENED),
+    record,
+    touched,
+    history,
+    causes,
+  };
 }
 
 const bestMatchLast = (a, b) =>

@@ -5,6 +5,7 @@ import { addHistory, searchEntryOf } from '../alerts/records.js';
 import { queuePushes } from '../push/causes.js';
 import { addToSearch } from '../search/entries.js';
 import { createGrouping } from './grouping.js';
+import { trackOccurrences } from './occurrences.js';
 
 const GROUPING_COLUMNS = [
   'id',
@@ -17,6 +18,9 @@ const GROUPING_COLUMNS = [
   'lastSeen',
   'lastRelease',
   'resolvedAt',
+  'mutedUntil',
+  'firedInMuteUntil',
+  'source',
   'version',
 ];
 
@@ -59,12 +63,13 @@ function saveTallies({ db }, alerts) {
 async function saveAlerts(tx, touched) {
   const opened = touched.filter(({ isNew }) => isNew).map(({ alert }) => alert);
   const joined = touched.filter(({ isNew }) => !isNew);
-  await insertRows(tx.db, 'alerts', opened);
-  await addToSearch(tx, 'alert', opened.map(searchEntryOf));
+  // Changes first: a recovery may have made way for a new alert of the same group.
   for (const { alert, changes } of joined) {
     if (changes)
       await tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute();
   }
+  await insertRows(tx.db, 'alerts', opened);
+  await addToSearch(tx, 'alert', opened.map(searchEntryOf));
   if (joined.length > 0)
     await saveTallies(
       tx,
@@ -97,19 +102,22 @@ async function saveCounts({ db }, projectId, rows) {
 
 /**
  * The one path by which events become alerts, whatever their source. The project must be locked.
- * Resolves to each event's alert id.
+ * Resolves to each event's alert id, or null for a recovery of something never heard of.
  */
 export async function storeEvents(tx, project, events) {
   const projectId = project.id;
   const knownIds = await findKnownIds(tx, projectId, events);
   const grouping = createGrouping(project, await findCandidates(tx, projectId, events));
+  const occurrences = await trackOccurrences(tx, projectId, events, grouping);
   const eventRows = [];
   const idRows = [];
 
   const alertIds = events.map((event) => {
     const { eventId, receivedAt, body } = event;
     if (knownIds.has(eventId)) return knownIds.get(eventId);
+    if (event.occurrence && !occurrences.isNew(event)) return occurrences.follow(event);
     const alertId = grouping.add(event).id;
+    if (event.occurrence) occurrences.begin(event, alertId);
     eventRows.push({ alertId, projectId, receivedAt, body });
     if (eventId) {
       knownIds.set(eventId, alertId);
@@ -120,6 +128,7 @@ export async function storeEvents(tx, project, events) {
 
   const touched = [...grouping.touched.values()];
   await saveAlerts(tx, touched);
+  await occurrences?.save();
   await insertRows(tx.db, 'events', eventRows);
   await insertRows(tx.db, 'event_ids', idRows);
   await saveCounts(tx, projectId, eventRows);

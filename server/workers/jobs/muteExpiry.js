@@ -1,0 +1,4 @@
+import { SECOND } from '../../../rules/time.js';
+import { endMutes } from '../../services/ingest/muteExpiry.js';
+
+export default { name: 'mute-expiry', every: 5 * SECOND, run: endMutes };
