@@ -30,6 +30,7 @@ async function up(db) {
     component: 'text?',
     firstRelease: 'text?',
     lastRelease: 'text?',
+    regressedRelease: 'text?',
     title: 'text',
     // 0 for a fingerprint that the sender supplied.
     fingerprintVersion: 'int',
@@ -44,7 +45,14 @@ async function up(db) {
     .unique()
     .where(sql`status <> 'resolved'`)
     .execute();
-  await defineIndex(db, 'alerts', ['workspaceId', 'status', 'severityRank']).execute();
+  // Every event rewrites the indexes that hold lastSeen or eventCount, so there is just this one.
+  // It has all that lists and counts filter or sort by, and they never visit the table's wide rows.
+  await db.schema
+    .createIndex('alerts_listed')
+    .on('alerts')
+    .columns(['workspaceId', 'status', 'severityRank desc', 'lastSeen desc', 'id'])
+    .columns(['projectId', 'eventCount', 'environment', 'assigneeId'])
+    .execute();
   await defineIndex(db, 'alerts', ['mutedUntil']).where('mutedUntil', 'is not', null).execute();
 
   await defineTable(db, 'alert_history', {
