@@ -30,14 +30,16 @@ export async function buildServer({
     log,
     engine,
     db: engine.db,
+    outages: { seen: false },
     outbound: createOutbound(settings.outboundAllow),
   };
   const { http, routeTable } = await createHttp(ctx);
-  const sockets = createSockets(ctx, http.server);
+  const sockets = await createSockets(ctx, http.server);
   const announcer = createAnnouncer(ctx, sockets.audienceOf);
   const scheduler = await createScheduler(ctx);
   Object.assign(ctx, {
     publish: sockets.publish,
+    recheckSockets: sockets.recheckAccess,
     announceAlerts: announcer.announce,
     findSender: createSenderLookup(ctx),
     ingest: createIngestQueue(ctx),

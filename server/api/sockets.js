@@ -2,6 +2,7 @@ import { Server } from 'socket.io';
 import { Refusal } from '../core/errors.js';
 import { rooms } from '../core/rooms.js';
 import { findMembership } from '../services/access/membership.js';
+import { findLapsedAccess } from '../services/operations/lapsedAccess.js';
 import { authenticate } from '../services/accounts/sessions.js';
 
 /** Events that also end access, so that no service can announce the one and forget the other. */
@@ -36,7 +37,7 @@ function serve(ctx, socket) {
   });
 }
 
-export function createSockets(ctx, httpServer) {
+export async function createSockets(ctx, httpServer) {
   const io = new Server(httpServer, {
     serveClient: false,
     cors: { origin: '*' },
@@ -55,13 +56,34 @@ export function createSockets(ctx, httpServer) {
   });
   io.on('connection', (socket) => serve(ctx, socket));
 
+  function deliver(room, event, data) {
+    io.local.to(room).emit(event, data);
+    EVICTIONS[event]?.(io.local.in(room), data);
+  }
+  // Without a goodbye, so that clients reconnect by themselves, prove their access and refetch.
+  const dropConnections = () => io.engine.close();
+  const cluster =
+    ctx.engine.pool &&
+    (await import('./cluster.js')).joinCluster(ctx, io, { deliver, onGap: dropConnections });
+
   return {
     publish(room, event, data) {
-      io.to(room).emit(event, data);
-      EVICTIONS[event]?.(io.in(room), data);
+      deliver(room, event, data);
+      cluster?.share(room, event, data);
     },
-    audienceOf: (room) => io.sockets.adapter.rooms.get(room)?.size ?? 0,
-    /** Drops the connections without saying goodbye, so that clients reconnect by themselves. */
-    close: () => io.engine.close(),
+    /** How many listen here. Another server may have listeners of its own. */
+    audienceOf: (room) => io.sockets.adapter.rooms.get(room)?.size ?? (cluster ? 1 : 0),
+    async recheckAccess() {
+      const connected = [...io.sockets.sockets.values()].map((socket) => ({
+        ...socket.data,
+        rooms: [...socket.rooms],
+      }));
+      const lapsed = await findLapsedAccess(ctx, connected);
+      for (const sessionId of lapsed) io.local.in(rooms.session(sessionId)).disconnectSockets();
+    },
+    close() {
+      dropConnections();
+      cluster?.leave();
+    },
   };
 }

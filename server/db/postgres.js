@@ -34,6 +34,25 @@ export async function openPostgres(url, log) {
     name: 'postgres',
     db,
     pool,
+    /** A connection of its own for LISTEN: a pooled one that is lost would keep its place. */
+    async connectListener() {
+      const client = new pg.Client({ connectionString: url, keepAlive: true }).on(
+        'error',
+        () => {},
+      );
+      await client.connect();
+      return Object.assign(client, { release: () => client.end() });
+    },
+    rowAddress: 'ctid',
+    async *readInBatches(transaction, table, size) {
+      await sql`declare reading cursor for select * from ${sql.table(table)}`.execute(transaction);
+      for (;;) {
+        const { rows } = await sql`fetch ${sql.lit(size)} from reading`.execute(transaction);
+        if (rows.length === 0) break;
+        yield rows;
+      }
+      await sql`close reading`.execute(transaction);
+    },
     types: { bytes: 'bytea', serial: 'bigserial' },
     /** Runs `work` unless another server is running it. The lock ends with the connection. */
     exclusively: (name, work) =>

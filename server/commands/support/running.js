@@ -9,7 +9,15 @@ export async function withDatabase(work) {
   const log = createLog('warn');
   const engine = await openDatabase(settings, log);
   try {
-    return await work({ settings, log, engine, db: engine.db, clock: systemClock, publish() {} });
+    return await work({
+      settings,
+      log,
+      engine,
+      db: engine.db,
+      clock: systemClock,
+      outages: {},
+      publish() {},
+    });
   } finally {
     await engine.db.destroy();
   }

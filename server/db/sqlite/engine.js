@@ -60,6 +60,22 @@ export async function openSqlite(file) {
     name: 'sqlite',
     db,
     file,
+    rowAddress: 'rowid',
+    async *readInBatches(transaction, table, size) {
+      for (let last = 0; ;) {
+        const rows = await transaction
+          .selectFrom(table)
+          .selectAll()
+          .select('rowid as address')
+          .where('rowid', '>', last)
+          .orderBy('rowid')
+          .limit(size)
+          .execute();
+        if (rows.length === 0) return;
+        last = rows.at(-1).address;
+        yield rows.map(({ address: _address, ...row }) => row);
+      }
+    },
     types: { bytes: 'blob', serial: 'integer' },
     exclusively: (_name, work) => work(),
     matchesWordStarts: (words) => {

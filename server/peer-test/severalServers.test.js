@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { startPostgres } from '../../scripts/postgres.js';
+import { assertNothingLost, sendUntilRefused } from '../test/support/load.js';
+import {
+  createFirstTeam,
+  runCommand,
+  scratchSettings,
+  serveProcess,
+} from '../test/support/process.js';
+import { startServer, startTeam } from '../test/support/server.js';
+import { eventually } from '../test/support/waiting.js';
+
+/** Two real processes on one PostgreSQL database, with one team. */
+async function startPair(t) {
+  const env = {
+    ...(await scratchSettings(t)),
+    WATCHPOST_OUTBOUND_ALLOW: '127.0.0.1',
+    WATCHPOST_INGEST_RATE: '0',
+  };
+  const pair = await Promise.all([serveProcess(t, env), serveProcess(t, env)]);
+  return { pair, team: await createFirstTeam(pair[0]) };
+}
+
+test('an event into one server shows on a phone connected to the other, however large', async (t) => {
+  const {
+    pair: [first, second],
+    team,
+  } = await startPair(t);
+  const phone = await second.socket(team);
+  await phone.join(team.workspace.id);
+
+  await first.client(team.ingestKey).post('/ingest', { message: 'Disk full' });
+  await first.client(team.ingestKey).post('/ingest', { title: 'Long', message: 'é'.repeat(8000) });
+
+  await phone.heard('alert:new', ({ title }) => title === 'Disk full');
+  await phone.heard('alert:new', ({ title }) => title === 'Long');
+});
+
+test('events that race through both make one alert, one push and one step of regression', async (t) => {
+  const { pair, team } = await startPair(t);
+  const pushes = [];
+  const receiver = createServer(async (request, response) => {
+    pushes.push(JSON.parse(await text(request)));
+    response.end();
+  }).listen(0, '127.0.0.1');
+  t.after(() => receiver.close());
+  await once(receiver, 'listening');
+  const member = pair[0].client(team.token);
+  await member.post('/me/notifications', { minSeverity: 'warning' });
+  await member.post('/me/channels', {
+    kind: 'webhook',
+    url: `http://127.0.0.1:${receiver.address().port}/`,
+  });
+  const send = (index, message) =>
+    pair[index % 2].client(team.ingestKey).post('/ingest', { message, severity: 'warning' });
+  const race = () =>
+    Promise.all(Array.from({ length: 40 }, (_, index) => send(index, 'Slow query')));
+
+  const [{ alertId }] = await race();
+  await eventually(() => assert.equal(pushes.length, 1));
+  await member.post(`/alerts/${alertId}/resolve`);
+  await race();
+  const last = await send(1, 'Another problem');
+  await eventually(() => assert.ok(pushes.some(({ alertIds }) => alertIds.includes(last.alertId))));
+
+  const alert = await member.get(`/alerts/${alertId}`);
+  assert.deepEqual([alert.eventCount, alert.severity], [80, 'error']);
+  assert.equal(pushes.filter(({ alertIds }) => alertIds.includes(alertId)).length, 1);
+});
+
+test('a rotation, a removal and a sign-out on one server hold on the other', async (t) => {
+  const { server, owner, workspace, project, path, ingestKey, addMember } = await startTeam(t, {
+    now: null,
+  });
+  const member = await addMember();
+  const other = await serveProcess(t, server.env);
+  const [ownersPhone, membersPhone] = [await other.socket(owner), await other.socket(member)];
+  for (const phone of [ownersPhone, membersPhone]) await phone.join(workspace.id);
+  await other.client(ingestKey).post('/ingest', { message: 'Before' });
+
+  const rotated = await owner.post(`/projects/${project.id}/rotate-key`);
+  assert.equal(
+    (await other.client(ingestKey).send('POST', '/ingest', { message: 'Old key' })).status,
+    401,
+  );
+
+  await owner.delete(`${path}/members/${member.id}`);
+  await membersPhone.heard('workspace:gone');
+  await other.client(rotated.ingestKey).post('/ingest', { message: 'After' });
+  await ownersPhone.heard('alert:new', ({ title }) => title === 'After');
+  await membersPhone.join(workspace.id);
+  assert.ok(!membersPhone.received.some(({ data }) => data.title === 'After'));
+
+  await owner.post('/auth/sign-out');
+  await eventually(() => assert.ok(ownersPhone.socket.disconnected));
+});
+
+test('a job runs on one server at a time', async (t) => {
+  const first = await startServer(t);
+  const second = await startServer(t, { env: first.env });
+  const attempt = () => second.ctx.engine.exclusively('sweep', () => 'ran');
+
+  assert.equal(await first.ctx.engine.exclusively('sweep', attempt), undefined);
+  assert.equal(await attempt(), 'ran');
+  await second.stop();
+});
+
+test('killing either server loses nothing that it acknowledged', async (t) => {
+  const { pair, team } = await startPair(t);
+  const acknowledged = [];
+  const sending = pair.map((server) =>
+    sendUntilRefused(server.client(team.ingestKey), acknowledged),
+  );
+
+  await eventually(() => assert.ok(acknowledged.length > 200));
+  await pair[0].kill();
+  await Promise.all(sending);
+
+  await assertNothingLost(pair[1].client(team.token), team.path, acknowledged);
+});
+
+test('a lost database gives 503 and a failing health check, then recovers with no restart', async (t) => {
+  const postgres = await startPostgres();
+  const server = await serveProcess(t, { WATCHPOST_DATABASE_URL: postgres.url });
+  const team = await createFirstTeam(server);
+  const ingest = async () =>
+    (await server.client(team.ingestKey).send('POST', '/ingest', { message: 'Disk full' })).status;
+  const health = async () => (await server.client().send('GET', '/health')).status;
+  const phone = await server.socket(team);
+  assert.equal(await ingest(), 200);
+
+  postgres.stop();
+  assert.deepEqual([await ingest(), await health()], [503, 503]);
+
+  postgres.start();
+  await eventually(async () => assert.deepEqual([await ingest(), await health()], [200, 200]));
+  // It may have missed messages from other servers, so it is made to reconnect and refetch.
+  await eventually(() => assert.ok(phone.socket.disconnected));
+  assert.equal((await server.kill('SIGTERM')).code, 0);
+});
+
+test('move-to-postgres carries SQLite’s data over', async (t) => {
+  const { server, owner, path, ingest, ingestKey } = await startTeam(t, {
+    now: null,
+    env: { WATCHPOST_DATABASE_URL: '' },
+  });
+  const alertId = await ingest({ message: 'Payment failed' });
+  await server.stop();
+  const { WATCHPOST_DATABASE_URL } = await scratchSettings(t);
+
+  const moved = await runCommand(['move-to-postgres'], { ...server.env, WATCHPOST_DATABASE_URL });
+
+  assert.match(moved.stdout, /Copied \d+ rows/, moved.stderr);
+  const onPostgres = await serveProcess(t, { WATCHPOST_DATABASE_URL });
+  await onPostgres.client(ingestKey).post('/ingest', { message: 'Payment failed' });
+  const { data } = await onPostgres.client(owner.token).get(`${path}/alerts?q=payment`);
+  assert.deepEqual(
+    data.map(({ id, eventCount }) => [id, eventCount]),
+    [[alertId, 2]],
+  );
+});

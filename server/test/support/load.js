@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+
+const SENDERS = 16;
+const MOST_EVENTS_EACH = 300;
+
+/** Sends events in parallel until the server goes away, adding each acknowledged id to a list. */
+export function sendUntilRefused(source, acknowledged) {
+  async function send(sender) {
+    for (let sent = 0; sent < MOST_EVENTS_EACH; sent += 1) {
+      const eventId = randomUUID().replaceAll('-', '');
+      await source.post('/ingest', {
+        message: 'Load',
+        fingerprint: `load-${(sender + sent) % 24}`,
+        eventId,
+      });
+      acknowledged.push(eventId);
+    }
+  }
+  return Promise.allSettled(Array.from({ length: SENDERS }, (_, sender) => send(sender)));
+}
+
+export async function readAllPages(client, path) {
+  const records = [];
+  let cursor = '';
+  do {
+    const page = await client.get(`${path}?limit=200&cursor=${cursor}`);
+    records.push(...page.data);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return records;
+}
+
+/** Every acknowledged event is stored once, and each alert's count equals its events. */
+export async function assertNothingLost(member, workspacePath, acknowledged) {
+  const stored = [];
+  for (const alert of await readAllPages(member, `${workspacePath}/alerts`)) {
+    const events = await readAllPages(member, `/alerts/${alert.id}/events`);
+    assert.equal(alert.eventCount, events.length);
+    stored.push(...events.map((event) => event.eventId));
+  }
+  const distinct = new Set(stored);
+  assert.equal(distinct.size, stored.length);
+  assert.deepEqual(
+    acknowledged.filter((id) => !distinct.has(id)),
+    [],
+  );
+}
