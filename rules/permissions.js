@@ -8,7 +8,6 @@ export const PERMISSIONS = {
   read: ROLES,
   triage: ROLES,
   editWork: ROLES,
-  leave: INVITABLE_ROLES,
   deleteAlert: OWNER,
   deleteAnyItem: OWNER,
   manageMembers: OWNER,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { editOf } from './edits.js';
 import { choice, id, line, timeZone } from './fields.js';
 import { LENGTHS } from './limits.js';
 import { INVITABLE_ROLES } from './permissions.js';
@@ -13,4 +14,24 @@ export const newWorkspace = z.object({
   timeZone: timeZone.default('UTC'),
 });
 
-export const newInvite = z.object({ role: choice('Role', INVITABLE_ROLES) });
+export const workspaceEdit = editOf({ name: workspaceName, timeZone });
+
+export const newProject = z.object({ id: id().optional(), name: projectName });
+export const projectEdit = editOf({ name: projectName });
+
+/** The body of an invite, and of a change of role. Ownership moves only by transfer. */
+export const grantedRole = z.object({ role: choice('Role', INVITABLE_ROLES) });
+
+export const newOwner = z.object({ userId: id('userId') });
+
+export function inviteStatus({ usedAt, revokedAt, expiresAt }, now) {
+  if (usedAt) return 'used';
+  if (revokedAt) return 'revoked';
+  return expiresAt > now ? 'open' : 'expired';
+}
+
+export const WHY_INVITE_IS_CLOSED = {
+  used: 'This invite was already used. Each link works once, so ask for a new one',
+  revoked: 'This invite was revoked. Ask the workspace’s owner for a new one',
+  expired: 'This invite has expired. Links last 7 days, so ask for a new one',
+};

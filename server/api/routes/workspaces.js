@@ -1,16 +1,20 @@
 import * as z from 'zod';
-import { newInvite, newWorkspace } from '../../../rules/workspaces.js';
+import { newWorkspace, workspaceEdit } from '../../../rules/workspaces.js';
 import { inWorkspace, signedIn } from '../../services/access/rules.js';
 import { listProjects, projectView, shownOnceKey } from '../../services/projects/projects.js';
 import { pageOf, wholeList } from '../../services/views.js';
-import { acceptInvite, createInvite } from '../../services/workspaces/invites.js';
-import { listMembers, memberView } from '../../services/workspaces/members.js';
 import {
   createWorkspace,
+  editWorkspace,
   listWorkspaces,
   readWorkspace,
   workspaceView,
 } from '../../services/workspaces/workspaces.js';
+
+const theWorkspace = {
+  reply: workspaceView,
+  read: (ctx, { userId, id }) => readWorkspace(ctx, userId, id),
+};
 
 export default [
   {
@@ -34,34 +38,17 @@ export default [
     }),
   },
   {
-    route: 'GET /workspaces/:id/projects',
-    summary: 'A workspace’s projects, archived ones included',
+    route: 'GET /workspaces/:id',
+    summary: 'One workspace',
     access: inWorkspace('read'),
-    reply: pageOf(projectView),
-    read: async (ctx, { workspaceId }) => wholeList(await listProjects(ctx, workspaceId)),
+    ...theWorkspace,
   },
   {
-    route: 'GET /workspaces/:id/members',
-    summary: 'A workspace’s members',
-    access: inWorkspace('read'),
-    reply: pageOf(memberView),
-    read: async (ctx, { workspaceId }) => wholeList(await listMembers(ctx, workspaceId)),
-  },
-  {
-    route: 'POST /workspaces/:id/invites',
-    summary: 'Create an invite link',
-    access: inWorkspace('manageMembers'),
-    body: newInvite,
-    reply: z.object({ id: z.string(), token: z.string().optional(), url: z.string().optional() }),
-    write: (tx, call) => createInvite(tx, call, call.body),
-    read: (_ctx, { id }) => ({ id }),
-  },
-  {
-    route: 'POST /invites/:token/accept',
-    summary: 'Join the workspace that an invite is for',
-    access: signedIn,
-    reply: workspaceView,
-    write: (tx, { userId, params }) => acceptInvite(tx, userId, params.token),
-    read: (ctx, { userId, id }) => readWorkspace(ctx, userId, id),
+    route: 'POST /workspaces/:id',
+    summary: 'Change a workspace’s name or time zone',
+    access: inWorkspace('manageWorkspace'),
+    body: workspaceEdit,
+    write: (tx, call) => editWorkspace(tx, call, call.body),
+    ...theWorkspace,
   },
 ];

@@ -32,6 +32,12 @@ async function up(db) {
   }).execute();
   await defineIndex(db, 'sign_in_links', ['tokenHash']).unique().execute();
 
+  // Each is kept until the Google token that carried it has expired.
+  await defineTable(db, 'spent_nonces', { id: 'text', expiresAt: 'time' }).execute();
+
+  await defineTable(db, 'failed_tries', { callerHash: 'text', expiresAt: 'time' }).execute();
+  await defineIndex(db, 'failed_tries', ['callerHash', 'expiresAt']).execute();
+
   await defineTable(db, 'workspaces', {
     id: 'text',
     name: 'text',
@@ -65,6 +71,7 @@ async function up(db) {
     revokedAt: 'time?',
   }).execute();
   await defineIndex(db, 'invites', ['tokenHash']).unique().execute();
+  await defineIndex(db, 'invites', ['workspaceId']).execute();
 
   await defineTable(db, 'projects', {
     id: 'text',

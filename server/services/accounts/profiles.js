@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { rooms } from '../../core/rooms.js';
 import { time } from '../views.js';
 
 export const profileView = z.object({
@@ -21,15 +22,36 @@ export async function readProfile({ db }, userId) {
   return { ...user, avatarUrl: null, hasGoogle: user.googleId !== null };
 }
 
+/** Two first sign-ins that race with one Google id get the same account. */
 export async function createAccount({ db, clock }, { displayName, email, googleId }) {
-  const id = randomUUID();
-  await db
+  const { id } = await db
     .insertInto('users')
-    .values({ id, displayName, email, googleId, createdAt: clock.now() })
-    .execute();
+    .values({
+      id: randomUUID(),
+      displayName,
+      email: email?.toLowerCase(),
+      googleId,
+      createdAt: clock.now(),
+    })
+    .onConflict((clash) => clash.column('googleId').doUpdateSet({ googleId: googleId ?? null }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
   // First-start links are only for a server that has no account yet.
   await db.deleteFrom('sign_in_links').where('userId', 'is', null).execute();
   return id;
+}
+
+export async function changeProfile(tx, userId, changes) {
+  await tx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  const memberships = await tx.db
+    .selectFrom('memberships')
+    .select('workspaceId')
+    .where('userId', '=', userId)
+    .execute();
+  tx.publish(rooms.user(userId), 'profile:changed', {});
+  for (const { workspaceId } of memberships) {
+    tx.publish(rooms.workspace(workspaceId), 'member:changed', { workspaceId });
+  }
 }
 
 export const listAccounts = ({ db }) =>

@@ -1,14 +1,29 @@
 import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
 import { SESSION_LIFETIME } from '../../../rules/limits.js';
+import { storable } from '../../../rules/text.js';
 import { HOUR } from '../../../rules/time.js';
-import { unauthorized } from '../../core/errors.js';
+import { notFound, unauthorized } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { newToken, sha256 } from '../../core/tokens.js';
+import { time } from '../views.js';
+import { profileView, readProfile } from './profiles.js';
 
-export async function startSession({ db, clock }, userId, deviceName = 'Unknown device') {
+export const newSessionView = z.object({ token: z.string(), profile: profileView });
+
+export const sessionView = z.object({
+  id: z.string(),
+  deviceName: z.string(),
+  createdAt: time,
+  lastUsedAt: time,
+  current: z.boolean(),
+});
+
+/** Resolves to the reply of every way of signing in. */
+export async function startSession(tx, userId, deviceName = 'Unknown device') {
   const token = newToken();
-  const now = clock.now();
-  await db
+  const now = tx.clock.now();
+  await tx.db
     .insertInto('sessions')
     .values({
       id: randomUUID(),
@@ -19,7 +34,8 @@ export async function startSession({ db, clock }, userId, deviceName = 'Unknown 
       lastUsedAt: now,
     })
     .execute();
-  return token;
+  tx.publish(rooms.user(userId), 'session:changed', {});
+  return { token, profile: await readProfile(tx, userId) };
 }
 
 export async function authenticate({ db, clock, log }, token) {
@@ -45,16 +61,37 @@ export async function authenticate({ db, clock, log }, token) {
   return { userId: session.userId, sessionId: session.id };
 }
 
-/** Ends the sessions whose columns equal `match`, with their sockets and the links they made. */
-export async function endSessions(tx, match) {
+export async function listSessions({ db, clock }, { userId, sessionId }) {
+  const sessions = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('lastUsedAt', '>', clock.now() - SESSION_LIFETIME)
+    .orderBy('lastUsedAt', 'desc')
+    .execute();
+  return sessions.map((session) => ({ ...session, current: session.id === sessionId }));
+}
+
+async function endSessionsWhere(tx, condition) {
   const ended = await tx.db
     .deleteFrom('sessions')
-    .where((eb) => eb.and(match))
-    .returning('id')
+    .where(condition)
+    .returning(['id', 'userId'])
     .execute();
-  for (const { id } of ended) {
+  for (const { id, userId } of ended) {
     await tx.db.deleteFrom('sign_in_links').where('sessionId', '=', id).execute();
     tx.publish(rooms.session(id), 'session:ended', {});
+    tx.publish(rooms.user(userId), 'session:changed', {});
   }
   return ended.length;
 }
+
+/** Ends the sessions whose columns equal `match`, with their sockets and the links they made. */
+export const endSessions = (tx, match) => endSessionsWhere(tx, (eb) => eb.and(match));
+
+export async function endOwnSession(tx, userId, id) {
+  if ((await endSessions(tx, { userId, id: storable(id) })) === 0) throw notFound('That session');
+}
+
+export const endIdleSessions = (tx) =>
+  endSessionsWhere(tx, (eb) => eb('lastUsedAt', '<=', tx.clock.now() - SESSION_LIFETIME));

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { ROLES } from '../../../rules/permissions.js';
+import { severityRank } from '../../../rules/severity.js';
 import { notFound } from '../../core/errors.js';
 import { liveMemberships } from '../access/membership.js';
+import { acceptedChanges } from '../edits.js';
 import { createProject } from '../projects/projects.js';
 import { time } from '../views.js';
-import { addMember } from './members.js';
+import { lockAsOwner } from './locks.js';
+import { addMember, announceWorkspace } from './members.js';
 
 export const workspaceView = z.object({
   id: z.string(),
@@ -14,17 +17,35 @@ export const workspaceView = z.object({
   timeZone: z.string(),
   createdAt: time,
   role: z.enum(ROLES),
+  memberCount: z.number(),
+  openCriticals: z.number(),
   version: z.number(),
 });
+
+const countOf = (query) => query.select((eb) => eb.fn.countAll().as('count'));
+
+const memberCount = (eb) =>
+  countOf(eb.selectFrom('memberships as all')).whereRef('all.workspaceId', '=', 'workspaces.id');
+
+const openCriticals = (eb) =>
+  countOf(eb.selectFrom('alerts'))
+    .innerJoin('projects', 'projects.id', 'alerts.projectId')
+    .whereRef('alerts.workspaceId', '=', 'workspaces.id')
+    .whereRef('projects.workspaceId', '=', 'workspaces.id')
+    .where('alerts.status', '=', 'open')
+    .where('alerts.severityRank', '=', severityRank('critical'))
+    .where('projects.archived', '=', 0)
+    .where('projects.deletedAt', 'is', null);
 
 const workspacesOf = (db, userId) =>
   liveMemberships(db)
     .selectAll('workspaces')
     .select('memberships.role')
+    .select((eb) => [memberCount(eb).as('memberCount'), openCriticals(eb).as('openCriticals')])
     .where('memberships.userId', '=', userId);
 
 export const listWorkspaces = ({ db }, userId) =>
-  workspacesOf(db, userId).orderBy('memberships.joinedAt').execute();
+  workspacesOf(db, userId).orderBy('memberships.joinedAt').orderBy('workspaces.name').execute();
 
 export const readWorkspace = ({ db }, userId, id) =>
   workspacesOf(db, userId)
@@ -52,4 +73,17 @@ export async function createWorkspace(
   await addMember(tx, { workspaceId: id, userId, role: 'owner' });
   const { ingestKey, dsn } = await createProject(tx, id, { name: projectName });
   return { id, ingestKey, dsn };
+}
+
+export async function editWorkspace(tx, { workspaceId, userId }, edit) {
+  await lockAsOwner(tx, { workspaceId, userId });
+  const workspace = await readWorkspace(tx, userId, workspaceId);
+  const changes = acceptedChanges(workspaceView, workspace, edit);
+  if (Object.keys(changes).length === 0) return;
+  await tx.db
+    .updateTable('workspaces')
+    .set({ ...changes, version: workspace.version + 1 })
+    .where('id', '=', workspaceId)
+    .execute();
+  await announceWorkspace(tx, workspaceId);
 }

@@ -1,0 +1,63 @@
+import { grantedRole, newOwner } from '../../../rules/workspaces.js';
+import { inWorkspace } from '../../services/access/rules.js';
+import { pageOf, wholeList } from '../../services/views.js';
+import { lockAsOwner } from '../../services/workspaces/locks.js';
+import {
+  changeRole,
+  listMembers,
+  memberView,
+  readMember,
+  removeMember,
+  transferOwnership,
+} from '../../services/workspaces/members.js';
+import { readWorkspace, workspaceView } from '../../services/workspaces/workspaces.js';
+
+const namedMember = ({ workspaceId, params }) => ({
+  workspaceId,
+  userId: params.userId.toLowerCase(),
+});
+
+const asOwner = (write) => async (tx, call) => {
+  await lockAsOwner(tx, call);
+  await write(tx, call);
+};
+
+export default [
+  {
+    route: 'GET /workspaces/:id/members',
+    summary: 'A workspace’s members',
+    access: inWorkspace('read'),
+    reply: pageOf(memberView),
+    read: async (ctx, { workspaceId }) => wholeList(await listMembers(ctx, workspaceId)),
+  },
+  {
+    route: 'POST /workspaces/:id/members/:userId',
+    summary: 'Change a member’s role',
+    access: inWorkspace('manageMembers'),
+    body: grantedRole,
+    reply: memberView,
+    write: asOwner((tx, call) => changeRole(tx, namedMember(call), call.body.role)),
+    read: (ctx, call) => readMember(ctx, namedMember(call)),
+  },
+  {
+    route: 'DELETE /workspaces/:id/members/:userId',
+    summary: 'Remove a member',
+    access: inWorkspace('manageMembers'),
+    write: asOwner((tx, call) => removeMember(tx, namedMember(call), call.userId)),
+  },
+  {
+    route: 'POST /workspaces/:id/leave',
+    summary: 'Leave a workspace',
+    access: inWorkspace('read'),
+    write: (tx, call) => removeMember(tx, call, call.userId),
+  },
+  {
+    route: 'POST /workspaces/:id/transfer',
+    summary: 'Make a member the owner, and the caller a developer',
+    access: inWorkspace('manageMembers'),
+    body: newOwner,
+    reply: workspaceView,
+    write: asOwner((tx, { workspaceId, body }) => transferOwnership(tx, { workspaceId, ...body })),
+    read: (ctx, { userId, id }) => readWorkspace(ctx, userId, id),
+  },
+];

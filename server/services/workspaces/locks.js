@@ -1,0 +1,16 @@
+import { forbidden, notFound } from '../../core/errors.js';
+
+/** Makes other changes to a workspace's members wait for the transaction. Take it before projects. */
+export const lockWorkspace = ({ db }, id) =>
+  db
+    .updateTable('workspaces')
+    .set((eb) => ({ version: eb.ref('version') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('That workspace'));
+
+/** The same, for an owner's action: ownership may have moved since the route checked the role. */
+export async function lockAsOwner(tx, { workspaceId, userId }) {
+  const { ownerId } = await lockWorkspace(tx, workspaceId);
+  if (ownerId !== userId) throw forbidden('You are no longer the owner of this workspace');
+}
