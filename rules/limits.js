@@ -32,7 +32,15 @@ export const INGEST = {
   releaseLength: 200,
   tags: 100,
   tagLength: 200,
+  // Of each exception. Runaway recursion gives thousands, and the innermost tell the story.
   frames: 250,
+  exceptions: 20,
+  // The most that Sentry's SDKs keep by default.
+  breadcrumbs: 100,
+  // An SDK sends a handful. Each costs work, however small it is.
+  envelopeItems: 1000,
+  envelopeHeaderBytes: 64 * KIB,
+  metricPoints: 100,
   // Far deeper than real payloads, and far from the call stack's end.
   depth: 20,
   // Per project, so that one project's storm leaves room for the others.
@@ -46,6 +54,9 @@ export const SESSION_LIFETIME = 90 * DAY;
 export const SIGN_IN_LINK_LIFETIME = 10 * MINUTE;
 export const INVITE_LIFETIME = 7 * DAY;
 export const COUNT_RETENTION = 400 * DAY;
+export const REFUSAL_RETENTION = 7 * DAY;
+// How long Sentry's protocol lets an SDK go on updating a session.
+export const SESSION_UPDATE_WINDOW = 5 * DAY;
 // As long as a session lasts, so that any queue that can still be replayed is harmless.
 export const IDEMPOTENCY_LIFETIME = SESSION_LIFETIME;
 export const CALL_TIMEOUT = 15 * SECOND;

@@ -6,6 +6,7 @@ async function up(db, { types }) {
     .addColumn('body', types.bytes, (column) => column.notNull())
     .execute();
   await defineIndex(db, 'events', ['alertId', 'seq']).execute();
+  await defineIndex(db, 'events', ['projectId', 'receivedAt']).execute();
 
   // Apart from the bodies, so that a repeat is still known after its event was trimmed.
   await defineTable(db, 'event_ids', {
@@ -16,6 +17,7 @@ async function up(db, { types }) {
   })
     .addPrimaryKeyConstraint('event_ids_key', ['projectId', 'eventId'])
     .execute();
+  await defineIndex(db, 'event_ids', ['projectId', 'receivedAt']).execute();
 
   await defineTable(db, 'alert_counts', {
     alertId: 'text',
@@ -25,6 +27,7 @@ async function up(db, { types }) {
   })
     .addPrimaryKeyConstraint('alert_counts_key', ['alertId', 'hour'])
     .execute();
+  await defineIndex(db, 'alert_counts', ['projectId', 'hour']).execute();
 
   // By quarter hour, so that a day adds up exactly in zones such as Asia/Kathmandu.
   await defineTable(db, 'project_counts', { projectId: 'text', quarter: 'time', count: 'big' })

@@ -1,29 +1,36 @@
 import { INGEST } from '../../../rules/limits.js';
 import { unavailable } from '../../core/errors.js';
+import { rooms } from '../../core/rooms.js';
 import { isOutage } from '../../db/failures.js';
+import { storeHealth } from '../health/storeHealth.js';
+import { lockProject } from '../projects/projects.js';
 import { transact } from '../transact.js';
 import { refusalOf } from './keys.js';
+import { createRateLimit } from './rateLimit.js';
+import { createRefusalCounter } from './refusals.js';
 import { storeEvents } from './storeEvents.js';
 
-/** Resolves to each entry's outcome: its alert id, or the refusal of its key. */
-async function storeForProject(tx, projectId, entries) {
-  // Also the project's lock.
-  const project = await tx.db
-    .updateTable('projects')
-    .set({ lastEventAt: entries.at(-1).event.receivedAt })
-    .where('id', '=', projectId)
-    .where('archived', '=', 0)
-    .where('ingestKeyHash', 'in', [...new Set(entries.map(({ sender }) => sender.keyHash))])
-    .returningAll()
-    .executeTakeFirst();
-  const judged =
-    project ??
-    (await tx.db.selectFrom('projects').selectAll().where('id', '=', projectId).executeTakeFirst());
+async function noteLastEvent(tx, project, lastEventAt) {
+  await tx.db.updateTable('projects').set({ lastEventAt }).where('id', '=', project.id).execute();
+  if (project.lastEventAt === null) {
+    tx.publish(rooms.workspace(project.workspaceId), 'project:changed', { id: project.id });
+  }
+}
 
-  const refusals = entries.map(({ sender }) => refusalOf(judged, sender));
-  const events = entries.filter((_, index) => !refusals[index]).map(({ event }) => event);
-  const alertIds = (events.length > 0 ? await storeEvents(tx, judged, events) : []).values();
-  return refusals.map((refusal) => refusal ?? alertIds.next().value);
+/** Resolves to each entry's outcome: the refusal of its key, or its event's alert id. */
+async function storeForProject(tx, projectId, entries) {
+  const project = await lockProject(tx, projectId);
+  const refusals = entries.map(({ sender }) => refusalOf(project, sender));
+  const accepted = entries.filter((_, index) => !refusals[index]);
+
+  const samples = accepted.flatMap((entry) => entry.samples ?? []);
+  if (samples.length > 0) await storeHealth(tx, project, samples);
+
+  const events = accepted.map((entry) => entry.event).filter(Boolean);
+  if (events.length === 0) return refusals;
+  await noteLastEvent(tx, project, events.at(-1).receivedAt);
+  const alertIds = (await storeEvents(tx, project, events)).values();
+  return entries.map(({ event }, index) => refusals[index] ?? (event && alertIds.next().value));
 }
 
 /**
@@ -32,6 +39,7 @@ async function storeForProject(tx, projectId, entries) {
  */
 export function createIngestQueue(ctx) {
   const waiting = new Map();
+  const refusals = createRefusalCounter(ctx);
   let draining = null;
 
   function takeBatch() {
@@ -72,17 +80,26 @@ export function createIngestQueue(ctx) {
     draining = null;
   }
 
+  const enqueue = (sender, event, samples) =>
+    new Promise((resolve, reject) => {
+      if (!waiting.has(sender.projectId)) waiting.set(sender.projectId, []);
+      const entries = waiting.get(sender.projectId);
+      if (entries.length >= INGEST.queuedEvents) {
+        throw unavailable('Events are arriving faster than they can be stored', 1);
+      }
+      entries.push({ sender, event, samples, resolve, reject });
+      draining ??= drain();
+    });
+
   return {
-    submit: (sender, event) =>
-      new Promise((resolve, reject) => {
-        if (!waiting.has(sender.projectId)) waiting.set(sender.projectId, []);
-        const entries = waiting.get(sender.projectId);
-        if (entries.length >= INGEST.queuedEvents) {
-          throw unavailable('Events are arriving faster than they can be stored', 1);
-        }
-        entries.push({ sender, event, resolve, reject });
-        draining ??= drain();
-      }),
-    drained: () => draining,
+    admit: createRateLimit(ctx),
+    submit: (sender, event) => enqueue(sender, event, null),
+    submitHealth: (sender, samples) => enqueue(sender, null, samples),
+    countRefusal: refusals.count,
+    saveRefusals: refusals.save,
+    async drained() {
+      await draining;
+      await refusals.save();
+    },
   };
 }

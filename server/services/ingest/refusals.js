@@ -1,0 +1,70 @@
+import { REFUSAL_RETENTION } from '../../../rules/limits.js';
+import { floorTo, HOUR, SECOND } from '../../../rules/time.js';
+import { rooms } from '../../core/rooms.js';
+import { addToTotals } from '../../db/insertRows.js';
+import { lockProject } from '../projects/projects.js';
+import { transact } from '../transact.js';
+
+// A wrong key is left out: it belongs to no project.
+const REASONS = new Set(['too_large', 'too_fast', 'invalid', 'archived', 'unavailable']);
+
+async function saveCounts(tx, projectId, counts) {
+  const project = await lockProject(tx, projectId);
+  if (!project || project.deletedAt) return;
+  const hour = floorTo(tx.clock.now(), HOUR);
+  const rows = Object.entries(counts).map(([reason, count]) => ({
+    projectId,
+    hour,
+    reason,
+    count,
+  }));
+  await addToTotals(tx.db, 'refusal_counts', rows, {
+    key: ['projectId', 'hour', 'reason'],
+    amounts: ['count'],
+  });
+  tx.publish(rooms.workspace(project.workspaceId), 'refusal:changed', { projectId });
+}
+
+/** Counts refusals in memory and saves them once a second, so that refusing a flood stays cheap. */
+export function createRefusalCounter(ctx) {
+  let unsaved = new Map();
+  let timer = null;
+  let saving = Promise.resolve();
+
+  function save() {
+    const taken = unsaved;
+    unsaved = new Map();
+    clearTimeout(timer);
+    timer = null;
+    for (const [projectId, counts] of taken) {
+      saving = saving
+        .then(() => transact(ctx, (tx) => saveCounts(tx, projectId, counts)))
+        .catch((err) => ctx.log.warn({ err }, 'refusal counts were not saved'));
+    }
+    return saving;
+  }
+
+  function count(projectId, { code }) {
+    if (!REASONS.has(code)) return;
+    const counts = unsaved.get(projectId) ?? {};
+    counts[code] = (counts[code] ?? 0) + 1;
+    unsaved.set(projectId, counts);
+    timer ??= setTimeout(save, SECOND).unref();
+  }
+
+  return { count, save };
+}
+
+/** What a project's sources were refused lately, as `[{reason, count}]`, commonest first. */
+export async function listRefusals({ db, clock, ingest }, projectId) {
+  await ingest.saveRefusals();
+  return db
+    .selectFrom('refusal_counts')
+    .select(({ fn }) => ['reason', fn.sum('count').as('count')])
+    .where('projectId', '=', projectId)
+    .where('hour', '>=', clock.now() - REFUSAL_RETENTION)
+    .groupBy('reason')
+    .orderBy('count', 'desc')
+    .orderBy('reason')
+    .execute();
+}
