@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { forbidden, invalid } from '../../core/errors.js';
+import { rooms } from '../../core/rooms.js';
+import { acceptedChanges } from '../edits.js';
+import { lockItem, nextPosition } from '../items/records.js';
+import { lockProject } from '../projects/projects.js';
+import { publishRecord } from '../views.js';
+import { listMembers } from '../workspaces/members.js';
+import { commentView, readComment } from './reads.js';
+import { toStoredBody } from './storedBody.js';
+
+/** An edit may keep those whom the comment `mentioned` before, though they have since left. */
+async function storedBodyOf(tx, workspaceId, { body, mentions }, mentioned = []) {
+  const people = [...mentioned, ...(await listMembers(tx, workspaceId))];
+  const listedIds = mentions ?? [];
+  if (!listedIds.every((id) => people.some(({ userId }) => userId === id))) {
+    throw invalid('Only members of this workspace can be mentioned');
+  }
+  return toStoredBody(body, people, listedIds);
+}
+
+async function announceComment(tx, call, event, id) {
+  const comment = await readComment(tx, id);
+  publishRecord(tx, call.workspaceId, event, commentView, comment);
+}
+
+/** `call.id` is the item. */
+export async function addComment(tx, call, { id = randomUUID(), ...text }) {
+  const item = await lockItem(tx, call);
+  await tx.db
+    .insertInto('comments')
+    .values({
+      id,
+      itemId: item.id,
+      projectId: item.projectId,
+      position: await nextPosition(tx, 'comments', item.id),
+      authorId: call.userId,
+      body: await storedBodyOf(tx, call.workspaceId, text),
+      createdAt: tx.clock.now(),
+      version: 1,
+    })
+    .execute();
+  await announceComment(tx, call, 'comment:new', id);
+  return { id };
+}
+
+async function lockOwnComment(tx, { id, projectId, userId }) {
+  await lockProject(tx, projectId);
+  const comment = await readComment(tx, id);
+  if (comment.authorId !== userId) throw forbidden('Only its author can change a comment');
+  return comment;
+}
+
+export async function editComment(tx, call, edit) {
+  const before = await lockOwnComment(tx, call);
+  const changes = acceptedChanges(commentView, before, edit);
+  if (Object.keys(changes).length === 0) return;
+  const text = { body: before.body, ...edit.changes };
+  await tx.db
+    .updateTable('comments')
+    .set({
+      body: await storedBodyOf(tx, call.workspaceId, text, before.mentioned),
+      editedAt: tx.clock.now(),
+      version: before.version + 1,
+    })
+    .where('id', '=', before.id)
+    .execute();
+  await announceComment(tx, call, 'comment:update', before.id);
+}
+
+export async function deleteComment(tx, call) {
+  const { id, itemId } = await lockOwnComment(tx, call);
+  await tx.db.deleteFrom('comments').where('id', '=', id).execute();
+  tx.publish(rooms.workspace(call.workspaceId), 'comment:delete', { id, itemId });
+}

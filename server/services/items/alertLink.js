@@ -1,0 +1,43 @@
+import { conflict, invalid } from '../../core/errors.js';
+import { changeAlert, lockAlert } from '../alerts/records.js';
+import { announceItem, readItem } from './records.js';
+
+const findAlert = ({ db }, { alertId, projectId }) =>
+  db
+    .selectFrom('alerts')
+    .select('id')
+    .where('id', '=', alertId)
+    .where('projectId', '=', projectId)
+    .executeTakeFirst();
+
+/** Points an item's alert at it. The loser of a race is refused with the bug that won. */
+export async function linkAlert(tx, item, actorId) {
+  if (item.type !== 'bug') throw invalid('Only a bug can be linked to an alert');
+  if (!(await findAlert(tx, item))) throw invalid('That alert is not in this project');
+  const alert = await lockAlert(tx, { projectId: item.projectId, id: item.alertId });
+  const { linkedItemId } = alert;
+  if (linkedItemId) {
+    const { title } = await readItem(tx, linkedItemId);
+    throw conflict(`This alert already has a bug: “${title}”`, { linkedItemId });
+  }
+  const entry = { kind: 'linked', actorId, details: { itemId: item.id } };
+  await changeAlert(tx, alert, { linkedItemId: item.id }, entry);
+}
+
+/** Frees the alert of a bug that is being deleted. */
+export async function unlinkAlert(tx, item, actorId) {
+  if (!item.alertId || !(await findAlert(tx, item))) return;
+  const alert = await lockAlert(tx, { projectId: item.projectId, id: item.alertId });
+  await changeAlert(tx, alert, { linkedItemId: null }, { kind: 'unlinked', actorId });
+}
+
+/** Frees the bug of an alert that is being deleted. */
+export async function unlinkBug(tx, alertId) {
+  const bugs = await tx.db
+    .updateTable('items')
+    .set((eb) => ({ alertId: null, version: eb('version', '+', 1) }))
+    .where('alertId', '=', alertId)
+    .returning('id')
+    .execute();
+  for (const { id } of bugs) await announceItem(tx, id);
+}

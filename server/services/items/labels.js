@@ -1,0 +1,51 @@
+import { foldCase } from '../../../rules/text.js';
+import { insertRows } from '../../db/insertRows.js';
+
+const MAX_LISTED = 200;
+
+/** Rows of `items`, each with its `labels`. */
+export async function withLabels({ db }, items) {
+  if (items.length === 0) return [];
+  const labelsOf = new Map(items.map(({ id }) => [id, []]));
+  const rows = await db
+    .selectFrom('item_labels')
+    .select(['itemId', 'label'])
+    .where('itemId', 'in', [...labelsOf.keys()])
+    .orderBy('position')
+    .execute();
+  for (const { itemId, label } of rows) labelsOf.get(itemId).push(label);
+  return items.map((item) => ({ ...item, labels: labelsOf.get(item.id) }));
+}
+
+export async function replaceLabels({ db }, { id: itemId, projectId }, labels) {
+  await db.deleteFrom('item_labels').where('itemId', '=', itemId).execute();
+  await insertRows(
+    db,
+    'item_labels',
+    labels.map((label, position) => ({
+      itemId,
+      projectId,
+      label,
+      position,
+      folded: foldCase(label),
+    })),
+  );
+}
+
+/** The labels in use in some projects, most used first, each in one of its spellings. */
+export async function listLabels({ db }, projectIds) {
+  if (projectIds.length === 0) return [];
+  const inScope = db.selectFrom('item_labels').where('projectId', 'in', projectIds);
+  const uses = inScope
+    .select(({ fn }) => ['folded', fn.countAll().as('itemCount')])
+    .groupBy('folded')
+    .as('uses');
+  const spelling = inScope.select('label').whereRef('folded', '=', 'uses.folded').limit(1);
+  return db
+    .selectFrom(uses)
+    .select([spelling.as('label'), 'itemCount'])
+    .orderBy('itemCount', 'desc')
+    .orderBy('folded')
+    .limit(MAX_LISTED)
+    .execute();
+}

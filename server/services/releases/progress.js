@@ -1,0 +1,41 @@
+import { isFinished, ITEM_STATUSES } from '../../../rules/items.js';
+import { releaseProgress } from '../../../rules/releases.js';
+import { SEVERITIES } from '../../../rules/severity.js';
+
+const sum = (groups) => groups.reduce((total, { count }) => total + count, 0);
+
+const countBy = (groups, column, values) =>
+  Object.fromEntries(
+    values.map((value) => [value, sum(groups.filter((group) => group[column] === value))]),
+  );
+
+function figuresOf(groups) {
+  const finished = groups.filter(({ status }) => isFinished(status));
+  const openBugs = groups
+    .filter(({ type, status }) => type === 'bug' && !isFinished(status))
+    .map((group) => ({ ...group, severity: group.severity ?? 'none' }));
+  const counts = { itemCount: sum(groups), doneCount: sum(finished) };
+  return {
+    ...counts,
+    progress: releaseProgress(counts),
+    itemsByStatus: countBy(groups, 'status', ITEM_STATUSES),
+    openBugsBySeverity: countBy(openBugs, 'severity', [...SEVERITIES, 'none']),
+  };
+}
+
+/** Rows of `releases` with the figures of their items, cancelled ones left out. */
+export async function withProgress({ db }, releases) {
+  if (releases.length === 0) return [];
+  const groupsOf = new Map(releases.map(({ id }) => [id, []]));
+  // In the order of the index, so that nothing is sorted.
+  const columns = ['releaseId', 'cancelled', 'status', 'type', 'severity'];
+  const groups = await db
+    .selectFrom('items')
+    .select(({ fn }) => [...columns, fn.countAll().as('count')])
+    .where('releaseId', 'in', [...groupsOf.keys()])
+    .where('cancelled', '=', 0)
+    .groupBy(columns)
+    .execute();
+  for (const group of groups) groupsOf.get(group.releaseId).push(group);
+  return releases.map((release) => ({ ...release, ...figuresOf(groupsOf.get(release.id)) }));
+}
