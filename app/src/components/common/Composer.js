@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { commentBody } from '../../../../rules/comments';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { ErrorText, useFieldStyle } from './Fields';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { MentionSuggestions, useMentionInput } from './MentionSuggestions';
+
+const MAX_HEIGHT = 130;
+
+/**
+ * A text box with a send button, for a screen's `footer`. `onSend(text, mentionedIds)` gets text
+ * that `schema` has accepted. Typing "@" offers `people`, `[{userId, displayName}]`.
+ */
+export function Composer({ label, placeholder, onSend, people = [], schema = commentBody }) {
+  const { colors } = useTheme();
+  const [text, setText] = useState('');
+  const [error, setError] = useState(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const mentions = useMentionInput({ text, setText, people });
+  const isEmpty = text.trim() === '';
+  useLeaveGuard(!isEmpty);
+
+  function send() {
+    const checked = schema.safeParse(text);
+    setError(checked.error?.issues[0]);
+    if (!checked.success) return;
+    onSend(checked.data, mentions.idsIn(checked.data));
+    setText('');
+  }
+
+  const height = text === '' ? TOUCH_TARGET : Math.min(contentHeight, MAX_HEIGHT);
+  return (
+    <Column gap={8}>
+      <MentionSuggestions {...mentions.suggestions} />
+      <ErrorText error={error} />
+      <Row style={styles.row}>
+        <TextInput
+          {...mentions.input}
+          multiline
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={placeholder}
+          placeholderTextColor={colors.secondary}
+          value={text}
+          onChangeText={setText}
+          onContentSizeChange={({ nativeEvent }) =>
+            setContentHeight(nativeEvent.contentSize.height)
+          }
+          style={[useFieldStyle(error), styles.input, { height }]}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          color={isEmpty ? 'secondary' : 'onFill'}
+          disabled={isEmpty}
+          onPress={send}
+          style={[styles.send, { backgroundColor: isEmpty ? colors.inset : colors.primary }]}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2 },
+  send: { borderRadius: RADIUS.round },
+});
