@@ -28,6 +28,9 @@ async function up(db) {
     environment: 'text',
     severity: 'text',
     paused: 'int',
+    // Set while its project is archived, so that a restore is noticed and starts it afresh.
+    asleep: 'int',
+    failuresToAlert: 'int',
     intervalMinutes: 'int?',
     // Heartbeats only.
     slug: 'text?',
@@ -36,10 +39,13 @@ async function up(db) {
     timeZone: 'text?',
     graceMinutes: 'int?',
     maxRunMinutes: 'int?',
+    // Whether check-ins made it, and so may change its schedule.
+    fromCheckIn: 'int',
+    hasReported: 'int',
     runningSince: 'time?',
+    lastRunId: 'text?',
     // HTTP checks only.
     url: 'text?',
-    failuresToAlert: 'int?',
     // waiting, up or down.
     state: 'text',
     stateSince: 'time',
@@ -70,16 +76,18 @@ async function up(db) {
   }).execute();
   await defineIndex(db, 'monitor_results', ['monitorId', 'version']).execute();
 
-  // Milliseconds watched, and how many of them up. By quarter hour, so that any zone's days add up.
-  await defineTable(db, 'uptime_totals', {
+  // Milliseconds watched, and how many of them up.
+  await defineTable(db, 'monitor_uptime', {
     monitorId: 'text',
     projectId: 'text',
-    quarter: 'time',
+    hour: 'time',
     watched: 'big',
     up: 'big',
   })
-    .addPrimaryKeyConstraint('uptime_totals_key', ['monitorId', 'quarter'])
+    .addPrimaryKeyConstraint('monitor_uptime_key', ['monitorId', 'hour'])
     .execute();
+
+  // By quarter hour, so that a day adds up exactly in any time zone.
   await defineTable(db, 'project_uptime', {
     projectId: 'text',
     quarter: 'time',

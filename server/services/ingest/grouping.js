@@ -62,10 +62,6 @@ export function createGrouping(project, candidates) {
       lastRelease: event.release,
       firstSeen: event.receivedAt,
       lastSeen: event.receivedAt,
-      resolvedAt: null,
-      mutedUntil: null,
-      acknowledgedBy: null,
-      regressedAt: null,
       eventCount: 0,
       version: 0,
     };
@@ -81,6 +77,7 @@ export function createGrouping(project, candidates) {
       ...REOPENED,
       ...severityColumns(oneStepWorse(alert.severity)),
       regressedAt: event.receivedAt,
+      regressedRelease: event.release,
     };
     escalate(alert, event, 'regression', changes, { from: alert.severity, predatesResolve });
   }

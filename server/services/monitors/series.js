@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 export const uptimePercent = ({ up, watched }) =>
   watched > 0 ? Math.floor((up / watched) * 100_000) / 1000 : null;
 
-const total = (totals) => ({
+export const total = (totals) => ({
   up: totals.reduce((sum, { up }) => sum + Number(up), 0),
   watched: totals.reduce((sum, { watched }) => sum + Number(watched), 0),
 });

@@ -1,0 +1,38 @@
+import { differences } from '../../../rules/edits.js';
+import { MONITOR_DEFAULTS, slugOf } from '../../../rules/monitors.js';
+import { CHECK_IN_DEFAULTS, readCheckIn } from '../../sources/checkIn.js';
+import { refusalOf } from '../ingest/keys.js';
+import { lockProject } from '../projects/projects.js';
+import { transact } from '../transact.js';
+import { applyPing } from './heartbeats.js';
+import { changeMonitor, findMonitor, insertMonitor } from './records.js';
+import { freshStart, hasSchedule } from './schedule.js';
+
+/** The heartbeat that a check-in names, made or brought up to date from its config. */
+async function heartbeatFor(tx, project, { name, environment, config }) {
+  const now = tx.clock.now();
+  const schedule = config && hasSchedule(config, now) ? config : {};
+  const identity = { projectId: project.id, slug: slugOf(name), environment };
+  const known = await findMonitor(tx, identity);
+  if (!known) {
+    const settings = { ...MONITOR_DEFAULTS.heartbeat, ...CHECK_IN_DEFAULTS, ...schedule };
+    const own = { kind: 'heartbeat', name, severity: 'error', fromCheckIn: 1 };
+    return insertMonitor(tx, project, { ...settings, ...identity, ...own });
+  }
+  // An ingest key may be public, so it cannot change what a member set up.
+  const changes = known.fromCheckIn ? differences(known, schedule) : {};
+  if (Object.keys(changes).length === 0) return known;
+  return changeMonitor(tx, known, { ...changes, ...freshStart({ ...known, ...changes }, now) });
+}
+
+/** Takes the parsed payload of a Sentry `check_in` item. One that cannot be used is skipped. */
+export async function acceptCheckIn(ctx, sender, payload) {
+  const checkIn = readCheckIn(payload);
+  if (!checkIn) return;
+  await transact(ctx, async (tx) => {
+    const project = await lockProject(tx, sender.projectId);
+    const refusal = refusalOf(project, sender);
+    if (refusal) throw refusal;
+    await applyPing(tx, await heartbeatFor(tx, project, checkIn), checkIn.ping);
+  });
+}

@@ -1,0 +1,81 @@
+import { MINUTE, SECOND } from '../../../rules/time.js';
+import { lockProject } from '../projects/projects.js';
+import { transact } from '../transact.js';
+import { markMissedHeartbeats } from './heartbeats.js';
+import { changeMonitor, findMonitor, lockIfWatched, watchedMonitors } from './records.js';
+import { freshStart, graceOf } from './schedule.js';
+import { countUptime } from './uptime.js';
+
+// Rounds come every few seconds. A longer silence means that the machine slept or stalled.
+const LONGEST_GAP = 90 * SECOND;
+
+// Servers whose latest round went through. After a start or a fault, pings may have been lost.
+const steady = new WeakSet();
+
+/** Whether a ping could have been sent while we were away: near its time, or during a run. */
+const mayHaveBeenLost = (heartbeat, now) =>
+  heartbeat.runningSince !== null || heartbeat.dueAt - 2 * graceOf(heartbeat) <= now;
+
+async function excuseHeartbeats(ctx) {
+  const now = ctx.clock.now();
+  const expected = await watchedMonitors(ctx)
+    .selectAll('monitors')
+    .where('kind', '=', 'heartbeat')
+    .where('dueAt', 'is not', null)
+    .execute();
+  for (const found of expected.filter((heartbeat) => mayHaveBeenLost(heartbeat, now))) {
+    await transact(ctx, async (tx) => {
+      const heartbeat = await lockIfWatched(tx, found);
+      if (heartbeat?.version !== found.version) return;
+      const fresh = freshStart(heartbeat, now);
+      // Never sooner than it was due anyway.
+      const dueAt = fresh.dueAt && Math.max(fresh.dueAt, heartbeat.dueAt);
+      await changeMonitor(tx, heartbeat, { ...fresh, dueAt });
+    });
+  }
+}
+
+/** Puts the monitors of archived projects to sleep, and starts those of restored ones afresh. */
+async function followArchiving(ctx) {
+  const stale = await ctx.db
+    .selectFrom('monitors')
+    .innerJoin('projects', 'projects.id', 'monitors.projectId')
+    .select(['monitors.id', 'projectId'])
+    .whereRef('asleep', '<>', 'projects.archived')
+    .where('projects.deletedAt', 'is', null)
+    .execute();
+  for (const { id, projectId } of stale) {
+    await transact(ctx, async (tx) => {
+      const project = await lockProject(tx, projectId);
+      const monitor = project && (await findMonitor(tx, { id }));
+      if (!monitor) return;
+      const timing = project.archived ? { dueAt: null } : freshStart(monitor, tx.clock.now());
+      await changeMonitor(tx, monitor, { ...timing, asleep: project.archived });
+    });
+  }
+}
+
+const saveRound = ({ db }, round) =>
+  db
+    .insertInto('monitor_rounds')
+    .values({ id: 1, ...round })
+    .onConflict((clash) => clash.column('id').doUpdateSet(round))
+    .execute();
+
+/** Notices missed heartbeats and counts uptime. Time in which we were away counts for nothing. */
+export async function makeRound(ctx) {
+  const wasSteady = steady.delete(ctx);
+  const now = ctx.clock.now();
+  const last = await ctx.db.selectFrom('monitor_rounds').selectAll().executeTakeFirst();
+  const wasAway = !wasSteady || !last || Math.abs(now - last.at) > LONGEST_GAP;
+
+  await followArchiving(ctx);
+  if (wasAway) await excuseHeartbeats(ctx);
+  await transact(ctx, async (tx) => {
+    const isTimeToCount = !wasAway && now - last.countedAt >= MINUTE;
+    if (isTimeToCount) await countUptime(tx, { from: last.countedAt, to: now });
+    await saveRound(tx, { at: now, countedAt: wasAway || isTimeToCount ? now : last.countedAt });
+  });
+  await markMissedHeartbeats(ctx);
+  steady.add(ctx);
+}
