@@ -1,3 +1,19 @@
+import * as z from 'zod';
+import { editOf } from './edits.js';
+import {
+  choice,
+  clearable,
+  filter,
+  filterList,
+  id,
+  line,
+  paragraph,
+  searchText,
+  title,
+} from './fields.js';
+import { INGEST, LENGTHS } from './limits.js';
+import { SEVERITIES } from './severity.js';
+
 export const ALERT_STATUSES = ['open', 'acknowledged', 'muted', 'resolved'];
 
 /** What the Alerts tab shows first, and what the Dashboard counts. */
@@ -13,3 +29,90 @@ export const ALERT_ACTIONS = {
 };
 
 export const canApply = (action, status) => ALERT_ACTIONS[action].from.includes(status);
+
+/** An acknowledgement does not cover a later rise, which is announced until someone acts again. */
+export const hasOutgrownAcknowledgement = ({ status, escalatedAt, actedAt }) =>
+  status === 'acknowledged' && escalatedAt > actedAt;
+
+/** Whether an action would do anything to this alert. */
+export const isOffered = (action, alert) =>
+  canApply(action, alert.status) || (action === 'acknowledge' && hasOutgrownAcknowledgement(alert));
+
+const ALERT_SORTS = ['severity', 'lastSeen', 'eventCount'];
+export const CHART_PERIODS = ['24h', '7d', '30d'];
+
+/** As a filter's `assigneeId`, the alerts that nobody is assigned to. */
+export const UNASSIGNED = 'none';
+
+const MAX_BULK_IDS = 10_000;
+
+const severity = choice('Severity', SEVERITIES);
+const environment = line('Environment', LENGTHS.environment);
+
+const moment = (label) =>
+  z.iso.datetime({ offset: true, error: `${label} must be an ISO 8601 time` });
+
+const muteHours = z.preprocess(
+  (hours) => (typeof hours === 'string' ? Number(hours) : hours),
+  z.literal(MUTE_HOURS, 'hours must be 1, 8 or 24'),
+);
+
+export const alertFilters = {
+  status: filterList(choice('status', ALERT_STATUSES)),
+  severity: filterList(choice('severity', SEVERITIES)),
+  projectId: filter(id('projectId')),
+  environment: filter(environment),
+  assigneeId: filter(
+    z.union([z.literal(UNASSIGNED), id('assigneeId')], 'assigneeId must be a UUID or "none"'),
+  ),
+  q: searchText,
+};
+
+export const alertSort = filter(choice('sort', ALERT_SORTS));
+
+/** Whether an alert passes the filters. Search text is left to the server. */
+export const matchesFilters = (alert, filters) =>
+  (!filters.status?.length || filters.status.includes(alert.status)) &&
+  (!filters.severity?.length || filters.severity.includes(alert.severity)) &&
+  (!filters.projectId || filters.projectId === alert.projectId) &&
+  (!filters.environment || filters.environment === alert.environment) &&
+  (!filters.assigneeId || filters.assigneeId === (alert.assigneeId ?? UNASSIGNED));
+
+export const ACTION_BODIES = {
+  mute: z.object({ hours: muteHours }),
+  resolve: z.object({ seenEscalatedAt: moment('seenEscalatedAt').optional() }),
+};
+
+const idList = (label) =>
+  z
+    .array(id(`Each of ${label}`), `${label} must be a list`)
+    .max(MAX_BULK_IDS, `${label} may hold at most ${MAX_BULK_IDS} ids`);
+
+export const bulkTriage = z
+  .object({
+    action: choice('action', Object.keys(ALERT_ACTIONS)),
+    hours: muteHours.optional(),
+    ids: idList('ids').optional(),
+    // Strict, since a misspelt filter that was ignored would change every alert.
+    filter: z.strictObject(alertFilters).optional(),
+    except: idList('except').optional(),
+    asOf: moment('asOf').optional(),
+  })
+  .refine((body) => Boolean(body.ids) !== Boolean(body.filter), 'Send either ids or a filter')
+  .refine((body) => body.action !== 'mute' || body.hours, 'hours must be 1, 8 or 24');
+
+export const alertFields = z.object({ title, severity });
+
+export const alertEdit = editOf({ ...alertFields.shape, assigneeId: clearable(id('Assignee')) });
+
+export const newAlert = z.object({
+  id: id().optional(),
+  title,
+  message: clearable(paragraph('Message', { min: 0, max: INGEST.messageLength })),
+  severity: severity.default('error'),
+  environment: clearable(environment),
+});
+
+export const noteBody = paragraph('Note', LENGTHS.comment);
+
+export const newNote = z.object({ id: id().optional(), body: noteBody });

@@ -1,34 +1,62 @@
 import * as z from 'zod';
-import { ALERT_ACTIONS, ALERT_STATUSES, MUTE_HOURS } from '../../../rules/alerts.js';
-import { choice, filter, filterList, id, searchText } from '../../../rules/fields.js';
-import { SEVERITIES } from '../../../rules/severity.js';
-import { inWorkspace, onProjectRecord } from '../../services/access/rules.js';
-import { listEvents } from '../../services/alerts/events.js';
-import { listAlerts } from '../../services/alerts/list.js';
+import {
+  ACTION_BODIES,
+  ALERT_ACTIONS,
+  alertEdit,
+  alertFilters,
+  alertSort,
+  bulkTriage,
+  newAlert,
+} from '../../../rules/alerts.js';
+import { inProject, inWorkspace, onProjectRecord } from '../../services/access/rules.js';
+import { triageMany } from '../../services/alerts/bulk.js';
+import { editAlert } from '../../services/alerts/edit.js';
+import { listAlerts, listEnvironments } from '../../services/alerts/list.js';
+import { raiseAlert } from '../../services/alerts/raise.js';
 import { readAlert } from '../../services/alerts/records.js';
+import { deleteAlert } from '../../services/alerts/removal.js';
 import { triageAlert } from '../../services/alerts/triage.js';
-import { alertView, eventView } from '../../services/alerts/views.js';
-import { pageOf } from '../../services/views.js';
+import { alertView, listedAlertView } from '../../services/alerts/views.js';
+import { pageOf, time, wholeList } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
 
 const theAlert = { reply: alertView, read: (ctx, call) => readAlert(ctx, call.id) };
-
-const muteBody = z.object({ hours: z.literal(MUTE_HOURS, 'hours must be 1, 8 or 24') });
 
 export default [
   {
     route: 'GET /workspaces/:id/alerts',
     summary: 'List alerts',
     access: inWorkspace('read'),
-    query: pagedQuery({
-      status: filterList(choice('status', ALERT_STATUSES)),
-      severity: filterList(choice('severity', SEVERITIES)),
-      projectId: filter(id('projectId')),
-      environment: searchText,
-      q: searchText,
-    }),
-    reply: pageOf(alertView),
+    query: pagedQuery({ ...alertFilters, sort: alertSort }),
+    reply: pageOf(listedAlertView, { total: z.number().optional(), asOf: time.optional() }),
     read: (ctx, { workspaceId, query }) => listAlerts(ctx, workspaceId, query),
+  },
+  {
+    route: 'GET /workspaces/:id/alerts/environments',
+    summary: 'The environments that have the most alerts',
+    access: inWorkspace('read'),
+    query: pagedQuery({ projectId: alertFilters.projectId }).omit({ cursor: true }),
+    reply: pageOf(z.string()),
+    read: async (ctx, call) => wholeList(await listEnvironments(ctx, call.workspaceId, call.query)),
+  },
+  {
+    route: 'POST /workspaces/:id/alerts/bulk',
+    summary: 'Acknowledge, resolve, mute or unmute many alerts',
+    access: inWorkspace('triage'),
+    body: bulkTriage,
+    write: (tx, call) => triageMany(tx, call, call.body),
+    reply: z.object({ changed: z.number(), skipped: z.number() }),
+    // What a repeat of an Idempotency-Key answers. The first reply has the write's own figures.
+    read: () => ({ changed: 0, skipped: 0 }),
+  },
+  {
+    route: 'POST /projects/:id/alerts',
+    summary: 'Raise an alert by hand',
+    access: inProject('triage'),
+    body: newAlert,
+    creates: 'alerts',
+    write: (tx, call) => raiseAlert(tx, call, call.body),
+    ...theAlert,
   },
   {
     route: 'GET /alerts/:id',
@@ -37,19 +65,25 @@ export default [
     ...theAlert,
   },
   {
-    route: 'GET /alerts/:id/events',
-    summary: 'An alert’s raw events, newest first',
-    access: onProjectRecord('alerts', 'read'),
-    query: pagedQuery({}, 20),
-    reply: pageOf(eventView),
-    read: (ctx, call) => listEvents(ctx, call.id, call.query),
+    route: 'POST /alerts/:id',
+    summary: 'Change an alert’s title, severity or assignee',
+    access: onProjectRecord('alerts', 'triage'),
+    body: alertEdit,
+    write: (tx, call) => editAlert(tx, call, call.body),
+    ...theAlert,
+  },
+  {
+    route: 'DELETE /alerts/:id',
+    summary: 'Delete an alert with its events and history',
+    access: onProjectRecord('alerts', 'deleteAlert'),
+    write: deleteAlert,
   },
   ...Object.keys(ALERT_ACTIONS).map((action) => ({
     route: `POST /alerts/:id/${action}`,
     summary: `Make an alert ${ALERT_ACTIONS[action].to}`,
     access: onProjectRecord('alerts', 'triage'),
-    body: action === 'mute' ? muteBody : undefined,
-    write: (tx, call) => triageAlert(tx, call, action, call.body),
+    body: ACTION_BODIES[action],
+    write: (tx, call) => triageAlert(tx, call, action, ACTION_BODIES[action] && call.body),
     ...theAlert,
   })),
 ];

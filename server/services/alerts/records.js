@@ -32,13 +32,13 @@ export const searchEntryOf = (alert) => ({
   text: `${alert.title} ${alert.message}`,
 });
 
-/** Each entry is `{alert, kind, at, actorId, details}`, with the alert as it is after the change. */
+/** Each entry is `{alert, kind, at, actorId, details, id}`, with the alert as it is after the change. */
 export const addHistory = ({ db }, entries) =>
   insertRows(
     db,
     'alert_history',
-    entries.map(({ alert, kind, at, actorId = null, details = {} }) => ({
-      id: randomUUID(),
+    entries.map(({ id = randomUUID(), alert, kind, at, actorId = null, details = {} }) => ({
+      id,
       alertId: alert.id,
       projectId: alert.projectId,
       version: alert.version,
@@ -49,15 +49,21 @@ export const addHistory = ({ db }, entries) =>
     })),
   );
 
-/** Changes a locked alert, writes `{kind, actorId, details}` to its history and announces it. */
-export async function changeAlert(tx, alert, changes, historyEntry) {
+/** Changes a locked alert and announces it. */
+export async function reviseAlert(tx, alert, changes) {
   const changed = await tx.db
     .updateTable('alerts')
     .set({ ...changes, version: alert.version + 1 })
     .where('id', '=', alert.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await addHistory(tx, [{ ...historyEntry, alert: changed, at: tx.clock.now() }]);
   tx.announceAlerts(alert.workspaceId, [{ id: alert.id, urgent: true }]);
+  return changed;
+}
+
+/** The same, and writes `{kind, actorId, details}` to its history. */
+export async function changeAlert(tx, alert, changes, historyEntry) {
+  const changed = await reviseAlert(tx, alert, changes);
+  await addHistory(tx, [{ ...historyEntry, alert: changed, at: tx.clock.now() }]);
   return changed;
 }

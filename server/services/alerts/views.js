@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ALERT_STATUSES } from '../../../rules/alerts.js';
 import { SEVERITIES } from '../../../rules/severity.js';
-import { time } from '../views.js';
+import { storedJson, time } from '../views.js';
 
 const optionalText = z.string().nullable();
 
@@ -22,7 +22,9 @@ export const alertView = z.object({
   lastSeen: time,
   firstRelease: optionalText,
   lastRelease: optionalText,
+  regressedRelease: optionalText,
   escalatedAt: time,
+  actedAt: time.nullable(),
   regressedAt: time.nullable(),
   resolvedAt: time.nullable(),
   mutedUntil: time.nullable(),
@@ -33,3 +35,29 @@ export const alertView = z.object({
 });
 
 export const eventView = z.looseObject({ id: z.string(), alertId: z.string(), receivedAt: time });
+
+/** `trend` is the events of each of the last 24 hours, oldest first. */
+export const listedAlertView = alertView.extend({ trend: z.array(z.number()) });
+
+export const historyView = z.object({
+  id: z.string(),
+  alertId: z.string(),
+  kind: z.string(),
+  actorId: optionalText,
+  actorName: optionalText,
+  details: storedJson,
+  at: time,
+});
+
+export const countView = z.object({ start: time, day: z.string().optional(), count: z.number() });
+
+export const tagSummaryView = z.object({
+  sampled: z.number(),
+  tags: z.array(
+    z.object({
+      key: z.string(),
+      distinct: z.number(),
+      values: z.array(z.object({ value: z.string(), count: z.number() })),
+    }),
+  ),
+});

@@ -1,0 +1,48 @@
+import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
+import { isWorse } from '../../../rules/severity.js';
+import { invalid } from '../../core/errors.js';
+import { findMembership } from '../access/membership.js';
+import { acceptedChanges } from '../edits.js';
+import { queuePushes } from '../push/causes.js';
+import { replaceInSearch } from '../search/entries.js';
+import { changeAlert, lockAlert, searchEntryOf, severityColumns } from './records.js';
+import { alertView } from './views.js';
+
+// History names no title: text from events stays where erasing a customer's data can find it.
+async function retitle(tx, alert, title, actorId) {
+  const changed = await changeAlert(tx, alert, { title }, { kind: 'retitled', actorId });
+  await replaceInSearch(tx, 'alert', searchEntryOf(changed));
+  return changed;
+}
+
+async function setSeverity(tx, alert, severity, actorId) {
+  const at = tx.clock.now();
+  const isRise = isWorse(severity, alert.severity);
+  const changed = await changeAlert(
+    tx,
+    alert,
+    { ...severityColumns(severity), ...(isRise && { escalatedAt: at }) },
+    { kind: isRise ? 'rise' : 'lowered', actorId, details: { from: alert.severity, severity } },
+  );
+  if (isRise && ACTIVE_STATUSES.includes(alert.status)) {
+    await queuePushes(tx, [{ alert: changed, cause: 'rise', at }]);
+  }
+  return changed;
+}
+
+async function assign(tx, alert, assigneeId, actorId) {
+  if (assigneeId && !(await findMembership(tx, assigneeId, alert.workspaceId))) {
+    throw invalid('The assignee must be a member of this workspace');
+  }
+  const entry = { kind: 'assigned', actorId, details: { assigneeId } };
+  return changeAlert(tx, alert, { assigneeId }, entry);
+}
+
+const SETTERS = { title: retitle, severity: setSeverity, assigneeId: assign };
+
+export async function editAlert(tx, call, edit) {
+  let alert = await lockAlert(tx, call);
+  for (const [field, value] of Object.entries(acceptedChanges(alertView, alert, edit))) {
+    alert = await SETTERS[field](tx, alert, value, call.userId);
+  }
+}
