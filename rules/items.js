@@ -41,10 +41,9 @@ export const canDeleteItem = (item, { userId, role }) =>
 
 export const isSameLabel = (label, other) => foldCase(label) === foldCase(other);
 
-/** Labels from a list or from text with commas, keeping the first spelling of each. */
+/** Labels from text or a list, either with commas between them, in the first spelling of each. */
 export function tidyLabels(labels) {
-  const parts = typeof labels === 'string' ? labels.split(',') : labels;
-  const filled = parts.map(oneLine).filter(Boolean);
+  const filled = [labels].flat().join(',').split(',').map(oneLine).filter(Boolean);
   const firstSpellings = new Map(filled.map((label) => [foldCase(label), label]).reverse());
   return [...new Set(filled.map((label) => firstSpellings.get(foldCase(label))))];
 }

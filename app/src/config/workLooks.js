@@ -12,3 +12,23 @@ export const ITEM_STATUS_LOOKS = {
   done: { label: 'Done', icon: 'checkmark-circle', tone: 'green' },
   closed: { label: 'Closed', icon: 'lock-closed', tone: 'grey' },
 };
+
+export const CANCELLED_LOOK = { label: 'Cancelled', icon: 'ban', tone: 'grey' };
+
+export const ITEM_TYPE_LOOKS = {
+  bug: { label: 'Bug', icon: 'bug', tone: 'grey' },
+  task: { label: 'Task', icon: 'checkbox', tone: 'grey' },
+};
+
+export const ITEM_SORT_LOOKS = {
+  priority: { label: 'Priority', icon: 'flame-outline' },
+  updated: { label: 'Last updated', icon: 'time-outline' },
+  due: { label: 'Due date', icon: 'calendar-outline' },
+};
+
+export const RELEASE_STATE_LOOKS = {
+  planned: { label: 'Planned', icon: 'calendar', tone: 'grey' },
+  in_progress: { label: 'In progress', icon: 'time', tone: 'blue' },
+  released: { label: 'Released', icon: 'rocket', tone: 'green' },
+  cancelled: CANCELLED_LOOK,
+};

@@ -21,7 +21,7 @@ import { announceItem, lockItem } from './records.js';
 import { checkReferences } from './references.js';
 import { itemView } from './views.js';
 
-const searchEntryOf = ({ id, projectId, title, description }) => ({
+export const searchEntryOf = ({ id, projectId, title, description }) => ({
   recordId: id,
   projectId,
   text: `${title} ${description}`,

@@ -13,19 +13,19 @@ const MAX_HEIGHT = 130;
 
 /**
  * A text box with a send button, for a screen's `footer`. `onSend(text, mentionedIds)` gets text
- * that `schema` has accepted. Typing "@" offers `people`, `[{userId, displayName}]`.
+ * of a comment's length. Typing "@" offers `people`, `[{userId, displayName}]`.
  */
-export function Composer({ label, placeholder, onSend, people = [], schema = commentBody }) {
+export function Composer({ label, placeholder, onSend, people = [], initialText = '' }) {
   const { colors } = useTheme();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
   const [contentHeight, setContentHeight] = useState(0);
   const mentions = useMentionInput({ text, setText, people });
   const isEmpty = text.trim() === '';
-  useLeaveGuard(!isEmpty);
+  useLeaveGuard(!isEmpty && text !== initialText);
 
   function send() {
-    const checked = schema.safeParse(text);
+    const checked = commentBody.safeParse(text);
     setError(checked.error?.issues[0]);
     if (!checked.success) return;
     onSend(checked.data, mentions.idsIn(checked.data));
@@ -41,6 +41,7 @@ export function Composer({ label, placeholder, onSend, people = [], schema = com
         <TextInput
           {...mentions.input}
           multiline
+          autoFocus={initialText !== ''}
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholder={placeholder}

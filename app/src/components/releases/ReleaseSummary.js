@@ -1,0 +1,48 @@
+import { isPastDue } from '../../../../rules/items';
+import { UPCOMING_STATES } from '../../../../rules/releases';
+import { RELEASE_STATE_LOOKS } from '../../config/workLooks';
+import { formatDay } from '../../utils/format';
+import { localDay } from '../../utils/localDay';
+import { Meta } from '../common/Facts';
+import { Column, Row } from '../common/Layout';
+import { Progress } from '../common/Progress';
+import { NotSentTag, Tag } from '../common/Tag';
+import { Text } from '../common/Text';
+
+/** Version, state, progress and dates, for a card. `variant` is the version's type. */
+export function ReleaseSummary({ release, variant = 'heading' }) {
+  const { version, state, targetDate, releasedAt, progress, doneCount, itemCount } = release;
+  const isLate = UPCOMING_STATES.includes(state) && isPastDue({ dueDate: targetDate }, localDay());
+  const tone = state === 'cancelled' ? 'grey' : progress === 100 ? 'green' : 'blue';
+  return (
+    <Column gap={10}>
+      <Row spread wrap>
+        <Text variant={variant} style={{ flexShrink: 1 }}>
+          {version}
+        </Text>
+        <Row wrap gap={6}>
+          <NotSentTag record={release} />
+          {isLate && <Tag label="Overdue" icon="alarm" tone="rose" />}
+          <Tag {...RELEASE_STATE_LOOKS[state]} />
+        </Row>
+      </Row>
+      <Progress label={`Progress of ${version}`} percent={progress} tone={tone} />
+      <Row>
+        <Column grow>
+          <Row wrap gap={10}>
+            <Meta icon="checkmark-circle-outline">
+              {itemCount > 0 ? `${doneCount} of ${itemCount} done` : 'No items'}
+            </Meta>
+            <Meta icon="calendar-outline">
+              {targetDate ? `Target ${formatDay(targetDate)}` : 'No target date'}
+            </Meta>
+            {state === 'released' && releasedAt && (
+              <Meta icon="rocket-outline">Released {formatDay(releasedAt)}</Meta>
+            )}
+          </Row>
+        </Column>
+        <Text variant="rowTitle">{progress}%</Text>
+      </Row>
+    </Column>
+  );
+}

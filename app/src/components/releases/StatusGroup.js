@@ -1,0 +1,29 @@
+import { ITEM_STATUS_LOOKS } from '../../config/workLooks';
+import { useItems } from '../../hooks/items';
+import { SPACE } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { SectionLabel } from '../common/Card';
+import { Column } from '../common/Layout';
+import { ItemRow } from '../work/ItemRow';
+import { SectionNotLoaded } from '../work/SectionNotLoaded';
+
+const PAGE = 10;
+
+/** A release's items of one status. Nothing if it has none. */
+export function StatusGroup({ release, status }) {
+  const { id: releaseId, projectId, itemsByStatus } = release;
+  const items = useItems({ projectId, releaseId, status: [status], limit: PAGE });
+  const count = items.data && !items.hasMore ? items.data.length : itemsByStatus[status];
+  if (!count) return null;
+  return (
+    <Column gap={SPACE.list} testID={`group-${status}`}>
+      <SectionLabel>
+        {ITEM_STATUS_LOOKS[status].label} · {count}
+      </SectionLabel>
+      {items.data?.map((item) => <ItemRow key={item.id} item={item} />) ?? (
+        <SectionNotLoaded query={items} />
+      )}
+      {items.hasMore && <Button kind="plain" small label="Show more" onPress={items.loadMore} />}
+    </Column>
+  );
+}

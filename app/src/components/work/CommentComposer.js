@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { addComment, editComment, useTeammates } from '../../hooks/comments';
+import { Button } from '../common/Button';
+import { SectionLabel } from '../common/Card';
+import { Composer } from '../common/Composer';
+
+/** Adds a comment, or changes the one in `editing`. A half-written one waits meanwhile. */
+export function CommentComposer({ item, editing, onEdited, onAdded }) {
+  const people = useTeammates();
+  const cancel = <Button kind="plain" small label="Cancel" onPress={onEdited} />;
+  return (
+    <>
+      {editing && (
+        <View key={editing.id}>
+          <SectionLabel action={cancel}>Editing your comment</SectionLabel>
+          <Composer
+            label="Your comment"
+            initialText={editing.body}
+            people={people}
+            onSend={(body) => {
+              editComment(editing, body);
+              onEdited();
+            }}
+          />
+        </View>
+      )}
+      <View style={editing && { display: 'none' }}>
+        <Composer
+          label="Comment"
+          placeholder={people.length > 0 ? 'Comment, or @mention' : 'Add a comment'}
+          people={people}
+          onSend={(body, mentions) => addComment(item, body, mentions).then(onAdded)}
+        />
+      </View>
+    </>
+  );
+}

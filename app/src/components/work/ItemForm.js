@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { id } from '../../../../rules/fields';
+import { fitToType, isPastDue, PAST_DUE_DATE, wholeItem } from '../../../../rules/items';
+import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
+import { useLabels } from '../../hooks/items';
+import { useRulesForm } from '../../hooks/useRulesForm';
+import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
+import { localDay } from '../../utils/localDay';
+import { optionsOf } from '../../utils/options';
+import { AiAssist } from '../ai/AiAssist';
+import { Button } from '../common/Button';
+import { SegmentedField } from '../common/ChoiceFields';
+import { FormField } from '../common/Fields';
+import { StackScreen } from '../common/Screen';
+import { ItemFields } from './ItemFields';
+import { ProjectField } from './ProjectField';
+
+const existingItem = wholeItem.extend({ projectId: id() });
+const unsavedItem = existingItem.refine((item) => !isPastDue(item, localDay()), {
+  path: ['dueDate'],
+  error: PAST_DUE_DATE,
+});
+
+/**
+ * The whole screen for an item's fields, which begins with `item` and ignores later changes to it.
+ * `onSave(values, start)` queues the write. `pinned(submit)` may add to the footer, where
+ * `submit(save)` is a press handler that saves in another way.
+ */
+export function ItemForm({ title, item, saveLabel = 'Save', onSave, pinned }) {
+  const [start] = useState(item);
+  const isNew = !start.id;
+  const form = useRulesForm(isNew ? unsavedItem : existingItem, {
+    ...start,
+    labels: start.labels.join(', '),
+  });
+  const projectId = useWatch({ control: form.control, name: 'projectId' });
+  const labels = useLabels(projectId);
+  const saveAndLeave = useSaveAndLeave(form);
+  const submit = (save) => saveAndLeave((values) => save(fitToType(values), start));
+
+  function applyDraft(draft) {
+    const drafted = { ...draft, labels: draft.labels.join(', '), aiDrafted: true };
+    for (const [name, value] of Object.entries(drafted)) {
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  function moveToProject(chosenId) {
+    form.setValue('projectId', chosenId);
+    form.setValue('releaseId', null);
+  }
+
+  // The assistant leads a blank form, and follows one that is filled in already.
+  const isBlank = isNew && !start.alertId;
+  const assist = <AiAssist kind="item" labels={labels} onDraft={applyDraft} />;
+  const footer = (
+    <>
+      {pinned?.(submit)}
+      <Button label={saveLabel} onPress={submit(onSave)} />
+    </>
+  );
+  return (
+    <StackScreen title={title} footer={footer}>
+      {!start.alertId && (
+        <FormField
+          form={form}
+          name="type"
+          as={SegmentedField}
+          label="Type"
+          options={optionsOf(ITEM_TYPE_LOOKS)}
+        />
+      )}
+      {isBlank && <ProjectField value={projectId} onChange={moveToProject} />}
+      {isBlank && assist}
+      <ItemFields form={form} start={start} labels={labels} />
+      {!isBlank && assist}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { BLANK_ITEM, bugFromAlert, ITEM_TYPES } from '../../../../rules/items';
+import { LENGTHS } from '../../../../rules/limits';
+import { cut } from '../../../../rules/text';
+import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
+import { StackScreen } from '../../components/common/Screen';
+import { NotLoaded } from '../../components/common/States';
+import { ItemForm } from '../../components/work/ItemForm';
+import { WithProject } from '../../components/work/WithProject';
+import { useAlert } from '../../hooks/alerts';
+import { addComment } from '../../hooks/comments';
+import { createItem, editItem, typedTextOf, useItem, useLinkedBug } from '../../hooks/items';
+import { showToast } from '../../services/toast';
+
+const Waiting = ({ title, ...notLoaded }) => (
+  <StackScreen title={title}>
+    <NotLoaded {...notLoaded} />
+  </StackScreen>
+);
+
+function ExistingItem({ id }) {
+  const query = useItem(id);
+  if (!query.data) return <Waiting title="Edit" query={query} what="This item" />;
+  return (
+    <ItemForm
+      title={`Edit ${query.data.type}`}
+      item={query.data}
+      onSave={(values, start) => editItem(start, values)}
+    />
+  );
+}
+
+function NewItem({ type, projectId: wantedId, releaseId = null, open }) {
+  async function save(values) {
+    const id = await createItem(values);
+    showToast(`Added “${cut(values.title, 40)}”`, { label: 'Open', onPress: () => open(id) });
+  }
+  const blank = { ...BLANK_ITEM, ...(ITEM_TYPES.includes(type) && { type }), releaseId };
+  return (
+    <WithProject title="New item" wantedId={wantedId}>
+      {(projectId) => <ItemForm title="New item" item={{ ...blank, projectId }} onSave={save} />}
+    </WithProject>
+  );
+}
+
+function BugFromAlert({ alertId, open }) {
+  const query = useAlert(alertId);
+  const alert = query.data;
+  // Set while the form is open if someone else gets there first.
+  const linkedBug = useLinkedBug(alert);
+  if (!alert) return <Waiting title="New bug" query={query} what="This alert" />;
+
+  const isTaken = Boolean(alert.linkedItemId);
+  const comment = (values) => addComment(linkedBug, cut(typedTextOf(values), LENGTHS.comment.max));
+  const showRival = (submit) =>
+    isTaken &&
+    linkedBug && (
+      <>
+        <Notice action={{ label: 'Open the linked bug', onPress: () => open(linkedBug.id) }}>
+          This alert already has a bug: “{linkedBug.title}”. Your text is kept.
+        </Notice>
+        <Button kind="secondary" label="Add my text as a comment" onPress={submit(comment)} />
+      </>
+    );
+  return (
+    <ItemForm
+      title="New bug"
+      item={{ ...bugFromAlert(alert), projectId: alert.projectId, alertId }}
+      saveLabel={isTaken ? 'Save as a separate bug' : 'Save'}
+      onSave={(values) => createItem({ ...values, alertId: isTaken ? null : alertId })}
+      pinned={showRival}
+    />
+  );
+}
+
+/** Takes `{id}`, or `{alertId}`, or any of `{type, projectId, releaseId}` for a new item. */
+export function ItemEditScreen({ navigation, route: { params = {} } }) {
+  const open = (id) => navigation.navigate('ItemDetail', { id });
+  if (params.id) return <ExistingItem id={params.id} />;
+  if (params.alertId) return <BugFromAlert alertId={params.alertId} open={open} />;
+  return <NewItem {...params} open={open} />;
+}
