@@ -1,8 +1,20 @@
 import { INGEST, LENGTHS } from '../../rules/limits.js';
-import { cut, oneLine, storable } from '../../rules/text.js';
+import { cut, oneLine } from '../../rules/text.js';
 import { sha256 } from '../core/tokens.js';
-import { deriveFingerprint, FINGERPRINT_VERSION } from './fingerprint.js';
+import {
+  cleanBreadcrumbs,
+  cleanExceptions,
+  cleanLinks,
+  cleanPayload,
+  cleanRequest,
+  cleanUser,
+} from './details.js';
+import { fingerprintOf } from './fingerprint.js';
 import { packEvent } from './packing.js';
+import { asText, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
+import { scrubText } from './scrub/text.js';
+import { parseStack } from './stacks/parseStack.js';
+import { readTime } from './values.js';
 
 const SEVERITY_NAMES = new Map([
   ['fatal', 'critical'],
@@ -14,15 +26,38 @@ const SEVERITY_NAMES = new Map([
   ['debug', 'info'],
 ]);
 
-const asText = (value) =>
-  storable(typeof value === 'object' && value ? JSON.stringify(value) : String(value ?? ''));
-const asLine = (value, max) => cut(oneLine(asText(value)), max) || null;
+// ASP.NET says "Production" where everything else says "production".
+const USUAL_ENVIRONMENT =
+  /^(?:prod(?:uction)?|stag(?:e|ing)|dev(?:elopment)?|test(?:ing)?|qa|local)$/i;
+const UUID = /^[\da-f]{8}(?:-?[\da-f]{4}){3}-?[\da-f]{12}$/i;
+
+function cleanEnvironment(value) {
+  const name = cleanLine(value, LENGTHS.environment.max) ?? 'production';
+  return USUAL_ENVIRONMENT.test(name) ? name.toLowerCase() : name;
+}
+
+/** What a repeat is known by. A UUID is the same with or without hyphens, in either case. */
+function eventKey(value) {
+  const id = asText(value).trim();
+  if (UUID.test(id)) return id.replaceAll('-', '').toLowerCase();
+  return id ? sha256(id).slice(0, 32) : null;
+}
+
+/** For an event with no message: what was thrown, or else where. */
+function describeThrown(exceptions, stack) {
+  const [thrown] = exceptions.length === 0 && stack ? parseStack(stack) : exceptions;
+  const heading = [thrown?.type, thrown?.value].filter(Boolean).join(': ');
+  const top = thrown?.frames.find((frame) => frame.inApp) ?? thrown?.frames[0];
+  return heading || top?.function || top?.file || stack?.split('\n', 1)[0];
+}
 
 /**
- * Turns what any source read into the one kind of event that ingest stores.
+ * Turns what any source read into the one kind of event that ingest stores. Any field may hold
+ * anything: it is repaired, scrubbed and cut to the limits.
  *
- * A draft may hold `message`, `title`, `severity`, `fingerprint`, `environment`, `release`,
- * `timestamp`, `eventId`, `tags`, `stack` (text), `payload`, and:
+ * A draft may hold `message`, `title`, `severity`, `fingerprint` (text or a list), `environment`,
+ * `release`, `timestamp`, `eventId`, `tags`, `stack` (text), `payload`, and:
+ * - `template`: what to group by in place of the message;
  * - `exceptions`: `[{type, value, frames}]`, the thrown one first and then its causes. A frame is
  *   `{function, file, line, column, inApp, code, before, after}`, innermost first;
  * - `breadcrumbs`: `[{timestamp, category, level, message, data}]`, oldest first;
@@ -31,41 +66,49 @@ const asLine = (value, max) => cut(oneLine(asText(value)), max) || null;
  */
 export function prepareEvent(draft, { source, receivedAt }) {
   const statedSeverity = SEVERITY_NAMES.get(asText(draft.severity).trim().toLowerCase());
-  const message = cut(asText(draft.message), INGEST.messageLength);
-  const timestamp = new Date(draft.timestamp ?? NaN).getTime() || null;
+  const timestamp = readTime(draft.timestamp);
+  const stack = cleanText(draft.stack, INGEST.stackLength);
+  const exceptions = cleanExceptions(draft.exceptions);
+  const givenTitle = cleanLine(draft.title, LENGTHS.title.max);
+  const message =
+    cleanText(draft.message, INGEST.messageLength) ??
+    givenTitle ??
+    cleanText(describeThrown(exceptions, stack), INGEST.messageLength) ??
+    '';
   const record = {
-    eventId: asLine(draft.eventId, INGEST.tagLength),
-    title: asLine(draft.title || message, LENGTHS.title.max) ?? 'Unknown error',
+    eventId: cleanLine(draft.eventId, INGEST.tagLength),
+    title: givenTitle ?? (cut(oneLine(message), LENGTHS.title.max) || 'Unknown error'),
     message,
     severity: statedSeverity ?? 'error',
-    environment: asLine(draft.environment, LENGTHS.environment.max) ?? 'production',
-    release: asLine(draft.release, INGEST.releaseLength),
+    environment: cleanEnvironment(draft.environment),
+    release: cleanLine(draft.release, INGEST.releaseLength),
     timestamp: timestamp && new Date(timestamp).toISOString(),
-    stack: cut(asText(draft.stack), INGEST.stackLength) || null,
-    exceptions: draft.exceptions ?? [],
-    breadcrumbs: draft.breadcrumbs ?? [],
-    request: draft.request ?? null,
-    user: draft.user ?? null,
-    links: draft.links ?? [],
-    tags: draft.tags ?? {},
-    payload: draft.payload ?? {},
+    stack,
+    exceptions,
+    breadcrumbs: cleanBreadcrumbs(draft.breadcrumbs),
+    request: cleanRequest(draft.request),
+    user: cleanUser(draft.user),
+    links: cleanLinks(draft.links),
+    tags: cleanTags(draft.tags),
+    payload: cleanPayload(draft.payload),
   };
-  const supplied = asText(draft.fingerprint);
-  const fingerprint = supplied || deriveFingerprint(record);
+  const template = cleanText(draft.template, INGEST.messageLength);
+  const { fingerprint, version } = fingerprintOf(record, draft.fingerprint, template);
   return {
     source,
     receivedAt,
     timestamp,
-    eventId: record.eventId,
+    eventId: eventKey(draft.eventId),
     title: record.title,
     message,
     severity: record.severity,
     statesSeverity: Boolean(statedSeverity),
     environment: record.environment,
     release: record.release,
-    component: asLine(record.tags.component, INGEST.tagLength),
-    fingerprint,
-    fingerprintVersion: supplied ? 0 : FINGERPRINT_VERSION,
+    component: record.tags.component || null,
+    // This copy is only shown. The group key is made from the fingerprint as it came.
+    fingerprint: makeStorable(cut(scrubText(fingerprint), INGEST.stackLength)),
+    fingerprintVersion: version,
     groupKey: sha256(`${record.environment}\n${fingerprint}`).slice(0, 32),
     body: packEvent(record),
   };

@@ -1,15 +1,82 @@
+import { INGEST } from '../../rules/limits.js';
 import { sha256 } from '../core/tokens.js';
+import { asText } from './repair.js';
+import { parseStack } from './stacks/parseStack.js';
 
-export const FINGERPRINT_VERSION = 1;
+/** Raise it with any change that would give an event another derived fingerprint. */
+const FINGERPRINT_VERSION = 1;
 
 const TOP_FRAMES = 3;
+const DEFAULT_MARKER = /^\{\{ ?default ?\}\}$/;
 
-/** What makes two events the same problem, when their sender does not say. */
-export function deriveFingerprint({ message, exceptions }) {
-  const [thrown] = exceptions;
-  const frames = (thrown?.frames ?? []).filter((frame) => frame.inApp).slice(0, TOP_FRAMES);
-  const masked = message.replace(/\w*\d\w*/g, '#');
-  return sha256(
-    JSON.stringify([thrown?.type, masked, frames.map((frame) => frame.function)]),
-  ).slice(0, 32);
+const UUID = /\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/gi;
+const EMAIL = /(?<![\w.+-])[\w.+-]+@[\w-]+\.[\w.-]*\w/g;
+const IPV6 = /(?<![\w:])(?=[\da-f:]{0,30}\d)[\da-f]{0,4}(?::[\da-f]{0,4}){2,7}(?![\w:])/gi;
+const WORD_WITH_DIGIT = /(?<![a-z\d])[a-z]*\d[a-z\d]*/gi;
+const DAY_OR_MONTH =
+  /\b(?:Mon|Tues?|Wed(?:nes)?|Thu(?:rs)?|Fri|Sat(?:ur)?|Sun)(?:day)?\b|\b(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)(?:r?uary|ch|il|e|y|ust|(?:t?em|o)?ber)?(?= +#)|(?<=# )[AP]M\b/g;
+const RUN_OF_MASKS = /-?#(?:[-:.,/+_ ]{0,2}#)*/g;
+
+/** `shard12` keeps its word, while `3fa9c1` and `9xQ2` are ids through and through. */
+function maskWord(word) {
+  const name = /^([a-z]+)\d+$/i.exec(word)?.[1];
+  const isId = !name || /^[a-f]+$/i.test(name) || /[a-z][A-Z].*[A-Z]/.test(name);
+  return isId ? '#' : `${name}#`;
+}
+
+/** Hides what differs between occurrences of one problem: numbers, ids, times and addresses. */
+function mask(original) {
+  let text = original;
+  if (text.includes('@')) text = text.replace(EMAIL, '#');
+  if (/\d/.test(text)) {
+    text = text.replace(UUID, '#').replace(IPV6, '#').replace(WORD_WITH_DIGIT, maskWord);
+    text = text.replace(DAY_OR_MONTH, '#').replace(RUN_OF_MASKS, '#');
+  }
+  // Where a long message was cut depends on how long its numbers were.
+  return text.replace(/\s+/g, ' ').slice(0, INGEST.messageLength / 2);
+}
+
+/** Browsers disagree about `Cart.total` and `total/<`, and minifiers rename at every build. */
+function functionName(name) {
+  const bare = name.replace(/ \[as .*|[/<]+$/, '');
+  const last = bare.slice(bare.lastIndexOf('.') + 1);
+  return last.length <= 2 || last === '<anonymous>' ? '' : mask(last);
+}
+
+/** The file's own name: no folder, query, extension or bundle hash. */
+function fileName(path) {
+  const [name] = path.split(/[?#]/)[0].split(/[/\\]/).at(-1).split('.');
+  const isHash = (part) => /\d|[A-Z].*[A-Z]/.test(part);
+  return mask(name.replace(/-(?:[\w-]{8}|[\da-f]{6,})$/, (part) => (isHash(part) ? '' : part)));
+}
+
+const isNative = ({ file }) => file === '[native code]' || file === '<anonymous>';
+
+function topFrames(frames) {
+  const inApp = frames.filter((frame) => frame.inApp && !isNative(frame));
+  return (inApp.length > 0 ? inApp : frames.filter((frame) => !isNative(frame)))
+    .slice(0, TOP_FRAMES)
+    .map((frame) => `${fileName(frame.file ?? '')} ${functionName(frame.function ?? '')}`);
+}
+
+function derive({ message, stack, exceptions }, template) {
+  const [thrown] = exceptions.length === 0 && stack ? parseStack(stack, TOP_FRAMES) : exceptions;
+  const parts = [mask(thrown?.type ?? ''), mask(template ?? message)];
+  return sha256([...parts, ...topFrames(thrown?.frames ?? [])].join('\n')).slice(0, 32);
+}
+
+/**
+ * What makes two events the same problem, as `{fingerprint, version}`. What the sender `supplied`
+ * is used exactly, with version 0. In a list, `{{ default }}` stands for the derived fingerprint.
+ */
+export function fingerprintOf(record, supplied, template) {
+  const given = (Array.isArray(supplied) ? supplied : [supplied]).map(asText);
+  const parts = given.some((part) => part.trim()) ? given : ['{{ default }}'];
+  const isDerived = parts.some((part) => DEFAULT_MARKER.test(part));
+  const derived = isDerived && derive(record, template);
+  const filled = parts.map((part) => (DEFAULT_MARKER.test(part) ? derived : part));
+  return {
+    fingerprint: filled.length === 1 ? filled[0] : JSON.stringify(filled),
+    version: isDerived ? FINGERPRINT_VERSION : 0,
+  };
 }

@@ -1,27 +1,48 @@
 import { invalid } from '../core/errors.js';
+import { remembering } from './remembering.js';
+import { isBlank, isRecord, parseJson } from './values.js';
 
-/** Reads the body of `POST /ingest` as a draft event. */
+const FIELDS = new Map([
+  ...['message', 'title', 'severity', 'fingerprint', 'environment', 'stack', 'release']
+    .concat('timestamp', 'eventId', 'tags', 'payload')
+    .map((field) => [field.toLowerCase(), field]),
+  ['level', 'severity'],
+  ['env', 'environment'],
+  ['stacktrace', 'stack'],
+]);
+
+/** `Message` and `event_id` are what other languages make of these names. */
+const fieldOf = remembering((key) => FIELDS.get(key.toLowerCase().replace(/[\s_-]/g, '')) ?? null);
+
+function withExtras(payload, extras) {
+  if (extras.length === 0) return payload;
+  const given = isRecord(payload) ? payload : { value: payload ?? undefined };
+  return { ...Object.fromEntries(extras), ...given };
+}
+
+const isListOfLines = (value) =>
+  Array.isArray(value) && value.every((line) => typeof line === 'string');
+
+/** Reads the body of `POST /ingest` as a draft event. Unknown fields join its payload. */
 export function readJsonEvent(bytes) {
-  let body;
-  try {
-    body = JSON.parse(new TextDecoder().decode(bytes));
-  } catch {
-    throw invalid('The body must be JSON, such as {"message": "Payment failed"}');
+  const body = parseJson(bytes);
+  if (!isRecord(body)) {
+    throw invalid(
+      'The body must be one JSON object in UTF-8, such as {"message": "Payment failed"}',
+    );
   }
-  if (!body?.message) throw invalid('An event needs a "message"');
-  const { message, title, severity, fingerprint, environment, stack, release } = body;
-  const { timestamp, eventId, tags, payload } = body;
-  return {
-    message,
-    title,
-    severity,
-    fingerprint,
-    environment,
-    stack,
-    release,
-    timestamp,
-    eventId,
-    tags,
-    payload,
-  };
+  const draft = {};
+  const extras = [];
+  for (const key of Object.keys(body)) {
+    const field = fieldOf(key);
+    const isOutranked = field && key !== field && !isBlank(draft[field] ?? body[field]);
+    if (!field || isOutranked) extras.push([key, body[key]]);
+    else if (!isBlank(body[key])) draft[field] = body[key];
+  }
+  if (isListOfLines(draft.stack)) draft.stack = draft.stack.join('\n');
+  if ([draft.message, draft.title, draft.stack].every(isBlank)) {
+    throw invalid('An event needs a "message"');
+  }
+  draft.payload = withExtras(draft.payload, extras);
+  return draft;
 }

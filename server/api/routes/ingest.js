@@ -1,40 +1,62 @@
+import * as z from 'zod';
 import { INGEST } from '../../../rules/limits.js';
-import { bearerToken } from '../../core/tokens.js';
-import { ingestKey } from '../../services/access/rules.js';
+import { autoPoint } from '../../../rules/metrics.js';
+import { SEVERITIES } from '../../../rules/severity.js';
+import { transactAsSender } from '../../services/ingest/keys.js';
+import { pointView, saveAutoPoint } from '../../services/metrics/points.js';
+import { pageOf, wholeList } from '../../services/views.js';
 import { prepareEvent } from '../../sources/event.js';
 import { readJsonEvent } from '../../sources/json.js';
-import { readEnvelope } from '../../sources/sentry/envelope.js';
-import { readSentryEvent } from '../../sources/sentry/event.js';
+import { readMetricPoints } from '../../sources/metrics.js';
 import { readBody } from '../plumbing/body.js';
+import { sourceRoute } from '../plumbing/sourceRoute.js';
 
-const submit = (ctx, sender, source, draft) =>
-  ctx.ingest.submit(sender, prepareEvent(draft, { source, receivedAt: ctx.clock.now() }));
+// For /openapi.json only. A field of another shape is repaired, not refused.
+const usualEvent = z
+  .object({
+    title: z.string(),
+    severity: z.enum(SEVERITIES),
+    fingerprint: z.union([z.string(), z.array(z.string())]),
+    environment: z.string(),
+    stack: z.string(),
+    release: z.string(),
+    timestamp: z.iso.datetime({ offset: true }),
+    eventId: z.string(),
+    tags: z.record(z.string(), z.string()),
+    payload: z.record(z.string(), z.unknown()),
+  })
+  .partial()
+  .extend({ message: z.string() });
 
 export default [
-  {
+  sourceRoute({
     route: 'POST /ingest',
     summary: 'Send an event',
-    access: ingestKey,
-    rawBody: true,
-    async handle(ctx, _call, request) {
-      const sender = await ctx.findSender(bearerToken(request.headers.authorization));
+    body: usualEvent,
+    async receive(ctx, sender, request) {
+      ctx.ingest.admit(sender);
       const draft = readJsonEvent(await readBody(request, INGEST.eventBytes));
-      return { alertId: await submit(ctx, sender, 'api', draft) };
+      draft.eventId ??= request.headers['idempotency-key'];
+      const event = prepareEvent(draft, { source: 'api', receivedAt: ctx.clock.now() });
+      return { alertId: await ctx.ingest.submit(sender, event) };
     },
-  },
-  {
-    route: 'POST /api/:number/envelope/',
-    summary: 'Send a Sentry envelope',
-    access: ingestKey,
-    rawBody: true,
-    async handle(ctx, { query }, request) {
-      const sender = await ctx.findSender(query.sentry_key);
-      const { header, items } = readEnvelope(await readBody(request, INGEST.requestBytes));
-      const drafts = items
-        .filter((item) => item.header.type === 'event')
-        .map((item) => readSentryEvent(JSON.parse(item.payload)));
-      await Promise.all(drafts.map((draft) => submit(ctx, sender, 'sentry', draft)));
-      return { id: header.event_id };
+  }),
+  sourceRoute({
+    route: 'POST /ingest/metrics',
+    summary: "Send a metric's value for a day, or a list of them",
+    body: z.union([autoPoint, z.array(autoPoint)]),
+    reply: pageOf(pointView),
+    async receive(ctx, sender, request) {
+      const points = readMetricPoints(await readBody(request, INGEST.eventBytes));
+      ctx.ingest.admit(sender, points.length, 'metric');
+      const { workspaceId, projectId } = sender;
+      return transactAsSender(ctx, sender, async (tx) => {
+        const saved = [];
+        for (const point of points) {
+          saved.push(await saveAutoPoint(tx, { ...point, workspaceId, projectId }));
+        }
+        return wholeList(saved);
+      });
     },
-  },
+  }),
 ];

@@ -1,6 +1,7 @@
 import { dayOf } from '../../../rules/days.js';
 import { floorTo, QUARTER_HOUR } from '../../../rules/time.js';
 import { insertRows } from '../../db/insertRows.js';
+import { timeZoneOf } from '../metrics/calendar.js';
 import { addDuration, mergeHistograms } from './histogram.js';
 
 async function isFirstReportOfCrash({ db, clock }, projectId, sessionHash) {
@@ -36,11 +37,7 @@ async function tallyByDay(tx, projectId, timeZone, samples) {
  * `{at, sessions, crashes}`, with a `sessionHash` if it is one session's crash.
  */
 export async function storeHealth(tx, project, samples) {
-  const { timeZone } = await tx.db
-    .selectFrom('workspaces')
-    .select('timeZone')
-    .where('id', '=', project.workspaceId)
-    .executeTakeFirstOrThrow();
+  const timeZone = await timeZoneOf(tx, project.workspaceId);
   const tallies = await tallyByDay(tx, project.id, timeZone, samples);
   if (tallies.size === 0) return;
 

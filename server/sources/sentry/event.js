@@ -1,30 +1,106 @@
-const readFrame = (frame) => ({
-  function: frame.function,
-  file: frame.filename,
-  line: frame.lineno,
-  column: frame.colno,
-  inApp: frame.in_app,
-  code: frame.context_line,
-  before: frame.pre_context,
-  after: frame.post_context,
-});
+import { asText, tagPairs } from '../repair.js';
+import { asRecord, firstText, isRecord } from '../values.js';
+import { readExceptions, valuesOf } from './exceptions.js';
+import { readLogged } from './message.js';
 
-/** Reads a Sentry error event as a draft event. Sentry lists causes and frames oldest first. */
-export function readSentryEvent(event) {
-  const exceptions = (event.exception?.values ?? []).toReversed().map((exception) => ({
-    type: exception.type,
-    value: exception.value,
-    frames: (exception.stacktrace?.frames ?? []).toReversed().map(readFrame),
-  }));
-  const [thrown] = exceptions;
+// Spellings that Sentry reads beside the usual ones. The numbers are Python's logging levels.
+const LEVELS = new Map([
+  ['log', 'info'],
+  ['10', 'debug'],
+  ['20', 'info'],
+  ['30', 'warning'],
+  ['40', 'error'],
+  ['50', 'fatal'],
+]);
+
+function describeContext(context) {
+  const { name, version } = asRecord(context);
+  return firstText(name) && `${name} ${asText(version)}`;
+}
+
+/** What Sentry shows as tags. The sender's own come last, and so win. */
+function readTags(event, handled) {
+  const { runtime, os, browser } = asRecord(event.contexts);
+  return [
+    ['server_name', event.server_name],
+    ['transaction', event.transaction],
+    ['logger', event.logger],
+    ['dist', event.dist],
+    ['handled', handled],
+    ['runtime', describeContext(runtime)],
+    ['os', describeContext(os)],
+    ['browser', describeContext(browser)],
+    ...tagPairs(event.tags),
+  ];
+}
+
+const fromPairs = (value) =>
+  Array.isArray(value)
+    ? Object.fromEntries(value.filter((pair) => Array.isArray(pair) && typeof pair[0] === 'string'))
+    : value;
+
+/** Cookies are left behind: every one of them would be scrubbed. */
+const readRequest = (request) =>
+  isRecord(request) && {
+    method: request.method,
+    url: request.url,
+    headers: fromPairs(request.headers),
+    query: fromPairs(request.query_string),
+    data: request.data,
+  };
+
+/** Fills in the variables, such as `{{ transaction }}`, that Sentry allows in a fingerprint. */
+function readFingerprint(event, { type, value, frames = [] }, message) {
+  if (!Array.isArray(event.fingerprint)) return event.fingerprint;
+  const top = frames.find((frame) => frame.inApp) ?? frames[0];
+  const variables = new Map([
+    ['type', type],
+    ['error.type', type],
+    ['value', value],
+    ['error.value', value],
+    ['function', top?.function],
+    ['stack.function', top?.function],
+    ['message', message],
+    ['transaction', event.transaction],
+    ['level', event.level],
+    ['logger', event.logger],
+    ...tagPairs(event.tags).map(([key, tag]) => [`tags.${asText(key)}`, tag]),
+  ]);
+  return event.fingerprint.map((part) => {
+    const name = typeof part === 'string' && /^\{\{ ?([\w.-]+) ?\}\}$/.exec(part)?.[1];
+    const filling = variables.get(name);
+    // Each only once, so that a fingerprint cannot outgrow its event.
+    variables.delete(name);
+    return filling ?? part;
+  });
+}
+
+/** Reads a Sentry error event as a draft event. */
+export function readSentryEvent(event, envelopeHeader = {}) {
+  const { exceptions, handled } = readExceptions(event);
+  const thrown = exceptions[0] ?? {};
+  const logged = readLogged(event);
+  const type = asText(thrown.type).trim();
+  const value = asText(thrown.value).trim();
+  // Node gives a plain message a made-up exception with no type, to carry the caller's stack.
+  const heading = type ? [type, value].filter(Boolean).join(': ') : (logged.text ?? value);
+  const isLoggedApart = type && logged.text && !heading.includes(logged.text);
+  const user = asRecord(event.user);
   return {
-    eventId: event.event_id,
-    message: thrown ? [thrown.type, thrown.value].filter(Boolean).join(': ') : event.message,
-    severity: event.level,
+    eventId: firstText(event.event_id, envelopeHeader.event_id),
+    title: heading,
+    message: isLoggedApart ? `${heading}\n\n${logged.text}` : heading,
+    template: type ? heading : logged.template,
+    severity: LEVELS.get(asText(event.level).toLowerCase()) ?? event.level,
+    fingerprint: readFingerprint(event, thrown, heading),
     environment: event.environment,
     release: event.release,
-    timestamp: event.timestamp * 1000,
-    tags: event.tags,
+    timestamp: event.timestamp,
+    tags: readTags(event, handled),
     exceptions,
+    breadcrumbs: event.breadcrumbs && valuesOf(event.breadcrumbs),
+    request: readRequest(event.request),
+    user: { id: user.id, email: user.email, username: user.username, ip: user.ip_address },
+    payload: { extra: event.extra, contexts: event.contexts, sdk: describeContext(event.sdk) },
   };
 }

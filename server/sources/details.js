@@ -1,0 +1,105 @@
+import { INGEST } from '../../rules/limits.js';
+import { cut } from '../../rules/text.js';
+import { asText, cleanData, cleanLine, cleanText, makeStorable } from './repair.js';
+import { scrubCode } from './scrub/text.js';
+import { isRecord, readTime, recordsIn } from './values.js';
+
+// The structured parts of an event, each repaired into the shape that the app renders.
+
+const CONTEXT_LINES = 5;
+const LINE_LENGTH = 500;
+const URL_LENGTH = 2000;
+const MAX_LINKS = 10;
+
+const shortLine = (value) => cleanLine(value, LINE_LENGTH);
+const codeLine = (value) => makeStorable(cut(scrubCode(asText(value)), LINE_LENGTH));
+const codeLines = (lines, start, end) =>
+  Array.isArray(lines) ? lines.slice(start, end).map(codeLine) : [];
+
+function position(value) {
+  const number = typeof value === 'string' ? Number(value) : value;
+  return Number.isSafeInteger(number) && number > 0 ? number : null;
+}
+
+const cleanFrame = (frame) => ({
+  function: shortLine(frame.function),
+  file: shortLine(frame.file),
+  line: position(frame.line),
+  column: position(frame.column),
+  inApp: frame.inApp === true,
+  code: typeof frame.code === 'string' ? codeLine(frame.code) : null,
+  before: codeLines(frame.before, -CONTEXT_LINES),
+  after: codeLines(frame.after, 0, CONTEXT_LINES),
+});
+
+function cleanFrames(given) {
+  const frames = recordsIn(given);
+  if (frames.length <= INGEST.frames) return frames.map(cleanFrame);
+  const kept = frames.slice(0, INGEST.frames - 1);
+  return [...kept, { function: `… ${frames.length - kept.length} more frames` }].map(cleanFrame);
+}
+
+export const cleanExceptions = (exceptions) =>
+  recordsIn(exceptions)
+    .slice(0, INGEST.exceptions)
+    .map(({ type, value, frames }) => ({
+      type: shortLine(type),
+      value: cleanText(value, INGEST.messageLength),
+      frames: cleanFrames(frames),
+    }));
+
+function isoTime(value) {
+  const time = readTime(value);
+  return time && new Date(time).toISOString();
+}
+
+export const cleanBreadcrumbs = (breadcrumbs) =>
+  recordsIn(breadcrumbs)
+    .slice(-INGEST.breadcrumbs)
+    .map(({ timestamp, category, level, message, data }) => ({
+      timestamp: isoTime(timestamp),
+      category: shortLine(category),
+      level: shortLine(level),
+      message: cleanText(message, INGEST.messageLength),
+      data: isRecord(data) ? cleanData(data) : null,
+    }));
+
+const unlessEmpty = (record) =>
+  Object.values(record).some((value) => value !== null) ? record : null;
+
+export function cleanRequest(request) {
+  if (!isRecord(request)) return null;
+  return unlessEmpty({
+    method: shortLine(request.method),
+    url: cleanLine(request.url, URL_LENGTH),
+    headers: isRecord(request.headers) ? cleanData(request.headers) : null,
+    query: cleanData(request.query) || null,
+    data: cleanData(request.data) ?? null,
+  });
+}
+
+export function cleanUser(user) {
+  if (!isRecord(user)) return null;
+  const { id, email, username, ip } = user;
+  return unlessEmpty({
+    id: shortLine(id),
+    email: shortLine(email),
+    username: shortLine(username),
+    ip: shortLine(ip),
+  });
+}
+
+/** Only web addresses, since a tap opens them. */
+export const cleanLinks = (links) =>
+  recordsIn(links)
+    .slice(0, MAX_LINKS)
+    .map(({ label, url }) => ({
+      label: shortLine(label) ?? 'Source',
+      url: cleanLine(url, INGEST.messageLength),
+    }))
+    .filter(({ url }) => /^https?:\/\//i.test(url));
+
+export function cleanPayload(payload) {
+  if (payload === undefined || payload === null || payload === '') return {};
+  return cleanData(isRecord(payload) ? payload : { value: payload });
+}

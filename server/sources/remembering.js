@@ -1,0 +1,22 @@
+const MAX_ENTRIES = 5000;
+const MAX_LENGTH = 200;
+
+/**
+ * Remembers what a pure function makes of short texts. A plain map that is emptied when full,
+ * since it is asked hundreds of times an event and an LRU's bookkeeping would cost what it saves.
+ */
+export function remembering(compute) {
+  const known = new Map();
+  return (text) => {
+    if (text.length > MAX_LENGTH) return compute(text);
+    let result = known.get(text);
+    if (result === undefined) {
+      // A copy, as a slice of an event would keep the whole event in memory.
+      const copy = structuredClone(text);
+      result = compute(copy);
+      if (known.size >= MAX_ENTRIES) known.clear();
+      known.set(copy, result);
+    }
+    return result;
+  };
+}

@@ -1,0 +1,102 @@
+import { INGEST } from '../../rules/limits.js';
+import { CUT_MARK, cut, oneLine, storable } from '../../rules/text.js';
+import { remembering } from './remembering.js';
+import { isSecretKey } from './scrub/keys.js';
+import { FILTERED, scrubText } from './scrub/text.js';
+import { isBlank, isRecord } from './values.js';
+
+// Whatever a sender wrote passes through here once, and comes out scrubbed, storable and within
+// the limits. Scrubbing comes before cutting, since half a secret would not be recognised.
+
+const SMALLEST_CARD_NUMBER = 1e12;
+
+export const makeStorable = (text) =>
+  text.includes('\0') || !text.isWellFormed() ? storable(text) : text;
+
+const cleanString = (text, max) => makeStorable(cut(scrubText(text), max));
+
+const couldBeSecret = (value) => value !== null && value !== '' && typeof value !== 'boolean';
+
+/** A key's clean `name`, and whether it `isSecret`. The same few keys come in every event. */
+const judgeKey = remembering((key) => {
+  // Assigning to this one name would change the copy's prototype.
+  const name = key === '__proto__' ? '_proto_' : cleanString(key, INGEST.tagLength);
+  return { name, isSecret: isSecretKey(name) };
+});
+
+const isSecretName = (name) =>
+  typeof name === 'string' && /^[\w.-]{1,60}$/.test(name) && judgeKey(name).isSecret;
+
+function cleanList(list, depth) {
+  // Headers and query strings often come as pairs.
+  if (list.length === 2 && isSecretName(list[0])) return [list[0], FILTERED];
+  return list.map((item) => cleanData(item, depth));
+}
+
+function cleanRecord(record, depth) {
+  const cleaned = {};
+  const holdsNamedSecret = 'value' in record && isSecretName(record.name ?? record.key);
+  for (const key of Object.keys(record)) {
+    const value = record[key];
+    if (value === undefined) continue;
+    const { name, isSecret } = judgeKey(key);
+    const isHidden = (isSecret || (holdsNamedSecret && key === 'value')) && couldBeSecret(value);
+    cleaned[name] = isHidden ? FILTERED : cleanData(value, depth);
+  }
+  return cleaned;
+}
+
+/** A clean copy of any JSON value. */
+export function cleanData(value, depth = 0) {
+  if (typeof value === 'string') return cleanString(value, INGEST.messageLength);
+  if (typeof value === 'number' && value >= SMALLEST_CARD_NUMBER) {
+    return scrubText(String(value)) === FILTERED ? FILTERED : value;
+  }
+  if (typeof value !== 'object' || value === null) return value;
+  if (depth >= INGEST.depth) return CUT_MARK;
+  return Array.isArray(value) ? cleanList(value, depth + 1) : cleanRecord(value, depth + 1);
+}
+
+/** Any value as text, not yet scrubbed. A structure becomes JSON. */
+export function asText(value) {
+  if (typeof value === 'string') return value;
+  if (value === undefined || value === null) return '';
+  return typeof value === 'object' ? JSON.stringify(cleanData(value)) : String(value);
+}
+
+/** Null when blank. */
+export const cleanText = (value, max) => cleanString(asText(value).trim(), max) || null;
+
+/** Text of one line. Null when blank. */
+export function cleanLine(value, max) {
+  if (value === undefined || value === null) return null;
+  const text = makeStorable(scrubText(asText(value)));
+  return cut(/[^!-~]/.test(text) ? oneLine(text) : text, max) || null;
+}
+
+function tagPair(tag) {
+  if (Array.isArray(tag)) return tag;
+  if (isRecord(tag)) return [tag.key ?? tag.name, tag.value];
+  const [, key, value = true] = /^([^:=]*)(?:[:=]([^]*))?$/.exec(asText(tag));
+  return [key, value];
+}
+
+export function tagPairs(tags) {
+  if (isRecord(tags)) return Object.entries(tags);
+  if (typeof tags === 'string') return tags.split(',').map(tagPair);
+  return Array.isArray(tags) ? tags.map(tagPair) : [];
+}
+
+/** Tags as a map of text, from a map, pairs, `{key, value}` records or `key:value` text. */
+export function cleanTags(tags) {
+  const pairs = tagPairs(tags).filter(([key, value]) => !isBlank(key) && !isBlank(value));
+  const kept = pairs.length > INGEST.tags ? pairs.slice(0, INGEST.tags - 1) : pairs;
+  const cleaned = {};
+  for (const [key, value] of kept) {
+    const { name, isSecret } = judgeKey(asText(key).trim());
+    const isHidden = isSecret && couldBeSecret(value);
+    cleaned[name] = isHidden ? FILTERED : (cleanLine(value, INGEST.tagLength) ?? '');
+  }
+  if (kept !== pairs) cleaned[CUT_MARK] = `${pairs.length - kept.length} more`;
+  return cleaned;
+}

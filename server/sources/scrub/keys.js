@@ -1,0 +1,22 @@
+const SECRET_WORDS = [
+  '\\w*pass(?:word|wd|phrase)s?|pwd|passcode',
+  '\\w*secrets?|\\w*token|(?:api|access|refresh|auth) tokens',
+  '(?:api|access|private|secret|signing|encryption|ingest|sentry) ?keys?',
+  'authori[sz]ation|credentials?|bearer|jwt|otp|csrf|xsrf',
+  'cookies?|\\w*sess(?:ion)? ?id|session key',
+  'card ?number|cvv|cvc',
+];
+// These have innocent uses inside longer names, such as `auth_provider` and `pass_rate`.
+const SECRET_LAST_WORDS = 'auth|pass|sid|tokens(?<=^tokens)';
+const SECRET_NAME = new RegExp(`\\b(?:${SECRET_WORDS.join('|')})\\b|\\b(?:${SECRET_LAST_WORDS})$`);
+
+const wordsOf = (key) =>
+  key
+    .replace(/([a-z])(?=[A-Z])|([A-Z])(?=[A-Z][a-z]{2})/g, '$& ')
+    .toLowerCase()
+    .replace(/[^a-z]+/g, ' ')
+    .trim();
+
+/** Whether a key's words name a secret: `X-Api-Key` and `dbPassword` do, and `author` does not. */
+export const isSecretKey = (key) =>
+  SECRET_NAME.test(wordsOf(key)) || SECRET_NAME.test(key.toLowerCase());

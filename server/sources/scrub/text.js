@@ -1,0 +1,68 @@
+export const FILTERED = '[Filtered]';
+
+// Each pattern starts with fixed text and never reads a stretch twice, so time stays linear.
+
+const PRIVATE_KEY = /-----BEGIN [A-Z ]{0,20}PRIVATE KEY[^]*?(?:-----END [A-Z ]{0,40}-----|$)/g;
+const URL_CREDENTIALS = /:\/\/[^\s/?#:@"']*(?::[^\s/"']*)?@/g;
+const BEARER = /(bearer(?: +|%20))[\w.~+/=|-]+/gi;
+const BEARER_PROSE =
+  / (?:tokens?|auth[a-z]*|header|scheme|prefix|realm|is|was|not|or|null|undefined)\b(?![\w.~+/=|-]{2})/i;
+const JSON_WEB_TOKEN = /(?<![\w-])eyJ[\w-]{8,}\.[\w-]{8,}\.[\w-]*/g;
+const CARD_NUMBER =
+  /(?<![a-z\d]|\d[.-])[2-6]\d{3}(?:\d{9,15}|[ -]\d{4}[ -]\d{4}[ -]\d{4}|[ -]\d{6}[ -]\d{4,5})(?![a-z\d]|-[a-z\d]{4})/gi;
+
+const NAMES =
+  'pass(?:word|wd|phrase)|pwd|secret|token|(?:api|access|private|secret|sentry)[ _-]?key|sess(?:ion)?[ _-]?id|credentials?';
+// Their values hold spaces, as in `Authorization: Basic …` and `Cookie: a=1; b=2`.
+const HEADER_NAMES = 'authorization|cookies?';
+const SEPARATOR = String.raw`(?:\\?["'])?\]?[ \t]{0,4}(?:=>|:=|=(?!=)|:(?!:))[ \t]{0,4}`;
+const QUOTED = String.raw`"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\n]*'?|\\"[^"\n]*"?`;
+const BARE = String.raw`(?:bearer |basic )?[^\s&;"']+`;
+
+const assignment = (names, value) => new RegExp(`((?:${names})${SEPARATOR})(${value})`, 'gi');
+const HEADER = assignment(HEADER_NAMES, String.raw`${QUOTED}|[^\s"'][^\r\n"']*`);
+// A parser's "Unexpected token: }" names no secret.
+const ASSIGNMENT = assignment(`(?:${NAMES})(?<!expected token)`, `${QUOTED}|${BARE}`);
+const LITERAL_ASSIGNMENT = assignment(`${NAMES}|${HEADER_NAMES}`, QUOTED);
+
+// One pass that clears most text, in place of one for each pattern.
+const SUSPECT = /pass|pwd|secret|token|key|sess|credential|authorization|cookie|bearer/i;
+const SHORTEST_SECRET = 'pwd=x'.length;
+
+function passesLuhn(digits) {
+  let sum = 0;
+  for (let place = 0; place < digits.length; place += 1) {
+    const weighted = Number(digits[digits.length - 1 - place]) * (place % 2 ? 2 : 1);
+    sum += weighted > 9 ? weighted - 9 : weighted;
+  }
+  return sum % 10 === 0;
+}
+
+function hideValue(_match, name, value) {
+  const quote = /^\\?["']/.exec(value)?.[0];
+  if (quote) return name + quote + FILTERED + quote;
+  return name + FILTERED + (',)}'.includes(value.at(-1)) ? value.at(-1) : '');
+}
+
+const hideBearer = (match, scheme) => (BEARER_PROSE.test(match) ? match : scheme + FILTERED);
+const hideCard = (match) => (passesLuhn(match.replace(/\D/g, '')) ? FILTERED : match);
+
+function scrub(original, assignments) {
+  if (original.length < SHORTEST_SECRET) return original;
+  let text = original;
+  if (text.includes('@')) text = text.replace(URL_CREDENTIALS, `://${FILTERED}@`);
+  if (text.includes('eyJ')) text = text.replace(JSON_WEB_TOKEN, FILTERED);
+  if (/\d{4}[ -]?\d{4}/.test(text)) text = text.replace(CARD_NUMBER, hideCard);
+  if (!SUSPECT.test(text)) return text;
+  text = text.replace(PRIVATE_KEY, FILTERED).replace(BEARER, hideBearer);
+  for (const pattern of assignments) text = text.replace(pattern, hideValue);
+  return text;
+}
+
+const IN_TEXT = [HEADER, ASSIGNMENT];
+const IN_CODE = [LITERAL_ASSIGNMENT];
+
+export const scrubText = (text) => scrub(text, IN_TEXT);
+
+/** In a line of source, `token = readToken()` is no secret, and `token = "abc"` is. */
+export const scrubCode = (text) => scrub(text, IN_CODE);

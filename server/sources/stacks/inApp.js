@@ -1,0 +1,8 @@
+const LIBRARY_FILE =
+  /node_modules|^node:|^internal[/\\]|(?:site|dist)-packages|[/\\]lib[/\\](?:python|ruby)|(?:^|[/\\])(?:vendor|gems|\.cargo)[/\\]|\/pkg\/mod\/|\/go\/src\/(?![^/]*\.)|^\/rustc\/|^dart:|^package:flutter\/|^<|^\[|^native$/;
+const LIBRARY_FUNCTION =
+  /^(?:javax?|jakarta|jdk|sun|kotlinx?|scala|androidx?|com\.android|org\.(?:springframework|apache|hibernate|junit)|System|Microsoft)\.|^(?:std|core|tokio)::/;
+
+/** A guess, for a frame whose sender does not say, at whether it is the team's own code. */
+export const looksInApp = (name, file) =>
+  !(file && LIBRARY_FILE.test(file)) && !(name && LIBRARY_FUNCTION.test(name));
