@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, sql } from 'kysely';
 import { OperatorError } from '../../core/errors.js';
 import { createDriver, startThread } from './driver.js';
+import { wipeFreedSpace } from './wipe.js';
 
 export const IN_MEMORY = ':memory:';
 
@@ -60,6 +61,9 @@ export async function openSqlite(file) {
     name: 'sqlite',
     db,
     file,
+    wipeFreedSpace(options) {
+      return wipeFreedSpace(this, options);
+    },
     rowAddress: 'rowid',
     async *readInBatches(transaction, table, size) {
       for (let last = 0; ;) {

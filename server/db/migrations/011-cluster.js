@@ -10,4 +10,4 @@ async function up(db, { name }) {
   )`.execute(db);
 }
 
-export default { name: '020-cluster', up };
+export default { name: '011-cluster', up };

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { insertRows } from '../insertRows.js';
+import { listTables } from '../schema.js';
+
+// Rewriting this much keeps writers waiting for about a second.
+const REWRITE_UP_TO_BYTES = 64 * 2 ** 20;
+const PAGES_A_STEP = 2000;
+
+const pragma = async (db, text) => (await sql.raw(`pragma ${text}`).execute(db)).rows[0];
+const freePages = async (db) => (await pragma(db, 'freelist_count')).freelist_count;
+
+async function bytesInUse(db) {
+  const { page_count: pages } = await pragma(db, 'page_count');
+  return (pages - (await freePages(db))) * (await pragma(db, 'page_size')).page_size;
+}
+
+/** Emptying a table zeroes all its pages. These are small, and hold every name and address. */
+async function rewritePersonalTables(engine) {
+  const isPersonal = ({ name, columns }) =>
+    name === 'users' || (columns.includes('userId') && !columns.includes('workspaceId'));
+  for (const { name } of (await listTables(engine)).filter(isPersonal)) {
+    await engine.db.transaction().execute(async (db) => {
+      const rows = await db.selectFrom(name).selectAll().execute();
+      await db.deleteFrom(name).execute();
+      await insertRows(db, name, rows);
+    });
+  }
+}
+
+/**
+ * Removes deleted bytes from the files, and resolves to whether the log could be emptied too.
+ * `secure_delete` zeroes a deleted row, but not a copy that was left in a page's unused space when
+ * the row once moved. Only a rewrite does: of everything if that is quick or asked for (`whole`),
+ * and otherwise of the personal tables.
+ */
+export async function wipeFreedSpace(engine, { whole = false } = {}) {
+  const { db } = engine;
+  if (whole || (await bytesInUse(db)) <= REWRITE_UP_TO_BYTES) {
+    await sql`insert into search_index (search_index) values ('rebuild')`.execute(db);
+    await sql`vacuum`.execute(db);
+  } else {
+    await rewritePersonalTables(engine);
+    for (let left = await freePages(db); left > 0; left -= PAGES_A_STEP) {
+      await pragma(db, `incremental_vacuum(${PAGES_A_STEP})`);
+    }
+  }
+  return (await pragma(db, 'wal_checkpoint(truncate)')).busy === 0;
+}
