@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QuestionHost, ToastHost } from './components/common/Overlays';
+import { ReceiptHost } from './components/deletion/ReceiptHost';
 import { usePreferences } from './services/preferences';
 import { queryClient } from './services/queryClient';
 import { paperTheme } from './theme/libraryThemes';
@@ -34,6 +35,7 @@ export function Providers({ children }) {
             <PaperProvider theme={paper} settings={paperSettings}>
               <StatusBar style={theme.dark ? 'light' : 'dark'} />
               {children}
+              <ReceiptHost />
               <ToastHost />
               <QuestionHost />
             </PaperProvider>

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { newErasure } from '../../../../rules/deletion';
+import { Button } from '../../components/common/Button';
+import { ErrorText, FormField } from '../../components/common/Fields';
+import { StackScreen } from '../../components/common/Screen';
+import { Text } from '../../components/common/Text';
+import { ErasureProgress } from '../../components/deletion/ErasureProgress';
+import { useStartErasure } from '../../hooks/deletion';
+import { useRulesForm } from '../../hooks/useRulesForm';
+
+export function EraseCustomerScreen() {
+  const [search, setSearch] = useState(null);
+  const form = useRulesForm(newErasure, { identifier: '' });
+  const start = useStartErasure(({ id }, { identifier }) => setSearch({ id, identifier }));
+  const submit = form.handleSubmit((fields) => start.run(fields));
+  return (
+    <StackScreen title="Erase a customer">
+      <Text color="secondary">
+        Your own users appear in error events. Find one, see how many events hold them, and erase
+        them from events, titles and search. Counts stay.
+      </Text>
+      <FormField
+        form={form}
+        name="identifier"
+        label="E-mail address or id"
+        hint="An id under 8 characters is found only where an event names it as the user or customer."
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+      <ErrorText error={start.error} />
+      <Button
+        label="Count events"
+        kind={search ? 'secondary' : 'primary'}
+        icon="search"
+        busy={start.busy}
+        onPress={submit}
+      />
+      {search && <ErasureProgress key={search.id} {...search} />}
+    </StackScreen>
+  );
+}
