@@ -11,9 +11,28 @@ export async function queuePushes(tx, causes) {
     workspaceId: alert.workspaceId,
     projectId: alert.projectId,
     alertId: alert.id,
-    severity: alert.severity,
+    critical: Number(alert.severity === 'critical'),
+    wasAcknowledged: Number(alert.status === 'acknowledged'),
     cause,
     at,
   }));
   await insertRows(tx.db, 'push_causes', rows);
+  if (rows.length > 0) tx.wake('push');
+}
+
+/** Removes the causes of the `limit` alerts that have waited longest, and returns each one's latest. */
+export async function takeCauses({ db }, { critical, limit }) {
+  const oldest = db
+    .selectFrom('push_causes')
+    .select('alertId')
+    .where('critical', '=', Number(critical))
+    .orderBy('at')
+    .limit(limit);
+  const causes = await db
+    .deleteFrom('push_causes')
+    .where('alertId', 'in', oldest)
+    .returningAll()
+    .execute();
+  causes.sort((a, b) => a.at - b.at || a.critical - b.critical);
+  return [...new Map(causes.map((cause) => [cause.alertId, cause])).values()];
 }

@@ -1,0 +1,2 @@
+/** A failed send whose message is fit to show. */
+export class ChannelFailure extends Error {}

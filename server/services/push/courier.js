@@ -1,0 +1,105 @@
+import { EventEmitter, once, setMaxListeners } from 'node:events';
+import { SECOND } from '../../../rules/time.js';
+import { describeFailure, sendToChannel } from '../../channels/send.js';
+import { rooms } from '../../core/rooms.js';
+import { transact } from '../transact.js';
+import { claimSends } from './claims.js';
+import { forDevice } from './devices.js';
+import { lockOutbox } from './outbox.js';
+import { recordOutcomes } from './outcomes.js';
+import { planBatch } from './planning.js';
+
+// A send that is cut off may have arrived, and would then arrive twice. Most need far less.
+const SHUTDOWN_GRACE = SECOND;
+
+async function hasWork({ db, clock }) {
+  const due = (table) => db.selectFrom(table).select('dueAt').where('dueAt', '<=', clock.now());
+  const queries = [
+    db.selectFrom('push_causes').select('at'),
+    due('push_pages'),
+    due('push_deliveries'),
+  ];
+  const found = await db
+    .selectNoFrom((eb) => eb.or(queries.map((query) => eb.exists(query))).as('any'))
+    .executeTakeFirstOrThrow();
+  return Boolean(found.any);
+}
+
+/** Whatever kept a channel from working may have been what the restart mended. */
+const retryAtOnce = ({ db, clock }) =>
+  db
+    .updateTable('push_deliveries')
+    .set({ dueAt: clock.now() })
+    .where('dueAt', '>', clock.now())
+    .where('state', '=', 'waiting')
+    .execute();
+
+const withOutbox = (ctx, work) =>
+  transact(ctx, async (tx) => {
+    await lockOutbox(tx);
+    return work(tx);
+  });
+
+/**
+ * One server's share of the outbox. `dispatch` decides, claims and starts sends without waiting for
+ * them; `collect` records them as they end. Only sends under way live in memory: if the server dies,
+ * their claims run out and any server tries again.
+ */
+function createCourier(ctx, shutdown) {
+  const carried = new Set();
+  const ended = [];
+  const events = new EventEmitter();
+  const cutOff = new AbortController();
+  let hasRetried = false;
+  setMaxListeners(0, cutOff.signal);
+  shutdown.addEventListener('abort', () =>
+    setTimeout(() => cutOff.abort(), SHUTDOWN_GRACE).unref(),
+  );
+
+  async function carry(send) {
+    const { deliveries } = send;
+    for (const { id } of deliveries) carried.add(id);
+    ctx.wake('push-outcomes');
+    const error = await sendToChannel(ctx, send, cutOff.signal).then(() => null, describeFailure);
+    ended.push({ deliveries, error, at: ctx.clock.now() });
+    events.emit('ended');
+  }
+
+  function start(send) {
+    const { kind, sessionId } = send.destination;
+    if (kind === 'device') ctx.publish(rooms.session(sessionId), 'push:message', forDevice(send));
+    else carry(send);
+  }
+
+  async function dispatch() {
+    if (!hasRetried) await retryAtOnce(ctx);
+    hasRetried = true;
+    while (!shutdown.aborted && (await hasWork(ctx))) {
+      const { planned, sends } = await withOutbox(ctx, async (tx) => ({
+        planned: await planBatch(tx),
+        sends: shutdown.aborted ? [] : await claimSends(tx, carried),
+      }));
+      if (shutdown.aborted || (!planned && sends.length === 0)) return;
+      sends.forEach(start);
+    }
+  }
+
+  async function collect() {
+    while (carried.size > 0) {
+      if (ended.length === 0) await once(events, 'ended');
+      const outcomes = [...ended];
+      await withOutbox(ctx, (tx) => recordOutcomes(tx, outcomes));
+      ended.splice(0, outcomes.length);
+      for (const { id } of outcomes.flatMap(({ deliveries }) => deliveries)) carried.delete(id);
+    }
+  }
+
+  return { dispatch, collect };
+}
+
+const couriers = new WeakMap();
+
+export function courierOf(ctx, shutdown) {
+  if (!couriers.has(ctx)) couriers.set(ctx, createCourier(ctx, shutdown));
+  return couriers.get(ctx);
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { rooms } from '../../core/rooms.js';
+import { insertRows } from '../../db/insertRows.js';
+
+/** Makes every other transaction that decides on pushes, on any server, wait for this one. */
+export const lockOutbox = ({ db }) => db.updateTable('push_turn').set({ id: 'outbox' }).execute();
+
+export const distinct = (rows, column) => [
+  ...new Set(rows.map((row) => row[column]).filter(Boolean)),
+];
+
+export const indexBy = (rows, column) => new Map(rows.map((row) => [row[column], row]));
+
+export function groupBy(rows, keyOf) {
+  const groups = new Map();
+  for (const row of rows) {
+    const key = keyOf(row);
+    if (groups.has(key)) groups.get(key).push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
+/** Runs `query` for the rows whose `column` is one of `values`, of which there may be none. */
+export const rowsWhereIn = async (query, column, values) =>
+  values.length > 0 ? query.where(column, 'in', values).execute() : [];
+
+/** Adds pushes, each with the `destinations` that it goes to. */
+export async function addPushes({ db, clock }, pushes) {
+  const createdAt = clock.now();
+  const rows = pushes.map(({ destinations: _destinations, ...push }) => ({
+    id: randomUUID(),
+    workspaceId: null,
+    ...push,
+    critical: Number(push.critical ?? false),
+    createdAt,
+  }));
+  const deliveries = rows.flatMap(({ id, userId, workspaceId }, index) =>
+    pushes[index].destinations.map((destination) => ({
+      id: randomUUID(),
+      pushId: id,
+      destinationId: destination.id,
+      userId,
+      workspaceId,
+      state: 'waiting',
+      attempts: 0,
+      createdAt,
+      dueAt: createdAt,
+    })),
+  );
+  await insertRows(db, 'pushes', rows);
+  await insertRows(db, 'push_deliveries', deliveries);
+}
+
+/** Applies `[delivery, changes]` pairs, with one statement for all that change alike. */
+export async function changeDeliveries(tx, pairs) {
+  for (const alike of groupBy(pairs, ([, changes]) => JSON.stringify(changes)).values()) {
+    const ids = alike.map(([delivery]) => delivery.id);
+    await tx.db.updateTable('push_deliveries').set(alike[0][1]).where('id', 'in', ids).execute();
+  }
+  announceLogChange(
+    tx,
+    pairs.map(([delivery]) => delivery),
+  );
+}
+
+export function announceLogChange(ctx, rows) {
+  for (const workspaceId of distinct(rows, 'workspaceId')) {
+    ctx.publish(rooms.workspace(workspaceId), 'delivery:changed', { workspaceId });
+  }
+}

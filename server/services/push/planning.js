@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { PUSH } from '../../../rules/push.js';
+import { planPushes } from '../../../rules/pushPlan.js';
+import { insertRows } from '../../db/insertRows.js';
+import { takeCauses } from './causes.js';
+import { addPushes, announceLogChange, distinct, groupBy, rowsWhereIn } from './outbox.js';
+import { readMemberships, readRecipients } from './recipients.js';
+import { readAlertSubjects } from './subjects.js';
+import { ALERT_KINDS } from './wording.js';
+
+// These bound how long one transaction keeps ingest, and the next critical alert, waiting.
+const ALERTS_PER_BATCH = 100;
+const MEMBERS_PER_BATCH = 5;
+
+const keyOf = ({ alertId, userId }) => alertId + userId;
+const byUser = (rows) => groupBy(rows, ({ userId }) => userId);
+const allPages = ({ db }) => db.selectFrom('push_pages').selectAll();
+
+/** A page for every member of each cause's workspace. Past sends carry over from an earlier one. */
+async function pagesCausedBy(tx, causes) {
+  const memberships = groupBy(
+    await readMemberships(tx, distinct(causes, 'workspaceId')),
+    ({ workspaceId }) => workspaceId,
+  );
+  const stored = await rowsWhereIn(allPages(tx), 'alertId', distinct(causes, 'alertId'));
+  const earlier = new Map(stored.map((page) => [keyOf(page), page]));
+  return causes.flatMap(({ alertId, workspaceId, projectId, cause, at, wasAcknowledged }) =>
+    (memberships.get(workspaceId) ?? []).map(({ userId }) => {
+      const { pushId = null, sentAt = null } = earlier.get(keyOf({ alertId, userId })) ?? {};
+      return {
+        ...{ alertId, userId, workspaceId, projectId, cause, causeAt: at, wasAcknowledged },
+        ...{ state: 'waiting', reason: null, dueAt: null, remindersSent: 0, remindsAgain: 0 },
+        pushId,
+        sentAt,
+      };
+    }),
+  );
+}
+
+/** All due pages of a few members, so that each one's summary is whole. */
+async function duePages(tx, now) {
+  const due = tx.db.selectFrom('push_pages').where('dueAt', '<=', now);
+  const members = due.select('userId').distinct().limit(MEMBERS_PER_BATCH);
+  const pages = await due.selectAll().where('userId', 'in', members).execute();
+  return pages.sort((a, b) => a.causeAt - b.causeAt);
+}
+
+/** Critical causes come first, then what has waited, then other causes. Null when none is left. */
+async function nextPages(tx, now) {
+  const take = (critical) => takeCauses(tx, { critical, limit: ALERTS_PER_BATCH });
+  const urgent = await take(true);
+  if (urgent.length > 0) return pagesCausedBy(tx, urgent);
+  const due = await duePages(tx, now);
+  if (due.length > 0) return due;
+  const others = await take(false);
+  return others.length > 0 ? pagesCausedBy(tx, others) : null;
+}
+
+async function readPushesInFlight({ db }, now) {
+  const rows = await db
+    .selectFrom('push_deliveries')
+    .select('pushId')
+    .where('dueAt', '>', now)
+    .where('state', '=', 'sending')
+    .execute();
+  return new Set(distinct(rows, 'pushId'));
+}
+
+const readRecentPushes = ({ db }, userIds, now) =>
+  rowsWhereIn(
+    db
+      .selectFrom('pushes')
+      .select(['userId', 'bundle', 'critical', 'createdAt'])
+      .where('createdAt', '>', now - PUSH.stormPeriod)
+      .where('kind', 'in', ALERT_KINDS),
+    'userId',
+    userIds,
+  );
+
+const savePages = ({ db }, rows) =>
+  insertRows(db, 'push_pages', rows, (insert) =>
+    insert.onConflict((clash) =>
+      clash.columns(['alertId', 'userId']).doUpdateSet((eb) =>
+        Object.fromEntries(
+          Object.keys(rows[0])
+            .filter((column) => !['alertId', 'userId'].includes(column))
+            .map((column) => [column, eb.ref(`excluded.${column}`)]),
+        ),
+      ),
+    ),
+  );
+
+/** Decides on one batch of pages, with the outbox locked. Resolves to whether there was one. */
+export async function planBatch(tx) {
+  const now = tx.clock.now();
+  const pages = await nextPages(tx, now);
+  if (!pages) return false;
+  const userIds = distinct(pages, 'userId');
+  const alerts = await readAlertSubjects(tx, distinct(pages, 'alertId'));
+  const recipients = await readRecipients(tx, userIds);
+  const recentPushes = byUser(await readRecentPushes(tx, userIds, now));
+  const inFlight = await readPushesInFlight(tx, now);
+
+  const newPushes = [];
+  const rows = [];
+  for (const [userId, own] of byUser(pages)) {
+    const recipient = recipients.get(userId);
+    const { pushes, changes } = planPushes(
+      { ...recipient, recentPushes: recentPushes.get(userId) ?? [] },
+      own.map((page) => ({
+        ...page,
+        alert: alerts.get(page.alertId),
+        isInFlight: inFlight.has(page.pushId),
+      })),
+      now,
+    );
+    for (const { pages: named, ...push } of pushes) {
+      const id = randomUUID();
+      const { workspaceId } = named[0];
+      newPushes.push({ ...push, id, userId, workspaceId, destinations: recipient.destinations });
+      for (const page of named) page.pushId = id;
+    }
+    for (const [{ alert: _alert, isInFlight: _isInFlight, ...page }, change] of changes) {
+      rows.push({ ...page, ...change });
+    }
+  }
+  await savePages(tx, rows);
+  await addPushes(tx, newPushes);
+  announceLogChange(tx, rows);
+  return true;
+}

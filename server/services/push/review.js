@@ -1,0 +1,121 @@
+import { reasonToSkip } from '../../../rules/pushPlan.js';
+import { quietUntil } from '../../../rules/quietHours.js';
+import { sha256 } from '../../core/tokens.js';
+import { changeDeliveries, distinct, groupBy, indexBy, rowsWhereIn } from './outbox.js';
+import { readRecipients } from './recipients.js';
+import { readAlertSubjects, readItemSubjects } from './subjects.js';
+import { ALERT_KINDS, wordPush } from './wording.js';
+
+/** Sent because the member asked just now, so quiet hours do not hold them. */
+const REQUESTED_KINDS = ['test', 'confirmation'];
+
+/** Marks pages that no destination has taken, and that are no longer worth telling, as skipped. */
+async function skipPages({ db }, pages) {
+  const queued = pages.filter(({ state }) => state === 'queued');
+  for (const alike of groupBy(queued, ({ pushId, skip }) => pushId + skip).values()) {
+    await db
+      .updateTable('push_pages')
+      .set({ state: 'skipped', reason: alike[0].skip })
+      .where('pushId', '=', alike[0].pushId)
+      .where('alertId', 'in', distinct(alike, 'alertId'))
+      .execute();
+  }
+}
+
+/** By push id, what each would say now. One with nothing left to say is absent. */
+async function readContents(tx, pushIds, recipients) {
+  const { db } = tx;
+  const pushes = await rowsWhereIn(db.selectFrom('pushes').selectAll(), 'id', pushIds);
+  const stored = await rowsWhereIn(db.selectFrom('push_pages').selectAll(), 'pushId', pushIds);
+  const alerts = await readAlertSubjects(tx, distinct([...stored, ...pushes], 'alertId'));
+  const items = await readItemSubjects(tx, distinct(pushes, 'itemId'));
+  const names = db.selectFrom('users').select(['id', 'displayName']);
+  const actors = indexBy(await rowsWhereIn(names, 'id', distinct(pushes, 'actorId')), 'id');
+
+  const pages = stored.map((row) => {
+    const page = { ...row, alert: alerts.get(row.alertId) };
+    return { ...page, skip: reasonToSkip(recipients.get(page.userId), page) };
+  });
+  await skipPages(
+    tx,
+    pages.filter(({ skip }) => skip),
+  );
+  const worthTelling = groupBy(
+    pages.filter(({ skip }) => !skip),
+    ({ pushId }) => pushId,
+  );
+
+  const contents = pushes.map((push) => ({
+    ...push,
+    pages: worthTelling.get(push.id),
+    subject: items.get(push.itemId) ?? alerts.get(push.alertId),
+    actorName: actors.get(push.actorId)?.displayName,
+  }));
+  const hasNews = ({ kind, userId, workspaceId, subject, ...content }) =>
+    REQUESTED_KINDS.includes(kind) ||
+    (recipients.get(userId).workspaceIds.includes(workspaceId) &&
+      Boolean(content.pages ?? (subject && !subject.isRetired)));
+  return indexBy(contents.filter(hasNews), 'id');
+}
+
+const breaksQuiet = ({ kind, pages = [] }) =>
+  REQUESTED_KINDS.includes(kind) || pages.some(({ alert }) => alert.severity === 'critical');
+
+/**
+ * Looks again at deliveries just before they go, with the outbox locked. Drops those with nothing
+ * left to say, holds those that quiet hours have overtaken, and resolves to the rest, each with its
+ * `content` and `destination`.
+ */
+export async function reviewDeliveries(tx, deliveries) {
+  const recipients = await readRecipients(tx, distinct(deliveries, 'userId'));
+  const contents = await readContents(tx, distinct(deliveries, 'pushId'), recipients);
+  const stopped = [];
+  const ready = [];
+  for (const delivery of deliveries) {
+    const { preferences, allDestinations } = recipients.get(delivery.userId);
+    const destination = allDestinations.find(({ id }) => id === delivery.destinationId);
+    const content = contents.get(delivery.pushId);
+    const quietEnd = quietUntil(preferences, tx.clock.now());
+    if (!destination || !content) {
+      stopped.push([delivery, { state: 'dropped', dueAt: null }]);
+    } else if (quietEnd && !breaksQuiet(content)) {
+      stopped.push([delivery, { state: 'held', dueAt: quietEnd }]);
+    } else {
+      ready.push({ ...delivery, content, destination });
+    }
+  }
+  await changeDeliveries(tx, stopped);
+  return ready;
+}
+
+function sendOf({ settings }, deliveries) {
+  const [{ destination, content, id }] = deliveries;
+  const pages = deliveries.flatMap((delivery) => delivery.content.pages ?? []);
+  const merged = {
+    id: sha256(distinct(deliveries, 'id').sort().join()).slice(0, 32),
+    content: { ...content, kind: 'summary', bundle: 'missed', pages },
+  };
+  const message = wordPush({
+    ...(deliveries.length === 1 ? { id, content } : merged),
+    destination,
+    publicUrl: settings.publicUrl,
+  });
+  return { destination, deliveries, message };
+}
+
+/**
+ * Words reviewed deliveries as sends, `{destination, deliveries, message}`, critical ones first.
+ * Where a destination has more than `mostApart` late alerts of a workspace, they become one catch-up.
+ */
+export function composeSends(ctx, deliveries, { isLate, mostApart }) {
+  const groups = groupBy(deliveries, (delivery) =>
+    isLate(delivery) && ALERT_KINDS.includes(delivery.content.kind)
+      ? delivery.destinationId + delivery.workspaceId
+      : delivery.id,
+  );
+  const isCritical = ({ message }) => Number(message.severity === 'critical');
+  return [...groups.values()]
+    .flatMap((group) => (group.length > mostApart ? [group] : group.map((one) => [one])))
+    .map((group) => sendOf(ctx, group))
+    .sort((a, b) => isCritical(b) - isCritical(a));
+}

@@ -1,0 +1,10 @@
+import { SECOND } from '../../../rules/time.js';
+import { courierOf } from '../../services/push/courier.js';
+
+// On every server, so that the one that stored an alert never leaves it for another's next tick.
+export default {
+  name: 'push',
+  every: SECOND,
+  onEveryServer: true,
+  run: (ctx, signal) => courierOf(ctx, signal).dispatch(),
+};

@@ -1,0 +1,4 @@
+import { HOUR } from '../../../rules/time.js';
+import { prunePushes } from '../../services/push/cleanUp.js';
+
+export default { name: 'push-pruning', every: HOUR, run: prunePushes };
