@@ -3,7 +3,7 @@ import { insertRows } from '../../db/insertRows.js';
 
 /**
  * Records, in the alerts' own transaction, that they may be worth a push. Each of `causes` is
- * `{alert, cause, at}`, where `cause` is new, regression, rise or unmute.
+ * `{alert, cause, at}`, where `cause` is new, regression, rise, unmute or still_failing.
  */
 export async function queuePushes(tx, causes) {
   const rows = causes.map(({ alert, cause, at }) => ({

@@ -14,6 +14,7 @@ const CAUSES = {
   regression: 'Came back after it was resolved',
   rise: 'Severity rose',
   unmute: 'Kept happening while muted',
+  still_failing: 'Still failing after it was resolved',
 };
 const SUMMARY_ENDINGS = { quiet: ' from your quiet hours', missed: ' that you missed' };
 const NOTICES = { mention: 'mentioned you', assignment: 'assigned this to you' };
