@@ -112,7 +112,9 @@ for (const [action, body] of [['acknowledge'], ['mute', { hours: 1 }], ['resolve
 test('200 errors and then a critical one are all announced in 7 pushes', async (t) => {
   const { ingest, ingestOnly, hook, pass } = await startPagedTeam(t);
   for (let wave = 0; wave < 10; wave += 1) {
-    const errors = Array.from({ length: 20 }, (_, n) => event(`Error ${wave} ${n} ${'😀'.repeat(99)}`));
+    const errors = Array.from({ length: 20 }, (_, n) =>
+      event(`Error ${wave} ${n} ${'😀'.repeat(99)}`),
+    );
     await Promise.all(errors.map(ingestOnly));
     await pass(3 * SECOND);
   }
