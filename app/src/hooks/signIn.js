@@ -1,13 +1,64 @@
+import { useQuery } from '@tanstack/react-query';
 import { api } from '../services/http';
-import { useIncomingLink } from '../services/incomingLink';
-import { beginSession } from '../services/session';
+import { forgetAllIncoming, forgetIncoming } from '../services/incomingLink';
+import { moveToServer } from '../services/serverChoice';
+import { useSession } from '../services/session';
+import { finishGoogle, openGoogle, signInAt } from '../services/signIn';
+import { maySignOut } from './profile';
+import { useRead } from './reads';
 import { useAction } from './useAction';
 
-export const useLinkSignIn = () =>
-  useAction((body) => api.post('/auth/link', body), {
-    inline: true,
-    async onDone(session) {
-      await beginSession(session);
-      useIncomingLink.setState({ link: undefined });
-    },
+export const useServerUrl = () => useSession((session) => session.serverUrl);
+
+/** `{google, publicUrl}` */
+export function useSignInOptions() {
+  const serverUrl = useServerUrl();
+  return useRead('/auth/options', {
+    queryKey: ['/auth/options', serverUrl],
+    enabled: Boolean(serverUrl),
   });
+}
+
+// Asked once: a refetch that raced the sign-in would report the link as used.
+export const useLinkPreview = (token) =>
+  useQuery({
+    queryKey: ['/auth/link/preview', token],
+    queryFn: () => api.post('/auth/link/preview', { token }),
+    meta: { memoryOnly: true },
+    staleTime: 'static',
+    gcTime: 0,
+  });
+
+export const useLinkSignIn = (token) =>
+  useAction(
+    async (fields) => (await maySignOut()) && signInAt('/auth/link', { ...fields, token }),
+    { inline: true },
+  );
+
+export const useInviteSignUp = (token) =>
+  useAction((fields) => signInAt('/auth/invite', { ...fields, token }), { inline: true });
+
+export const useOpenGoogle = (options) => useAction(openGoogle, options);
+
+export const useFinishGoogle = () =>
+  useAction(finishGoogle, { inline: true, onDone: () => forgetIncoming('google') });
+
+/** What a link brought was for the old server, so it must not reach the new one. */
+export const useChangeServer = (onDone) =>
+  useAction(
+    (serverUrl) => {
+      forgetAllIncoming();
+      return moveToServer(serverUrl);
+    },
+    { inline: true, onDone },
+  );
+
+export const useFollowLinkToServer = () =>
+  useAction(
+    async (serverUrl) => {
+      if (!(await maySignOut())) return;
+      await moveToServer(serverUrl);
+      forgetIncoming('otherServer');
+    },
+    { inline: true },
+  );

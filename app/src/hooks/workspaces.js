@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { can, FORMER_MEMBER } from '../../../rules/permissions';
 import { api } from '../services/http';
 import { queryClient } from '../services/queryClient';
@@ -44,8 +46,8 @@ export function useMemberName() {
 }
 
 /** Every project, archived ones included. */
-export const useProjects = () =>
-  useRead(`${useWorkspacePath()}/projects`, { watches: ['project'], ...SHARED });
+export const useProjects = (options) =>
+  useRead(`${useWorkspacePath()}/projects`, { watches: ['project'], ...SHARED, ...options });
 
 /** The projects that pickers offer. */
 export function useActiveProjects() {
@@ -55,12 +57,43 @@ export function useActiveProjects() {
 
 export const useProject = (id) => useProjects().data?.find((project) => project.id === id);
 
-export const useCreateWorkspace = () =>
+/** Opens the workspace of the record on screen, which a link or a push may have come from. */
+export function useFollowWorkspace(workspaceId) {
+  const isFocused = useIsFocused();
+  const isMember = useWorkspaces().data?.some(({ id }) => id === workspaceId);
+  useEffect(() => {
+    if (isFocused && isMember) openWorkspace(workspaceId);
+  }, [isFocused, isMember, workspaceId]);
+}
+
+/** Opens a workspace that the user has just created or joined, without waiting for a refetch. */
+export async function enterWorkspace(workspace) {
+  const queryKey = ['/workspaces', undefined];
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (list) => ({
+    data: [...(list?.data ?? []).filter(({ id }) => id !== workspace.id), workspace],
+  }));
+  openWorkspace(workspace.id);
+  queryClient.invalidateQueries({ queryKey });
+}
+
+export const useCreateWorkspace = (onDone) =>
   useAction((fields) => api.post('/workspaces', { ...fields, timeZone: deviceTimeZone() }), {
     inline: true,
     async onDone({ workspace, project, ...key }) {
       rememberKey(project.id, key);
-      await queryClient.refetchQueries({ queryKey: ['/workspaces'] });
-      openWorkspace(workspace.id);
+      onDone?.();
+      await enterWorkspace(workspace);
     },
   });
+
+export function useEditWorkspace(field, options) {
+  const path = useWorkspacePath();
+  return useAction((value) => api.post(path, { changes: { [field]: value } }), {
+    changes: ['workspace'],
+    ...options,
+  });
+}
+
+/** The server lists them, because a phone's JavaScript engine cannot. */
+export const useTimeZones = () => useRead('/time-zones', { memoryOnly: true, ...SHARED });

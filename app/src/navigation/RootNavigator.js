@@ -10,6 +10,7 @@ import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { ROUTES } from './routes';
 import { Tabs } from './Tabs';
+import { useDestination } from './useDestination';
 import { useStage } from './useStage';
 
 const Stack = createNativeStackNavigator();
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator();
 export function RootNavigator() {
   const theme = useTheme();
   const { stage, workspaces } = useStage();
+  const openDestination = useDestination(stage === 'inWorkspace');
   if (!stage) {
     return (
       <SafeAreaView style={styles.waiting}>
@@ -26,7 +28,9 @@ export function RootNavigator() {
   }
   return (
     <NavigationContainer
+      key={stage}
       ref={navigationRef}
+      onReady={openDestination}
       linking={linking}
       theme={navigationTheme(theme)}
       documentTitle={{ enabled: false }}

@@ -51,4 +51,11 @@ export default [
     write: (tx, call) => editWorkspace(tx, call, call.body),
     ...theWorkspace,
   },
+  {
+    route: 'GET /time-zones',
+    summary: 'The time zones to choose from',
+    access: signedIn,
+    reply: pageOf(z.string()),
+    read: () => wholeList([...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])]),
+  },
 ];

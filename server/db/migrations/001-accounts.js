@@ -22,6 +22,9 @@ async function up(db) {
   await defineIndex(db, 'sessions', ['tokenHash']).unique().execute();
   await defineIndex(db, 'sessions', ['userId']).execute();
 
+  // `id` is the token's hash. Nothing here leads back to a person.
+  await defineTable(db, 'ended_sessions', { id: 'text', expiresAt: 'time' }).execute();
+
   // A link with no user creates the first account.
   await defineTable(db, 'sign_in_links', {
     id: 'text',

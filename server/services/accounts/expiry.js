@@ -1,12 +1,14 @@
-import { transact } from '../transact.js';
-import { endIdleSessions } from './sessions.js';
+import { SESSION_LIFETIME } from '../../../rules/limits.js';
 
-const SHORT_LIVED = ['sign_in_links', 'spent_nonces', 'failed_tries'];
+const SHORT_LIVED = ['sign_in_links', 'spent_nonces', 'failed_tries', 'ended_sessions'];
 
-/** Removes what has run out. Each is refused from its expiry on, whether or not this has run. */
-export async function forgetExpired(ctx) {
-  await transact(ctx, endIdleSessions);
-  for (const table of SHORT_LIVED) {
-    await ctx.db.deleteFrom(table).where('expiresAt', '<', ctx.clock.now()).execute();
-  }
+/** Removes what has run out. Nothing depends on this for being refused. */
+export async function forgetExpired({ db, clock }) {
+  const now = clock.now();
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', now - SESSION_LIFETIME)
+    .execute();
+  for (const table of SHORT_LIVED)
+    await db.deleteFrom(table).where('expiresAt', '<', now).execute();
 }

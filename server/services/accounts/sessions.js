@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { SESSION_LIFETIME } from '../../../rules/limits.js';
 import { storable } from '../../../rules/text.js';
 import { HOUR } from '../../../rules/time.js';
-import { notFound, unauthorized } from '../../core/errors.js';
+import { notFound, Refusal, unauthorized } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { newToken, sha256 } from '../../core/tokens.js';
 import { time } from '../views.js';
@@ -38,6 +38,18 @@ export async function startSession(tx, userId, deviceName = 'Unknown device') {
   return { token, profile: await readProfile(tx, userId) };
 }
 
+/** The app wipes itself on `session_ended`, and keeps its unsent writes after a mere expiry. */
+async function whyRefused(db, token) {
+  const wasEnded = await db
+    .selectFrom('ended_sessions')
+    .select('id')
+    .where('id', '=', sha256(token))
+    .executeTakeFirst();
+  return wasEnded
+    ? new Refusal(401, 'session_ended', 'This device was signed out. Sign in again')
+    : unauthorized('Your session has expired. Sign in again');
+}
+
 export async function authenticate({ db, clock, log }, token) {
   if (!token) throw unauthorized('Sign in, and send the session token as a bearer token');
   const now = clock.now();
@@ -47,7 +59,7 @@ export async function authenticate({ db, clock, log }, token) {
     .where('tokenHash', '=', sha256(token))
     .where('lastUsedAt', '>', now - SESSION_LIFETIME)
     .executeTakeFirst();
-  if (!session) throw unauthorized('Your session has ended. Sign in again');
+  if (!session) throw await whyRefused(db, token);
 
   // Sliding at most hourly keeps reads from becoming writes, and a full disk from blocking them.
   if (now - session.lastUsedAt > HOUR) {
@@ -72,26 +84,25 @@ export async function listSessions({ db, clock }, { userId, sessionId }) {
   return sessions.map((session) => ({ ...session, current: session.id === sessionId }));
 }
 
-async function endSessionsWhere(tx, condition) {
+/** Ends the sessions whose columns equal `match`, with their sockets and the links they made. */
+export async function endSessions(tx, match) {
   const ended = await tx.db
     .deleteFrom('sessions')
-    .where(condition)
-    .returning(['id', 'userId'])
+    .where((eb) => eb.and(match))
+    .returning(['id', 'userId', 'tokenHash'])
     .execute();
-  for (const { id, userId } of ended) {
+  for (const { id, userId, tokenHash } of ended) {
     await tx.db.deleteFrom('sign_in_links').where('sessionId', '=', id).execute();
+    await tx.db
+      .insertInto('ended_sessions')
+      .values({ id: tokenHash, expiresAt: tx.clock.now() + SESSION_LIFETIME })
+      .execute();
     tx.publish(rooms.session(id), 'session:ended', {});
     tx.publish(rooms.user(userId), 'session:changed', {});
   }
   return ended.length;
 }
 
-/** Ends the sessions whose columns equal `match`, with their sockets and the links they made. */
-export const endSessions = (tx, match) => endSessionsWhere(tx, (eb) => eb.and(match));
-
 export async function endOwnSession(tx, userId, id) {
   if ((await endSessions(tx, { userId, id: storable(id) })) === 0) throw notFound('That session');
 }
-
-export const endIdleSessions = (tx) =>
-  endSessionsWhere(tx, (eb) => eb('lastUsedAt', '<=', tx.clock.now() - SESSION_LIFETIME));

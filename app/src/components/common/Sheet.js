@@ -50,25 +50,31 @@ export function Sheet({ title, action, footer, onClose, children }) {
   );
 }
 
-/** A sheet of `[{value, label, icon, tone, detail, danger}]` that closes on a choice. */
-export function OptionSheet({ title, options, value, onChoose, onClose }) {
-  function choose(option) {
+/** Rows of `[{value, label, icon, tone, detail, danger}]` that close their sheet on a choice. */
+export function OptionRows({ options, value, onChoose, onClose }) {
+  function choose(chosen) {
     onClose();
-    onChoose(option.value);
+    onChoose(chosen);
   }
   return (
-    <Sheet title={title} onClose={onClose}>
-      <RowGroup>
-        {options.map(({ value: optionValue, ...row }, index) => (
-          <GroupRow
-            key={String(optionValue)}
-            {...row}
-            trailing={optionValue === value && <Icon name="checkmark" color="link" />}
-            aria-current={optionValue === value}
-            onPress={() => choose(options[index])}
-          />
-        ))}
-      </RowGroup>
+    <RowGroup>
+      {options.map(({ value: optionValue, ...row }) => (
+        <GroupRow
+          key={String(optionValue)}
+          {...row}
+          trailing={optionValue === value && <Icon name="checkmark" color="link" />}
+          aria-current={optionValue === value}
+          onPress={() => choose(optionValue)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function OptionSheet({ title, ...rows }) {
+  return (
+    <Sheet title={title} onClose={rows.onClose}>
+      <OptionRows {...rows} />
     </Sheet>
   );
 }

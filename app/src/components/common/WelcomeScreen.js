@@ -30,13 +30,15 @@ export function WelcomeScreen({ title, subtitle, below, children }) {
             <Text variant="kpi" role="heading" aria-level={1} style={styles.centred}>
               {title}
             </Text>
-            <Text color="secondary" style={styles.centred}>
-              {subtitle}
-            </Text>
+            {Boolean(subtitle) && (
+              <Text color="secondary" style={styles.centred}>
+                {subtitle}
+              </Text>
+            )}
           </Column>
           {children}
         </Card>
-        {below}
+        <Column>{below}</Column>
       </ScrollView>
     </KeyboardAvoidingView>
   );

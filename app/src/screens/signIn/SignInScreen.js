@@ -1,28 +1,32 @@
-import { useState } from 'react';
-import { Button } from '../../components/common/Button';
-import { ErrorText, TextField } from '../../components/common/Fields';
+import { StyleSheet } from 'react-native';
+import { GoogleButton } from '../../components/accounts/GoogleButton';
+import { PasteLinkButton, WHERE_TO_GET_A_LINK } from '../../components/accounts/PasteLinkButton';
+import { ServerButton } from '../../components/accounts/ServerButton';
+import { Notice } from '../../components/common/Notice';
+import { Text } from '../../components/common/Text';
 import { WelcomeScreen } from '../../components/common/WelcomeScreen';
-import { useLinkSignIn } from '../../hooks/signIn';
-import { useIncomingLink } from '../../services/incomingLink';
+import { useSession } from '../../services/session';
 
 export function SignInScreen() {
-  const token = useIncomingLink((incoming) => incoming.link);
-  const [displayName, setDisplayName] = useState('');
-  const signIn = useLinkSignIn();
+  const { serverUrl, lapsed } = useSession();
   return (
-    <WelcomeScreen title="Watchpost" subtitle="Know when production breaks.">
-      <TextField
-        label="Your name"
-        value={displayName}
-        onChange={setDisplayName}
-        autoComplete="name"
-      />
-      <ErrorText error={signIn.error} />
-      <Button
-        label="Sign in"
-        busy={signIn.busy}
-        onPress={() => signIn.run({ token, displayName })}
-      />
+    <WelcomeScreen
+      title="Watchpost"
+      subtitle="Know when production breaks."
+      below={Boolean(serverUrl) && <ServerButton />}
+    >
+      {Boolean(lapsed) && (
+        <Notice>
+          Your session has expired. Sign in again, and any unsent changes will go out.
+        </Notice>
+      )}
+      {serverUrl ? <GoogleButton /> : <ServerButton />}
+      <PasteLinkButton label="Use a link" kind="secondary" icon="link-outline" />
+      <Text variant="small" color="secondary" style={styles.centred}>
+        {WHERE_TO_GET_A_LINK}
+      </Text>
     </WelcomeScreen>
   );
 }
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

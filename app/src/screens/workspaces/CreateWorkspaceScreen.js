@@ -1,29 +1,28 @@
-import { newWorkspace } from '../../../../rules/workspaces';
+import { PasteLinkButton } from '../../components/accounts/PasteLinkButton';
 import { Button } from '../../components/common/Button';
-import { ErrorText, FormField } from '../../components/common/Fields';
 import { WelcomeScreen } from '../../components/common/WelcomeScreen';
-import { useRulesForm } from '../../hooks/useRulesForm';
+import { useWorkspaceForm, WorkspaceForm } from '../../components/workspaces/WorkspaceForm';
+import { INVITE_HINT } from '../../components/workspaces/WorkspaceSwitcher';
 import { useCreateWorkspace } from '../../hooks/workspaces';
 
-export function CreateWorkspaceScreen() {
-  const form = useRulesForm(newWorkspace, { name: '', projectName: '' });
-  const create = useCreateWorkspace();
-  const submit = form.handleSubmit((fields) => create.run(fields));
+export function CreateWorkspaceScreen({ navigation }) {
   return (
     <WelcomeScreen
       title="Create a workspace"
       subtitle="For you alone, or for a team that you invite later."
+      below={
+        <>
+          <PasteLinkButton label="Join with an invite" hint={INVITE_HINT} small />
+          <Button
+            label="Your account"
+            kind="plain"
+            small
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
     >
-      <FormField form={form} name="name" label="Workspace name" placeholder="Acme" />
-      <FormField
-        form={form}
-        name="projectName"
-        label="First project"
-        placeholder="Web"
-        onSubmitEditing={submit}
-      />
-      <ErrorText error={create.error} />
-      <Button label="Create workspace" busy={create.busy} onPress={submit} />
+      <WorkspaceForm form={useWorkspaceForm()} create={useCreateWorkspace()} />
     </WelcomeScreen>
   );
 }

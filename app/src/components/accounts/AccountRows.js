@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSignOut } from '../../hooks/profile';
+import { useOpenGoogle, useServerUrl, useSignInOptions } from '../../hooks/signIn';
+import { useProfile } from '../../hooks/workspaces';
+import { GroupRow, RowGroup } from '../common/RowGroup';
+import { hostOf } from './ServerButton';
+
+function GoogleRow() {
+  const { hasGoogle, email } = useProfile();
+  const isOff = useSignInOptions().data?.google === false;
+  const open = useOpenGoogle();
+  if (hasGoogle) return <GroupRow icon="logo-google" label="Google is linked" detail={email} />;
+  return (
+    <GroupRow
+      icon="logo-google"
+      label="Link Google"
+      detail={
+        isOff
+          ? 'Off until the operator sets WATCHPOST_GOOGLE_CLIENT_IDS'
+          : 'Sign in anywhere without a link'
+      }
+      onPress={isOff ? undefined : open.run}
+    />
+  );
+}
+
+export function AccountRows() {
+  const { navigate } = useNavigation();
+  const signOut = useSignOut();
+  return (
+    <RowGroup title="Account" note={`Signed in to ${hostOf(useServerUrl())}`}>
+      <GroupRow icon="phone-portrait-outline" label="Devices" onPress={() => navigate('Devices')} />
+      <GoogleRow />
+      <GroupRow icon="log-out-outline" label="Sign out" onPress={signOut.run} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,32 @@
+import { getActionFromState, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { forgetIncoming, useIncomingLink } from '../services/incomingLink';
+import { useSession } from '../services/session';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+
+const { config } = linking;
+
+/** A session that runs out leads back to the screen that it ran out on. */
+const keepPlaceOnExpiry = () =>
+  useSession.subscribe(({ lapsed }, before) => {
+    if (!lapsed || before.lapsed || !navigationRef.isReady()) return;
+    const path = getPathFromState(navigationRef.getRootState(), config);
+    useIncomingLink.setState({ destination: path.slice(`/${config.path}`.length) });
+  });
+
+/** Opens the screen that a link named, once it exists. Returns the navigator's `onReady`. */
+export function useDestination(isInWorkspace) {
+  const destination = useIncomingLink((incoming) => incoming.destination);
+
+  const open = useCallback(() => {
+    if (!isInWorkspace || !destination || !navigationRef.isReady()) return;
+    forgetIncoming('destination');
+    const state = getStateFromPath(`/${config.path}${destination}`, config);
+    if (state) navigationRef.dispatch(getActionFromState(state, config));
+  }, [isInWorkspace, destination]);
+
+  useEffect(open, [open]);
+  useEffect(() => (isInWorkspace ? keepPlaceOnExpiry() : undefined), [isInWorkspace]);
+  return open;
+}

@@ -1,0 +1,18 @@
+import { StackScreen } from '../../components/common/Screen';
+import { useWorkspaceForm, WorkspaceForm } from '../../components/workspaces/WorkspaceForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useCreateWorkspace } from '../../hooks/workspaces';
+
+export function NewWorkspaceScreen({ navigation }) {
+  const form = useWorkspaceForm();
+  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const create = useCreateWorkspace(() => {
+    markSaved();
+    navigation.popTo('Tabs', { screen: 'Dashboard' });
+  });
+  return (
+    <StackScreen title="New workspace">
+      <WorkspaceForm form={form} create={create} />
+    </StackScreen>
+  );
+}
