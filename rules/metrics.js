@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { choice, clearable, id, line } from './fields.js';
 import { LENGTHS } from './limits.js';
 import { typedNumber } from './numbers.js';
+import { plainDate } from './plainDate.js';
 import { foldCase } from './text.js';
 
 /** The metrics that Watchpost knows, each with its one unit and its range. */
@@ -22,7 +23,7 @@ export const metricFields = {
   customName: clearable(line('Name', LENGTHS.name)),
   value: typedNumber('Value'),
   unit: clearable(line('Unit', { min: 0, max: 20 })),
-  day: z.string('Date must be given').trim().pipe(z.iso.date('Date must be YYYY-MM-DD')),
+  day: plainDate('Date'),
 };
 
 function checkTogether({ name, customName, value, unit }, context) {
@@ -57,7 +58,7 @@ export function settledPoint({ name, customName, value, unit, day }) {
     name,
     customName: known ? null : customName,
     value,
-    unit: known?.unit ?? unit ?? '',
+    unit: known?.unit ?? unit ?? null,
     day,
   };
 }

@@ -15,7 +15,7 @@ const draftView = z.union([
     name: z.string(),
     customName: z.string().nullable(),
     value: z.number(),
-    unit: z.string(),
+    unit: z.string().nullable(),
     daysAgo: z.number(),
   }),
 ]);

@@ -1,4 +1,17 @@
+import { sql } from 'kysely';
 import { defineIndex, defineTable } from '../tables.js';
+
+/** Each holds every column that a count of the Dashboard or Insights reads, so no row is visited. */
+async function indexCounts(db) {
+  const keptBugs = (columns) =>
+    defineIndex(db, 'items', columns)
+      .where(sql`cancelled = 0 and type = 'bug'`)
+      .execute();
+  await keptBugs(['projectId', 'createdAt']);
+  await keptBugs(['projectId', 'resolvedAt', 'createdAt']);
+  await keptBugs(['projectId', 'id', 'status', 'createdAt']);
+  await defineIndex(db, 'project_counts', ['projectId', 'quarter', 'count']).execute();
+}
 
 async function up(db) {
   await defineTable(db, 'metric_points', {
@@ -10,7 +23,7 @@ async function up(db) {
     // The name, or the custom name without letter case: what "one point a day" is judged by.
     series: 'text',
     value: 'real',
-    unit: 'text',
+    unit: 'text?',
     day: 'text',
     source: 'text',
     version: 'int',
@@ -31,6 +44,8 @@ async function up(db) {
     snapshot: 'text',
   }).execute();
   await defineIndex(db, 'reports', ['workspaceId', 'createdAt']).execute();
+
+  await indexCounts(db);
 }
 
 export default { name: '006-metrics', up };

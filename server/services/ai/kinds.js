@@ -82,7 +82,8 @@ const metric = {
     daysAgo: { type: 'integer', description: '0 for today or if not said, 1 for yesterday' },
   },
   accept: (reply) => ({
-    ...settledPoint(autoPoint.parse({ ...reply, day: undefined })),
+    // A known metric has its own unit, however the model spelt it.
+    ...settledPoint(autoPoint.parse({ ...settledPoint(reply), day: undefined })),
     daysAgo: z.int().min(0).max(366).parse(reply.daysAgo),
   }),
 };

@@ -19,7 +19,7 @@ export const pointView = z.object({
   name: z.string(),
   customName: z.string().nullable(),
   value: z.number(),
-  unit: z.string(),
+  unit: z.string().nullable(),
   day: z.string(),
   source: z.string(),
   version: z.number(),

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import { earliest, totalsByDay, withGapsBefore } from './daily.js';
+
+/** Spelt with literals, since neither engine would otherwise use the partial indexes on these. */
+export const keptBugs = (db, projectIds) =>
+  db
+    .selectFrom('items')
+    .where('items.projectId', 'in', projectIds)
+    .where(sql`cancelled = 0 and type = 'bug'`);
+
+/** By day: bugs `opened` and `closed`, and in `resolveTime` how long the closed ones took in all. */
+export async function bugsByDay({ db }, projectIds, days) {
+  const bugs = keptBugs(db, projectIds);
+  const [opened, closed, resolveTime, ...firsts] = await Promise.all([
+    totalsByDay(db, days, bugs, 'createdAt', sql`count(*)`),
+    totalsByDay(db, days, bugs, 'resolvedAt', sql`count(*)`),
+    totalsByDay(db, days, bugs, 'resolvedAt', sql`sum("resolvedAt" - "createdAt")`),
+    ...projectIds.map((id) => earliest(keptBugs(db, [id]), 'createdAt')),
+  ]);
+  const first = Math.min(...firsts);
+  return {
+    opened: withGapsBefore(first, days, opened),
+    closed: withGapsBefore(first, days, closed),
+    resolveTime,
+  };
+}

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+
+// Totals by day are one small index range for each day, so no row ever leaves the database.
+
+/** A table of `{position, dayStart, dayEnd}`. Both engines name the columns of `values` alike. */
+function daysTable(days) {
+  const rows = days.map(({ start, end }, position) => sql`(${position}, ${start}, ${end})`);
+  return sql`(
+    select cast(column1 as integer) as position,
+      cast(column2 as bigint) as "dayStart",
+      cast(column3 as bigint) as "dayEnd"
+    from (values ${sql.join(rows)}) as given
+  )`.as('days');
+}
+
+/** For each day, an `aggregate` over those of `rows` whose time `column` falls on it. */
+export async function totalsByDay(db, days, rows, column, aggregate) {
+  const ofOneDay = rows
+    .select(sql`coalesce(${aggregate}, 0)`.as('total'))
+    .where(column, '>=', sql.ref('days.dayStart'))
+    .where(column, '<', sql.ref('days.dayEnd'));
+  const totals = await db
+    .selectFrom(daysTable(days))
+    .select(ofOneDay.as('total'))
+    .orderBy('days.position')
+    .execute();
+  return totals.map(({ total }) => total);
+}
+
+/** The time of a project's first row, or Infinity. By project, it is one step down an index. */
+export async function earliest(rows, column) {
+  const { first } = await rows.select((eb) => eb.fn.min(column).as('first')).executeTakeFirst();
+  return first ?? Infinity;
+}
+
+/** Days that ended before anything was recorded are gaps. Later days with nothing are zeros. */
+export const withGapsBefore = (first, days, totals) =>
+  totals.map((total, position) => (days[position].end > first ? total : null));
+
+/** A project's events by day, from its running totals. */
+export async function eventsByDay({ db }, projectId, days) {
+  const counts = db.selectFrom('project_counts').where('projectId', '=', projectId);
+  const [first, totals] = await Promise.all([
+    earliest(counts, 'quarter'),
+    totalsByDay(db, days, counts, 'quarter', sql`sum(count)`),
+  ]);
+  return withGapsBefore(first, days, totals);
+}

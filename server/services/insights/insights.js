@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { addSeries, meanTimeToResolve, totalOf, trendOf } from '../../../rules/insights.js';
+import { workspaceDays } from '../metrics/calendar.js';
+import { bugsByDay } from './bugs.js';
+import { eventsByDay } from './daily.js';
+import { metricByDay } from './measures.js';
+import { riskAreas } from './risk.js';
+import { countedProjectIds } from './scope.js';
+
+const value = z.number().nullable();
+
+const figureView = z.object({
+  points: z.array(value),
+  value,
+  previous: value,
+  trend: z.union([value, z.literal('new')]),
+});
+
+export const insightsView = z.object({
+  periodDays: z.number(),
+  days: z.array(z.string()),
+  errors: figureView,
+  crashFreeRate: figureView,
+  p95Ms: figureView,
+  uptime: figureView,
+  resolveTimeMs: figureView,
+  bugsOpened: figureView,
+  bugsClosed: figureView,
+  riskAreas: z.array(
+    z.object({
+      label: z.string(),
+      score: z.number(),
+      openBugs: z.number(),
+      reopenedAlerts: z.number(),
+      newBugs: z.number(),
+    }),
+  ),
+});
+
+const counted = (points) => ({ points, overall: totalOf(points) });
+
+/** Every figure of one period, each as `{points, overall}`. */
+async function measurePeriod(ctx, projectIds, days) {
+  const [events, { opened, closed, resolveTime }, crashFreeRate, p95Ms, uptime] = await Promise.all(
+    [
+      Promise.all(projectIds.map((id) => eventsByDay(ctx, id, days))),
+      bugsByDay(ctx, projectIds, days),
+      metricByDay(ctx, 'crash_free_rate', projectIds, days),
+      metricByDay(ctx, 'p95_ms', projectIds, days),
+      metricByDay(ctx, 'uptime_pct', projectIds, days),
+    ],
+  );
+  return {
+    errors: counted(addSeries(events, days.length)),
+    crashFreeRate,
+    p95Ms,
+    uptime,
+    resolveTimeMs: {
+      points: resolveTime.map((time, day) => meanTimeToResolve(time, closed[day])),
+      overall: meanTimeToResolve(totalOf(resolveTime), totalOf(closed)),
+    },
+    bugsOpened: counted(opened),
+    bugsClosed: counted(closed),
+  };
+}
+
+export async function readInsights(ctx, workspaceId, { periodDays, projectId }) {
+  const projectIds = await countedProjectIds(ctx, workspaceId, projectId);
+  const bothPeriods = await workspaceDays(ctx, workspaceId, 2 * periodDays);
+  const days = bothPeriods.slice(periodDays);
+  const [current, before, areas] = await Promise.all([
+    measurePeriod(ctx, projectIds, days),
+    measurePeriod(ctx, projectIds, bothPeriods.slice(0, periodDays)),
+    riskAreas(ctx, projectIds, days[0].start),
+  ]);
+  const figures = Object.entries(current).map(([name, { points, overall }]) => {
+    const previous = before[name].overall;
+    return [name, { points, value: overall, previous, trend: trendOf(overall, previous) }];
+  });
+  return {
+    periodDays,
+    days: days.map(({ day }) => day),
+    ...Object.fromEntries(figures),
+    riskAreas: areas,
+  };
+}
