@@ -45,3 +45,22 @@ export function formatMeasure(value, unit, decimals = 6) {
   const number = value.toLocaleString('en', { maximumFractionDigits: decimals });
   return unit === '%' || !unit ? number + (unit ?? '') : `${number} ${unit}`;
 }
+
+export const formatWeekday = (day) => format(parseISO(day), 'EEE');
+
+/** The largest of days, hours and minutes that fits a duration once. */
+export function timeUnitFor(duration) {
+  if (duration >= DAY) return { size: DAY, symbol: 'd' };
+  return duration >= HOUR ? { size: HOUR, symbol: 'h' } : { size: MINUTE, symbol: 'min' };
+}
+
+/** "2.0 d", "5.5 h", "12.0 min" */
+export function formatDuration(duration) {
+  const { size, symbol } = timeUnitFor(duration);
+  return `${(duration / size).toFixed(1)} ${symbol}`;
+}
+
+/** With no year, for the axis of a chart. */
+export const formatShortDay = (day) => format(parseISO(day), 'd MMM');
+
+export const formatDayRange = (days) => `${formatDay(days[0])} – ${formatDay(days.at(-1))}`;

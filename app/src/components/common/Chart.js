@@ -8,6 +8,8 @@ import { formatCount } from '../../utils/format';
 // Up to 4 at least, so that the ticks of a quiet chart are whole numbers.
 const fromZero = (values) => ({ min: 0, max: Math.max(4, ...values), nice: true });
 
+const SPARK = { showHorizontalGridLines: false, formatYLabel: () => '', interaction: 'none' };
+
 const chartTheme = (colors) => ({
   background: colors.card,
   plotBackground: colors.card,
@@ -28,13 +30,15 @@ const chartTheme = (colors) => ({
 /**
  * A line chart, or with `bars` a bar chart, as wide as its card. `points` is `[{label, …values}]`,
  * where a null value is a gap; `series` is `[{key, label, tone}]`. `description` is what a screen
- * reader hears. `range(values)` gives the axis, which otherwise starts at zero. A tap shows a value.
+ * reader hears. `range(values)` gives the axis, which otherwise starts at zero. A tap shows a value,
+ * except on a `spark`, which has only its shape and its labels.
  */
 export function Chart({
   description,
   points,
   series,
   bars = false,
+  spark = false,
   height = 180,
   range = fromZero,
   formatValue = formatCount,
@@ -59,6 +63,7 @@ export function Chart({
     interaction: 'tap',
     tooltip: true,
     theme: chartTheme(colors),
+    ...(spark && SPARK),
     ...chart,
   };
   return (

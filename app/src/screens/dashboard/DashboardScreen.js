@@ -1,15 +1,46 @@
 import { TabScreen } from '../../components/common/Screen';
 import { Loaded } from '../../components/common/States';
 import { ConnectCard } from '../../components/connect/ConnectCard';
+import { ErrorsCard } from '../../components/dashboard/ErrorsCard';
+import { NoProjects } from '../../components/dashboard/NoProjects';
+import { ProjectHealth } from '../../components/dashboard/ProjectHealth';
+import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
+import { Tiles } from '../../components/dashboard/Tiles';
+import { useDashboard, useShownProject } from '../../hooks/insights';
+import { useCountedLists } from '../../hooks/useCountedLists';
 import { useActiveProjects, useWorkspace } from '../../hooks/workspaces';
+
+function Overview({ projects }) {
+  const [projectId] = useShownProject();
+  const lists = useCountedLists(projectId);
+  const shown = projects.filter(({ id }) => !projectId || id === projectId);
+  return (
+    <>
+      <ProjectPicker />
+      <Loaded query={useDashboard(projectId)}>
+        {(dashboard) => (
+          <>
+            <Tiles dashboard={dashboard} lists={lists} />
+            {shown.map((project) => (
+              <ConnectCard key={project.id} project={project} />
+            ))}
+            <ErrorsCard days={dashboard.errorsByDay} onPress={lists.openErrors} />
+            <ProjectHealth
+              projects={dashboard.projects}
+              onOpen={(health) => lists.openAlerts({ projectId: health.projectId })}
+            />
+          </>
+        )}
+      </Loaded>
+    </>
+  );
+}
 
 export function DashboardScreen() {
   return (
     <TabScreen title={useWorkspace()?.name}>
       <Loaded query={useActiveProjects()}>
-        {(projects) =>
-          projects.map((project) => <ConnectCard key={project.id} project={project} />)
-        }
+        {(projects) => (projects.length > 0 ? <Overview projects={projects} /> : <NoProjects />)}
       </Loaded>
     </TabScreen>
   );
