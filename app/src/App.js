@@ -8,6 +8,7 @@ import { Providers } from './Providers';
 import { watchIncomingLinks } from './services/incomingLink';
 import { usePreferences } from './services/preferences';
 import { restoreSession } from './services/session';
+import { keepWebAppCurrent } from './services/webUpdates';
 import { FONT_FILES } from './theme/type';
 
 // A font that fails to load must not keep anyone from their alerts.
@@ -22,7 +23,10 @@ const prepare = () =>
 export function App() {
   const [isPrepared, setPrepared] = useState(false);
   useEffect(() => {
-    prepare().then(() => setPrepared(true));
+    prepare().then(() => {
+      setPrepared(true);
+      keepWebAppCurrent();
+    });
   }, []);
   return (
     <Providers>

@@ -1,21 +1,32 @@
 import { useEffect, useState } from 'react';
+import { ConflictSheet } from '../components/sync/ConflictSheet';
 import { startAccount } from '../services/account';
 import { accountOf, useSession } from '../services/session';
+
+// Accounts share the one cache and queue, so each starts only once the one before has stopped.
+let stopped = Promise.resolve();
 
 /** Holds its children back until the signed-in account's cache and queue are loaded. */
 export function AccountGate({ children }) {
   const account = useSession(accountOf);
-  const [started, setStarted] = useState(null);
+  // The same person may sign in again, and the socket must then use the new token.
+  const token = useSession((session) => account && session.token);
+  const [startedWith, setStartedWith] = useState(null);
 
   useEffect(() => {
     if (!account) return undefined;
-    const starting = startAccount(account);
-    starting.then(() => setStarted(account));
+    const starting = stopped.then(() => startAccount(account));
+    starting.then(() => setStartedWith(token));
     return () => {
-      setStarted(null);
-      starting.then((stop) => stop());
+      stopped = starting.then((stop) => stop()).finally(() => setStartedWith(null));
     };
-  }, [account]);
+  }, [account, token]);
 
-  return account === started ? children : null;
+  if (token !== startedWith) return null;
+  return (
+    <>
+      {children}
+      {account && <ConflictSheet />}
+    </>
+  );
 }

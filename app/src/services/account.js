@@ -1,12 +1,31 @@
+import { openAccountStorage } from './accountStorage';
+import { startSnapshots } from './cache/snapshot';
 import { startChoices } from './choices';
-import { startCache } from './queryClient';
+import { resetConnection } from './connection';
+import { watchDepartures } from './departures';
+import { restartOnSignOutElsewhere } from './device';
+import { startReconnection } from './reconnection';
 import { forgetKeys } from './shownOnceKeys';
-import { startSocket } from './socket';
 import { startWriteQueue } from './writeQueue';
 
 /** Starts all that runs for a signed-in account. Resolves to a function that stops it again. */
 export async function startAccount(account) {
-  const stops = await Promise.all([startCache(account), startChoices(account)]);
-  stops.push(await startWriteQueue(account), startSocket(), forgetKeys);
+  const storage = openAccountStorage(account);
+  resetConnection();
+  const [snapshots, stopChoices] = await Promise.all([
+    startSnapshots(storage),
+    startChoices(storage),
+  ]);
+  const stops = [
+    storage.close,
+    restartOnSignOutElsewhere(storage),
+    stopChoices,
+    await startWriteQueue(storage),
+    watchDepartures(),
+    startReconnection({ onLeave: snapshots.save }),
+    snapshots.stop,
+    forgetKeys,
+    resetConnection,
+  ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,12 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 /** Filters and other choices that an account keeps between visits. */
 export const useChoices = create(() => ({}));
 
+export function dropChoicesOf(workspaceId) {
+  const kept = Object.entries(useChoices.getState()).filter(([key]) => !key.includes(workspaceId));
+  useChoices.setState(Object.fromEntries(kept), true);
+}
+
 /** Loads an account's choices and keeps them stored. Resolves to a function that stops that. */
-export async function startChoices(account) {
-  const key = `${account}:choices`;
-  useChoices.setState(JSON.parse(await AsyncStorage.getItem(key)) ?? {}, true);
-  return useChoices.subscribe((choices) => AsyncStorage.setItem(key, JSON.stringify(choices)));
+export async function startChoices(storage) {
+  useChoices.setState((await storage.read('choices')) ?? {}, true);
+  // On a full device a choice lasts for this visit only.
+  return useChoices.subscribe((choices) => storage.save({ choices }).catch(() => {}));
 }

@@ -1,6 +1,20 @@
 import { create } from 'zustand';
 
-/** Whether our own server answers, which is all that "online" means here. */
-export const useConnection = create(() => ({ online: true }));
+/**
+ * `online` means that our own server answers calls and that the socket is not known to be down.
+ * `updatedAt` is the time of the last good fetch.
+ */
+export const useConnection = create(() => ({
+  online: true,
+  answersCalls: true,
+  isSocketDown: false,
+  updatedAt: null,
+}));
 
-export const setOnline = (online) => useConnection.setState({ online });
+export const noteConnection = (facts) =>
+  useConnection.setState((before) => {
+    const { answersCalls, isSocketDown } = { ...before, ...facts };
+    return { ...facts, online: answersCalls && !isSocketDown };
+  });
+
+export const resetConnection = () => useConnection.setState(useConnection.getInitialState());

@@ -1,43 +1,35 @@
 import axios from 'axios';
 import { CALL_TIMEOUT } from '../../../rules/limits';
-import { setOnline } from './connection';
+import { noteConnection } from './connection';
+import { ApiError } from './queue/failures';
 import { loseSession, useSession } from './session';
 
-/** `status` is 0 when the server did not answer. The message is fit to show. */
-export class ApiError extends Error {
-  constructor(response) {
-    super(response?.data?.error?.message ?? 'The server cannot be reached. Check your connection');
-    this.status = response?.status ?? 0;
-    this.code = response?.data?.error?.code;
-    this.data = response?.data;
-  }
+// A Wi-Fi login page answers every address with 200, and must not pass for a write that was taken.
+const isWebPage = (response) => /^text\/html/.test(response.headers['content-type'] ?? '');
 
-  /** Whether the same call may work later. */
-  get isPassing() {
-    return this.status === 0 || this.status === 429 || this.status >= 500;
-  }
+async function failureOf(response, { url, token }) {
+  const failure = new ApiError(response);
+  noteConnection({ answersCalls: Boolean(failure.code) || !failure.isPassing });
+  const isSessionRefused = failure.status === 401 && failure.code && !url.startsWith('/auth/');
+  if (isSessionRefused && token === useSession.getState().token) await loseSession();
+  return failure;
 }
 
+/** Calls our server as whoever is signed in. Resolves to the reply, or rejects with an ApiError. */
 export async function request({ headers, ...call }) {
   const { serverUrl, token } = useSession.getState();
-  try {
-    const { data } = await axios({
-      baseURL: serverUrl,
-      timeout: CALL_TIMEOUT,
-      paramsSerializer: { indexes: null },
-      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...headers },
-      ...call,
-    });
-    setOnline(true);
-    return data;
-  } catch (error) {
-    if (axios.isCancel(error)) throw error;
-    const failure = new ApiError(error.response);
-    setOnline(Boolean(failure.code));
-    const isSessionRefused = failure.status === 401 && !call.url.startsWith('/auth/');
-    if (isSessionRefused && token === useSession.getState().token) await loseSession();
-    throw failure;
-  }
+  const response = await axios({
+    baseURL: serverUrl,
+    timeout: CALL_TIMEOUT,
+    paramsSerializer: { indexes: null },
+    headers: { ...(token && { Authorization: `Bearer ${token}` }), ...headers },
+    ...call,
+  }).catch(async (error) => {
+    throw axios.isCancel(error) ? error : await failureOf(error.response, { url: call.url, token });
+  });
+  if (isWebPage(response)) throw await failureOf(undefined, { url: call.url, token });
+  noteConnection({ answersCalls: true });
+  return response.data;
 }
 
 export const api = {

@@ -1,66 +1,78 @@
+import { changeRecords, putRecords } from './cache/records';
+import { refreshWatchers } from './cache/refresh';
 import { queryClient } from './queryClient';
+import { afterWrite } from './queue/overlay';
 
-// Query keys are [kind, 'one', id], [kind, 'list', url, params] or [url, params]. A query is
-// refetched when a kind of record that it names in `meta.watches` changes.
+export { refreshWatchers };
 
-const REFRESH_PAUSE_MS = 1000;
+const BATCH_MS = 100;
 
-const isOlder = (record, held) =>
-  (record.revision ?? record.version) < (held.revision ?? held.version);
-const merged = (held, record) => (held && isOlder(record, held) ? held : { ...held, ...record });
+// Records that have arrived since the last batch was stored, by kind. Null while all is quiet.
+let batch = null;
 
-const changeLists = (kind, change) =>
-  queryClient.setQueriesData(
-    { queryKey: [kind, 'list'] },
-    (list) =>
-      list && { ...list, pages: list.pages.map((page) => ({ ...page, data: change(page.data) })) },
-  );
-
-const pauses = new Map();
-
-/** Refetches what watches a kind: at once, then at most once a pause for as long as changes come. */
-export function refreshWatchers(kind) {
-  if (pauses.has(kind)) {
-    pauses.set(kind, 'due');
-    return;
-  }
-  pauses.set(kind, 'quiet');
-  queryClient.invalidateQueries({
-    predicate: ({ meta }) => meta?.watches?.includes(kind) ?? false,
-  });
-  setTimeout(() => {
-    const isDue = pauses.get(kind) === 'due';
-    pauses.delete(kind);
-    if (isDue) refreshWatchers(kind);
-  }, REFRESH_PAUSE_MS);
+function storeRecords(kind, records) {
+  putRecords(kind, records);
+  refreshWatchers(kind);
 }
 
 /** Puts a record from the server wherever an older copy of it is cached. */
-export function storeRecord(kind, record) {
-  queryClient.setQueryData([kind, 'one', record.id], (held) => held && merged(held, record));
-  changeLists(kind, (records) =>
-    records.map((held) => (held.id === record.id ? merged(held, record) : held)),
-  );
+export const storeRecord = (kind, record) => storeRecords(kind, [record]);
+
+export function dropRecord(kind, id) {
+  changeRecords(kind, (records) => records.filter((held) => held.id !== id));
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate: (query) => query.queryHash.includes(id),
+  });
   refreshWatchers(kind);
 }
 
-export function dropRecord(kind, id) {
-  queryClient.resetQueries({ queryKey: [kind, 'one', id] });
-  changeLists(kind, (records) => records.filter((held) => held.id !== id));
-  refreshWatchers(kind);
+function beginBatch() {
+  batch = new Map();
+  setTimeout(() => {
+    const due = batch;
+    batch = null;
+    if (due.size > 0) beginBatch();
+    due.forEach((records, kind) => storeRecords(kind, records));
+  }, BATCH_MS);
+}
+
+/** The first record shows at once, and a storm's are drawn ten times a second. */
+function storeInBatches(kind, record) {
+  if (!batch) {
+    beginBatch();
+    storeRecord(kind, record);
+  } else if (batch.has(kind)) {
+    batch.get(kind).push(record);
+  } else {
+    batch.set(kind, [record]);
+  }
 }
 
 /** Applies a socket event: `<kind>:new` and `:update` carry a record, `:delete` its id. */
 export function applyLiveEvent(event, payload) {
   const [kind, change] = event.split(':');
-  if (change === 'new' || change === 'update') storeRecord(kind, payload);
-  else if (change === 'delete') dropRecord(kind, payload.id);
+  if (payload?.id && ['new', 'update'].includes(change)) storeInBatches(kind, payload);
+  else if (payload?.id && change === 'delete') dropRecord(kind, payload.id);
   else refreshWatchers(kind);
 }
 
-/** A record from any cached list, so that its detail screen opens at once, and offline. */
-export const findInLists = (kind, id) =>
-  queryClient
-    .getQueriesData({ queryKey: [kind, 'list'] })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.data) ?? [])
-    .find((record) => record.id === id);
+/**
+ * Makes the cache show what the overlay did, until the next fetch. Only that fetch can say which
+ * lists a changed record is in, so until then it is `isUnplaced`, and each list judges for itself.
+ */
+export function applySentWrite(write, reply) {
+  const { kind, patch, create, remove, workspaceId } = write;
+  if (remove) return dropRecord(kind, remove);
+  const isAnswered = Boolean(reply?.id) && (create ? [create.id] : patch?.ids)?.includes(reply.id);
+  const settled = isAnswered
+    ? { create: create && { ...create, ...reply }, patch: patch && { ...patch, values: {} } }
+    : write;
+  changeRecords(
+    kind,
+    (records) => afterWrite(records, settled, { isUnplaced: true }),
+    ({ meta }) => !create || meta?.workspaceId === workspaceId,
+  );
+  if (create) queryClient.setQueryData([kind, 'one', create.id], (held) => held ?? settled.create);
+  return reply?.id ? storeRecord(kind, reply) : refreshWatchers(kind);
+}

@@ -1,35 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { noteConnection } from './connection';
+
+// Query keys are [kind, 'one', id], [kind, 'list', url, params] or [url, params].
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onSuccess: () => noteConnection({ updatedAt: Date.now() }) }),
   defaultOptions: {
-    // Reconnecting refetches everything, so a failed call needs no retries of its own.
-    queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+    // Reconnecting and coming back to the app refetch everything, so queries need do neither.
+    queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: Infinity },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
 
-/** Loads an account's cache and keeps it stored. Resolves to a function that stops that. */
-export async function startCache(account) {
-  const options = {
-    queryClient,
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: `${account}:cache` }),
-    maxAge: Infinity,
-    dehydrateOptions: {
-      // By default only successful queries are kept, so one failed refetch would empty the cache.
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.memoryOnly,
-      shouldDehydrateMutation: () => false,
-    },
-  };
-  await persistQueryClientRestore(options);
-  const stopSaving = persistQueryClientSubscribe(options);
-  return () => {
-    stopSaving();
-    queryClient.clear();
-  };
-}
+export const findQueries = (filters) => queryClient.getQueryCache().findAll(filters);

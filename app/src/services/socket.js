@@ -1,7 +1,9 @@
 import { io } from 'socket.io-client';
-import { setOnline } from './connection';
-import { applyLiveEvent } from './liveCache';
-import { queryClient } from './queryClient';
+import { CALL_TIMEOUT } from '../../../rules/limits';
+import { refreshEverything } from './cache/refresh';
+import { noteConnection } from './connection';
+import { applyLiveEvent, refreshWatchers } from './liveCache';
+import { retryDelay } from './queue/failures';
 import { loseSession, useSession } from './session';
 
 const listeners = new Set();
@@ -17,33 +19,70 @@ function dispatch(event, ...args) {
   for (const listener of listeners) if (listener.event === event) listener.handler(...args);
 }
 
-/** Keeps the signed-in account connected and in its open workspace's room. Returns a stop. */
+const openWorkspaceId = () => useSession.getState().workspaceId;
+
+/**
+ * Keeps the signed-in account connected and in its open workspace's room. Returns `stop`, and
+ * `hurry`, which cuts short the wait before the next try.
+ */
 export function startSocket() {
   const { serverUrl, token } = useSession.getState();
   const socket = io(serverUrl, {
     auth: { token },
     transports: ['websocket', 'polling'],
     tryAllTransports: true,
+    timeout: CALL_TIMEOUT,
+    forceNew: true,
+    // Socket.IO's own reconnection gives up after a refused handshake or a goodbye from the server.
+    reconnection: false,
   });
+  let failures = 0;
+  let timer;
+
+  function connectOrJoin() {
+    clearTimeout(timer);
+    timer = undefined;
+    if (socket.connected) joinThenRefetch();
+    else socket.connect();
+  }
+
+  function retryLater() {
+    clearTimeout(timer);
+    timer = setTimeout(connectOrJoin, retryDelay(failures++));
+  }
 
   // Joining first means that nothing falls between the refetch and the first event.
   function joinThenRefetch() {
-    const { workspaceId } = useSession.getState();
-    socket.emit('join', { workspaceId }, () => queryClient.invalidateQueries());
+    const workspaceId = openWorkspaceId();
+    if (!workspaceId) return refreshEverything();
+    return socket.emit('join', { workspaceId }, ({ ok }) => {
+      if (workspaceId !== openWorkspaceId()) return;
+      if (ok) {
+        failures = 0;
+        refreshEverything();
+      } else {
+        // Either the user is no longer a member, which the list will show, or the server is unwell.
+        refreshWatchers('workspace');
+        retryLater();
+      }
+    });
+  }
+
+  function onDown() {
+    noteConnection({ isSocketDown: true });
+    retryLater();
   }
 
   socket.on('connect', () => {
-    setOnline(true);
+    noteConnection({ isSocketDown: false, answersCalls: true });
     joinThenRefetch();
     dispatch('connect');
   });
-  socket.on('disconnect', (reason) => {
-    if (reason === 'io server disconnect') socket.connect();
-    else if (socket.active) setOnline(false);
+  socket.on('disconnect', onDown);
+  socket.on('connect_error', (error) => {
+    if (error.data?.code !== 'unauthorized') onDown();
+    else if (token === useSession.getState().token) loseSession();
   });
-  socket.on('connect_error', (error) =>
-    error.data?.code === 'unauthorized' ? loseSession() : setOnline(false),
-  );
   socket.onAny((event, payload, acknowledge) => {
     applyLiveEvent(event, payload);
     dispatch(event, payload, acknowledge);
@@ -51,11 +90,16 @@ export function startSocket() {
 
   const stopFollowing = useSession.subscribe(({ workspaceId }, before) => {
     if (workspaceId === before.workspaceId || !socket.connected) return;
-    socket.emit('leave', { workspaceId: before.workspaceId });
-    joinThenRefetch();
+    if (before.workspaceId) socket.emit('leave', { workspaceId: before.workspaceId });
+    connectOrJoin();
   });
-  return () => {
-    stopFollowing();
-    socket.close();
+
+  return {
+    hurry: () => timer && !socket.connected && connectOrJoin(),
+    stop() {
+      stopFollowing();
+      socket.off().offAny().close();
+      clearTimeout(timer);
+    },
   };
 }

@@ -1,53 +1,70 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { differences } from '../../../rules/edits';
 import { newId } from '../utils/ids';
+import { OUTLIVE_THE_APP, onStoredElsewhere } from './device';
 import { request } from './http';
-import { dropRecord, refreshWatchers, storeRecord } from './liveCache';
-import { showToast } from './toast';
+import { applySentWrite, refreshWatchers, storeRecord } from './liveCache';
+import { createQueue } from './queue/createQueue';
+import { ApiError } from './queue/failures';
+import { editOfRecord } from './queue/plans';
+import { useSession } from './session';
+import { hideToast, showToast } from './toast';
+import { createWriteStorage, WRITE_PREFIX } from './writeStorage';
 
-const RETRY_MS = 3000;
-
+/** Every stored write, in order: those that wait, and those with a `problem`. */
 export const useWriteQueue = create(() => ({ writes: [] }));
 
-let storageKey = null;
-let isSending = false;
-let timer;
+let queue;
 
-async function changeWrites(change) {
-  const writes = change(useWriteQueue.getState().writes);
-  useWriteQueue.setState({ writes });
-  if (storageKey) await AsyncStorage.setItem(storageKey, JSON.stringify(writes));
-}
+const clock = {
+  now: Date.now,
+  after(milliseconds, run) {
+    const timer = setTimeout(run, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};
 
-/** Takes a write out of the queue, as Undo does. */
-export const cancelWrite = (id) =>
-  changeWrites((writes) => writes.filter((write) => write.id !== id));
+const send = ({ id, method = 'POST', url, body, holdFor }) =>
+  request({
+    method,
+    url,
+    data: method === 'POST' ? (body ?? {}) : body,
+    headers: { 'Idempotency-Key': id },
+    ...(holdFor && OUTLIVE_THE_APP),
+  });
 
-async function send({ id, method = 'POST', url, body, kind, remove }) {
-  const reply = await request({ method, url, data: body, headers: { 'Idempotency-Key': id } });
-  if (remove) dropRecord(kind, remove);
-  else if (reply?.id) storeRecord(kind, reply);
+function onSetAside({ kind, label, reapplyBody }, { message, data }) {
+  if (data?.current?.id) storeRecord(kind, data.current);
   else refreshWatchers(kind);
+  const opensConflictSheet = data?.current && (data.conflicts || reapplyBody);
+  if (!opensConflictSheet) showToast(`Not sent: ${label}. ${message}`);
 }
 
-async function sendNext() {
-  const [write] = useWriteQueue.getState().writes;
-  if (isSending || !storageKey || !write) return;
-  clearTimeout(timer);
-  let wait = write.sendAfter - Date.now();
-  if (wait <= 0) {
-    isSending = true;
-    const error = await send(write).catch((failure) => failure);
-    if (error?.isPassing || error?.status === 401) {
-      wait = RETRY_MS;
-    } else {
-      if (error) showToast(`Not sent: ${write.label}. ${error.message}`);
-      await cancelWrite(write.id);
-    }
-    isSending = false;
-  }
-  timer = setTimeout(sendNext, wait);
+/** Loads an account's queue and starts sending it. Resolves to a function that stops that. */
+export async function startWriteQueue(storage) {
+  // The account can change before this queue is stopped, and no write may cross to the next.
+  const whileOpen =
+    (act) =>
+    (...args) =>
+      storage.isOpen() && act(...args);
+  const started = createQueue({
+    storage: createWriteStorage(storage),
+    send: (write) => (storage.isOpen() ? send(write) : Promise.reject(new ApiError())),
+    clock,
+    onChange: (writes) =>
+      useWriteQueue.setState((shown) => ({ writes: replaceEqualDeep(shown.writes, writes) })),
+    onSent: whileOpen(applySentWrite),
+    onSetAside: whileOpen(onSetAside),
+  });
+  queue = started;
+  await started.reload();
+  started.flush();
+  const stopWatching = onStoredElsewhere(storage.keyOf(WRITE_PREFIX), started.reload);
+  return () => {
+    stopWatching();
+    started.stop();
+    useWriteQueue.setState({ writes: [] });
+  };
 }
 
 /**
@@ -56,36 +73,37 @@ async function sendNext() {
  * - `method` (POST unless given), `url` and `body` are the call;
  * - `kind` is the kind of record, and one of these is the overlay: `patch: {ids, values}`,
  *   `create: record` or `remove: id`;
- * - `holdFor` delays it, in milliseconds, so that it can be undone.
+ * - `holdFor` delays it, in milliseconds, so that it can be undone;
+ * - `reapplyBody` is sent if the server answers 409 with its copy, and the user insists.
  */
-export async function enqueueWrite({ holdFor = 0, ...write }) {
+export async function enqueueWrite(write) {
   const id = newId();
-  await changeWrites((writes) => [...writes, { ...write, id, sendAfter: Date.now() + holdFor }]);
-  sendNext();
+  const workspaceId = /^\/me\b/.test(write.url) ? undefined : useSession.getState().workspaceId;
+  await queue.add({ workspaceId, ...write, id, queuedAt: clock.now() });
   return id;
-}
-
-/** Loads an account's queue and starts sending it. Resolves to a function that stops that. */
-export async function startWriteQueue(account) {
-  storageKey = `${account}:writes`;
-  useWriteQueue.setState({ writes: JSON.parse(await AsyncStorage.getItem(storageKey)) ?? [] });
-  sendNext();
-  return () => {
-    storageKey = null;
-    clearTimeout(timer);
-    useWriteQueue.setState({ writes: [] });
-  };
 }
 
 /** Queues `{changes, base}` for those of `values` that differ from the record as the user saw it. */
 export function enqueueEdit({ record, values, ...write }) {
-  const changes = differences(record, values);
-  const fields = Object.keys(changes);
-  if (fields.length === 0) return undefined;
-  const base = Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
-  return enqueueWrite({
-    body: { changes, base },
-    patch: { ids: [record.id], values: changes },
-    ...write,
-  });
+  const edit = editOfRecord(record, values);
+  return edit && enqueueWrite({ ...edit, ...write });
+}
+
+/** Takes a write out of the queue, as Undo and Discard do. */
+export async function cancelWrite(id) {
+  if (!(await queue.cancel(id))) showToast('Too late: that change has been sent');
+}
+
+export const resendWrite = (id) => queue.resend(id);
+
+export const markWritesSeen = (ids) => queue.markSeen(ids);
+
+export const dropWritesOf = (workspaceId) =>
+  queue.dropWhere((write) => write.workspaceId === workspaceId);
+
+export const flushWrites = () => queue.flush();
+
+/** Sends what was held for Undo, and takes the offer back. */
+export async function releaseHeldWrites() {
+  if (await queue.releaseHolds()) hideToast();
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { isGone } from '../../services/queue/failures';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
@@ -39,7 +40,7 @@ export function Skeleton({ rows = 4, height = 88 }) {
 export function NotLoaded({ query: { error, refetch }, what = 'This' }) {
   const retry = { label: 'Try again', onPress: refetch };
   if (!error) return <Skeleton />;
-  if (error.status === 404) {
+  if (isGone(error)) {
     const message = 'It was deleted, or it is in a workspace that you are not in.';
     return <EmptyState icon="help" title={`${what} is gone`} message={message} />;
   }

@@ -1,0 +1,26 @@
+import { markWritesSeen, useWriteQueue } from '../../services/writeQueue';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+import { WriteCard } from './WriteCard';
+
+const isNewConflict = ({ problem, isSeen }) => problem && problem.type !== 'refused' && !isSeen;
+
+/** Opens by itself over any screen. Closing it leaves the conflicts in the "Not sent" list. */
+export function ConflictSheet() {
+  const conflicts = useWriteQueue((queue) => queue.writes).filter(isNewConflict);
+  if (conflicts.length === 0) return null;
+  const close = () => markWritesSeen(conflicts.map(({ id }) => id));
+  return (
+    <Sheet
+      title="Changed in the meantime"
+      onClose={close}
+      footer={<Button label="Decide later" kind="secondary" onPress={close} />}
+    >
+      <Text color="secondary">The server’s version stays unless you reapply yours.</Text>
+      {conflicts.map((write) => (
+        <WriteCard key={write.id} write={write} />
+      ))}
+    </Sheet>
+  );
+}

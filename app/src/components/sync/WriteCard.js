@@ -1,0 +1,130 @@
+import { StyleSheet } from 'react-native';
+import { copyText } from '../../services/clipboard';
+import { confirm } from '../../services/confirm';
+import { cancelWrite, resendWrite } from '../../services/writeQueue';
+import { RADIUS } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { formatMoment } from '../../utils/format';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Column, Row } from '../common/Layout';
+import { Notice } from '../common/Notice';
+import { Text } from '../common/Text';
+import { fieldName, FieldValue } from './FieldValue';
+
+const TYPED_FIELDS = ['title', 'description', 'stepsToReproduce', 'body'];
+
+/** What the user would have to type again. Of a conflict, that is its one field. */
+function typedText({ problem, text, body }) {
+  const typed = TYPED_FIELDS.map((field) => body?.changes?.[field]).filter(Boolean);
+  return (problem?.field ? typed[0] : text || typed.join('\n\n')) || null;
+}
+
+function Inset({ label, children }) {
+  const { colors } = useTheme();
+  return (
+    <Column gap={6} style={[styles.inset, { backgroundColor: colors.inset }]}>
+      {label && (
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+function BothValues({ write: { problem, body } }) {
+  const { field, theirs } = problem;
+  return (
+    <Column gap={8}>
+      <Text color="secondary">Someone else changed this while yours was on its way.</Text>
+      <Inset label={`${fieldName(field)} now`}>
+        <FieldValue field={field} value={theirs} />
+      </Inset>
+      <Inset label={`Your ${fieldName(field)}`}>
+        <FieldValue field={field} value={body.changes[field]} />
+      </Inset>
+    </Column>
+  );
+}
+
+function Contents({ write: { text, body } }) {
+  if (body?.changes) {
+    return Object.entries(body.changes).map(([field, value]) => (
+      <Inset key={field} label={fieldName(field)}>
+        <FieldValue field={field} value={value} />
+      </Inset>
+    ));
+  }
+  return text ? (
+    <Inset>
+      <Text selectable>{text}</Text>
+    </Inset>
+  ) : null;
+}
+
+async function discard(write) {
+  const question = {
+    title: 'Discard this change?',
+    message: 'It will not be sent, and what you typed will be gone from this device.',
+    action: 'Discard',
+    danger: true,
+  };
+  if (!typedText(write) || (await confirm(question))) await cancelWrite(write.id);
+}
+
+function choicesFor(write) {
+  const resend = () => resendWrite(write.id);
+  const discarding = { label: 'Discard', kind: 'secondary', onPress: () => discard(write) };
+  if (!write.problem) return [discarding];
+  if (write.problem.type === 'refused') return [discarding, { label: 'Retry', onPress: resend }];
+  return [
+    { label: 'Keep theirs', kind: 'secondary', onPress: () => cancelWrite(write.id) },
+    { label: 'Reapply', onPress: resend },
+  ];
+}
+
+/** A write that has not reached the server: what it holds, why, and what can be done about it. */
+export function WriteCard({ write }) {
+  const { label, queuedAt, problem } = write;
+  const text = typedText(write);
+  return (
+    <Card testID="unsent-write" style={styles.card}>
+      <Row>
+        <Column grow gap={2}>
+          <Text variant="rowTitle">{label}</Text>
+          <Text variant="meta" color="secondary">
+            {formatMoment(queuedAt)}
+          </Text>
+        </Column>
+        {text && (
+          <IconButton
+            icon="copy-outline"
+            label="Copy your text"
+            color="secondary"
+            onPress={() => copyText(text, 'Your text')}
+          />
+        )}
+      </Row>
+      {problem?.message && (
+        <Notice tone={problem.type === 'refused' ? 'rose' : 'amber'} icon="alert-circle">
+          {problem.message}
+        </Notice>
+      )}
+      {problem?.field ? <BothValues write={write} /> : <Contents write={write} />}
+      <Row gap={10} wrap>
+        {choicesFor(write).map((choice) => (
+          <Button key={choice.label} small {...choice} style={styles.choice} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 16, gap: 12 },
+  inset: { padding: 12, borderRadius: RADIUS.field },
+  choice: { flexGrow: 1, flexBasis: 100 },
+});

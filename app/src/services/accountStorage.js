@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { accountOf, useSession } from './session';
+
+export const CACHE_NAME = 'cache';
+
+function parsed(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // A damaged entry must not keep the app from starting.
+    return null;
+  }
+}
+
+const keysWhere = async (matches) => (await AsyncStorage.getAllKeys()).filter(matches);
+
+/** Makes room for what cannot be fetched again, at the cost of every account's saved cache. */
+export const dropSavedCaches = async () =>
+  AsyncStorage.multiRemove(
+    await keysWhere((key) => key.startsWith('watchpost:') && key.endsWith(`:${CACHE_NAME}`)),
+  );
+
+/**
+ * One account's part of the device's storage, holding JSON by name. It stops saving the moment
+ * that the account is signed out, so that nothing lands after a wipe.
+ */
+export function openAccountStorage(account) {
+  const keyOf = (name) => `${account}:${name}`;
+  let isClosed = false;
+  const isOpen = () => !isClosed && accountOf(useSession.getState()) === account;
+  return {
+    keyOf,
+    isOpen,
+    close: () => void (isClosed = true),
+    read: (name) => AsyncStorage.getItem(keyOf(name)).then(parsed, () => null),
+    async readAll(prefix) {
+      const keys = await keysWhere((key) => key.startsWith(keyOf(prefix)));
+      const pairs = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+      return pairs.map(([, text]) => parsed(text)).filter(Boolean);
+    },
+    /** Saves `{name: value}`. Rejects when the device has no room. */
+    async save(values) {
+      if (!isOpen()) return;
+      await AsyncStorage.multiSet(
+        Object.entries(values).map(([name, value]) => [keyOf(name), JSON.stringify(value)]),
+      );
+    },
+    remove: (names) => AsyncStorage.multiRemove(names.map(keyOf)),
+  };
+}

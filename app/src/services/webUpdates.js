@@ -1,0 +1,2 @@
+/** A phone's app is updated by its store. */
+export const keepWebAppCurrent = () => {};
