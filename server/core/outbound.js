@@ -5,6 +5,7 @@ import https from 'node:https';
 import { isIP, isIPv6 } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import { SECOND } from '../../rules/time.js';
+import { invalid } from './errors.js';
 import { version } from './product.js';
 
 const CLIENTS = { 'http:': http, 'https:': https };
@@ -115,7 +116,7 @@ export function createOutbound(allowedHosts) {
       const error = await new Promise((done) =>
         guardedLookup(url)(withoutBrackets(url.hostname), { all: true }, done),
       );
-      if (error instanceof BlockedAddress) throw error;
+      if (error instanceof BlockedAddress) throw invalid(error.message);
     },
   };
 }

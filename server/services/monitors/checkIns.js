@@ -1,9 +1,7 @@
 import { differences } from '../../../rules/edits.js';
 import { MONITOR_DEFAULTS, slugOf } from '../../../rules/monitors.js';
 import { CHECK_IN_DEFAULTS, readCheckIn } from '../../sources/checkIn.js';
-import { refusalOf } from '../ingest/keys.js';
-import { lockProject } from '../projects/projects.js';
-import { transact } from '../transact.js';
+import { transactAsSender } from '../ingest/keys.js';
 import { applyPing } from './heartbeats.js';
 import { changeMonitor, findMonitor, insertMonitor } from './records.js';
 import { freshStart, hasSchedule } from './schedule.js';
@@ -29,10 +27,7 @@ async function heartbeatFor(tx, project, { name, environment, config }) {
 export async function acceptCheckIn(ctx, sender, payload) {
   const checkIn = readCheckIn(payload);
   if (!checkIn) return;
-  await transact(ctx, async (tx) => {
-    const project = await lockProject(tx, sender.projectId);
-    const refusal = refusalOf(project, sender);
-    if (refusal) throw refusal;
+  await transactAsSender(ctx, sender, async (tx, project) => {
     await applyPing(tx, await heartbeatFor(tx, project, checkIn), checkIn.ping);
   });
 }

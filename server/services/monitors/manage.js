@@ -1,6 +1,5 @@
 import { CRON_HELP, MONITOR_FIELDS, slugOf } from '../../../rules/monitors.js';
 import { conflict, invalid } from '../../core/errors.js';
-import { BlockedAddress } from '../../core/outbound.js';
 import { rooms } from '../../core/rooms.js';
 import { newToken, sha256 } from '../../core/tokens.js';
 import { acceptedChanges } from '../edits.js';
@@ -10,15 +9,6 @@ import { endOutage } from './results.js';
 import { freshStart, hasSchedule } from './schedule.js';
 
 const TIMING_FIELDS = ['intervalMinutes', 'cron', 'timeZone', 'graceMinutes', 'url', 'paused'];
-
-/** Refuses a private address early. It waits for DNS, so it belongs outside any transaction. */
-export async function assertCheckable({ outbound }, url) {
-  try {
-    if (url) await outbound.assertCallable(url);
-  } catch (error) {
-    throw error instanceof BlockedAddress ? invalid(error.message) : error;
-  }
-}
 
 function assertSchedule({ clock }, monitor) {
   if (hasSchedule(monitor, clock.now())) return;

@@ -52,7 +52,13 @@ export async function readMonitor(ctx, id) {
 }
 
 export const listMonitors = ({ db }, projectId) =>
-  db.selectFrom('monitors').selectAll().where('projectId', '=', projectId).execute();
+  db
+    .selectFrom('monitors')
+    .selectAll()
+    .where('projectId', '=', projectId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
 
 /** Monitors that are being watched: not paused, and of a project that is live. */
 export const watchedMonitors = ({ db }) =>
