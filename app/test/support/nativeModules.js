@@ -39,3 +39,7 @@ jest.mock('expo-constants', () => {
   const expoConfig = require('../../app.config');
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
+
+jest.mock('expo-notifications', () => require('./notificationCentre').expoNotifications);
+jest.mock('expo-task-manager', () => require('./backgroundTasks').expoTaskManager);
+jest.mock('expo-background-task', () => require('./backgroundTasks').expoBackgroundTask);

@@ -73,8 +73,7 @@ const channelRoutes = [
     route: 'POST /me/channels',
     summary: 'Add a channel. A webhook’s signing secret is shown only in this reply',
     body: newChannel,
-    // Looking a name up can be slow, so it happens before the write's transaction.
-    prepare: (ctx, { body }) => channels.assertUsable(ctx, body),
+    before: (ctx, { body }) => channels.assertUsable(ctx, body),
     write: (tx, { userId, body }) => channels.addChannel(tx, userId, body),
     ...theChannel,
     reply: views.destinationView.extend({ secret: z.string().optional() }),

@@ -2,7 +2,6 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { PUSH } from '../../../rules/push.js';
 import { newWebhookSecret } from '../../channels/webhook.js';
 import { conflict, invalid, notFound } from '../../core/errors.js';
-import { BlockedAddress } from '../../core/outbound.js';
 import { rooms } from '../../core/rooms.js';
 import { sendConfirmation } from './notices.js';
 import { readDestinations } from './recipients.js';
@@ -49,11 +48,7 @@ export async function assertUsable({ settings, outbound }, { kind, url }) {
   if (kind === 'email' && !settings.smtpUrl) {
     throw invalid('This server sends no e-mail. The operator can set WATCHPOST_SMTP_URL');
   }
-  try {
-    if (url) await outbound.assertCallable(url);
-  } catch (error) {
-    throw error instanceof BlockedAddress ? invalid(error.message) : error;
-  }
+  if (url) await outbound.assertCallable(url);
 }
 
 const announce = (tx, userId) => tx.publish(rooms.user(userId), 'destination:changed', {});

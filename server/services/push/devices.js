@@ -10,11 +10,19 @@ export const MAX_MISSED = 2000;
 
 const UNCONFIRMED = ['waiting', 'sending', 'missed'];
 
-/** A message with the ids by which its device confirms it. */
-export const forDevice = ({ message, deliveries }) => ({
-  ...message,
-  deliveryIds: deliveries.map(({ id }) => id),
-});
+/** A message with the ids by which its device confirms it, and what its buttons need of one alert. */
+export function forDevice({ message, deliveries }) {
+  const forButtons = ({ id, title, escalatedAt }) => ({
+    id,
+    title,
+    escalatedAt: new Date(escalatedAt).toISOString(),
+  });
+  return {
+    ...message,
+    ...(message.count === 1 && { alert: forButtons(deliveries[0].content.pages[0].alert) }),
+    deliveryIds: deliveries.map(({ id }) => id),
+  };
+}
 
 /** Makes a session's device a destination. Whoever used the same token before stops being told. */
 async function registerDevice(tx, { userId, sessionId }, token) {

@@ -44,6 +44,7 @@ export const deviceMessageView = z.object({
   alertIds: z.array(z.string()),
   workspaceId: optionalText,
   url: z.string(),
+  alert: z.object({ id: z.string(), title: z.string(), escalatedAt: z.string() }).optional(),
   deliveryIds: z.array(z.string()),
 });
 

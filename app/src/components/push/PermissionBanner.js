@@ -1,0 +1,23 @@
+import { usePermission } from '../../hooks/push';
+import { Notice } from '../common/Notice';
+
+const STILL_LISTED = 'Alerts still appear in the Alerts tab.';
+
+/** Says that the system blocks notifications, and leads to where that is changed. */
+export function PermissionBanner() {
+  const { permission, openSettings } = usePermission();
+  if (permission !== 'denied') return null;
+  return openSettings ? (
+    <Notice
+      icon="notifications-off"
+      action={{ label: 'Open system settings', onPress: openSettings }}
+    >
+      Notifications are turned off for Watchpost on this device. {STILL_LISTED}
+    </Notice>
+  ) : (
+    <Notice icon="notifications-off">
+      Notifications are blocked in this browser. To allow them, open the site settings from the icon
+      beside the address. {STILL_LISTED}
+    </Notice>
+  );
+}

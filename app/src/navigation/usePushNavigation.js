@@ -1,0 +1,41 @@
+import { getActionFromState, getStateFromPath } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { triageAlert } from '../hooks/alerts';
+import { useWorkspaceId, useWorkspaces } from '../hooks/workspaces';
+import { useTappedPush } from '../services/push';
+import { openWorkspace } from '../services/session';
+import { showToast } from '../services/toast';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+
+function follow({ message, action }) {
+  useTappedPush.setState({ tap: null });
+  if (action) triageAlert({ ...message.alert, workspaceId: message.workspaceId }, action);
+  const path = message.url.slice(message.url.indexOf('/app/'));
+  navigationRef.dispatch(
+    getActionFromState(getStateFromPath(path, linking.config), linking.config),
+  );
+}
+
+/** Opens what a tapped push is about, in its own workspace, as soon as the screens exist. */
+export function usePushNavigation() {
+  const tap = useTappedPush((state) => state.tap);
+  const workspaces = useWorkspaces({ enabled: Boolean(tap) }).data;
+  const openId = useWorkspaceId();
+
+  useEffect(() => {
+    if (!tap || !workspaces) return undefined;
+    const wantedId = tap.message.workspaceId ?? openId;
+    if (!workspaces.some(({ id }) => id === wantedId)) {
+      useTappedPush.setState({ tap: null });
+      showToast('That is gone: you are no longer in its workspace');
+    } else if (wantedId !== openId) {
+      openWorkspace(wantedId);
+    } else if (navigationRef.isReady()) {
+      follow(tap);
+    } else {
+      return navigationRef.addListener('ready', () => follow(tap));
+    }
+    return undefined;
+  }, [tap, workspaces, openId]);
+}

@@ -1,0 +1,48 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { startBackgroundChecks, stopBackgroundChecks } from './push/background';
+import { PushGateway } from './push/gateway';
+import { checkIn, readPermission, receivePush } from './push/inbox';
+import { accountOf, useSession } from './session';
+import { onSocketEvent } from './socket';
+
+/** A tapped push, `{message, action}`, until navigation has followed it. */
+export const useTappedPush = create(() => ({ tap: null }));
+
+// The server keeps what was not confirmed, so the next check-in makes up for any failure here.
+const quietly = (work) => work.catch(() => {});
+
+/** Asks the system for permission. Call it from a tap, since browsers ignore any other request. */
+export async function allowPushes() {
+  await PushGateway.prepare();
+  await PushGateway.requestPermission();
+  await quietly(checkIn());
+}
+
+function onAppStateChange(state) {
+  if (state !== 'active') return;
+  quietly(checkIn().finally(PushGateway.clearBadge));
+}
+
+/** Receives the signed-in account's pushes. Resolves to a function that stops that. */
+export async function startPush() {
+  const account = accountOf(useSession.getState());
+  await quietly(readPermission());
+  const appState = AppState.addEventListener('change', onAppStateChange);
+  const stops = [
+    () => appState.remove(),
+    onSocketEvent('connect', () => quietly(checkIn())),
+    PushGateway.onReceive((message) => quietly(receivePush(message))),
+    PushGateway.onTap((tap) => useTappedPush.setState({ tap })),
+  ];
+  onAppStateChange('active');
+  quietly(startBackgroundChecks());
+
+  return () => {
+    stops.forEach((stop) => stop());
+    // Android also ends the screens of an account that stays signed in, and must still be paged.
+    if (accountOf(useSession.getState()) === account) return;
+    useTappedPush.setState({ tap: null });
+    [PushGateway.dismissAll(), PushGateway.clearBadge(), stopBackgroundChecks()].forEach(quietly);
+  };
+}

@@ -1,0 +1,88 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
+
+const { AndroidImportance } = Notifications;
+
+// Android lets the user give each of these its own sound, and let one through Do Not Disturb.
+const CHANNELS = {
+  critical: { name: 'Critical alerts', importance: AndroidImportance.MAX, bypassDnd: true },
+  error: { name: 'Errors', importance: AndroidImportance.HIGH },
+  other: { name: 'Warnings, info and mentions', importance: AndroidImportance.DEFAULT },
+};
+
+const ALERT_CATEGORY = 'alert';
+const BUTTONS = ['acknowledge', 'resolve'];
+
+async function prepare() {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: true,
+    }),
+  });
+  await Notifications.setNotificationCategoryAsync(
+    ALERT_CATEGORY,
+    BUTTONS.map((identifier) => ({
+      identifier,
+      buttonTitle: ALERT_ACTION_LOOKS[identifier].label,
+      // A button that leaves the app closed is never reported once the system has ended the app.
+      options: { opensAppToForeground: true },
+    })),
+  );
+  if (Platform.OS !== 'android') return;
+  for (const [id, channel] of Object.entries(CHANNELS)) {
+    await Notifications.setNotificationChannelAsync(id, channel);
+  }
+}
+
+// Android 13 reports "denied" before it has ever asked, so what counts is whether it can ask.
+function stateOf({ granted, canAskAgain }) {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** The phone's own notifications. All of them are local: no vendor's push service is involved. */
+export const notifier = {
+  prepare,
+  permissionState: async () => stateOf(await Notifications.getPermissionsAsync()),
+  requestPermission: () => Notifications.requestPermissionsAsync(),
+  openSettings: () => Linking.openSettings(),
+
+  async show(message) {
+    const channelId = message.severity in CHANNELS ? message.severity : 'other';
+    await Notifications.scheduleNotificationAsync({
+      identifier: message.id,
+      content: {
+        title: message.title,
+        body: message.body,
+        data: message,
+        sound: true,
+        badge: (await Notifications.getBadgeCountAsync()) + Math.max(1, message.count),
+        interruptionLevel: message.severity === 'critical' ? 'timeSensitive' : 'active',
+        ...(message.count === 1 && { categoryIdentifier: ALERT_CATEGORY }),
+      },
+      trigger: Platform.OS === 'android' ? { channelId } : null,
+    });
+  },
+
+  /** Calls `handler({message, action})` for a tap, also for the one that started the app. */
+  onTap(handler) {
+    function report({ actionIdentifier, notification: { request } }) {
+      Notifications.clearLastNotificationResponse();
+      // Android leaves a notification in the tray after one of its buttons is pressed.
+      Notifications.dismissNotificationAsync(request.identifier);
+      const action = BUTTONS.find((button) => button === actionIdentifier);
+      handler({ message: request.content.data, action });
+    }
+    const launch = Notifications.getLastNotificationResponse();
+    if (launch) report(launch);
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+
+  clearBadge: () => Notifications.setBadgeCountAsync(0),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+};
