@@ -9,7 +9,7 @@ import {
   cleanRequest,
   cleanUser,
 } from './details.js';
-import { fingerprintOf } from './fingerprint.js';
+import { fingerprintOf, shortHash } from './fingerprint.js';
 import { packEvent } from './packing.js';
 import { asText, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
 import { scrubText } from './scrub/text.js';
@@ -109,7 +109,7 @@ export function prepareEvent(draft, { source, receivedAt }) {
     // This copy is only shown. The group key is made from the fingerprint as it came.
     fingerprint: makeStorable(cut(scrubText(fingerprint), INGEST.stackLength)),
     fingerprintVersion: version,
-    groupKey: sha256(`${record.environment}\n${fingerprint}`).slice(0, 32),
+    groupKey: shortHash(`${record.environment}\n${fingerprint}`),
     body: packEvent(record),
   };
 }

@@ -1,5 +1,6 @@
 import { INGEST } from '../../rules/limits.js';
 import { sha256 } from '../core/tokens.js';
+import { remembering } from './remembering.js';
 import { asText } from './repair.js';
 import { parseStack } from './stacks/parseStack.js';
 
@@ -37,18 +38,23 @@ function mask(original) {
 }
 
 /** Browsers disagree about `Cart.total` and `total/<`, and minifiers rename at every build. */
-function functionName(name) {
+const functionName = remembering((name) => {
   const bare = name.replace(/ \[as .*|[/<]+$/, '');
   const last = bare.slice(bare.lastIndexOf('.') + 1);
   return last.length <= 2 || last === '<anonymous>' ? '' : mask(last);
-}
+});
 
 /** The file's own name: no folder, query, extension or bundle hash. */
-function fileName(path) {
+const fileName = remembering((path) => {
   const [name] = path.split(/[?#]/)[0].split(/[/\\]/).at(-1).split('.');
   const isHash = (part) => /\d|[A-Z].*[A-Z]/.test(part);
   return mask(name.replace(/-(?:[\w-]{8}|[\da-f]{6,})$/, (part) => (isHash(part) ? '' : part)));
-}
+});
+
+const maskType = remembering(mask);
+
+/** Remembered, since a storm is the same few problems over and over. */
+export const shortHash = remembering((text) => sha256(text).slice(0, 32));
 
 const isNative = ({ file }) => file === '[native code]' || file === '<anonymous>';
 
@@ -61,8 +67,8 @@ function topFrames(frames) {
 
 function derive({ message, stack, exceptions }, template) {
   const [thrown] = exceptions.length === 0 && stack ? parseStack(stack, TOP_FRAMES) : exceptions;
-  const parts = [mask(thrown?.type ?? ''), mask(template ?? message)];
-  return sha256([...parts, ...topFrames(thrown?.frames ?? [])].join('\n')).slice(0, 32);
+  const parts = [maskType(thrown?.type ?? ''), mask(template ?? message)];
+  return shortHash([...parts, ...topFrames(thrown?.frames ?? [])].join('\n'));
 }
 
 /**

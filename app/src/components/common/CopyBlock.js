@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { copyText } from '../../services/clipboard';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -6,14 +6,27 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** Code, a key or a link, with a button that copies it. `what` names it, such as "DSN". */
+/**
+ * Code, a key or a link, with a button that copies it. `what` names it, such as "DSN". One line
+ * wraps. Several scroll sideways, since wrapping would spoil their indentation.
+ */
 export function CopyBlock({ what, text }) {
   const { colors } = useTheme();
+  const isCode = text.includes('\n');
+  const content = (
+    <Text variant="code" selectable testID={what} style={[styles.text, !isCode && styles.fill]}>
+      {text}
+    </Text>
+  );
   return (
     <Row gap={0} style={[styles.block, { backgroundColor: colors.inset }]}>
-      <Text variant="code" selectable testID={what} style={styles.text}>
-        {text}
-      </Text>
+      {isCode ? (
+        <ScrollView horizontal tabIndex={0} style={styles.fill}>
+          {content}
+        </ScrollView>
+      ) : (
+        content
+      )}
       <IconButton
         icon="copy-outline"
         color="secondary"
@@ -26,5 +39,6 @@ export function CopyBlock({ what, text }) {
 
 const styles = StyleSheet.create({
   block: { alignItems: 'flex-start', borderRadius: RADIUS.field },
-  text: { flex: 1, minWidth: 0, paddingLeft: 12, paddingVertical: 13 },
+  fill: { flex: 1, minWidth: 0 },
+  text: { paddingLeft: 12, paddingVertical: 13 },
 });

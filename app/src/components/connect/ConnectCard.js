@@ -1,24 +1,44 @@
-import { useShownOnceKeys } from '../../services/shownOnceKeys';
+import { useNavigation } from '@react-navigation/native';
+import { useFreshKey } from '../../hooks/connect';
+import { rememberKey } from '../../services/shownOnceKeys';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { CopyBlock } from '../common/CopyBlock';
-import { Labelled } from '../common/Fields';
-import { Text } from '../common/Text';
+import { GroupRow, RowGroup } from '../common/RowGroup';
+import { FreshKey } from './FreshKey';
 
-/** Shows a project's key while it is still in memory. */
+/** Shows a project's key while it is in memory, and leads to Connect until an event has come. */
 export function ConnectCard({ project }) {
-  const key = useShownOnceKeys((keys) => keys[project.id]);
-  if (!key) return null;
+  const navigation = useNavigation();
+  const key = useFreshKey(project.id);
+  const title = `Connect ${project.name}`;
+  const openConnect = () => navigation.navigate('Connect', { projectId: project.id });
+
+  if (key) {
+    return (
+      <Card title={title}>
+        <FreshKey {...key} />
+        <Button label="Set up a source" icon="code-slash" onPress={openConnect} />
+        {project.lastEventAt && (
+          <Button
+            kind="plain"
+            small
+            label="I have saved the key"
+            onPress={() => rememberKey(project.id, {})}
+          />
+        )}
+      </Card>
+    );
+  }
+  if (project.lastEventAt) return null;
   return (
-    <Card title={`Connect ${project.name}`}>
-      <Text color="secondary">
-        Copy the key now. It is stored hashed, so it is shown only this once.
-      </Text>
-      <Labelled label="DSN, for any Sentry SDK">
-        <CopyBlock what="DSN" text={key.dsn} />
-      </Labelled>
-      <Labelled label="Ingest key">
-        <CopyBlock what="Ingest key" text={key.ingestKey} />
-      </Labelled>
-    </Card>
+    <RowGroup>
+      <GroupRow
+        icon="code-slash"
+        tone="blue"
+        label={title}
+        detail="Waiting for the first event"
+        onPress={openConnect}
+      />
+    </RowGroup>
   );
 }

@@ -1,1 +1,5 @@
-export const connectRoutes = [];
+import { ConnectScreen } from '../../screens/connect/ConnectScreen';
+
+export const connectRoutes = [
+  { name: 'Connect', path: 'projects/:projectId/connect', component: ConnectScreen },
+];

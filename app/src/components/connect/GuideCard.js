@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { connectionGuides } from '../../../../rules/snippets';
+import { useFreshKey } from '../../hooks/connect';
+import { LoopbackNotice } from '../accounts/LoopbackNotice';
+import { Card } from '../common/Card';
+import { ChipGroup } from '../common/Chips';
+import { CopyBlock } from '../common/CopyBlock';
+import { Labelled } from '../common/Fields';
+import { Text } from '../common/Text';
+
+export function GuideCard({ projectId, publicUrl }) {
+  const guides = connectionGuides(publicUrl, useFreshKey(projectId)?.ingestKey);
+  const [chosen, choose] = useState(guides[0].name);
+  const { about, steps } = guides.find(({ name }) => name === chosen);
+  return (
+    <Card title="Send from">
+      <ChipGroup
+        label="Source"
+        options={guides.map(({ name }) => ({ value: name, label: name }))}
+        value={chosen}
+        onChange={choose}
+      />
+      <Text color="secondary">{about}</Text>
+      {steps.map(({ label, text }, index) => (
+        <Labelled key={text} label={label}>
+          <CopyBlock what={`${chosen} snippet ${index + 1}`} text={text} />
+        </Labelled>
+      ))}
+      <LoopbackNotice what="this address" />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+/** Why a source was refused, and what to do about it. */
+export const REFUSAL_LOOKS = {
+  too_large: {
+    label: 'Too large',
+    icon: 'resize-outline',
+    detail: 'An event may be 1 MiB, and a request 20 MiB.',
+  },
+  too_fast: {
+    label: 'Too fast',
+    icon: 'speedometer-outline',
+    detail: 'Send fewer, or raise WATCHPOST_INGEST_RATE.',
+  },
+  invalid: {
+    label: 'Unreadable',
+    icon: 'code-slash-outline',
+    detail: 'The reply to the sender names the cause.',
+  },
+  archived: {
+    label: 'Project archived',
+    icon: 'archive-outline',
+    detail: 'These came while it was archived.',
+  },
+  unavailable: {
+    label: 'Server too busy',
+    icon: 'hourglass-outline',
+    detail: 'They came faster than they could be stored.',
+  },
+};
