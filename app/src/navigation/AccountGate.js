@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { ConflictSheet } from '../components/sync/ConflictSheet';
 import { startAccount } from '../services/account';
 import { accountOf, useSession } from '../services/session';
+import { navigationRef } from './navigationRef';
 
 // Accounts share the one cache and queue, so each starts only once the one before has stopped.
 let stopped = Promise.resolve();
@@ -26,7 +27,7 @@ export function AccountGate({ children }) {
   return (
     <>
       {children}
-      {account && <ConflictSheet />}
+      {account && <ConflictSheet navigate={navigationRef.navigate} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { startSnapshots } from './cache/snapshot';
 import { startChoices } from './choices';
 import { resetConnection } from './connection';
 import { watchDepartures } from './departures';
-import { restartOnSignOutElsewhere } from './device';
+import { forgetDownloads } from './download';
 import { startReconnection } from './reconnection';
 import { forgetKeys } from './shownOnceKeys';
 import { startWriteQueue } from './writeQueue';
@@ -17,14 +17,13 @@ export async function startAccount(account) {
     startChoices(storage),
   ]);
   const stops = [
-    storage.close,
-    restartOnSignOutElsewhere(storage),
     stopChoices,
     await startWriteQueue(storage),
     watchDepartures(),
     startReconnection({ onLeave: snapshots.save }),
     snapshots.stop,
     forgetKeys,
+    forgetDownloads,
     resetConnection,
   ];
   return () => stops.forEach((stop) => stop());

@@ -26,12 +26,10 @@ export const dropSavedCaches = async () =>
  */
 export function openAccountStorage(account) {
   const keyOf = (name) => `${account}:${name}`;
-  let isClosed = false;
-  const isOpen = () => !isClosed && accountOf(useSession.getState()) === account;
+  const isOpen = () => accountOf(useSession.getState()) === account;
   return {
     keyOf,
     isOpen,
-    close: () => void (isClosed = true),
     read: (name) => AsyncStorage.getItem(keyOf(name)).then(parsed, () => null),
     async readAll(prefix) {
       const keys = await keysWhere((key) => key.startsWith(keyOf(prefix)));

@@ -81,6 +81,7 @@ export function watchDepartures() {
     onSocketEvent('workspace:gone', dropFromWorkspaceList),
     onSocketEvent('project:delete', ({ id }) => forgetProject(id)),
     onSocketEvent('member:erased', forgetAndRefetch),
+    onSocketEvent('customer:erased', forgetAndRefetch),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -15,7 +15,5 @@ export function onNetworkChange(handler) {
 /** A phone runs one copy of the app, so nothing else changes its storage. */
 export const onStoredElsewhere = () => () => {};
 
-export const restartOnSignOutElsewhere = () => () => {};
-
 /** A phone lets a call finish for some seconds after the app has left the screen. */
 export const OUTLIVE_THE_APP = {};

@@ -1,6 +1,3 @@
-import { tokenStore } from './tokenStore';
-import { useSession } from './session';
-
 function listen(event, listener) {
   window.addEventListener(event, listener);
   return () => window.removeEventListener(event, listener);
@@ -15,14 +12,6 @@ export function onNetworkChange(handler) {
 /** Calls `handler` when another tab changes a stored key that starts with `prefix`. */
 export const onStoredElsewhere = (prefix, handler) =>
   listen('storage', ({ key }) => (key ?? prefix).startsWith(prefix) && handler());
-
-/** A tab that stayed open would save again what another tab has just wiped. */
-export const restartOnSignOutElsewhere = (storage) =>
-  listen('storage', async () => {
-    if ((await tokenStore.read()) === useSession.getState().token) return;
-    storage.close();
-    window.location.reload();
-  });
 
 /** Options that let a small call finish after its tab is closed. */
 export const OUTLIVE_THE_APP = { adapter: 'fetch', fetchOptions: { keepalive: true } };

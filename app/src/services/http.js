@@ -2,7 +2,7 @@ import axios from 'axios';
 import { CALL_TIMEOUT } from '../../../rules/limits';
 import { noteConnection } from './connection';
 import { ApiError } from './queue/failures';
-import { loseSession, useSession } from './session';
+import { onSessionRefused, useSession } from './session';
 
 // A Wi-Fi login page answers every address with 200, and must not pass for a write that was taken.
 const isWebPage = (response) => /^text\/html/.test(response.headers['content-type'] ?? '');
@@ -11,7 +11,8 @@ async function failureOf(response, { url, token }) {
   const failure = new ApiError(response);
   noteConnection({ answersCalls: Boolean(failure.code) || !failure.isPassing });
   const isSessionRefused = failure.status === 401 && failure.code && !url.startsWith('/auth/');
-  if (isSessionRefused && token === useSession.getState().token) await loseSession();
+  if (isSessionRefused && token === useSession.getState().token)
+    await onSessionRefused(failure.code);
   return failure;
 }
 

@@ -4,7 +4,9 @@ import { refreshEverything } from './cache/refresh';
 import { noteConnection } from './connection';
 import { applyLiveEvent, refreshWatchers } from './liveCache';
 import { retryDelay } from './queue/failures';
-import { loseSession, useSession } from './session';
+import { onSessionRefused, useSession } from './session';
+
+const SESSION_REFUSALS = ['unauthorized', 'session_ended'];
 
 const listeners = new Set();
 
@@ -73,16 +75,18 @@ export function startSocket() {
     retryLater();
   }
 
+  const onRefused = (code) => token === useSession.getState().token && onSessionRefused(code);
+
   socket.on('connect', () => {
     noteConnection({ isSocketDown: false, answersCalls: true });
     joinThenRefetch();
     dispatch('connect');
   });
   socket.on('disconnect', onDown);
-  socket.on('connect_error', (error) => {
-    if (error.data?.code !== 'unauthorized') onDown();
-    else if (token === useSession.getState().token) loseSession();
-  });
+  socket.on('connect_error', ({ data }) =>
+    SESSION_REFUSALS.includes(data?.code) ? onRefused(data.code) : onDown(),
+  );
+  socket.on('session:ended', () => onRefused('session_ended'));
   socket.onAny((event, payload, acknowledge) => {
     applyLiveEvent(event, payload);
     dispatch(event, payload, acknowledge);

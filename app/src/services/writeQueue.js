@@ -6,7 +6,7 @@ import { request } from './http';
 import { applySentWrite, refreshWatchers, storeRecord } from './liveCache';
 import { createQueue } from './queue/createQueue';
 import { ApiError } from './queue/failures';
-import { editOfRecord } from './queue/plans';
+import { editOfRecord, isRefused } from './queue/plans';
 import { useSession } from './session';
 import { hideToast, showToast } from './toast';
 import { createWriteStorage, WRITE_PREFIX } from './writeStorage';
@@ -33,11 +33,14 @@ const send = ({ id, method = 'POST', url, body, holdFor }) =>
     ...(holdFor && OUTLIVE_THE_APP),
   });
 
-function onSetAside({ kind, label, reapplyBody }, { message, data }) {
+function onSetAside({ id, kind, label }, { message, data }) {
   if (data?.current?.id) storeRecord(kind, data.current);
   else refreshWatchers(kind);
-  const opensConflictSheet = data?.current && (data.conflicts || reapplyBody);
-  if (!opensConflictSheet) showToast(`Not sent: ${label}. ${message}`);
+  // A conflict opens a sheet of its own.
+  const isTurnedDown = useWriteQueue
+    .getState()
+    .writes.some((write) => write.id === id && isRefused(write));
+  if (isTurnedDown) showToast(`Not sent: ${label}. ${message}`);
 }
 
 /** Loads an account's queue and starts sending it. Resolves to a function that stops that. */
@@ -74,7 +77,8 @@ export async function startWriteQueue(storage) {
  * - `kind` is the kind of record, and one of these is the overlay: `patch: {ids, values}`,
  *   `create: record` or `remove: id`;
  * - `holdFor` delays it, in milliseconds, so that it can be undone;
- * - `reapplyBody` is sent if the server answers 409 with its copy, and the user insists.
+ * - `reapplyBody` is sent if the server answers 409 and the user insists, on a button that says
+ *   `reapplyLabel` or else "Reapply".
  */
 export async function enqueueWrite(write) {
   const id = newId();

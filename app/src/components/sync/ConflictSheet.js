@@ -1,16 +1,18 @@
+import { isRefused } from '../../services/queue/plans';
 import { markWritesSeen, useWriteQueue } from '../../services/writeQueue';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { WriteCard } from './WriteCard';
 
-const isNewConflict = ({ problem, isSeen }) => problem && problem.type !== 'refused' && !isSeen;
+const isNewConflict = (write) => write.problem && !isRefused(write) && !write.isSeen;
 
 /** Opens by itself over any screen. Closing it leaves the conflicts in the "Not sent" list. */
-export function ConflictSheet() {
+export function ConflictSheet({ navigate }) {
   const conflicts = useWriteQueue((queue) => queue.writes).filter(isNewConflict);
   if (conflicts.length === 0) return null;
   const close = () => markWritesSeen(conflicts.map(({ id }) => id));
+  const leaveFor = (...route) => close().then(() => navigate(...route));
   return (
     <Sheet
       title="Changed in the meantime"
@@ -19,7 +21,7 @@ export function ConflictSheet() {
     >
       <Text color="secondary">The server’s version stays unless you reapply yours.</Text>
       {conflicts.map((write) => (
-        <WriteCard key={write.id} write={write} />
+        <WriteCard key={write.id} write={write} navigate={leaveFor} />
       ))}
     </Sheet>
   );

@@ -1,8 +1,7 @@
 import { ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { ITEM_STATUS_LOOKS, PRIORITY_LOOKS } from '../../config/workLooks';
-import { useRead } from '../../hooks/reads';
+import { useRelease } from '../../hooks/releases';
 import { useMemberName } from '../../hooks/workspaces';
-import { cachedRecords } from '../../services/cache/records';
 import { formatDay } from '../../utils/format';
 import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
@@ -30,8 +29,8 @@ export const fieldName = (field) => FIELD_NAMES[field] ?? sentenceCase(field.rep
 const MemberName = ({ id }) => useMemberName()(id);
 
 function ReleaseName({ id }) {
-  const { data, error } = useRead(`/releases/${id}`);
-  return (data ?? cachedRecords('release').get(id))?.version ?? (error ? 'Unknown release' : '…');
+  const { data, error } = useRelease(id);
+  return data?.version ?? (error ? 'Unknown release' : '…');
 }
 
 function wordsFor(field, value) {

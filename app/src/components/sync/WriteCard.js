@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { copyText } from '../../services/clipboard';
 import { confirm } from '../../services/confirm';
+import { isRefused } from '../../services/queue/plans';
 import { cancelWrite, resendWrite } from '../../services/writeQueue';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -79,15 +80,26 @@ function choicesFor(write) {
   const resend = () => resendWrite(write.id);
   const discarding = { label: 'Discard', kind: 'secondary', onPress: () => discard(write) };
   if (!write.problem) return [discarding];
-  if (write.problem.type === 'refused') return [discarding, { label: 'Retry', onPress: resend }];
-  return [
-    { label: 'Keep theirs', kind: 'secondary', onPress: () => cancelWrite(write.id) },
-    { label: 'Reapply', onPress: resend },
-  ];
+  if (isRefused(write)) return [discarding, { label: 'Retry', onPress: resend }];
+  const keeping = { label: 'Keep theirs', kind: 'secondary', onPress: () => cancelWrite(write.id) };
+  const reapplying = { label: write.reapplyLabel ?? 'Reapply', onPress: resend };
+  return [write.problem.field ? keeping : discarding, reapplying];
+}
+
+function Reason({ problem: { type, message, reply }, navigate }) {
+  const openBug = reply.linkedItemId && {
+    label: 'Open the linked bug',
+    onPress: () => navigate('ItemDetail', { id: reply.linkedItemId }),
+  };
+  return (
+    <Notice tone={type === 'refused' ? 'rose' : 'amber'} icon="alert-circle" action={openBug}>
+      {message}
+    </Notice>
+  );
 }
 
 /** A write that has not reached the server: what it holds, why, and what can be done about it. */
-export function WriteCard({ write }) {
+export function WriteCard({ write, navigate }) {
   const { label, queuedAt, problem } = write;
   const text = typedText(write);
   return (
@@ -108,11 +120,7 @@ export function WriteCard({ write }) {
           />
         )}
       </Row>
-      {problem?.message && (
-        <Notice tone={problem.type === 'refused' ? 'rose' : 'amber'} icon="alert-circle">
-          {problem.message}
-        </Notice>
-      )}
+      {problem?.message && <Reason problem={problem} navigate={navigate} />}
       {problem?.field ? <BothValues write={write} /> : <Contents write={write} />}
       <Row gap={10} wrap>
         {choicesFor(write).map((choice) => (

@@ -8,17 +8,17 @@ import { isWaiting } from '../../services/queue/plans';
 import { useWriteQueue } from '../../services/writeQueue';
 import { SPACE } from '../../theme/tokens';
 
-const Section = ({ title, writes }) =>
+const Section = ({ title, writes, navigate }) =>
   writes.length > 0 && (
     <Column gap={SPACE.list}>
       <SectionLabel>{`${title} · ${writes.length}`}</SectionLabel>
       {writes.map((write) => (
-        <WriteCard key={write.id} write={write} />
+        <WriteCard key={write.id} write={write} navigate={navigate} />
       ))}
     </Column>
   );
 
-export function NotSentScreen() {
+export function NotSentScreen({ navigation }) {
   const writes = useWriteQueue((queue) => queue.writes);
   return (
     <StackScreen title="Not sent">
@@ -28,7 +28,11 @@ export function NotSentScreen() {
           they are sent, so keep it open or copy your text.
         </Notice>
       )}
-      <Section title="Needs your decision" writes={writes.filter((write) => !isWaiting(write))} />
+      <Section
+        title="Needs your decision"
+        writes={writes.filter((write) => !isWaiting(write))}
+        navigate={navigation.navigate}
+      />
       <Section title="Waiting to be sent" writes={writes.filter(isWaiting)} />
       {writes.length === 0 && (
         <EmptyState

@@ -1,5 +1,5 @@
 import { isGone, retryDelay } from './failures.js';
-import { inOrder, isWaiting, secondTry, setAside, withdraw } from './plans.js';
+import { inOrder, isWaiting, sendAgain, setAside, withdraw } from './plans.js';
 
 // A write on which the server itself fails this often must not hold up the rest for ever.
 const MAX_SERVER_FAULTS = 5;
@@ -46,10 +46,7 @@ export function createQueue({ storage, send, clock, onChange, onSent, onSetAside
       return write && plan(writes, write);
     });
 
-  const atTheEnd = (writes, write) => ({
-    ...write,
-    order: Math.max(clock.now(), (writes.at(-1)?.order ?? 0) + 1),
-  });
+  const nextOrder = (writes) => Math.max(clock.now(), (writes.at(-1)?.order ?? 0) + 1);
 
   /** A hold with more left than it ever had means that the device's clock was put back. */
   function holdLeft({ holdFor = 0, heldUntil = 0 }) {
@@ -133,7 +130,7 @@ export function createQueue({ storage, send, clock, onChange, onSent, onSetAside
 
     add(write) {
       const held = write.holdFor ? { ...write, heldUntil: clock.now() + write.holdFor } : write;
-      return thenFlush(change((writes) => ({ put: [atTheEnd(writes, held)] })));
+      return thenFlush(change((writes) => ({ put: [{ ...held, order: nextOrder(writes) }] })));
     },
 
     /** Resolves to false if the write has gone, or is on its way. */
@@ -143,11 +140,10 @@ export function createQueue({ storage, send, clock, onChange, onSent, onSetAside
     /** Retries a refused write, or reapplies a conflicting one, after all that are waiting. */
     resend: (id) =>
       thenFlush(
-        changeOne(id, (writes, write) => {
-          if (isWaiting(write)) return undefined;
-          const again = atTheEnd(writes, secondTry(write));
-          return { put: [again], drop: again.id === id ? [] : [id] };
-        }),
+        changeOne(
+          id,
+          (writes, write) => write.problem && sendAgain(writes, write, nextOrder(writes)),
+        ),
       ),
 
     /** Ends every hold. Resolves to whether there was one. */

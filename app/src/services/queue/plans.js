@@ -2,11 +2,13 @@ import { differences, isSameValue } from '../../../../rules/edits.js';
 
 // What becomes of the stored writes at each step, as `{put, drop}`. A write waits to be sent
 // until it has a `problem`, which only the user can settle:
-// - `{type: 'refused', message}`;
-// - `{type: 'outdated', message}`, which its `reapplyBody` overrides;
+// - `{type: 'refused', message, reply}`, with any other fields that the server sent in `reply`;
+// - `{type: 'outdated', message, reply}`, which its `reapplyBody` overrides;
 // - `{type: 'conflict', field, theirs}`, for an edit of that one field.
 
 export const isWaiting = (write) => !write.problem;
+
+export const isRefused = (write) => write.problem?.type === 'refused';
 
 export const inOrder = (writes) =>
   [...writes].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
@@ -77,12 +79,13 @@ function splitConflict(writes, edit, { current, conflicts }) {
 }
 
 export function setAside(writes, write, { status, message, data }) {
-  const isConflict = status === 409 && Boolean(data?.current);
-  if (isConflict && data.conflicts?.some((field) => fieldsOf(write).includes(field))) {
+  const { error: _error, current, conflicts, ...reply } = data?.error ? data : {};
+  if (current && conflicts?.some((field) => fieldsOf(write).includes(field))) {
     return splitConflict(writes, write, data);
   }
-  const type = isConflict && write.reapplyBody ? 'outdated' : 'refused';
-  return { put: [{ ...write, problem: { type, message } }, ...rebasedSuccessors(writes, write)] };
+  const type = status === 409 && write.reapplyBody ? 'outdated' : 'refused';
+  const problem = { type, message, reply };
+  return { put: [{ ...write, problem }, ...rebasedSuccessors(writes, write)] };
 }
 
 export const withdraw = (writes, write) => ({
@@ -91,9 +94,18 @@ export const withdraw = (writes, write) => ({
 });
 
 /** A write with a problem, as it goes again. Only a changed request gets a new id. */
-export function secondTry({ problem, isSeen: _isSeen, ...write }) {
+function secondTry({ problem, isSeen: _isSeen, ...write }) {
   const id = `${write.id}/again`;
   if (problem.type === 'refused') return write;
   if (problem.type === 'outdated') return { ...write, id, body: write.reapplyBody };
   return { ...withBase(write, { [problem.field]: problem.theirs }), id };
+}
+
+/** Sends a write again, and after a create those that were refused for want of its record. */
+export function sendAgain(writes, write, order) {
+  const dependents = writes.filter(
+    (other) => write.create && isRefused(other) && other.url.includes(write.create.id),
+  );
+  const put = [write, ...dependents].map((each, at) => ({ ...secondTry(each), order: order + at }));
+  return { put, drop: put[0].id === write.id ? [] : [write.id] };
 }
