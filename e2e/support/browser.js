@@ -21,7 +21,7 @@ export const startLiveServer = (t, options) =>
 
 export async function startLiveTeam(t, options) {
   const server = await startLiveServer(t, options);
-  return { server, clock: server.clock, ...(await server.createTeam()) };
+  return { clock: server.clock, ...(await server.createTeam()) };
 }
 
 const storageFor = (server, { token, profile }) => ({

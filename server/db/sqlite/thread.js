@@ -10,6 +10,8 @@ const statements = new LRUCache({ max: 300, memoMethod: (sql) => connection.prep
 function run(sql, parameters) {
   // After a full disk, SQLite has rolled back already and would refuse a second time.
   if (sql === 'rollback' && !connection.inTransaction) return { rows: [] };
+  // Some pragmas do one step of their work for each row that is read, and claim to have none.
+  if (sql.startsWith('pragma ')) return { rows: connection.pragma(sql.slice('pragma '.length)) };
   const statement = statements.memo(sql);
   if (statement.reader) return { rows: statement.all(parameters) };
   return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };

@@ -32,13 +32,11 @@ function changesTo(table, row, erase) {
   return differences(row, Object.fromEntries(erased));
 }
 
-const holdsCustomer = (table, row, erase) => Object.keys(changesTo(table, row, erase)).length > 0;
-
 /** Reads the row again under the project's lock, so that a member's edit meanwhile is not lost. */
 async function eraseFromRow(tx, table, id, erase) {
   const row = await tx.db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row || !holdsCustomer(table, row, erase)) return;
-  const changes = changesTo(table, row, erase);
+  const changes = row ? changesTo(table, row, erase) : {};
+  if (Object.keys(changes).length === 0) return;
   const { search } = TEXTS[table];
   if (search) changes.version = row.version + 1;
   await tx.db.updateTable(table).set(changes).where('id', '=', id).execute();
@@ -73,13 +71,12 @@ export async function sweepProject(ctx, projectId, { matcher, erasing, found, si
     }
   }
 
-  const { eraseText } = matcher;
-  for (const table of eraseText ? Object.keys(TEXTS) : []) {
+  for (const table of matcher.isFoundInText ? Object.keys(TEXTS) : []) {
     await sweep(
       table,
       ['id'],
-      (row) => holdsCustomer(table, row, eraseText),
-      (tx, { id }) => eraseFromRow(tx, table, id, eraseText),
+      (row) => TEXTS[table].columns.some((column) => matcher.isIn(row[column])),
+      (tx, { id }) => eraseFromRow(tx, table, id, matcher.eraseText),
     );
   }
   await sweep(

@@ -10,67 +10,65 @@ const LETTER = String.raw`[\p{L}\p{N}]`;
 const AFTER_ESCAPE = String.raw`(?<=%[\da-f]{2}|\\[nrt])`;
 
 const isDistinctive = (name) => name.includes('@') || name.length >= DISTINCTIVE_LENGTH;
+const isScalar = (value) => typeof value === 'string' || typeof value === 'number';
 
-/** Matches a name whole, also percent-encoded: ann@x.io is not in jo.ann@x.io or ann@x.io.uk. */
-function sourceFor(name) {
+/** Matches a name as a whole word, also percent-encoded. `joiner` extends what a word is. */
+function wordSource(name, joiner = '') {
   const spelled = Array.from(name, (character) => {
     const literal = character.replace(/[\\^$.*+?()[\]{}|/]/, '\\$&');
     const encoded = encodeURIComponent(character);
     return encoded === character ? literal : `(?:${literal}|${encoded})`;
   }).join('');
-  const [before, after] = name.includes('@') ? ['[.+_-]?', '[.-]?'] : ['', ''];
-  return `(?:(?<!${LETTER}${before})|${AFTER_ESCAPE})${spelled}(?!${after}${LETTER})`;
+  return `(?:(?<!${LETTER}${joiner})|${AFTER_ESCAPE})${spelled}(?!${joiner}${LETTER})`;
 }
 
 function eraserOf(names) {
-  const pattern = new RegExp(names.map(sourceFor).join('|'), 'giu');
+  const pattern = new RegExp(names.map((name) => wordSource(name)).join('|'), 'giu');
   return (text) => text.replace(pattern, ERASED);
 }
 
-const isScalar = (value) => typeof value === 'string' || typeof value === 'number';
-
-function someValue(value, test, key = '', parentKey = '') {
-  if (isScalar(value)) return test(String(value), key, parentKey);
+/** Tests every key and scalar, with the keys that it stands under. */
+function someText(value, test, keys = []) {
+  if (isScalar(value)) return !NOT_ABOUT_PEOPLE.includes(keys[0]) && test(String(value), keys);
   return Object.entries(value ?? {}).some(
-    ([childKey, child]) => test(childKey, '', '') || someValue(child, test, childKey, key),
+    ([key, child]) => test(key, []) || someText(child, test, [key, keys[0]]),
   );
 }
 
 /**
- * Finds and erases one customer, known by an e-mail address or an id. `eraseText` is undefined for
- * an id too short to be told from any other number in free text.
+ * Finds and erases one customer, known by an e-mail address or an id. Finding is strict, so that
+ * jo.ann@x.io is not taken for ann@x.io. In what is known to be about them erasing is generous, so
+ * that cart-ann@x.io goes too.
  */
 export function createCustomerMatcher(identifier) {
+  const strictly = new RegExp(
+    wordSource(identifier, identifier.includes('@') ? '[.+_-]?' : ''),
+    'iu',
+  );
   const isThem = (text) => text.trim().toLowerCase() === identifier.toLowerCase();
-  const eraseText = isDistinctive(identifier) ? eraserOf([identifier]) : undefined;
-  const namesThem = (text, key, parentKey) =>
-    isThem(text) && (CUSTOMER_KEY.test(key) || CUSTOMER_KEY.test(parentKey));
+  const isFoundInText = isDistinctive(identifier);
+  const names = (text, keys = []) =>
+    isFoundInText
+      ? strictly.test(text)
+      : isThem(text) && keys.some((key) => CUSTOMER_KEY.test(key));
 
-  function eraseValue(value, erase, key = '', parentKey = '') {
-    if (typeof value === 'string') return NOT_ABOUT_PEOPLE.includes(key) ? value : erase(value);
-    if (typeof value === 'number') {
-      const isTheirs = eraseText ? isThem(String(value)) : namesThem(String(value), key, parentKey);
-      return isTheirs ? ERASED : value;
-    }
-    if (Array.isArray(value)) return value.map((child) => eraseValue(child, erase, key, parentKey));
+  function eraseValue(value, erase, keys = []) {
+    if (typeof value === 'string') return NOT_ABOUT_PEOPLE.includes(keys[0]) ? value : erase(value);
+    if (typeof value === 'number') return names(String(value), keys) ? ERASED : value;
+    if (Array.isArray(value)) return value.map((child) => eraseValue(child, erase, keys));
     if (typeof value !== 'object' || value === null) return value;
     return Object.fromEntries(
-      Object.entries(value).map(([childKey, child]) => [
-        erase(childKey),
-        eraseValue(child, erase, childKey, key),
+      Object.entries(value).map(([key, child]) => [
+        erase(key),
+        eraseValue(child, erase, [key, keys[0]]),
       ]),
     );
   }
 
   return {
-    eraseText,
-    isIn: (event) =>
-      someValue(
-        event,
-        (text, key, parentKey) =>
-          !NOT_ABOUT_PEOPLE.includes(key) &&
-          (eraseText ? eraseText(text) !== text : namesThem(text, key, parentKey)),
-      ),
+    isFoundInText,
+    isIn: (value) => someText(value, names),
+    eraseText: eraserOf([identifier]),
 
     /** The event without them, and the `erase` for its alert's text. Their other names go too. */
     eraseFrom(event) {

@@ -32,13 +32,13 @@ export async function startServer(
   const server = {
     clock,
     env: { ...database.env, WATCHPOST_LOG_LEVEL: 'error', ...env },
-    async start() {
+    async start(options = { jobs }) {
       const settings = readSettings({ ...server.env, WATCHPOST_PORT: port });
       running = await buildServer({ settings, clock, log });
       const url = await running.listen();
       port = new URL(url).port;
       Object.assign(server, { url, ctx: running.ctx, routeTable: running.routeTable });
-      if (jobs) running.scheduler.start();
+      if (options.jobs) running.scheduler.start();
     },
     async stop() {
       await running?.close();
@@ -68,6 +68,7 @@ export async function startServer(
       const source = server.client(created.ingestKey);
       return {
         ...created,
+        server,
         owner,
         path,
         source,
@@ -93,5 +94,5 @@ export async function startServer(
 /** A server with one team on it, which is how most tests begin. */
 export async function startTeam(t, options) {
   const server = await startServer(t, options);
-  return { server, clock: server.clock, ...(await server.createTeam()) };
+  return { clock: server.clock, ...(await server.createTeam()) };
 }

@@ -1,1 +1,21 @@
-export const deletionRoutes = [];
+import { DeleteAccountScreen } from '../../screens/deletion/DeleteAccountScreen';
+import { DeleteProjectScreen } from '../../screens/deletion/DeleteProjectScreen';
+import { DeleteWorkspaceScreen } from '../../screens/deletion/DeleteWorkspaceScreen';
+import { EraseCustomerScreen } from '../../screens/deletion/EraseCustomerScreen';
+import { ExportDataScreen } from '../../screens/deletion/ExportDataScreen';
+
+// Someone whose last workspace has gone must still be able to take their data and leave.
+const stages = ['inWorkspace', 'noWorkspace'];
+
+export const deletionRoutes = [
+  {
+    name: 'DeleteAccount',
+    path: 'settings/delete-my-data',
+    component: DeleteAccountScreen,
+    stages,
+  },
+  { name: 'ExportData', path: 'settings/export', component: ExportDataScreen, stages },
+  { name: 'DeleteWorkspace', path: 'settings/delete-workspace', component: DeleteWorkspaceScreen },
+  { name: 'DeleteProject', path: 'projects/:projectId/delete', component: DeleteProjectScreen },
+  { name: 'EraseCustomer', path: 'settings/erase-customer', component: EraseCustomerScreen },
+];

@@ -1,0 +1,21 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { navigate, renderApp, startTeam } from './support/renderApp';
+
+test('the deletion screens render, and deleting ends in a receipt', async () => {
+  const team = await startTeam();
+  await renderApp(team);
+
+  await navigate('ExportData');
+  await screen.findByText('Export Acme');
+  await navigate('EraseCustomer');
+  await screen.findByText('Count events');
+  await navigate('DeleteProject', { projectId: team.project.id });
+  await screen.findByLabelText('Name of the project');
+  await navigate('DeleteWorkspace');
+  await screen.findByLabelText('Name of the workspace');
+  await navigate('DeleteAccount');
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete my data' }));
+  fireEvent.press(await screen.findByText('Delete everything'));
+
+  expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
+});
