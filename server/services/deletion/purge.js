@@ -22,6 +22,7 @@ const TEXTS_WITH_IDS = {
   item_history: ['oldValue', 'newValue'],
   alert_history: ['details'],
 };
+// Also a history's actor, where null would mean that Watchpost itself had acted.
 const NOBODY = '00000000-0000-0000-0000-000000000000';
 
 const having = (tables, column) => tables.filter(({ columns }) => columns.includes(column));
@@ -65,7 +66,7 @@ async function forgetPerson(ctx, tables, userId) {
     for (const { name } of having(tables, column)) {
       await ctx.db
         .updateTable(name)
-        .set({ [column]: null })
+        .set({ [column]: column === 'actorId' ? NOBODY : null })
         .where(column, '=', userId)
         .execute();
     }
