@@ -65,8 +65,8 @@ async function saveAlerts(tx, touched) {
   const joined = touched.filter(({ isNew }) => !isNew);
   // Changes first: a recovery may have made way for a new alert of the same group.
   for (const { alert, changes } of joined) {
-    if (changes)
-      await tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute();
+    if (!changes || Object.keys(changes).length === 0) continue;
+    await tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute();
   }
   await insertRows(tx.db, 'alerts', opened);
   await addToSearch(tx, 'alert', opened.map(searchEntryOf));
