@@ -29,7 +29,7 @@ test('from waiting for the first event to a test event, a new key and refusals',
   await auditScreen(page, 'connect-key');
 
   await tap(page, 'Alertmanager', 'radio');
-  await tap(page, 'Copy Alertmanager snippet 1');
+  await tap(page, 'Copy Receiver');
   const copied = await page.evaluate(() => window.navigator.clipboard.readText());
   assert.ok(copied.includes(`credentials: '${key}'`));
   await page.getByText('Nothing refused').scrollIntoViewIfNeeded();

@@ -11,9 +11,9 @@ const curl = (url, key, body) =>
   );
 
 const sentryForJavaScript = (library, dsn) => [
-  { label: 'Install', text: `npm install ${library}` },
+  { label: 'Install command', text: `npm install ${library}` },
   {
-    label: 'Run before your own code',
+    label: 'Start-up code',
     text: lines(
       `import * as Sentry from '${library}';`,
       '',
@@ -37,11 +37,11 @@ export function connectionGuides(publicUrl, key = KEY_PLACEHOLDER) {
       about: 'Anything that can post JSON can raise an alert. Only the message is required.',
       steps: [
         {
-          label: 'Send an event',
+          label: 'Event request',
           text: curl(`${publicUrl}/ingest`, key, '{"message": "Payment failed"}'),
         },
         {
-          label: "Send today's value of a metric",
+          label: 'Metric request',
           text: curl(`${publicUrl}/ingest/metrics`, key, '{"name": "p95_ms", "value": 240}'),
         },
       ],
@@ -60,19 +60,19 @@ export function connectionGuides(publicUrl, key = KEY_PLACEHOLDER) {
       name: 'Python',
       about: "Sentry's SDKs for other languages take the same DSN.",
       steps: [
-        { label: 'Install', text: 'pip install sentry-sdk' },
+        { label: 'Install command', text: 'pip install sentry-sdk' },
         {
-          label: 'Run before your own code',
+          label: 'Start-up code',
           text: lines('import sentry_sdk', '', 'sentry_sdk.init(', `    dsn="${dsn}",`, ')'),
         },
       ],
     },
     {
       name: 'Alertmanager',
-      about: 'Add this receiver and send a route to it. An alert resolves here when it recovers.',
+      about: 'Add this to alertmanager.yml and route alerts to it. They resolve when they recover.',
       steps: [
         {
-          label: 'In alertmanager.yml',
+          label: 'Receiver',
           text: lines(
             'receivers:',
             '  - name: watchpost',

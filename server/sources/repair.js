@@ -25,7 +25,7 @@ const judgeKey = remembering((key) => {
 });
 
 const isSecretName = (name) =>
-  typeof name === 'string' && /^[\w.-]{1,60}$/.test(name) && judgeKey(name).isSecret;
+  typeof name === 'string' && /^[\w.[\]-]{1,60}$/.test(name) && judgeKey(name).isSecret;
 
 function cleanList(list, depth) {
   // Headers and query strings often come as pairs.

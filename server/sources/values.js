@@ -23,9 +23,9 @@ const mend = (token) =>
     ? token.replace(/[^ -\uffff]/g, (control) => JSON.stringify(control).slice(1, -1))
     : 'null';
 
-function parseOrUndefined(text) {
+function attempt(parse) {
   try {
-    return JSON.parse(text);
+    return parse();
   } catch {
     return undefined;
   }
@@ -34,7 +34,10 @@ function parseOrUndefined(text) {
 /** The JSON value in some bytes, or undefined if there is none. */
 export function parseJson(bytes) {
   const text = utf8.decode(bytes);
-  return parseOrUndefined(text) ?? parseOrUndefined(text.replace(STRING_OR_NON_NUMBER, mend));
+  return (
+    attempt(() => JSON.parse(text)) ??
+    attempt(() => JSON.parse(text.replace(STRING_OR_NON_NUMBER, mend)))
+  );
 }
 
 const ISO_TIME =

@@ -3,7 +3,7 @@ export const REFUSAL_LOOKS = {
   too_large: {
     label: 'Too large',
     icon: 'resize-outline',
-    detail: 'An event may be 1 MiB, and a request 20 MiB.',
+    detail: 'An event may be up to 1 MiB.',
   },
   too_fast: {
     label: 'Too fast',

@@ -25,6 +25,9 @@ const HEADER = assignment(HEADER_NAMES, String.raw`${QUOTED}|[^\s"'][^\r\n"']*`)
 const ASSIGNMENT = assignment(`(?:${NAMES})(?<!expected token)`, `${QUOTED}|${BARE}`);
 const LITERAL_ASSIGNMENT = assignment(`${NAMES}|${HEADER_NAMES}`, QUOTED);
 
+const PROSE =
+  /^(?:[A-Z]?[a-z]{1,10}(?<![Bb]earer|[Bb]asic)[:,]? [A-Za-z]|(?:expired|invalid|missing|null|undefined|EOF)\b)/;
+
 // One pass that clears most text, in place of one for each pattern.
 const SUSPECT = /pass|pwd|secret|token|key|sess|credential|authorization|cookie|bearer/i;
 const SHORTEST_SECRET = 'pwd=x'.length;
@@ -38,7 +41,15 @@ function passesLuhn(digits) {
   return sum % 10 === 0;
 }
 
-function hideValue(_match, name, value) {
+/**
+ * "Cannot refresh token: connection refused" goes on as a sentence, which no token or key does.
+ * A password may be plain words, so it gets no such benefit.
+ */
+const isProse = (name, rest) =>
+  /(?:token|secret|key|credentials?|id): $/i.test(name) && PROSE.test(rest);
+
+function hideValue(match, name, value, at, text) {
+  if (isProse(name, text.slice(at + name.length, at + name.length + 20))) return match;
   const quote = /^\\?["']/.exec(value)?.[0];
   if (quote) return name + quote + FILTERED + quote;
   return name + FILTERED + (',)}'.includes(value.at(-1)) ? value.at(-1) : '');

@@ -29,7 +29,7 @@ function afterAt(text) {
   if (script > 0)
     return frameAt(text.slice(0, script), text.slice(script + 2).replace(/\)( \{)?$/, ''));
   const call = /^([^(]+)\(([^()]*)\)(?: ~?\[[^\]]*\])?$/.exec(text);
-  if (!call) return frameAt(null, text);
+  if (!call) return text.includes(' ') && !LOCATION.test(text) ? null : frameAt(null, text);
   const [, name, inside] = call;
   return frameAt(
     name.slice(name.lastIndexOf('/') + 1),
@@ -38,7 +38,7 @@ function afterAt(text) {
 }
 
 const FORMATS = [
-  [/^at (?:async )?(?!\d+ )(.+)/, ([, text]) => afterAt(text)],
+  [/^at (?:async )?(.+)/, ([, text]) => afterAt(text)],
   // Python
   [
     /^File "([^"]*)", line (\d+)(?:, in (.+))?/,

@@ -3,10 +3,10 @@ import { readFrameLine } from './frameLine.js';
 const PYTHON_FRAME = /^[ \t]*File "/m;
 const CAUSE = /^(?:Caused by:|\[cause\]:|--->) */;
 
-/** "TypeError: x is not a function" has a type, and "disk full: /data" does not. */
+/** "TypeError: x is not a function" has a type, and "disk is full: /data" does not. */
 function readHeading(line) {
   const text = line.replace(/^(?:Exception in thread "[^"]*"|Uncaught|Unhandled exception\.) /, '');
-  const [, type, value] = /^([\w$.\\]+)(?:: (.*)|:?)$/.exec(text) ?? [];
+  const [, type, value] = /^([a-z_][\w$.\\]*)(?:: (.*)|:?)$/i.exec(text) ?? [];
   return type ? { type, value } : { type: null, value: text };
 }
 
@@ -27,7 +27,7 @@ function parseInnermostFirst(text, wantedInApp) {
   for (const line of trimmedLines(text)) {
     const frame = readFrameLine(line, before);
     if (frame) exceptions.at(-1).frames.push(frame);
-    else if (!before) Object.assign(exceptions[0], readHeading(line));
+    else if (!before && !/^\d+: /.test(line)) Object.assign(exceptions[0], readHeading(line));
     else if (CAUSE.test(line))
       exceptions.push({ ...readHeading(line.replace(CAUSE, '')), frames: [] });
     if (frame?.inApp && (inApp += 1) >= wantedInApp) break;

@@ -21,9 +21,9 @@ export function GuideCard({ projectId, publicUrl }) {
         onChange={choose}
       />
       <Text color="secondary">{about}</Text>
-      {steps.map(({ label, text }, index) => (
-        <Labelled key={text} label={label}>
-          <CopyBlock what={`${chosen} snippet ${index + 1}`} text={text} />
+      {steps.map(({ label, text }) => (
+        <Labelled key={chosen + label} label={label}>
+          <CopyBlock what={label} text={text} />
         </Labelled>
       ))}
       <LoopbackNotice what="this address" />

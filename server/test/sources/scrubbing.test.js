@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { unpackEvent } from '../../sources/packing.js';
+import { startSourceTeam, stored } from './support.js';
+
+const scrubbed = (message) => stored({ message }).message;
+
+test('values under keys that name a secret are filtered, whole', () => {
+  const keys =
+    `password PASSWORD db_password userPassword passwd MYSQL_PWD client_secret clientSecret token
+    accessToken refresh_token csrftoken api_key apiKey APIKey X-Api-Key HTTP_X_API_KEY apikey auth
+    Authorization proxy-authorization Cookie set-cookie cookies session_id sessionId JSESSIONID
+    PHPSESSID connect.sid privateKey AWS_SECRET_ACCESS_KEY credentials password2 user[password]`.split(
+      /\s+/,
+    );
+  for (const key of keys) {
+    const { payload, tags } = stored({
+      payload: { deep: [{ [key]: { a: 'b' } }], pairs: [[key, 'b']], [key]: 1234 },
+      tags: { [key]: 'b' },
+    });
+    const filtered = { [key]: '[Filtered]' };
+    assert.deepEqual(payload, { deep: [filtered], pairs: [[key, '[Filtered]']], ...filtered }, key);
+    assert.deepEqual(tags, filtered, key);
+  }
+});
+
+test('keys that only look like it stay', () => {
+  const keys =
+    'author authority auth_provider tokenizer max_tokens secretary passenger key session';
+  const payload = Object.fromEntries(keys.split(' ').map((key) => [key, 'kept']));
+  assert.deepEqual(stored({ payload }).payload, payload);
+  assert.deepEqual(stored({ payload: { hasToken: false } }).payload, { hasToken: false });
+});
+
+test('secrets inside text are filtered, and the rest of it stays', () => {
+  for (const [text, expected] of [
+    ['sent Bearer abc.DEF-123 twice', 'sent Bearer [Filtered] twice'],
+    ['sent bearer hunter', 'sent bearer [Filtered]'],
+    ['sent Bearer token-abc', 'sent Bearer [Filtered]'],
+    ['Authorization: Basic dXNlcjpwYXNz\nHost: a', 'Authorization: [Filtered]\nHost: a'],
+    ['Cookie: a=1; b=2\nHost: a', 'Cookie: [Filtered]\nHost: a'],
+    ['postgres://app:p@ss#1@db:5432/shop down', 'postgres://[Filtered]@db:5432/shop down'],
+    ['redis://:hunter2@cache', 'redis://[Filtered]@cache'],
+    ['GET /a?access_token=abc&page=2', 'GET /a?access_token=[Filtered]&page=2'],
+    ['Server=db;Password=hunter2;Port=1', 'Server=db;Password=[Filtered];Port=1'],
+    ['{"password": "a \\"b\\" c", "n": 1}', '{"password": "[Filtered]", "n": 1}'],
+    ['{\\"api_key\\":\\"abc\\"}', '{\\"api_key\\":\\"[Filtered]\\"}'],
+    ["{'secret' => 'a b'}", "{'secret' => '[Filtered]'}"],
+    ['token: a1b2 was refused', 'token: [Filtered] was refused'],
+    ['password: hunter was wrong', 'password: [Filtered] was wrong'],
+    ['login(pwd=abc)', 'login(pwd=[Filtered])'],
+    ['token=[Filtered]&a=1', 'token=[Filtered]&a=1'],
+    ['bad eyJhbGciOiJIUzI1.eyJzdWIiOiIxMjM0.c2ln here', 'bad [Filtered] here'],
+    ['a -----BEGIN RSA PRIVATE KEY-----\nMII\n-----END RSA PRIVATE KEY----- b', 'a [Filtered] b'],
+    ['a -----BEGIN PRIVATE KEY-----\nMII, cut short', 'a [Filtered]'],
+    ['card 4111 1111 1111 1111 declined', 'card [Filtered] declined'],
+    ['card-5500-0000-0000-0004.', 'card-[Filtered].'],
+    ['4111111111111111 and 3782 822463 10005', '[Filtered] and [Filtered]'],
+  ]) {
+    assert.equal(scrubbed(text), expected);
+  }
+  assert.deepEqual(stored({ payload: { n: 4111111111111111 } }).payload, { n: '[Filtered]' });
+});
+
+test('text that only speaks of secrets stays', () => {
+  for (const text of [
+    'SyntaxError: Unexpected token < in JSON at position 0',
+    "Unexpected token: '}'",
+    'JsonWebTokenError: jwt malformed',
+    'Missing bearer token.',
+    'ExpiredToken: The security token has expired',
+    'cannot read secret: connection refused',
+    'Bad token: expired',
+    'The password is too short',
+    'order 4111111111111112 at 1799216339478 took 0.4111111111111111 s',
+    'mail https://example.com/?to=ann@example.com',
+    'at Token::parse (auth/token.js:10:3)',
+    'if (token == null)',
+  ]) {
+    assert.equal(scrubbed(text), text);
+  }
+});
+
+test('a line of source loses only its literals', () => {
+  const frames = [{ code: 'const token = readToken();', before: ['  password = "hunter2"'] }];
+  const [{ code, before }] = stored({ exceptions: [{ frames }] }).exceptions[0].frames;
+  assert.deepEqual([code, before], [frames[0].code, ['  password = "[Filtered]"']]);
+});
+
+test('a secret that straddles a cut does not survive in half', () => {
+  const { title, message } = stored({ message: `${'x'.repeat(8175)} http://a:hunter2hunter2@b` });
+  assert.doesNotMatch(title + message, /hunter/);
+});
+
+test('no secret reaches any table, from any field', async (t) => {
+  const { server, ingest, sendItems } = await startSourceTeam(t);
+  const leak = 'password=hunter2';
+  const everywhere = (keys) => Object.fromEntries(keys.split(' ').map((key) => [key, leak]));
+  await ingest({
+    ...everywhere('message title stack fingerprint environment release eventId other'),
+    tags: { component: leak, [leak]: 'a' },
+    payload: { a: [leak], [leak]: 1, form: [{ name: 'password', value: 'hunter2' }] },
+  });
+  const frame = { ...everywhere('function filename'), vars: { a: 'hunter2' } };
+  await sendItems([
+    'event',
+    {
+      ...everywhere('transaction server_name logger'),
+      logentry: { message: 'as %(token)s', params: { token: 'hunter2' } },
+      exception: [{ ...everywhere('type value'), stacktrace: { frames: [frame] } }],
+      breadcrumbs: [{ ...everywhere('message category'), data: { token: 'hunter2' } }],
+      request: { ...everywhere('url query_string data cookies'), headers: [['Cookie', 'hunter2']] },
+      user: everywhere('id username'),
+      extra: everywhere('a'),
+      contexts: { a: everywhere('b') },
+    },
+  ]);
+
+  const { db } = server.ctx;
+  const events = await db.selectFrom('events').select('body').execute();
+  assert.equal(events.length, 2);
+  const rows = events.map(({ body }) => unpackEvent(body));
+  for (const { name } of await db.introspection.getTables()) {
+    if (!name.startsWith('search_index'))
+      rows.push(await db.selectFrom(name).selectAll().execute());
+  }
+  assert.doesNotMatch(JSON.stringify(rows), /hunter2/);
+});
