@@ -10,6 +10,7 @@ import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { ROUTES } from './routes';
 import { Tabs } from './Tabs';
+import { useCarriedState } from './useCarriedState';
 import { useDestination } from './useDestination';
 import { useStage } from './useStage';
 
@@ -19,6 +20,7 @@ export function RootNavigator() {
   const theme = useTheme();
   const { stage, workspaces } = useStage();
   const openDestination = useDestination(stage === 'inWorkspace');
+  const carried = useCarriedState(stage);
   if (!stage) {
     return (
       <SafeAreaView style={styles.waiting}>
@@ -30,7 +32,12 @@ export function RootNavigator() {
     <NavigationContainer
       key={stage}
       ref={navigationRef}
-      onReady={openDestination}
+      initialState={carried.initialState}
+      onStateChange={carried.remember}
+      onReady={() => {
+        carried.remember(navigationRef.getRootState());
+        openDestination();
+      }}
       linking={linking}
       theme={navigationTheme(theme)}
       documentTitle={{ enabled: false }}

@@ -49,7 +49,7 @@ export default [
     route: 'POST /workspaces/:id/leave',
     summary: 'Leave a workspace',
     access: inWorkspace('read'),
-    write: (tx, call) => removeMember(tx, call, call.userId),
+    write: (tx, call) => removeMember(tx, call),
   },
   {
     route: 'POST /workspaces/:id/transfer',

@@ -1,21 +1,29 @@
-import { rooms } from '../../core/rooms.js';
+import { OPEN_ITEM_STATUSES } from '../../../rules/items.js';
+import { editAlert } from '../alerts/edit.js';
+import { editItem } from '../items/changes.js';
 import { listProjects, lockProject } from '../projects/projects.js';
 
-const FINISHED = { alerts: ['resolved'], items: ['done', 'closed'] };
+const UNASSIGN = { changes: { assigneeId: null }, base: {} };
 
-/** Takes a person off the workspace's unfinished alerts and items. */
-export async function clearAssignments(tx, { workspaceId, userId }) {
-  const projectIds = (await listProjects(tx, workspaceId)).map(({ id }) => id);
-  for (const id of projectIds.sort()) await lockProject(tx, id);
-  for (const [table, finished] of Object.entries(FINISHED)) {
-    await tx.db
-      .updateTable(table)
-      .set((eb) => ({ assigneeId: null, version: eb('version', '+', 1) }))
+const ASSIGNABLE = [
+  { table: 'alerts', unfinished: ['status', '<>', 'resolved'], edit: editAlert },
+  { table: 'items', unfinished: ['status', 'in', OPEN_ITEM_STATUSES], edit: editItem },
+];
+
+/** Takes a person off the workspace's unfinished alerts and items, as edits by `actorId`. */
+export async function clearAssignments(tx, { workspaceId, userId }, actorId) {
+  // An assignment checks membership under its project's lock, so none can slip in behind this.
+  const projectIds = (await listProjects(tx, workspaceId)).map(({ id }) => id).sort();
+  for (const id of projectIds) await lockProject(tx, id);
+  for (const { table, unfinished, edit } of ASSIGNABLE) {
+    const records = await tx.db
+      .selectFrom(table)
+      .select(['id', 'projectId'])
       .where((eb) => eb.and({ workspaceId, assigneeId: userId }))
-      .where('status', 'not in', finished)
+      .where(...unfinished)
       .execute();
-  }
-  for (const kind of ['alert', 'item']) {
-    tx.publish(rooms.workspace(workspaceId), `${kind}:changed`, { workspaceId });
+    for (const record of records.filter(({ projectId }) => projectIds.includes(projectId))) {
+      await edit(tx, { ...record, workspaceId, userId: actorId }, UNASSIGN);
+    }
   }
 }

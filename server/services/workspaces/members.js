@@ -3,6 +3,7 @@ import { ROLES } from '../../../rules/permissions.js';
 import { storable } from '../../../rules/text.js';
 import { conflict, notFound } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
+import { forgetMemberPushes } from '../push/cleanUp.js';
 import { time } from '../views.js';
 import { clearAssignments } from './assignments.js';
 import { lockWorkspace } from './locks.js';
@@ -87,7 +88,7 @@ export async function transferOwnership(tx, { workspaceId, userId }) {
 }
 
 /** Ends a member's access at once. What they wrote stays, under their name. Refuses the owner. */
-export async function removeMember(tx, { workspaceId, userId }) {
+export async function removeMember(tx, { workspaceId, userId }, actorId = userId) {
   const member = { workspaceId, userId };
   await lockNonOwner(tx, member);
   // First, so that their sockets have left the room before anything else is sent to it.
@@ -103,6 +104,7 @@ export async function removeMember(tx, { workspaceId, userId }) {
     .where((eb) => eb.and({ workspaceId, createdBy: userId }))
     .where('usedAt', 'is', null)
     .execute();
-  await clearAssignments(tx, member);
+  await clearAssignments(tx, member, actorId);
+  await forgetMemberPushes(tx, member);
   await announceMembers(tx, workspaceId);
 }
