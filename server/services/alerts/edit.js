@@ -4,6 +4,7 @@ import { invalid } from '../../core/errors.js';
 import { findMembership } from '../access/membership.js';
 import { acceptedChanges } from '../edits.js';
 import { queuePushes } from '../push/causes.js';
+import { notifyMembers } from '../push/notices.js';
 import { replaceInSearch } from '../search/entries.js';
 import { changeAlert, lockAlert, searchEntryOf, severityColumns } from './records.js';
 import { alertView } from './views.js';
@@ -34,6 +35,9 @@ async function assign(tx, alert, assigneeId, actorId) {
   if (assigneeId && !(await findMembership(tx, assigneeId, alert.workspaceId))) {
     throw invalid('The assignee must be a member of this workspace');
   }
+  const { id: alertId, workspaceId, projectId } = alert;
+  const about = { alertId, workspaceId, projectId, actorId };
+  await notifyMembers(tx, { ...about, userIds: [assigneeId], reason: 'assignment' });
   const entry = { kind: 'assigned', actorId, details: { assigneeId } };
   return changeAlert(tx, alert, { assigneeId }, entry);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { forbidden, notFound } from '../../core/errors.js';
 import { readPage } from '../../db/paging.js';
 import { changeAlert, lockAlert, reviseAlert } from './records.js';
@@ -13,7 +14,14 @@ const entries = (db) =>
     .selectFrom('alert_history')
     .leftJoin('users', 'users.id', 'alert_history.actorId')
     .selectAll('alert_history')
-    .select('users.displayName as actorName');
+    .select((eb) =>
+      eb
+        .case()
+        .when('actorId', 'is not', null)
+        .then(eb.fn.coalesce('users.displayName', eb.val(FORMER_MEMBER)))
+        .end()
+        .as('actorName'),
+    );
 
 export const listHistory = ({ db }, alertId, paging) =>
   readPage(entries(db).where('alertId', '=', alertId), NEWEST_FIRST, paging);

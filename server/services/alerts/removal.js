@@ -1,17 +1,16 @@
 import { rooms } from '../../core/rooms.js';
+import { unlinkBug } from '../items/alertLink.js';
 import { removeFromSearch } from '../search/entries.js';
 import { lockAlert } from './records.js';
 
-const TABLES_OF_AN_ALERT = ['events', 'event_ids', 'alert_counts', 'alert_history', 'push_causes'];
-
-async function unlinkBug(tx, { linkedItemId, workspaceId }) {
-  await tx.db
-    .updateTable('items')
-    .set((eb) => ({ alertId: null, version: eb('version', '+', 1) }))
-    .where('id', '=', linkedItemId)
-    .execute();
-  tx.publish(rooms.workspace(workspaceId), 'item:changed', { workspaceId });
-}
+const TABLES_OF_AN_ALERT = [
+  'events',
+  'event_ids',
+  'alert_counts',
+  'alert_history',
+  'push_causes',
+  'push_pages',
+];
 
 /** Its bug stays, and so do the project's totals: the events did happen. */
 export async function deleteAlert(tx, { id, projectId, workspaceId }) {
@@ -24,6 +23,6 @@ export async function deleteAlert(tx, { id, projectId, workspaceId }) {
   }
   await removeFromSearch(tx, id);
   await tx.db.deleteFrom('alerts').where('id', '=', id).execute();
-  if (alert.linkedItemId) await unlinkBug(tx, alert);
+  if (alert.linkedItemId) await unlinkBug(tx, id);
   tx.publish(rooms.workspace(workspaceId), 'alert:delete', { id, workspaceId });
 }
