@@ -101,9 +101,11 @@ export const bulkTriage = z
   .refine((body) => Boolean(body.ids) !== Boolean(body.filter), 'Send either ids or a filter')
   .refine((body) => body.action !== 'mute' || body.hours, 'hours must be 1, 8 or 24');
 
-export const alertFields = z.object({ title, severity });
+/** An event can give a title too short to type, which must not block a change of severity. */
+export const alertFormOf = (alert) =>
+  z.object({ title: z.union([z.literal(alert.title), title]), severity });
 
-export const alertEdit = editOf({ ...alertFields.shape, assigneeId: clearable(id('Assignee')) });
+export const alertEdit = editOf({ title, severity, assigneeId: clearable(id('Assignee')) });
 
 export const newAlert = z.object({
   id: id().optional(),

@@ -20,3 +20,20 @@ export const ALERT_ACTION_LOOKS = {
   mute: { label: 'Mute', done: 'Muted', icon: 'notifications-off', tone: 'grey' },
   unmute: { label: 'Unmute', done: 'Unmuted', icon: 'notifications', tone: 'grey' },
 };
+
+export const NOVELTY_LOOKS = {
+  new: { label: 'New', icon: 'sparkles', tone: 'grey' },
+  regressed: { label: 'Regressed', icon: 'arrow-undo', tone: 'rose' },
+};
+
+export const ALERT_SORT_LOOKS = {
+  severity: { label: 'Worst first', icon: 'flame-outline' },
+  lastSeen: { label: 'Last seen', icon: 'time-outline' },
+  eventCount: { label: 'Most events', icon: 'pulse' },
+};
+
+export const CHART_PERIOD_LOOKS = {
+  '24h': { label: '24 h', span: '24 hours' },
+  '7d': { label: '7 d', span: '7 days' },
+  '30d': { label: '30 d', span: '30 days' },
+};

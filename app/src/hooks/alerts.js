@@ -1,33 +1,154 @@
-import { ALERT_ACTIONS } from '../../../rules/alerts';
+import { useShallow } from 'zustand/react/shallow';
+import { ALERT_ACTIONS, isOffered, matchesFilters } from '../../../rules/alerts';
 import { UNDO_WINDOW } from '../../../rules/limits';
+import { plural } from '../../../rules/text';
+import { HOUR } from '../../../rules/time';
 import { ALERT_ACTION_LOOKS } from '../config/alertLooks';
+import { isWaiting } from '../services/queue/plans';
+import { useSession } from '../services/session';
 import { showToast } from '../services/toast';
-import { cancelWrite, enqueueWrite } from '../services/writeQueue';
-import { useRecord, useRecordList } from './reads';
+import { cancelWrite, enqueueEdit, enqueueWrite, useWriteQueue } from '../services/writeQueue';
+import { newId } from '../utils/ids';
+import { useRead, useRecord, useRecordList } from './reads';
 import { useWorkspacePath } from './workspaces';
 
-export const useAlerts = (filters) =>
-  useRecordList('alert', `${useWorkspacePath()}/alerts`, {
+const idsChangedBy = ({ kind, patch, remove }) =>
+  kind === 'alert' ? (patch?.ids ?? remove ?? []) : [];
+
+/** Also gives `total`, the server's `asOf`, and the `ownIds` that unsent writes are about. */
+export function useAlerts(filters) {
+  const list = useRecordList('alert', `${useWorkspacePath()}/alerts`, {
     params: filters,
-    includes: (alert) => filters.status.includes(alert.status),
+    includes: (alert) => matchesFilters(alert, filters),
   });
+  const ownIds = new Set(
+    useWriteQueue(useShallow(({ writes }) => writes.filter(isWaiting).flatMap(idsChangedBy))),
+  );
+  const loaded = list.data ?? [];
+  const takenOff = ownIds.size - loaded.filter(({ id }) => ownIds.has(id)).length;
+  const { total = 0, asOf } = list.firstPage ?? {};
+  return {
+    ...list,
+    ownIds,
+    asOf,
+    total: list.hasMore ? Math.max(total - takenOff, loaded.length) : loaded.length,
+  };
+}
 
 export const useAlert = (id) => useRecord('alert', id, `/alerts/${id}`);
 
-export const triageAlert = (alert, action, { body, holdFor } = {}) =>
-  enqueueWrite({
-    label: `${ALERT_ACTION_LOOKS[action].label} “${alert.title}”`,
-    url: `/alerts/${alert.id}/${action}`,
-    body,
+export const useEnvironments = () =>
+  useRead(`${useWorkspacePath()}/alerts/environments`).data?.data;
+
+const isoTime = (fromNow = 0) => new Date(Date.now() + fromNow).toISOString();
+
+/** How alerts look until the server answers. */
+const triagePatch = (alerts, action, hours) => ({
+  ids: alerts.map(({ id }) => id),
+  values: {
+    status: ALERT_ACTIONS[action].to,
+    ...(action === 'acknowledge' && {
+      acknowledgedBy: useSession.getState().profile.id,
+      actedAt: isoTime(),
+    }),
+    ...(action === 'mute' && { mutedUntil: isoTime(hours * HOUR) }),
+    ...(action === 'resolve' && { resolvedAt: isoTime() }),
+  },
+});
+
+const doneText = (action, hours) =>
+  ALERT_ACTION_LOOKS[action].done + (hours ? ` for ${hours} h` : '');
+
+async function enqueueWithUndo(write, message) {
+  const writeId = await enqueueWrite({ ...write, holdFor: UNDO_WINDOW });
+  showToast(message, { label: 'Undo', onPress: () => cancelWrite(writeId) });
+}
+
+const triageWrite = (alert, action, hours) => ({
+  label: `${ALERT_ACTION_LOOKS[action].label} “${alert.title}”`,
+  url: `/alerts/${alert.id}/${action}`,
+  workspaceId: alert.workspaceId,
+  body: { hours },
+  ...(action === 'resolve' && { body: { seenEscalatedAt: alert.escalatedAt }, reapplyBody: {} }),
+  kind: 'alert',
+  patch: triagePatch([alert], action, hours),
+});
+
+export const triageAlert = (alert, action, hours) =>
+  enqueueWrite(triageWrite(alert, action, hours));
+
+export const triageWithUndo = (alert, action) =>
+  enqueueWithUndo(triageWrite(alert, action), doneText(action));
+
+const bulkWrite = (alerts, what, body) => ({
+  label: `${ALERT_ACTION_LOOKS[body.action].label} ${what}`,
+  url: `/workspaces/${useSession.getState().workspaceId}/alerts/bulk`,
+  body,
+  kind: 'alert',
+  patch: triagePatch(alerts, body.action, body.hours),
+});
+
+/** Acts on those of some alerts that the action applies to, with Undo. */
+export function triageSeveral(chosen, action, hours) {
+  const alerts = chosen.filter((alert) => isOffered(action, alert));
+  const ids = alerts.map(({ id }) => id);
+  const asOf = alerts
+    .map(({ escalatedAt }) => escalatedAt)
+    .sort()
+    .at(-1);
+  const what = plural(alerts.length, 'alert');
+  const write = bulkWrite(alerts, what, { action, hours, ids, asOf });
+  return enqueueWithUndo(write, `${what} ${doneText(action, hours).toLowerCase()}`);
+}
+
+/** Acts on all that passed `filter` at `asOf`, of which this device has only the `loaded`. */
+export async function triageMatching({ loaded, ...choice }, action, hours) {
+  const alerts = loaded.filter((alert) => isOffered(action, alert));
+  await enqueueWrite(bulkWrite(alerts, 'all matching alerts', { action, hours, ...choice }));
+  showToast(doneText(action, hours));
+}
+
+export const editAlert = (alert, values) =>
+  enqueueEdit({
+    record: alert,
+    values,
+    label: `Edit “${alert.title}”`,
+    text: values.title,
+    url: `/alerts/${alert.id}`,
     kind: 'alert',
-    patch: { ids: [alert.id], values: { status: ALERT_ACTIONS[action].to } },
-    holdFor,
   });
 
-export async function triageWithUndo(alert, action) {
-  const writeId = await triageAlert(alert, action, { holdFor: UNDO_WINDOW });
-  showToast(ALERT_ACTION_LOOKS[action].done, {
-    label: 'Undo',
-    onPress: () => cancelWrite(writeId),
+export function raiseAlert({ projectId, ...fields }) {
+  const body = { ...fields, id: newId() };
+  const now = isoTime();
+  return enqueueWrite({
+    label: `Raise “${body.title}”`,
+    text: [body.title, body.message].filter(Boolean).join('\n\n'),
+    url: `/projects/${projectId}/alerts`,
+    body,
+    kind: 'alert',
+    create: {
+      ...body,
+      workspaceId: useSession.getState().workspaceId,
+      projectId,
+      message: body.message ?? body.title,
+      environment: body.environment ?? 'production',
+      source: 'manual',
+      status: 'open',
+      eventCount: 1,
+      firstSeen: now,
+      lastSeen: now,
+      escalatedAt: now,
+      version: 0,
+    },
   });
 }
+
+export const deleteAlert = (alert) =>
+  enqueueWrite({
+    label: `Delete “${alert.title}”`,
+    method: 'DELETE',
+    url: `/alerts/${alert.id}`,
+    kind: 'alert',
+    remove: alert.id,
+  });

@@ -1,71 +1,82 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { canApply } from '../../../../rules/alerts';
-import { plural } from '../../../../rules/text';
-import { ALERT_ACTION_LOOKS, ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
+import { isOffered } from '../../../../rules/alerts';
+import { ALERT_ACTION_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { triageWithUndo } from '../../hooks/alerts';
-import { useNow } from '../../hooks/useNow';
-import { useProject } from '../../hooks/workspaces';
-import { lightHaptic } from '../../services/haptics';
-import { formatAgo } from '../../utils/format';
 import { ListCard } from '../common/Card';
-import { Meta } from '../common/Facts';
-import { Row } from '../common/Layout';
-import { NotSentTag, Tag } from '../common/Tag';
-import { Text } from '../common/Text';
+import { Icon } from '../common/Icon';
+import { AlertSummaryLines } from './AlertSummaryLines';
+import { SwipeActions } from './SwipeActions';
 
-export function AlertRow({ alert, onOpen }) {
-  const swipeable = useRef(null);
+/** What a swipe does is also a key in a browser, and an action in a phone's screen reader. */
+const KEYS = { acknowledge: 'a', resolve: 'r', select: 'x' };
+
+const labelOf = (action) => ALERT_ACTION_LOOKS[action]?.label ?? 'Select';
+
+/** `isSelected` is undefined outside selection. A row that `hasLeft` no longer fits the list. */
+export const AlertRow = memo(function Row({
+  alert,
+  hasLeft,
+  isReadOnly,
+  isSelected,
+  onOpen,
+  onToggle,
+}) {
   // On the web, the mouse-up that ends a swipe also counts as a press.
   const wasDragged = useRef(false);
-  const project = useProject(alert.projectId);
-  const now = useNow();
-  const severity = SEVERITY_LOOKS[alert.severity];
-  const underlay = (action) =>
-    canApply(action, alert.status)
-      ? () => (
-          <Row style={styles.underlay}>
-            <Tag {...ALERT_ACTION_LOOKS[action]} />
-          </Row>
-        )
-      : undefined;
+  const isSelecting = isSelected !== undefined;
+  const isAvailable = (action) =>
+    action === 'select' || (!isSelecting && !hasLeft && isOffered(action, alert));
+  const actions = isReadOnly ? [] : Object.keys(KEYS).filter(isAvailable);
 
-  function finishSwipe(direction) {
-    lightHaptic();
-    triageWithUndo(alert, direction === 'right' ? 'acknowledge' : 'resolve');
-    swipeable.current.close();
+  function perform(action) {
+    if (!actions.includes(action)) return;
+    if (action === 'select') onToggle(alert.id);
+    else triageWithUndo(alert, action);
+  }
+
+  function onKeyDown({ key, repeat, ctrlKey, metaKey, altKey }) {
+    if (repeat || ctrlKey || metaKey || altKey) return;
+    perform(key === ' ' && isSelecting ? 'select' : actions.find((name) => KEYS[name] === key));
   }
 
   return (
-    <Swipeable
+    <SwipeActions
+      // The list recycles rows, and another alert must not inherit this one's drag.
       key={alert.id}
-      ref={swipeable}
-      renderLeftActions={underlay('acknowledge')}
-      renderRightActions={underlay('resolve')}
-      onSwipeableOpenStartDrag={() => (wasDragged.current = true)}
-      onSwipeableWillOpen={finishSwipe}
+      right={actions.find((action) => action === 'acknowledge')}
+      left={actions.find((action) => action === 'resolve')}
+      onDrag={() => (wasDragged.current = true)}
+      onAction={perform}
     >
       <ListCard
-        tone={severity.tone}
         testID="alert-row"
+        tone={hasLeft ? 'grey' : SEVERITY_LOOKS[alert.severity].tone}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        selected={isSelected}
         onPressIn={() => (wasDragged.current = false)}
-        onPress={() => wasDragged.current || onOpen(alert)}
+        onPress={() => wasDragged.current || (isSelecting ? onToggle : onOpen)(alert.id)}
+        onLongPress={() => wasDragged.current || perform('select')}
+        onKeyDown={onKeyDown}
+        aria-keyshortcuts={actions.map((action) => KEYS[action]).join(' ')}
+        accessibilityActions={actions.map((name) => ({ name, label: labelOf(name) }))}
+        onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName)}
+        style={styles.card}
       >
-        <Text variant="rowTitle" numberOfLines={2}>
-          {alert.title}
-        </Text>
-        <Row wrap>
-          <Tag {...severity} />
-          {alert.status !== 'open' && <Tag {...ALERT_STATUS_LOOKS[alert.status]} />}
-          <NotSentTag record={alert} />
-          <Meta icon="cube-outline">{project?.name}</Meta>
-          <Meta icon="pulse">{plural(alert.eventCount, 'event')}</Meta>
-          <Meta icon="time-outline">{formatAgo(alert.lastSeen, now)}</Meta>
-        </Row>
+        {isSelecting && (
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isSelected ? 'link' : 'outline'}
+            size={24}
+          />
+        )}
+        <AlertSummaryLines alert={alert} hasLeft={hasLeft} />
       </ListCard>
-    </Swipeable>
+    </SwipeActions>
   );
-}
+});
 
-const styles = StyleSheet.create({ underlay: { paddingHorizontal: 16 } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 9 },
+});

@@ -77,6 +77,33 @@ export function Pills({ label, ...choices }) {
   );
 }
 
+/** The filters in use above a list, each of which a tap removes. */
+export function RemovableChips({ options, onRemove }) {
+  const { tones } = useTheme();
+  if (options.length === 0) return null;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.pills}>
+      <Row gap={6} style={styles.pillRow}>
+        {options.map(({ value, label }) => (
+          <Touchable
+            key={value}
+            aria-label={`Remove filter ${label}`}
+            onPress={() => onRemove(value)}
+            style={styles.choice}
+          >
+            <Row gap={4} style={[styles.pill, { backgroundColor: tones.blue.fill }]}>
+              <Text variant="chip" tone="blue" numberOfLines={1} style={styles.shrink}>
+                {label}
+              </Text>
+              <Icon name="close" size={15} tone="blue" />
+            </Row>
+          </Touchable>
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
 /** One of a few choices, sharing the width. */
 export function Segmented({ label, ...choices }) {
   const { colors } = useTheme();

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../theme/tokens';
 import { NotLoaded, Skeleton } from './States';
@@ -9,6 +9,13 @@ const Gap = () => <View style={styles.gap} />;
 /** A list from `useRecordList`, with its loading, error and `empty` states, for a still Screen. */
 export function PagedList({ list, renderRecord, empty, ...props }) {
   const [isRefreshing, setRefreshing] = useState(false);
+  // Unsent changes can empty the loaded pages while the server has more.
+  const isDrained = list.data?.length === 0 && list.hasMore;
+  const { loadMore, error } = list;
+  useEffect(() => {
+    if (isDrained && !error) loadMore();
+  }, [isDrained, error, loadMore]);
+
   async function refresh() {
     setRefreshing(true);
     await list.refetch();
@@ -21,10 +28,10 @@ export function PagedList({ list, renderRecord, empty, ...props }) {
         keyExtractor={(record) => record.id}
         renderItem={({ item }) => renderRecord(item)}
         ItemSeparatorComponent={Gap}
-        ListEmptyComponent={list.data ? empty : <NotLoaded query={list} />}
-        ListFooterComponent={list.hasMore && !list.error ? <Skeleton rows={1} /> : null}
+        ListEmptyComponent={list.data && !isDrained ? empty : <NotLoaded query={list} />}
+        ListFooterComponent={list.hasMore && !error ? <Skeleton rows={1} /> : null}
         ListFooterComponentStyle={styles.footer}
-        onEndReached={list.loadMore}
+        onEndReached={loadMore}
         onEndReachedThreshold={1.5}
         refreshing={isRefreshing}
         onRefresh={refresh}

@@ -5,11 +5,16 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** A small status label. Spread a look from config/ into it. */
-export function Tag({ label, icon, tone = 'grey' }) {
+/** A small status label. Spread a look from config/ into it. `spoken` says what only its icon shows. */
+export function Tag({ label, icon, tone = 'grey', spoken }) {
   const { tones } = useTheme();
   return (
-    <Row gap={4} style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
+    <Row
+      gap={4}
+      role={spoken && 'img'}
+      aria-label={spoken}
+      style={[styles.tag, { backgroundColor: tones[tone].fill }]}
+    >
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
         {label}

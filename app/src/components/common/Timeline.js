@@ -6,12 +6,12 @@ import { IconSquare } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** History on a rail. `entries` is `[{id, icon, tone, text, body, at}]`. */
+/** History on a rail. `entries` is `[{id, icon, tone, text, body, at, action}]`. */
 export function Timeline({ entries }) {
   const { colors } = useTheme();
   return (
     <View role="list">
-      {entries.map(({ id, icon, tone, text, body, at }, index) => {
+      {entries.map(({ id, icon, tone, text, body, at, action }, index) => {
         const isLast = index === entries.length - 1;
         return (
           <Row key={id} role="listitem" gap={12} style={styles.entry}>
@@ -26,6 +26,7 @@ export function Timeline({ entries }) {
                 {formatMoment(at)}
               </Text>
             </Column>
+            {action}
           </Row>
         );
       })}

@@ -1,31 +1,83 @@
-import { Card } from '../../components/common/Card';
-import { FactRow } from '../../components/common/Facts';
-import { Row } from '../../components/common/Layout';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { noteBody } from '../../../../rules/alerts';
+import { AlertMenu } from '../../components/alertDetail/AlertMenu';
+import { History } from '../../components/alertDetail/History';
+import { Overview } from '../../components/alertDetail/Overview';
+import { LesserActions, MainActions } from '../../components/alertDetail/PinnedActions';
+import { RecentEvents } from '../../components/alertDetail/RecentEvents';
+import { Summary } from '../../components/alertDetail/Summary';
+import { Segmented } from '../../components/common/Chips';
+import { Composer } from '../../components/common/Composer';
 import { StackScreen } from '../../components/common/Screen';
-import { Loaded } from '../../components/common/States';
-import { Tag } from '../../components/common/Tag';
-import { Text } from '../../components/common/Text';
-import { ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
+import { NotLoaded } from '../../components/common/States';
+import { DeliveryLog } from '../../components/push/DeliveryLog';
+import { ArchivedNotice } from '../../components/work/ArchivedNotice';
+import { ItemRow } from '../../components/work/ItemRow';
+import { addNote } from '../../hooks/alertDetails';
 import { useAlert } from '../../hooks/alerts';
-import { formatMoment } from '../../utils/format';
+import { useLinkedBug } from '../../hooks/items';
+import { useFollowWorkspace, useIsSolo, useProject } from '../../hooks/workspaces';
 
-export function AlertDetailScreen({ route }) {
+const TITLE = 'Alert';
+
+const PANELS = [
+  { value: 'overview', label: 'Overview' },
+  { value: 'events', label: 'Events' },
+  { value: 'history', label: 'History' },
+];
+
+function AlertDetail({ alert }) {
+  const [panel, setPanel] = useState('overview');
+  const bug = useLinkedBug(alert);
+  const isReadOnly = Boolean(useProject(alert.projectId)?.archived);
+  const hasBug = Boolean(bug ?? alert.linkedItemId);
+  const isHistory = panel === 'history';
+  const isSettled = useIsSolo() && hasBug && alert.status === 'resolved';
+
+  const footer = (
+    <>
+      {/* Hidden, not removed, so that a half-written note outlasts a look at the stack. */}
+      <View style={!isHistory && styles.hidden}>
+        <Composer
+          label="Note"
+          placeholder="Add a note"
+          schema={noteBody}
+          onSend={(body) => addNote(alert, body)}
+        />
+      </View>
+      {!isHistory && <LesserActions alert={alert} hasBug={hasBug} />}
+      <MainActions alert={alert} />
+    </>
+  );
   return (
-    <StackScreen title="Alert">
-      <Loaded query={useAlert(route.params.id)} what="This alert">
-        {(alert) => (
-          <Card>
-            <Text variant="detailTitle">{alert.title}</Text>
-            <Row wrap>
-              <Tag {...SEVERITY_LOOKS[alert.severity]} />
-              <Tag {...ALERT_STATUS_LOOKS[alert.status]} />
-            </Row>
-            <FactRow icon="server-outline" label="Environment" value={alert.environment} />
-            <FactRow icon="flag-outline" label="First seen" value={formatMoment(alert.firstSeen)} />
-            <FactRow icon="time-outline" label="Last seen" value={formatMoment(alert.lastSeen)} />
-          </Card>
-        )}
-      </Loaded>
+    <StackScreen
+      title={TITLE}
+      actions={<AlertMenu alert={alert} isReadOnly={isReadOnly} />}
+      footer={!isReadOnly && (isHistory || !isSettled) && footer}
+    >
+      {isReadOnly && <ArchivedNotice />}
+      <Summary alert={alert} />
+      {bug && <ItemRow item={bug} />}
+      <Segmented label="Section" options={PANELS} value={panel} onChange={setPanel} />
+      {panel === 'overview' && <Overview alert={alert} />}
+      {panel === 'events' && <RecentEvents alert={alert} />}
+      {isHistory && <History alert={alert} isReadOnly={isReadOnly} />}
+      {isHistory && <DeliveryLog alertId={alert.id} />}
     </StackScreen>
   );
 }
+
+export function AlertDetailScreen({ route }) {
+  const query = useAlert(route.params.id);
+  useFollowWorkspace(query.data?.workspaceId);
+  // A push can bring another alert to this same screen.
+  if (query.data) return <AlertDetail key={query.data.id} alert={query.data} />;
+  return (
+    <StackScreen title={TITLE}>
+      <NotLoaded query={query} what="This alert" />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

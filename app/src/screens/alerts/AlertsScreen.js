@@ -1,35 +1,99 @@
-import { ACTIVE_STATUSES } from '../../../../rules/alerts';
-import { AlertRow } from '../../components/alerts/AlertRow';
-import { Pills } from '../../components/common/Chips';
-import { PagedList } from '../../components/common/PagedList';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AlertFilterSheet,
+  FiltersInUse,
+  StatusPills,
+  useFiltersInUse,
+} from '../../components/alerts/AlertFilters';
+import { AlertList } from '../../components/alerts/AlertList';
+import { IconButton } from '../../components/common/IconButton';
 import { TabScreen } from '../../components/common/Screen';
+import { SearchField } from '../../components/common/SearchField';
 import { EmptyState } from '../../components/common/States';
-import { ALERT_STATUS_LOOKS } from '../../config/alertLooks';
-import { useAlerts } from '../../hooks/alerts';
-import { useChoice } from '../../hooks/useChoice';
-import { optionsOf } from '../../utils/options';
+import { useAlertFilters } from '../../hooks/useAlertFilters';
+import { useActiveProjects, useWorkspaceId } from '../../hooks/workspaces';
+import { SPACE } from '../../theme/tokens';
 
-const STATUS_PILLS = [{ value: 'active', label: 'Active' }, ...optionsOf(ALERT_STATUS_LOOKS)];
+function NoAlerts({ status, isNarrowed, onClear }) {
+  if (isNarrowed) {
+    return (
+      <EmptyState
+        icon="search"
+        title="No alerts match"
+        message="Try other words, another status or fewer filters."
+        action={{ label: 'Clear filters', onPress: onClear }}
+      />
+    );
+  }
+  return status.includes('open') ? (
+    <EmptyState
+      icon="checkmark-done"
+      tone="green"
+      title="All clear"
+      message="New alerts appear here as they happen."
+    />
+  ) : (
+    <EmptyState
+      icon="file-tray-outline"
+      title={`Nothing ${status.join(' or ')}`}
+      message="Alerts that need attention are under Active."
+      action={{ label: 'Show active alerts', onPress: onClear }}
+    />
+  );
+}
 
 export function AlertsScreen({ navigation }) {
-  const [status, setStatus] = useChoice('alertStatus', 'active');
-  const alerts = useAlerts({ status: status === 'active' ? ACTIVE_STATUSES : [status] });
-  const open = ({ id }) => navigation.navigate('AlertDetail', { id });
+  const workspaceId = useWorkspaceId();
+  const { filters, change, replace } = useAlertFilters();
+  const [isFiltering, setFiltering] = useState(false);
+  const inUse = useFiltersInUse(filters);
+  const hasProjects = useActiveProjects().data?.length > 0;
+  const search = useCallback((q) => change({ q }), [change]);
+
+  const actions = (
+    <>
+      {hasProjects && (
+        <IconButton
+          icon="add"
+          label="Raise an alert"
+          onPress={() => navigation.navigate('RaiseAlert')}
+        />
+      )}
+      <IconButton
+        icon="funnel-outline"
+        label="Filters"
+        count={inUse.length}
+        onPress={() => setFiltering(true)}
+      />
+    </>
+  );
   return (
-    <TabScreen title="Alerts" still>
-      <Pills label="Status" options={STATUS_PILLS} value={status} onChange={setStatus} />
-      <PagedList
-        list={alerts}
-        renderRecord={(alert) => <AlertRow alert={alert} onOpen={open} />}
+    <TabScreen title="Alerts" actions={actions} still>
+      <View style={styles.search}>
+        <SearchField label="Search alerts" value={filters.q} onChange={search} />
+      </View>
+      <StatusPills status={filters.status} onChange={(status) => change({ status })} />
+      <FiltersInUse inUse={inUse} onChange={change} />
+      <AlertList
+        key={JSON.stringify([workspaceId, filters])}
+        filters={filters}
+        onSort={(sort) => change({ sort })}
         empty={
-          <EmptyState
-            icon="checkmark-done"
-            tone="green"
-            title="All clear"
-            message="New alerts appear here as they happen."
+          <NoAlerts
+            status={filters.status}
+            isNarrowed={inUse.length > 0 || Boolean(filters.q)}
+            onClear={() => replace({ sort: filters.sort })}
           />
         }
       />
+      {isFiltering && (
+        <AlertFilterSheet filters={filters} onApply={replace} onClose={() => setFiltering(false)} />
+      )}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.gutter, paddingTop: 10, paddingBottom: 2 },
+});

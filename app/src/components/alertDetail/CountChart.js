@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { DAY } from '../../../../rules/time';
+import { plural } from '../../../../rules/text';
+import { CHART_PERIOD_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
+import { useAlertCounts } from '../../hooks/alertDetails';
+import { formatShortDay, formatTime } from '../../utils/format';
+import { optionsOf } from '../../utils/options';
+import { Card } from '../common/Card';
+import { Chart } from '../common/Chart';
+import { Segmented } from '../common/Chips';
+import { Skeleton } from '../common/States';
+import { SectionNotLoaded } from '../work/SectionNotLoaded';
+
+const HEIGHT = 160;
+
+/** The shortest period that shows the latest event. */
+function periodFor({ lastSeen }) {
+  const days = (Date.now() - Date.parse(lastSeen)) / DAY;
+  if (days < 0.9) return '24h';
+  return days < 6 ? '7d' : '30d';
+}
+
+export function CountChart({ alert }) {
+  const [period, setPeriod] = useState(() => periodFor(alert));
+  const counts = useAlertCounts(alert, period);
+  const { span } = CHART_PERIOD_LOOKS[period];
+  const total = counts.data?.reduce((sum, { count }) => sum + count, 0);
+  const title = `${counts.data ? plural(total, 'event') : 'Events'} in ${span}`;
+  const missing = counts.error ? (
+    <SectionNotLoaded query={counts} />
+  ) : (
+    <Skeleton rows={1} height={HEIGHT} />
+  );
+  return (
+    <Card title={title}>
+      {counts.data ? (
+        <Chart
+          bars
+          height={HEIGHT}
+          description={`Bar chart of ${title}`}
+          points={counts.data.map(({ start, day, count }) => ({
+            label: day ? formatShortDay(day) : formatTime(start),
+            count,
+          }))}
+          series={[{ key: 'count', label: 'Events', tone: SEVERITY_LOOKS[alert.severity].tone }]}
+        />
+      ) : (
+        missing
+      )}
+      <Segmented
+        label="Period"
+        options={optionsOf(CHART_PERIOD_LOOKS)}
+        value={period}
+        onChange={setPeriod}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { deleteNote, useAlertHistory } from '../../hooks/alertDetails';
+import { useMemberName, useProfile } from '../../hooks/workspaces';
+import { confirm } from '../../services/confirm';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Timeline } from '../common/Timeline';
+import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { describeEntry } from './describeEntry';
+
+function DeleteNoteButton({ note }) {
+  async function remove() {
+    const message = 'It is removed for the whole team.';
+    const question = { title: 'Delete your note?', message, action: 'Delete', danger: true };
+    if (await confirm(question)) await deleteNote(note);
+  }
+  return <IconButton icon="trash-outline" color="secondary" label="Delete note" onPress={remove} />;
+}
+
+export function History({ alert, isReadOnly }) {
+  const history = useAlertHistory(alert);
+  const nameOf = useMemberName();
+  const ownId = useProfile()?.id;
+  const entries = history.data?.map((entry) => ({
+    ...describeEntry(entry, nameOf),
+    action: entry.kind === 'note' && entry.actorId === ownId && !isReadOnly && (
+      <DeleteNoteButton note={entry} />
+    ),
+  }));
+  return (
+    <Card title="History">
+      {entries ? <Timeline entries={entries} /> : <SectionNotLoaded query={history} />}
+      {history.hasMore && (
+        <Button small kind="secondary" label="Show earlier" onPress={history.loadMore} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { isOffered } from '../../../../rules/alerts';
+import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
+import { editAlert, triageAlert, triageWithUndo } from '../../hooks/alerts';
+import { useIsSolo, useMembers, useProfile } from '../../hooks/workspaces';
+import { lightHaptic } from '../../services/haptics';
+import { MuteSheet } from '../alerts/MuteSheet';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { Row } from '../common/Layout';
+import { OptionSheet } from '../common/Sheet';
+
+function AssignSheet({ alert, onClose }) {
+  const ownId = useProfile()?.id;
+  const members = [...(useMembers().data ?? [])].sort(
+    (a, b) => (b.userId === ownId) - (a.userId === ownId),
+  );
+  const options = members.map(({ userId, displayName }) => ({
+    value: userId,
+    label: userId === ownId ? `${displayName} (you)` : displayName,
+    leading: <Avatar name={displayName} />,
+  }));
+  return (
+    <OptionSheet
+      title="Assign to"
+      options={[...options, { value: null, label: 'Nobody', icon: 'person-remove-outline' }]}
+      value={alert.assigneeId ?? null}
+      onChoose={(assigneeId) => editAlert(alert, { assigneeId })}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Mute or unmute, assign, and the way to a bug. */
+export function LesserActions({ alert, hasBug }) {
+  const navigation = useNavigation();
+  const isSolo = useIsSolo();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const buttons = [
+    isOffered('mute', alert) && { label: 'Mute', onPress: () => setSheet('mute') },
+    isOffered('unmute', alert) && { label: 'Unmute', onPress: () => triageAlert(alert, 'unmute') },
+    !isSolo && { label: 'Assign', onPress: () => setSheet('assign') },
+    !hasBug && {
+      label: 'Create bug from alert',
+      onPress: () => navigation.navigate('ItemEdit', { alertId: alert.id }),
+      style: styles.longest,
+    },
+  ].filter(Boolean);
+  if (buttons.length === 0) return null;
+  return (
+    <Row>
+      {buttons.map((button) => (
+        <Button key={button.label} small kind="secondary" style={styles.button} {...button} />
+      ))}
+      {sheet === 'mute' && (
+        <MuteSheet onChoose={(hours) => triageAlert(alert, 'mute', hours)} onClose={close} />
+      )}
+      {sheet === 'assign' && <AssignSheet alert={alert} onClose={close} />}
+    </Row>
+  );
+}
+
+/** Neither button moves when the other is used, so that a double tap cannot resolve by accident. */
+export function MainActions({ alert }) {
+  if (alert.status === 'resolved') return null;
+  const mayAcknowledge = isOffered('acknowledge', alert);
+  const { acknowledge, resolve } = ALERT_ACTION_LOOKS;
+  const press = (triage, action) => () => {
+    lightHaptic();
+    triage(alert, action);
+  };
+  return (
+    <Row>
+      <Button
+        label={acknowledge.label}
+        icon={acknowledge.icon}
+        kind={mayAcknowledge ? 'primary' : 'secondary'}
+        disabled={!mayAcknowledge}
+        onPress={press(triageAlert, 'acknowledge')}
+        style={styles.longest}
+      />
+      <Button
+        label={resolve.label}
+        icon={resolve.icon}
+        kind={mayAcknowledge ? 'secondary' : 'primary'}
+        onPress={press(triageWithUndo, 'resolve')}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  longest: { flexGrow: 1, flexShrink: 1 },
+});

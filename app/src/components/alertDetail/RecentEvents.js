@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { cut, oneLine } from '../../../../rules/text';
+import { useAlertEvents } from '../../hooks/alertDetails';
+import { formatExactMoment, shortRelease } from '../../utils/alertFacts';
+import { GroupRow, RowGroup } from '../common/RowGroup';
+import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { NoRawEvents } from './NoRawEvents';
+
+const EXCERPT_LENGTH = 80;
+
+export function RecentEvents({ alert }) {
+  const navigation = useNavigation();
+  const events = useAlertEvents(alert);
+  if (!events.data) return <SectionNotLoaded query={events} />;
+  if (events.data.length === 0) return <NoRawEvents alert={alert} />;
+  return (
+    <RowGroup title={`Latest ${events.data.length} of ${alert.eventCount.toLocaleString('en')}`}>
+      {events.data.map(({ id, receivedAt, release, message, title }) => (
+        <GroupRow
+          key={id}
+          testID="event-row"
+          label={formatExactMoment(receivedAt) + (release ? ` · ${shortRelease(release)}` : '')}
+          detail={cut(oneLine(message || title), EXCERPT_LENGTH)}
+          onPress={() => navigation.navigate('AlertEvent', { id: alert.id, eventId: id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { hasOutgrownAcknowledgement } from '../../../../rules/alerts';
+import { FORMER_MEMBER } from '../../../../rules/permissions';
+import { ALERT_STATUS_LOOKS } from '../../config/alertLooks';
+import { useIsSolo, useMemberName, useProfile } from '../../hooks/workspaces';
+import { RADIUS } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { formatMoment } from '../../utils/format';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Layout';
+import { Text } from '../common/Text';
+
+function describeStanding(alert, { nameOf, isSolo }) {
+  const { status, acknowledgedBy, assigneeId } = alert;
+  const assigned = assigneeId && `Assigned to ${nameOf(assigneeId)}`;
+  if (status === 'resolved') return { text: `Resolved ${formatMoment(alert.resolvedAt)}` };
+  if (status === 'muted') {
+    return { text: `Muted until ${formatMoment(alert.mutedUntil)}`, more: assigned };
+  }
+  if (status === 'acknowledged') {
+    const text = `Acknowledged by ${acknowledgedBy ? nameOf(acknowledgedBy) : FORMER_MEMBER}`;
+    return hasOutgrownAcknowledgement(alert)
+      ? { text, more: 'It has got worse since then', tone: 'amber' }
+      : { text, more: assigned };
+  }
+  const waiting = 'Not acknowledged yet';
+  if (assigned) return { text: assigned, more: waiting, icon: 'person', tone: 'amber' };
+  return { text: isSolo ? waiting : 'Nobody has this yet', icon: 'hand-left', tone: 'amber' };
+}
+
+/** Whether anyone has the alert, in one line. */
+export function Standing({ alert }) {
+  const { tones } = useTheme();
+  const memberName = useMemberName();
+  const ownId = useProfile()?.id;
+  const nameOf = (userId) => (userId === ownId ? 'you' : memberName(userId));
+  const { text, more, icon, tone } = {
+    ...ALERT_STATUS_LOOKS[alert.status],
+    ...describeStanding(alert, { nameOf, isSolo: useIsSolo() }),
+  };
+  return (
+    <Row gap={10} aria-live="polite" style={[styles.strip, { backgroundColor: tones[tone].fill }]}>
+      <Icon name={icon} size={18} tone={tone} />
+      <Column grow>
+        <Text variant="strong" tone={tone}>
+          {text}
+        </Text>
+        {Boolean(more) && (
+          <Text variant="small" tone={tone}>
+            {more}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { borderRadius: RADIUS.field, paddingHorizontal: 12, paddingVertical: 9 },
+});

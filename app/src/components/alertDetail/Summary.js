@@ -1,0 +1,99 @@
+import { StyleSheet } from 'react-native';
+import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
+import { useNow } from '../../hooks/useNow';
+import { useProject } from '../../hooks/workspaces';
+import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
+import { formatAgo, formatCount, formatMoment } from '../../utils/format';
+import { Card } from '../common/Card';
+import { Meta } from '../common/Facts';
+import { Column, Row } from '../common/Layout';
+import { NotSentTag, Tag } from '../common/Tag';
+import { Text } from '../common/Text';
+import { FoldedText } from '../events/FoldedText';
+import { Standing } from './Standing';
+
+// Beyond this, a title in the large face would push everything else off the screen.
+const LONG_TITLE = 50;
+
+function Figure({ label, value, note }) {
+  return (
+    <Column grow gap={1}>
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      <Text variant="heading" selectable>
+        {value}
+      </Text>
+      {Boolean(note) && (
+        <Text variant="meta" color="secondary">
+          {note}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function ReleaseFigure({ alert }) {
+  const { regressedAt, firstRelease, lastRelease } = alert;
+  const onset = releaseOfOnset(alert);
+  const others = [
+    regressedAt && firstRelease && `first ${shortRelease(firstRelease)}`,
+    lastRelease && `latest ${shortRelease(lastRelease)}`,
+  ];
+  return (
+    <Figure
+      label={regressedAt ? 'Back since' : 'Since release'}
+      value={onset ? shortRelease(onset) : 'Unknown'}
+      note={others.filter(Boolean).join(', ') || 'No release was sent'}
+    />
+  );
+}
+
+/** What is broken, how badly, who has it and since when. */
+export function Summary({ alert }) {
+  const project = useProject(alert.projectId);
+  const now = useNow();
+  const novelty = noveltyOf(alert, now);
+  const moment = (time) => ({ value: formatAgo(time, now), note: formatMoment(time) });
+  return (
+    <Card style={styles.card}>
+      <Column gap={8}>
+        <Row wrap gap={6}>
+          <Tag {...SEVERITY_LOOKS[alert.severity]} />
+          <Tag {...ALERT_STATUS_LOOKS[alert.status]} />
+          {novelty && <Tag {...NOVELTY_LOOKS[novelty]} />}
+          <NotSentTag record={alert} />
+        </Row>
+        <Text
+          variant={alert.title.length > LONG_TITLE ? 'heading' : 'detailTitle'}
+          role="heading"
+          aria-level={2}
+          selectable
+        >
+          {alert.title}
+        </Text>
+        {![alert.title, ''].includes(alert.message) && (
+          <FoldedText variant="small" color="secondary" text={alert.message} />
+        )}
+        <Row wrap gap={12}>
+          <Meta icon="cube-outline">{project?.name}</Meta>
+          <Meta icon="server-outline">{alert.environment}</Meta>
+        </Row>
+      </Column>
+      <Standing alert={alert} />
+      <Row gap={12} style={styles.figures}>
+        <ReleaseFigure alert={alert} />
+        <Figure label="Events" value={formatCount(alert.eventCount)} />
+      </Row>
+      <Row gap={12} style={styles.figures}>
+        <Figure label="First seen" {...moment(alert.firstSeen)} />
+        <Figure label="Last seen" {...moment(alert.lastSeen)} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, paddingVertical: 16 },
+  figures: { alignItems: 'flex-start' },
+});

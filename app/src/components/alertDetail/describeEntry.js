@@ -1,0 +1,77 @@
+import { FORMER_MEMBER } from '../../../../rules/permissions';
+import { plural } from '../../../../rules/text';
+import {
+  ALERT_ACTION_LOOKS,
+  ALERT_STATUS_LOOKS,
+  NOVELTY_LOOKS,
+  SEVERITY_LOOKS,
+} from '../../config/alertLooks';
+import { shortRelease } from '../../utils/alertFacts';
+
+const inRelease = (release) => (release ? ` in ${shortRelease(release)}` : '');
+const plain = (icon, text) => ({ icon, tone: 'grey', text });
+
+function recovery({ stillMuted, afterMute }) {
+  if (stillMuted) return 'Recovered, and resolves when the mute ends';
+  return afterMute ? 'Resolved, since it recovered during the mute' : 'Recovered, so resolved';
+}
+
+function assignment({ who, actorId, assigneeId, nameOf }) {
+  if (!assigneeId) return `${who} removed the assignee`;
+  return assigneeId === actorId ? `${who} took it` : `${who} assigned it to ${nameOf(assigneeId)}`;
+}
+
+// An event or a member can cause "new", "regression" and "rise", so they ask for `actorId`.
+const WORDINGS = {
+  new: ({ who, actorId, severity, release }) => ({
+    ...SEVERITY_LOOKS[severity],
+    text: actorId
+      ? `${who} raised it as ${severity}`
+      : `Opened as ${severity}${inRelease(release)}`,
+  }),
+  regression: ({ who, actorId, severity, from, release, predatesResolve }) => ({
+    ...NOVELTY_LOOKS.regressed,
+    text:
+      (actorId ? `${who} raised it again` : `Came back${inRelease(release)}`) +
+      (severity === from ? '' : `, now ${severity}`),
+    body: predatesResolve && 'The event predates the resolve, so it may only have arrived late.',
+  }),
+  rise: ({ who, actorId, severity, from, release }) => ({
+    ...SEVERITY_LOOKS[severity],
+    icon: 'arrow-up',
+    text: `${actorId ? `${who} raised it` : 'Rose'} from ${from} to ${severity}${inRelease(release)}`,
+  }),
+  still_failing: () => ({
+    ...NOVELTY_LOOKS.regressed,
+    text: 'Reopened, since the source still reports failure',
+  }),
+  recovered: (details) => ({ icon: 'pulse', tone: 'green', text: recovery(details) }),
+  mute_expired: ({ hadEvents }) =>
+    plain('notifications', `The mute ran out${hadEvents ? ', and events came meanwhile' : ''}`),
+  acknowledged: ({ who }) => ({
+    ...ALERT_STATUS_LOOKS.acknowledged,
+    text: `${who} acknowledged it`,
+  }),
+  resolved: ({ who }) => ({ ...ALERT_STATUS_LOOKS.resolved, text: `${who} resolved it` }),
+  muted: ({ who, hours }) => ({
+    ...ALERT_STATUS_LOOKS.muted,
+    text: `${who} muted it for ${plural(hours, 'hour')}`,
+  }),
+  unmuted: ({ who }) => ({ ...ALERT_ACTION_LOOKS.unmute, text: `${who} unmuted it` }),
+  lowered: ({ who, from, severity }) =>
+    plain('arrow-down', `${who} lowered it from ${from} to ${severity}`),
+  retitled: ({ who }) => plain('create', `${who} changed the title`),
+  assigned: (details) => plain('person', assignment(details)),
+  linked: ({ who }) => plain('bug', `${who} created a bug from it`),
+  unlinked: ({ who }) => plain('bug-outline', `${who} deleted its bug`),
+  note: ({ who, body }) => ({ ...plain('chatbubble', `${who} wrote`), body }),
+};
+
+/** An entry of an alert's history, as `Timeline` takes it. */
+export function describeEntry({ id, at, kind, actorId, actorName, details, notSent }, nameOf) {
+  const who = actorName ?? FORMER_MEMBER;
+  // The server may be newer than the app, and know more kinds.
+  const { icon, tone, text, body } =
+    WORDINGS[kind]?.({ ...details, who, actorId, nameOf }) ?? plain('ellipse', 'It was changed');
+  return { id, at, icon, tone, body, text: notSent ? `${text} (not sent yet)` : text };
+}

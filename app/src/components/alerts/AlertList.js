@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { plural } from '../../../../rules/text';
+import { useAlerts } from '../../hooks/alerts';
+import { useHandling } from '../../hooks/useHandling';
+import { useSelection } from '../../hooks/useSelection';
+import { useSteadyRows } from '../../hooks/useSteadyRows';
+import { useProject } from '../../hooks/workspaces';
+import { hideToast } from '../../services/toast';
+import { Button } from '../common/Button';
+import { PagedList } from '../common/PagedList';
+import { AlertRow } from './AlertRow';
+import { BulkBar } from './BulkBar';
+import { ListHeading, SelectionHeading } from './ListHeading';
+
+/** What is selected, as `BulkBar` takes it. "All" means all that the user has been shown or told of. */
+function describeSelection({ picked, has }, steady, hasMore, { sort: _sort, ...filter }) {
+  const selectable = steady.rows.filter(({ hasLeft }) => !hasLeft);
+  const chosen = selectable.filter(({ id }) => has(id)).map(({ alert }) => alert);
+  const total = hasMore ? steady.total : selectable.length;
+  if (!picked.isAll || !hasMore) return { chosen, total, count: chosen.length };
+  const count = total - picked.ids.size;
+  const beyond = { count, filter, except: [...picked.ids], asOf: steady.asOf };
+  return { chosen, total, count, beyond };
+}
+
+/** The alerts that pass `filters`. Give it a new `key` when they change. */
+export function AlertList({ filters, empty, onSort }) {
+  const navigation = useNavigation();
+  const scroller = useRef(null);
+  const list = useAlerts(filters);
+  const selection = useSelection();
+  const { isHandled, inputs, onScroll } = useHandling();
+  const steady = useSteadyRows(list, filters, isHandled || Boolean(selection.picked));
+  const isReadOnly = useProject(filters.projectId)?.archived;
+  const selected =
+    selection.picked && steady.rows && describeSelection(selection, steady, list.hasMore, filters);
+  const open = useCallback((id) => navigation.navigate('AlertDetail', { id }), [navigation]);
+
+  function startSelecting() {
+    // It would cover the buttons.
+    hideToast();
+    selection.selectNone();
+  }
+
+  function catchUp() {
+    steady.catchUp();
+    scroller.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  async function refetch() {
+    await list.refetch();
+    steady.catchUp();
+  }
+
+  return (
+    <>
+      {selected ? (
+        <SelectionHeading {...selected} selection={selection} />
+      ) : (
+        <ListHeading
+          total={list.total}
+          sort={filters.sort}
+          onSort={onSort}
+          onSelect={!isReadOnly && startSelecting}
+        />
+      )}
+      <View style={styles.fill} {...inputs}>
+        <PagedList
+          ref={scroller}
+          list={{ ...list, data: steady.rows, refetch }}
+          onScroll={onScroll}
+          empty={empty}
+          renderRecord={({ alert, hasLeft }) => (
+            <AlertRow
+              alert={alert}
+              hasLeft={hasLeft}
+              isReadOnly={isReadOnly}
+              isSelected={selected ? !hasLeft && selection.has(alert.id) : undefined}
+              onOpen={open}
+              onToggle={selection.toggle}
+            />
+          )}
+        />
+        <View aria-live="polite" style={styles.offer}>
+          {steady.isBehind && (
+            <Button
+              small
+              icon={steady.unseen > 0 ? 'arrow-up' : 'refresh'}
+              label={steady.unseen > 0 ? plural(steady.unseen, 'new alert') : 'Show changes'}
+              onPress={catchUp}
+            />
+          )}
+        </View>
+      </View>
+      {selected && <BulkBar {...selected} onDone={selection.end} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  offer: { position: 'absolute', top: 6, alignSelf: 'center' },
+});

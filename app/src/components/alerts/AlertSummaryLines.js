@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
+import { useNow } from '../../hooks/useNow';
+import { useMemberName, useProject } from '../../hooks/workspaces';
+import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
+import { formatAgo, formatCount } from '../../utils/format';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Layout';
+import { Tag } from '../common/Tag';
+import { Text } from '../common/Text';
+import { Trend } from './Trend';
+
+/** Who has the alert, or else its status unless it is simply open. */
+function StandingTag({ alert: { status, acknowledgedBy, assigneeId } }) {
+  const nameOf = useMemberName();
+  const look = ALERT_STATUS_LOOKS[status];
+  if (status === 'acknowledged' && acknowledgedBy) {
+    const name = nameOf(acknowledgedBy);
+    return <Tag {...look} label={name} spoken={`Acknowledged by ${name}`} />;
+  }
+  if (status !== 'open') return <Tag {...look} />;
+  if (!assigneeId) return null;
+  const name = nameOf(assigneeId);
+  return <Tag icon="person" label={name} spoken={`Assigned to ${name}`} />;
+}
+
+const Quiet = (props) => <Text variant="meta" color="secondary" numberOfLines={1} {...props} />;
+
+/** The three lines of a row: how bad and whose, what, and where and how often. */
+export function AlertSummaryLines({ alert, hasLeft }) {
+  const project = useProject(alert.projectId);
+  const now = useNow();
+  const severity = SEVERITY_LOOKS[alert.severity];
+  const novelty = noveltyOf(alert, now);
+  const release = releaseOfOnset(alert);
+  const origin = [
+    project?.name,
+    alert.environment !== 'production' && alert.environment,
+    release && `since ${shortRelease(release)}`,
+  ];
+  return (
+    <Column grow gap={5}>
+      <Row gap={6}>
+        <Row gap={6}>
+          <Tag {...severity} />
+          {novelty && <Tag {...NOVELTY_LOOKS[novelty]} />}
+        </Row>
+        <Row style={styles.fill}>
+          <StandingTag alert={alert} />
+        </Row>
+        {alert.notSent && (
+          <Row role="img" aria-label="Not sent yet">
+            <Icon name="cloud-upload-outline" size={15} />
+          </Row>
+        )}
+        <Quiet style={styles.whole}>{formatAgo(alert.lastSeen, now)}</Quiet>
+      </Row>
+      <Text variant="rowTitle" color={hasLeft ? 'secondary' : 'text'} numberOfLines={2}>
+        {alert.title}
+      </Text>
+      <Row>
+        <Quiet style={styles.fill}>{origin.filter(Boolean).join(' · ')}</Quiet>
+        <Quiet color="text" style={styles.whole}>
+          {`${formatCount(alert.eventCount)} ${alert.eventCount === 1 ? 'event' : 'events'}`}
+        </Quiet>
+        {alert.trend && <Trend counts={alert.trend} tone={severity.tone} />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, minWidth: 0 }, whole: { flexShrink: 0 } });

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { alertFormOf } from '../../../../rules/alerts';
+import { TitleAndSeverity } from '../../components/alerts/TitleAndSeverity';
+import { Button } from '../../components/common/Button';
+import { StackScreen } from '../../components/common/Screen';
+import { NotLoaded } from '../../components/common/States';
+import { editAlert, useAlert } from '../../hooks/alerts';
+import { useRulesForm } from '../../hooks/useRulesForm';
+import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
+
+const TITLE = 'Edit alert';
+
+function EditForm({ alert }) {
+  // The edit is based on what the form opened with, so that a change meanwhile is not undone.
+  const [seen] = useState(alert);
+  const { title, severity } = seen;
+  const form = useRulesForm(alertFormOf(seen), { title, severity });
+  const submit = useSaveAndLeave(form);
+  const save = submit((values) => editAlert(seen, values));
+
+  const footer = <Button label="Save" onPress={save} />;
+  return (
+    <StackScreen title={TITLE} footer={footer}>
+      <TitleAndSeverity form={form} />
+    </StackScreen>
+  );
+}
+
+export function EditAlertScreen({ route }) {
+  const query = useAlert(route.params.id);
+  if (query.data) return <EditForm alert={query.data} />;
+  return (
+    <StackScreen title={TITLE}>
+      <NotLoaded query={query} what="This alert" />
+    </StackScreen>
+  );
+}

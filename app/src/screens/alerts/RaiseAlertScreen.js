@@ -1,0 +1,54 @@
+import { newAlert } from '../../../../rules/alerts';
+import { id } from '../../../../rules/fields';
+import { AiAssist } from '../../components/ai/AiAssist';
+import { TitleAndSeverity } from '../../components/alerts/TitleAndSeverity';
+import { Button } from '../../components/common/Button';
+import { FormField } from '../../components/common/Fields';
+import { StackScreen } from '../../components/common/Screen';
+import { ProjectField } from '../../components/work/ProjectField';
+import { WithProject } from '../../components/work/WithProject';
+import { raiseAlert } from '../../hooks/alerts';
+import { useAlertFilters } from '../../hooks/useAlertFilters';
+import { useRulesForm } from '../../hooks/useRulesForm';
+import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
+import { showToast } from '../../services/toast';
+
+const TITLE = 'Raise an alert';
+const BLANK = { title: '', message: '', severity: 'error', environment: 'production' };
+
+const raiseForm = newAlert.extend({ projectId: id('Project') });
+
+function RaiseForm({ projectId }) {
+  const form = useRulesForm(raiseForm, { ...BLANK, projectId });
+  const submit = useSaveAndLeave(form);
+  const raise = submit(async (fields) => {
+    await raiseAlert(fields);
+    showToast('Alert raised');
+  });
+  const fillIn = (draft) =>
+    form.reset({ ...form.getValues(), ...draft }, { keepDefaultValues: true });
+
+  return (
+    <StackScreen title={TITLE} footer={<Button label="Raise alert" onPress={raise} />}>
+      <FormField form={form} name="projectId" as={ProjectField} />
+      <TitleAndSeverity form={form} />
+      <FormField form={form} name="message" label="Message" placeholder="Optional" multiline />
+      <FormField
+        form={form}
+        name="environment"
+        label="Environment"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <AiAssist kind="alert" onDraft={fillIn} />
+    </StackScreen>
+  );
+}
+
+export function RaiseAlertScreen() {
+  return (
+    <WithProject title={TITLE} wantedId={useAlertFilters().filters.projectId}>
+      {(projectId) => <RaiseForm projectId={projectId} />}
+    </WithProject>
+  );
+}
