@@ -12,6 +12,7 @@ import { ROUTES } from './routes';
 import { Tabs } from './Tabs';
 import { useCarriedState } from './useCarriedState';
 import { useDestination } from './useDestination';
+import { usePushNavigation } from './usePushNavigation';
 import { useStage } from './useStage';
 
 const Stack = createNativeStackNavigator();
@@ -21,6 +22,7 @@ export function RootNavigator() {
   const { stage, workspaces } = useStage();
   const openDestination = useDestination(stage === 'inWorkspace');
   const carried = useCarriedState(stage);
+  usePushNavigation();
   if (!stage) {
     return (
       <SafeAreaView style={styles.waiting}>

@@ -3,6 +3,7 @@ import { ProfileCard } from '../../components/accounts/ProfileCard';
 import { SegmentedField } from '../../components/common/ChoiceFields';
 import { GroupRow, RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
+import { PermissionBanner } from '../../components/push/PermissionBanner';
 import { WorkspaceRows } from '../../components/workspaces/WorkspaceRows';
 import { useCan, useProfile, useWorkspace } from '../../hooks/workspaces';
 import { usePreferences } from '../../services/preferences';
@@ -26,6 +27,7 @@ export function SettingsScreen({ navigation }) {
       <ProfileCard />
       {workspace && (
         <>
+          <PermissionBanner />
           <RowGroup>
             {link('Notifications', 'Notifications', 'notifications-outline')}
             {link('NotSent', 'Not sent', 'cloud-upload-outline')}
