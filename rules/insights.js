@@ -25,6 +25,10 @@ export const totalOf = (series) => sum(knownValues(series));
 
 export const hasEnoughDays = (series) => knownValues(series).length >= MIN_CHART_DAYS;
 
+/** Each day's value with those of all the days before it. */
+export const runningTotals = (series) =>
+  series.map((value, day) => (value === null ? null : totalOf(series.slice(0, day + 1))));
+
 /** Adds series day by day. A day is a gap only if it is one in all of them. */
 export const addSeries = (allSeries, length) =>
   Array.from({ length }, (_, day) => {

@@ -6,6 +6,7 @@ import {
   hasEnoughDays,
   meanTimeToResolve,
   riskScore,
+  runningTotals,
   topRiskAreas,
   trendOf,
   withEnteredValues,
@@ -37,6 +38,10 @@ test('a chart needs three days, and a zero is a day but a gap is not', () => {
     ),
     [null, 0, 7],
   );
+});
+
+test('running totals start where the data starts', () => {
+  assert.deepEqual(runningTotals([null, 2, 0, 3]), [null, 2, 2, 5]);
 });
 
 test('mean time to resolve is unknown until a bug is resolved', () => {

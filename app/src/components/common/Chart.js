@@ -76,7 +76,7 @@ export function Chart({
     >
       {width > 0 &&
         (bars ? (
-          <BarChart barRadius={3} yTickCount={4} {...shared} />
+          <BarChart barRadius={3} {...shared} />
         ) : (
           <LineChart
             curve="monotone"

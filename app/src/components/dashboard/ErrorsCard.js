@@ -43,5 +43,5 @@ export function ErrorsCard({ days, onPress }) {
 const styles = StyleSheet.create({
   card: { padding: 14, paddingBottom: 2, gap: 2 },
   figures: { alignItems: 'baseline' },
-  chart: { pointerEvents: 'none', marginHorizontal: -12 },
+  chart: { pointerEvents: 'none', marginHorizontal: -6 },
 });

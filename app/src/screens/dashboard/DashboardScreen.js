@@ -5,6 +5,7 @@ import { ErrorsCard } from '../../components/dashboard/ErrorsCard';
 import { NoProjects } from '../../components/dashboard/NoProjects';
 import { ProjectHealth } from '../../components/dashboard/ProjectHealth';
 import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
+import { SwitchWorkspace } from '../../components/dashboard/SwitchWorkspace';
 import { Tiles } from '../../components/dashboard/Tiles';
 import { useDashboard, useShownProject } from '../../hooks/insights';
 import { useCountedLists } from '../../hooks/useCountedLists';
@@ -38,7 +39,7 @@ function Overview({ projects }) {
 
 export function DashboardScreen() {
   return (
-    <TabScreen title={useWorkspace()?.name}>
+    <TabScreen title={useWorkspace()?.name} actions={<SwitchWorkspace />}>
       <Loaded query={useActiveProjects()}>
         {(projects) => (projects.length > 0 ? <Overview projects={projects} /> : <NoProjects />)}
       </Loaded>
