@@ -1,5 +1,5 @@
 import { INGEST, LENGTHS } from '../../rules/limits.js';
-import { cut, oneLine } from '../../rules/text.js';
+import { cut, foldCase, oneLine } from '../../rules/text.js';
 import { sha256 } from '../core/tokens.js';
 import {
   cleanBreadcrumbs,
@@ -11,6 +11,7 @@ import {
 } from './details.js';
 import { fingerprintOf, shortHash } from './fingerprint.js';
 import { packEvent } from './packing.js';
+import { remembering } from './remembering.js';
 import { asText, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
 import { scrubText } from './scrub/text.js';
 import { parseStack } from './stacks/parseStack.js';
@@ -25,6 +26,11 @@ const SEVERITY_NAMES = new Map([
   ['info', 'info'],
   ['debug', 'info'],
 ]);
+
+/** Null for a name that is not known. Loggers write `[WARN]` and `Warning:`. */
+const severityNamed = remembering(
+  (name) => SEVERITY_NAMES.get(foldCase(name).replace(/[\s\p{P}]/gu, '')) ?? null,
+);
 
 // ASP.NET says "Production" where everything else says "production".
 const USUAL_ENVIRONMENT =
@@ -65,7 +71,7 @@ function describeThrown(exceptions, stack) {
  * - `links`: `[{label, url}]`, back to the source.
  */
 export function prepareEvent(draft, { source, receivedAt }) {
-  const statedSeverity = SEVERITY_NAMES.get(asText(draft.severity).trim().toLowerCase());
+  const statedSeverity = severityNamed(asText(draft.severity));
   const timestamp = readTime(draft.timestamp);
   const stack = cleanText(draft.stack, INGEST.stackLength);
   const exceptions = cleanExceptions(draft.exceptions);

@@ -9,11 +9,15 @@ import { isBlank, isRecord } from './values.js';
 // the limits. Scrubbing comes before cutting, since half a secret would not be recognised.
 
 const SMALLEST_CARD_NUMBER = 1e12;
+const COLOUR_CODE = /\p{Cc}\[[\d;]{0,40}[mK]/gu;
 
 export const makeStorable = (text) =>
   text.includes('\0') || !text.isWellFormed() ? storable(text) : text;
 
-const cleanString = (text, max) => makeStorable(cut(scrubText(text), max));
+/** A terminal's colour codes are noise on a screen, and would hide a secret from its pattern. */
+const withoutColours = (text) => (text.includes('\u001b') ? text.replace(COLOUR_CODE, '') : text);
+
+const cleanString = (text, max) => makeStorable(cut(scrubText(withoutColours(text)), max));
 
 const couldBeSecret = (value) => value !== null && value !== '' && typeof value !== 'boolean';
 
@@ -70,7 +74,7 @@ export const cleanText = (value, max) => cleanString(asText(value).trim(), max) 
 /** Text of one line. Null when blank. */
 export function cleanLine(value, max) {
   if (value === undefined || value === null) return null;
-  const text = makeStorable(scrubText(asText(value)));
+  const text = cleanString(asText(value), Infinity);
   return cut(/[^!-~]/.test(text) ? oneLine(text) : text, max) || null;
 }
 

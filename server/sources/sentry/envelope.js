@@ -5,6 +5,7 @@ import { isRecord, parseJson } from '../values.js';
 
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
+const SPACE = 0x20;
 
 const isLineEnd = (byte) => byte === LINE_FEED || byte === CARRIAGE_RETURN;
 
@@ -41,7 +42,7 @@ export function readEnvelope(bytes) {
   }
 
   function hasMore() {
-    while (isLineEnd(bytes[offset])) offset += 1;
+    while (isLineEnd(bytes[offset]) || bytes[offset] === SPACE) offset += 1;
     return offset < bytes.length;
   }
 

@@ -132,6 +132,15 @@ test('too many tags, frames or levels are cut and marked', () => {
   assert.equal(JSON.stringify(payload), `${'{"a":'.repeat(20)}"…"${'}'.repeat(20)}`);
 });
 
+test("a logger's colour codes and punctuation are left out", () => {
+  const red = (text) => `\u001b[1;31m${text}\u001b[0m`;
+  const { title, severity } = prepare({
+    message: `Bad token=${red('a')} ${red('!')}`,
+    severity: '[WARN] ',
+  });
+  assert.deepEqual([title, severity], ['Bad token=[Filtered] !', 'warning']);
+});
+
 test('only web addresses are kept as links', () => {
   const links = ['javascript:alert(1)', 'https://example.com/g'].map((url) => ({
     label: 'G',

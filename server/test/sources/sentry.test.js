@@ -66,7 +66,7 @@ test('unknown, binary and broken items do not cost the error beside them', async
     Buffer.from(`{"event_id":"${id}"}\n{"type":"attachment","length":4}\n`),
     Buffer.from([0xff, 0x0a, 0x00, 0x0a]),
     Buffer.from('\n{"type":"future","length":0}\n\n{"type":"session"}\nbroken\n'),
-    Buffer.from('{"type":"event","length":17}\n{"message":"€"}\n\n'),
+    Buffer.from('{"type":"event","length":17}\n{"message":"€"}\n  \n'),
   ]);
   assert.deepEqual((await postRaw(envelopeUrl, body)).body, { id });
   assert.deepEqual((await postRaw(envelopeUrl, body)).body, { id });
