@@ -4,6 +4,7 @@ import { startChoices } from './choices';
 import { resetConnection } from './connection';
 import { watchDepartures } from './departures';
 import { forgetDownloads } from './download';
+import { startPush } from './push';
 import { startReconnection } from './reconnection';
 import { forgetKeys } from './shownOnceKeys';
 import { startWriteQueue } from './writeQueue';
@@ -19,6 +20,7 @@ export async function startAccount(account) {
   const stops = [
     stopChoices,
     await startWriteQueue(storage),
+    await startPush(),
     watchDepartures(),
     startReconnection({ onLeave: snapshots.save }),
     snapshots.stop,
