@@ -7,6 +7,7 @@ import { ProjectHealth } from '../../components/dashboard/ProjectHealth';
 import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { SwitchWorkspace } from '../../components/dashboard/SwitchWorkspace';
 import { Tiles } from '../../components/dashboard/Tiles';
+import { PushNotices } from '../../components/push/PushNotices';
 import { useDashboard, useShownProject } from '../../hooks/insights';
 import { useCountedLists } from '../../hooks/useCountedLists';
 import { useActiveProjects, useWorkspace } from '../../hooks/workspaces';
@@ -18,6 +19,7 @@ function Overview({ projects }) {
   return (
     <>
       <ProjectPicker />
+      <PushNotices />
       <Loaded query={useDashboard(projectId)}>
         {(dashboard) => (
           <>
