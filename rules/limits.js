@@ -21,7 +21,7 @@ export const MAX_LABELS = 10;
 export const PAGE_SIZE = { usual: 50, max: 200 };
 export const MAX_API_BODY_BYTES = MIB;
 
-/** What a source may send. Sizes are refused; everything else is cut and marked as cut. */
+/** What a source may send. Past a size or a count of items it is refused; the rest is cut to fit. */
 export const INGEST = {
   // Sentry's own limit for an event, so that no SDK is surprised.
   eventBytes: MIB,
@@ -35,6 +35,11 @@ export const INGEST = {
   // Of each exception. Runaway recursion gives thousands, and the innermost tell the story.
   frames: 250,
   exceptions: 20,
+  // Of source, on each side of a frame's own line.
+  contextLines: 5,
+  lineLength: 500,
+  urlLength: 2000,
+  links: 10,
   // The most that Sentry's SDKs keep by default.
   breadcrumbs: 100,
   // An SDK sends a handful. Each costs work, however small it is.

@@ -6,13 +6,8 @@ import { isRecord, readTime, recordsIn } from './values.js';
 
 // The structured parts of an event, each repaired into the shape that the app renders.
 
-const CONTEXT_LINES = 5;
-const LINE_LENGTH = 500;
-const URL_LENGTH = 2000;
-const MAX_LINKS = 10;
-
-const shortLine = (value) => cleanLine(value, LINE_LENGTH);
-const codeLine = (value) => makeStorable(cut(scrubCode(asText(value)), LINE_LENGTH));
+const shortLine = (value) => cleanLine(value, INGEST.lineLength);
+const codeLine = (value) => makeStorable(cut(scrubCode(asText(value)), INGEST.lineLength));
 const codeLines = (lines, start, end) =>
   Array.isArray(lines) ? lines.slice(start, end).map(codeLine) : [];
 
@@ -28,8 +23,8 @@ const cleanFrame = (frame) => ({
   column: position(frame.column),
   inApp: frame.inApp === true,
   code: typeof frame.code === 'string' ? codeLine(frame.code) : null,
-  before: codeLines(frame.before, -CONTEXT_LINES),
-  after: codeLines(frame.after, 0, CONTEXT_LINES),
+  before: codeLines(frame.before, -INGEST.contextLines),
+  after: codeLines(frame.after, 0, INGEST.contextLines),
 });
 
 function cleanFrames(given) {
@@ -71,7 +66,7 @@ export function cleanRequest(request) {
   if (!isRecord(request)) return null;
   return unlessEmpty({
     method: shortLine(request.method),
-    url: cleanLine(request.url, URL_LENGTH),
+    url: cleanLine(request.url, INGEST.urlLength),
     headers: isRecord(request.headers) ? cleanData(request.headers) : null,
     query: cleanData(request.query) || null,
     data: cleanData(request.data) ?? null,
@@ -92,7 +87,7 @@ export function cleanUser(user) {
 /** Only web addresses, since a tap opens them. */
 export const cleanLinks = (links) =>
   recordsIn(links)
-    .slice(0, MAX_LINKS)
+    .slice(0, INGEST.links)
     .map(({ label, url }) => ({
       label: shortLine(label) ?? 'Source',
       url: cleanLine(url, INGEST.messageLength),
