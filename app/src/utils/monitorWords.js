@@ -46,7 +46,10 @@ const STATUS_LINES = {
   failing: ({ failures, failuresToAlert }) =>
     `${plural(failures, 'failure')} in a row. Alerts at ${failuresToAlert}`,
   running: ({ runningSince }, now) => `Started ${formatAgo(runningSince, now)}`,
-  waiting: ({ kind }) => (kind === 'http' ? 'Waiting for a check' : 'Waiting for a ping'),
+  waiting: ({ kind, dueAt }) =>
+    dueAt
+      ? `Waiting for a ${kind === 'http' ? 'check' : 'ping'}`
+      : 'Watching starts with the first ping',
   up: ({ kind, lastSuccessAt }, now) =>
     `${kind === 'http' ? 'Checked' : 'Last ping'} ${formatAgo(lastSuccessAt, now)}`,
 };

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import fc from 'fast-check';
 import { hasSchedule } from '../../services/monitors/schedule.js';
 import { readCheckIn } from '../../sources/checkIn.js';
@@ -21,6 +24,18 @@ async function start(t) {
   const monitors = async () => (await team.owner.get(team.monitorsPath)).data;
   return { ...team, checkIn, monitors };
 }
+
+test('the real Sentry SDK reports a failed run, and then its recovery', async (t) => {
+  const { dsn, monitors, alerts } = await start(t);
+  const job = fileURLToPath(new URL('scheduledJob.js', import.meta.url));
+  const run = (outcome) => promisify(execFile)(process.execPath, [job, dsn, outcome]);
+
+  await run('fail');
+  assert.deepEqual((await alerts()).map(summaryOf), [['open', 'error', 1]]);
+  await run('succeed');
+  assert.equal((await alerts())[0].status, 'resolved');
+  assert.equal((await monitors())[0].dueAt, '2027-03-11T02:01:00.000Z');
+});
 
 test('a check-in makes its heartbeat, whose missed run alerts', async (t) => {
   const { checkIn, pass, alerts } = await start(t);
