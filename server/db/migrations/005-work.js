@@ -70,6 +70,7 @@ async function up(db) {
     'type',
     'severity',
   ]).execute();
+  await defineIndex(db, 'items', ['assigneeId']).execute();
   await defineIndex(db, 'items', ['alertId']).where('alertId', 'is not', null).execute();
 
   // `folded` is the label without letter case, by which labels are compared.

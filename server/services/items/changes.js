@@ -19,12 +19,14 @@ import { addItemHistory, entriesFor } from './history.js';
 import { replaceLabels } from './labels.js';
 import { announceItem, lockItem } from './records.js';
 import { checkReferences } from './references.js';
+import { scopeWord } from './search.js';
 import { itemView } from './views.js';
 
-export const searchEntryOf = ({ id, projectId, title, description }) => ({
-  recordId: id,
-  projectId,
-  text: `${title} ${description}`,
+/** `item` is a row of `items`. */
+export const searchEntryOf = (item) => ({
+  recordId: item.id,
+  projectId: item.projectId,
+  text: `${item.title} ${item.description} ${scopeWord(item)}`,
 });
 
 const columnsOf = ({ labels: _labels, ...item }) => ({
@@ -97,7 +99,7 @@ export async function editItem(tx, call, edit) {
     .where('id', '=', item.id)
     .execute();
   if (changes.labels) await replaceLabels(tx, item, changes.labels);
-  if ('title' in changes || 'description' in changes) {
+  if (searchEntryOf(item).text !== searchEntryOf(before).text) {
     await replaceInSearch(tx, 'item', searchEntryOf(item));
   }
   const { aiDrafted: _aiDrafted, ...recorded } = changes;

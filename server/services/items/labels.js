@@ -36,8 +36,14 @@ export async function replaceLabels({ db }, { id: itemId, projectId }, labels) {
 export async function listLabels({ db }, projectIds) {
   if (projectIds.length === 0) return [];
   const inScope = db.selectFrom('item_labels').where('projectId', 'in', projectIds);
-  const uses = inScope
-    .select(({ fn }) => ['folded', fn.countAll().as('itemCount')])
+  // Counted by project first, which is the order of the index.
+  const byProject = inScope
+    .select(({ fn }) => ['folded', fn.countAll().as('count')])
+    .groupBy(['projectId', 'folded'])
+    .as('byProject');
+  const uses = db
+    .selectFrom(byProject)
+    .select(({ fn }) => ['folded', fn.sum('count').as('itemCount')])
     .groupBy('folded')
     .as('uses');
   const spelling = inScope.select('label').whereRef('folded', '=', 'uses.folded').limit(1);

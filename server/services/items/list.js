@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
-import { NONE } from '../../../rules/items.js';
-import { foldCase } from '../../../rules/text.js';
 import { readPage } from '../../db/paging.js';
 import { projectIdsInScope } from '../projects/projects.js';
-import { idsMatching } from '../search/entries.js';
+import { filtersOf } from './filters.js';
 import { withLabels } from './labels.js';
 
 // Each order has an index, whose expression for undated items this must repeat exactly.
@@ -25,44 +23,57 @@ const ORDERS = {
   ],
 };
 
-const refersTo = (column) => (rows, id) =>
-  id === NONE ? rows.where(column, 'is', null) : rows.where(column, '=', id);
+// Sorting this many is as quick as walking an index until a page of them has turned up.
+const FEW = 2000;
 
-const FILTERS = {
-  type: (rows, type) => rows.where('type', '=', type),
-  status: (rows, statuses) => rows.where('status', 'in', statuses).where('cancelled', '=', 0),
-  priority: (rows, priorities) => rows.where('priority', 'in', priorities),
-  assigneeId: refersTo('assigneeId'),
-  releaseId: refersTo('releaseId'),
-  label: (rows, label, { db }, projectIds) =>
-    rows.where(
-      'id',
-      'in',
-      db
-        .selectFrom('item_labels')
-        .select('itemId')
-        .where('projectId', 'in', projectIds)
-        .where('folded', '=', foldCase(label)),
-    ),
-  q: (rows, text, ctx) => rows.where('id', 'in', idsMatching(ctx, 'item', text)),
-};
+async function countOf({ db }, rows) {
+  const { total } = await db
+    .selectFrom(
+      rows
+        .clearSelect()
+        .select(sql`1`.as('one'))
+        .as('counted'),
+    )
+    .select(({ fn }) => fn.countAll().as('total'))
+    .executeTakeFirst();
+  return total;
+}
 
-/** A page of items. The first also has the `total` that match. */
-export async function listItems(ctx, workspaceId, query) {
-  const projectIds = await projectIdsInScope(ctx, workspaceId, query.projectId);
+async function firstWithFewItems(ctx, filters) {
+  for (const filter of filters) {
+    if ((await countOf(ctx, filter.ids.limit(FEW + 1))) <= FEW) return filter;
+  }
+  return undefined;
+}
+
+/**
+ * A page of items. If a filter has few, they are looked up and sorted. Otherwise the index of the
+ * sort order is walked, and soon fills a page. The first page has the `total` that match, unless
+ * counting them would mean testing thousands one by one.
+ */
+export async function listItems(ctx, workspaceId, given) {
+  const projectIds = await projectIdsInScope(ctx, workspaceId, given.projectId);
   if (projectIds.length === 0) return { data: [], nextCursor: null, total: 0 };
-  const inScope = ctx.db
-    .selectFrom('items')
-    .where('workspaceId', '=', workspaceId)
-    .where('projectId', 'in', projectIds);
-  const matching = Object.entries(FILTERS)
-    .filter(([name]) => query[name])
-    .reduce((rows, [name, narrow]) => narrow(rows, query[name], ctx, projectIds), inScope);
+  const query = { ...given, workspaceId, projectIds };
+  const filters = filtersOf(ctx, query);
+  const start = await firstWithFewItems(ctx, filters);
+  const items = ctx.db.selectFrom('items');
+  const matching = filters
+    .filter((filter) => filter !== start)
+    .reduce(
+      (rows, { test }) => rows.where(test),
+      start ? items.where('id', 'in', start.ids) : items.where('workspaceId', '=', workspaceId),
+    );
 
   const sortable = matching.selectAll().select(DUE_ORDER.as('dueOrder')).as('items');
-  const [page, count] = await Promise.all([
-    readPage(ctx.db.selectFrom(sortable).selectAll(), ORDERS[query.sort ?? 'priority'], query),
-    !query.cursor && matching.select(({ fn }) => fn.countAll().as('total')).executeTakeFirst(),
-  ]);
-  return { ...page, ...count, data: await withLabels(ctx, page.data) };
+  const order = ORDERS[query.sort ?? 'priority'];
+  const page = await readPage(ctx.db.selectFrom(sortable).selectAll(), order, query);
+
+  function countAll() {
+    if (!page.nextCursor) return page.data.length;
+    if (filters.length === 1) return countOf(ctx, filters[0].ids);
+    return start && countOf(ctx, matching);
+  }
+  const total = query.cursor ? undefined : await countAll();
+  return { ...page, total, data: await withLabels(ctx, page.data) };
 }

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE } from '../../../rules/time.js';
+import { insertRows } from '../../db/insertRows.js';
+import { searchEntryOf } from '../../services/items/changes.js';
+import { addToSearch } from '../../services/search/entries.js';
 import { startWork } from './support.js';
 
 const titlesOf = ({ data }) => data.map(({ title }) => title);
@@ -76,4 +80,36 @@ test('labels are listed once each, most used first', async (t) => {
     data.map(({ label, itemCount }) => `${label.toLowerCase()} ${itemCount}`),
     ['ui 2', 'api 1'],
   );
+});
+
+test('filters that each match thousands give the same answers as those that match few', async (t) => {
+  const { server, owner, add, list } = await startWork(t);
+  const model = await add({ title: 'Crash', labels: ['ui'], assigneeId: owner.id });
+  await add({ title: 'Unlabelled crash', priority: 'P0', assigneeId: owner.id });
+  await add({ title: 'No recrash', priority: 'P0', labels: ['ui'], assigneeId: owner.id });
+  await add({ title: 'Unassigned crash', priority: 'P0', labels: ['ui'] });
+  await add({ title: 'Top crashes', priority: 'P1', labels: ['UI'], assigneeId: owner.id });
+  const query = { q: 'CRA', label: 'ui', assigneeId: owner.id, type: 'bug', limit: 2 };
+  assert.deepEqual(titlesOf(await list(query)), ['Top crashes', 'Crash']);
+
+  const { db } = server.ctx;
+  const row = await db
+    .selectFrom('items')
+    .selectAll()
+    .where('id', '=', model.id)
+    .executeTakeFirst();
+  const copies = Array.from({ length: 2100 }, () => ({ ...row, id: randomUUID() }));
+  const label = { projectId: row.projectId, label: 'ui', folded: 'ui', position: 0 };
+  await insertRows(db, 'items', copies);
+  await insertRows(
+    db,
+    'item_labels',
+    copies.map(({ id }) => ({ ...label, itemId: id })),
+  );
+  await addToSearch(server.ctx, 'item', copies.map(searchEntryOf));
+
+  assert.deepEqual(titlesOf(await list(query)), ['Top crashes', 'Crash']);
+  assert.equal((await list({ type: 'bug' })).total, 2105);
+  assert.equal((await list({ q: 'crash', priority: 'P0', limit: 1 })).total, 2);
+  assert.equal((await list({ q: 'crash', type: 'task' })).total, 0);
 });

@@ -58,11 +58,12 @@ export function WorkControls({ filters, onChange }) {
 
 export function CountAndSort({ items, filters: { type, sort }, onChange }) {
   const [isSorting, setSorting] = useState(false);
-  const count = items.hasMore ? items.firstPage.total : items.data?.length;
+  const total = items.hasMore ? items.firstPage.total : items.data?.length;
+  const count = total ?? items.data?.length;
   return (
     <Row spread>
       <Text variant="label" color="secondary">
-        {count > 0 && plural(count, type)}
+        {count > 0 && `${total ? '' : 'Over '}${plural(count, type)}`}
       </Text>
       <Button
         kind="plain"

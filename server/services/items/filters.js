@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import { NONE } from '../../../rules/items.js';
+import { foldCase } from '../../../rules/text.js';
+import { entryMatching, idsFound } from './search.js';
+
+// Each filter can be met in two ways: `ids` lists its items from an index of its own, and `test`
+// judges one item that was reached some other way.
+
+/** The cast changes nothing, but keeps SQLite from leaving the index that the list has chosen. */
+const unindexed = (column) => sql`cast(${sql.ref(column)} as text)`;
+
+function byColumns({ db }, conditionsOn) {
+  const allOf = (reference) => (eb) => eb.and(conditionsOn(eb, reference).filter(Boolean));
+  return {
+    ids: db.selectFrom('items').select('id').where(allOf(sql.ref)),
+    test: allOf(unindexed),
+  };
+}
+
+const byKind = (ctx, { projectIds, type, status, priority }) =>
+  byColumns(ctx, (eb, column) => [
+    type && eb('type', '=', type),
+    status && eb('status', 'in', status),
+    status && eb('cancelled', '=', 0),
+    priority && eb('priority', 'in', priority),
+    eb(column('projectId'), 'in', projectIds),
+  ]);
+
+const byReference = (ctx, name, id) =>
+  byColumns(ctx, (eb, column) => [
+    id === NONE ? eb(column(name), 'is', null) : eb(column(name), '=', id),
+  ]);
+
+function byLabel({ db }, { projectIds, label }) {
+  const labelled = db
+    .selectFrom('item_labels')
+    .select('itemId')
+    .where('folded', '=', foldCase(label));
+  return {
+    ids: labelled.where('projectId', 'in', projectIds),
+    test: (eb) => eb.exists(labelled.whereRef('itemId', '=', 'items.id')),
+  };
+}
+
+const bySearch = (ctx, query) => ({
+  ids: idsFound(ctx, query, query.q),
+  test: (eb) => eb.exists(entryMatching(ctx, query.q)),
+});
+
+/** A query's filters, cheapest first. There is always one, for project, type, status and priority. */
+export const filtersOf = (ctx, query) =>
+  [
+    byKind(ctx, query),
+    query.releaseId && byReference(ctx, 'releaseId', query.releaseId),
+    query.assigneeId && byReference(ctx, 'assigneeId', query.assigneeId),
+    query.label && byLabel(ctx, query),
+    query.q && bySearch(ctx, query),
+  ].filter(Boolean);
