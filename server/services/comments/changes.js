@@ -4,6 +4,7 @@ import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
 import { lockItem, nextPosition } from '../items/records.js';
 import { lockProject } from '../projects/projects.js';
+import { notifyMembers } from '../push/notices.js';
 import { publishRecord } from '../views.js';
 import { listMembers } from '../workspaces/members.js';
 import { commentView, readComment } from './reads.js';
@@ -19,9 +20,14 @@ async function storedBodyOf(tx, workspaceId, { body, mentions }, mentioned = [])
   return toStoredBody(body, people, listedIds);
 }
 
-async function announceComment(tx, call, event, id) {
+/** Shows a comment on open screens, and notifies those whom it mentions and had not `before`. */
+async function announceComment(tx, { workspaceId, projectId, userId: actorId }, id, before) {
   const comment = await readComment(tx, id);
-  publishRecord(tx, call.workspaceId, event, commentView, comment);
+  publishRecord(tx, workspaceId, before ? 'comment:update' : 'comment:new', commentView, comment);
+  const userIds = comment.mentions.filter((userId) => !before?.mentions.includes(userId));
+  if (userIds.length === 0) return;
+  const { itemId } = comment;
+  await notifyMembers(tx, { workspaceId, projectId, itemId, actorId, userIds, reason: 'mention' });
 }
 
 /** `call.id` is the item. */
@@ -40,7 +46,7 @@ export async function addComment(tx, call, { id = randomUUID(), ...text }) {
       version: 1,
     })
     .execute();
-  await announceComment(tx, call, 'comment:new', id);
+  await announceComment(tx, call, id);
   return { id };
 }
 
@@ -65,7 +71,7 @@ export async function editComment(tx, call, edit) {
     })
     .where('id', '=', before.id)
     .execute();
-  await announceComment(tx, call, 'comment:update', before.id);
+  await announceComment(tx, call, before.id, before);
 }
 
 export async function deleteComment(tx, call) {

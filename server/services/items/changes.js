@@ -13,6 +13,7 @@ import { forbidden, invalid } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
 import { lockProject } from '../projects/projects.js';
+import { notifyMembers } from '../push/notices.js';
 import { addToSearch, removeFromSearch, replaceInSearch } from '../search/entries.js';
 import { linkAlert, unlinkAlert } from './alertLink.js';
 import { addItemHistory, entriesFor } from './history.js';
@@ -37,6 +38,16 @@ const columnsOf = ({ labels: _labels, ...item }) => ({
 
 const resolvedAtOf = ({ status, resolvedAt }, now) =>
   isFinished(status) ? (resolvedAt ?? now) : null;
+
+const notifyAssignee = (tx, { id: itemId, workspaceId, projectId, assigneeId }, actorId) =>
+  notifyMembers(tx, {
+    workspaceId,
+    projectId,
+    itemId,
+    actorId,
+    userIds: [assigneeId],
+    reason: 'assignment',
+  });
 
 async function todayIn({ db, clock }, workspaceId) {
   const { timeZone } = await db
@@ -76,6 +87,7 @@ export async function createItem(tx, call, { id = randomUUID(), savedOn, ...fiel
     { field: 'created', newValue: item.type },
     ...entriesFor(BLANK_ITEM, { status: item.status }),
   ]);
+  if (item.assigneeId) await notifyAssignee(tx, item, userId);
   await announceItem(tx, id);
   return { id };
 }
@@ -104,6 +116,7 @@ export async function editItem(tx, call, edit) {
   }
   const { aiDrafted: _aiDrafted, ...recorded } = changes;
   await addItemHistory(tx, item, call.userId, entriesFor(before, recorded));
+  if (changes.assigneeId) await notifyAssignee(tx, item, call.userId);
   await announceItem(tx, item.id);
 }
 
