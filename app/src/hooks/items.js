@@ -1,6 +1,7 @@
 import { differences } from '../../../rules/edits';
 import { BLANK_ITEM, isSameLabel, NONE } from '../../../rules/items';
 import { foldCase } from '../../../rules/text';
+import { isWaiting } from '../services/queue/plans';
 import { useSession } from '../services/session';
 import { enqueueEdit, enqueueWrite, useWriteQueue } from '../services/writeQueue';
 import { newId } from '../utils/ids';
@@ -41,7 +42,7 @@ export function useLinkedBug(alert) {
   const unsentId = useWriteQueue(
     ({ writes }) =>
       alert &&
-      writes.find((write) => !write.problem && write.create?.alertId === alert.id)?.create.id,
+      writes.find((write) => isWaiting(write) && write.create?.alertId === alert.id)?.create.id,
   );
   return useItem(alert?.linkedItemId ?? unsentId).data;
 }
@@ -61,16 +62,21 @@ export const useLabels = (projectId) =>
 export const typedTextOf = ({ title, description, stepsToReproduce }) =>
   [title, description, stepsToReproduce].filter(Boolean).join('\n\n');
 
+export const SAVE_UNLINKED = 'Save as a separate bug';
+
 /** Resolves to the new item's id. */
 export async function createItem({ projectId, ...fields }) {
   const { workspaceId, profile } = useSession.getState();
   const id = newId();
   const now = new Date().toISOString();
+  const body = { ...fields, id, savedOn: localDay() };
   await enqueueWrite({
     label: `Create ${fields.type} “${fields.title}”`,
     text: typedTextOf(fields),
     url: `/projects/${projectId}/items`,
-    body: { ...fields, id, savedOn: localDay() },
+    body,
+    // For when someone else has linked a bug to the alert first.
+    ...(fields.alertId && { reapplyBody: { ...body, alertId: null }, reapplyLabel: SAVE_UNLINKED }),
     kind: 'item',
     create: {
       ...BLANK_ITEM,

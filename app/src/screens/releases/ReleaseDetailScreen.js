@@ -13,7 +13,7 @@ import { StatusGroup } from '../../components/releases/StatusGroup';
 import { ArchivedNotice } from '../../components/work/ArchivedNotice';
 import { useItems } from '../../hooks/items';
 import { editRelease, useRelease } from '../../hooks/releases';
-import { useProject } from '../../hooks/workspaces';
+import { useFollowWorkspace, useProject } from '../../hooks/workspaces';
 import { confirm } from '../../services/confirm';
 
 const NEXT_MOVES = {
@@ -81,6 +81,7 @@ function ReleaseDetail({ release, navigation }) {
 
 export function ReleaseDetailScreen({ navigation, route }) {
   const query = useRelease(route.params.id);
+  useFollowWorkspace(query.data?.workspaceId);
   if (query.data) return <ReleaseDetail release={query.data} navigation={navigation} />;
   return (
     <StackScreen title="Release">

@@ -16,7 +16,7 @@ import { StatusActions } from '../../components/work/StatusActions';
 import { Thread } from '../../components/work/Thread';
 import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
 import { useItem } from '../../hooks/items';
-import { useProject } from '../../hooks/workspaces';
+import { useFollowWorkspace, useProject } from '../../hooks/workspaces';
 
 const TextCard = ({ title, text }) =>
   text ? (
@@ -69,6 +69,7 @@ function ItemDetail({ item }) {
 
 export function ItemDetailScreen({ route }) {
   const query = useItem(route.params.id);
+  useFollowWorkspace(query.data?.workspaceId);
   // The key keeps a half-written comment from following a link to another item.
   if (query.data) return <ItemDetail key={query.data.id} item={query.data} />;
   return (

@@ -9,7 +9,14 @@ import { ItemForm } from '../../components/work/ItemForm';
 import { WithProject } from '../../components/work/WithProject';
 import { useAlert } from '../../hooks/alerts';
 import { addComment } from '../../hooks/comments';
-import { createItem, editItem, typedTextOf, useItem, useLinkedBug } from '../../hooks/items';
+import {
+  createItem,
+  editItem,
+  SAVE_UNLINKED,
+  typedTextOf,
+  useItem,
+  useLinkedBug,
+} from '../../hooks/items';
 import { showToast } from '../../services/toast';
 
 const Waiting = ({ title, ...notLoaded }) => (
@@ -66,7 +73,7 @@ function BugFromAlert({ alertId, open }) {
     <ItemForm
       title="New bug"
       item={{ ...bugFromAlert(alert), projectId: alert.projectId, alertId }}
-      saveLabel={isTaken ? 'Save as a separate bug' : 'Save'}
+      saveLabel={isTaken ? SAVE_UNLINKED : 'Save'}
       onSave={(values) => createItem({ ...values, alertId: isTaken ? null : alertId })}
       pinned={showRival}
     />
