@@ -42,17 +42,16 @@ function byLabel({ db }, { projectIds, label }) {
   };
 }
 
-const bySearch = (ctx, query) => ({
+export const bySearch = (ctx, query) => ({
   ids: idsFound(ctx, query, query.q),
   test: (eb) => eb.exists(entryMatching(ctx, query.q)),
 });
 
-/** A query's filters, cheapest first. There is always one, for project, type, status and priority. */
+/** A query's filters but its search. The first, by project, type and so on, is always there. */
 export const filtersOf = (ctx, query) =>
   [
     byKind(ctx, query),
     query.releaseId && byReference(ctx, 'releaseId', query.releaseId),
     query.assigneeId && byReference(ctx, 'assigneeId', query.assigneeId),
     query.label && byLabel(ctx, query),
-    query.q && bySearch(ctx, query),
   ].filter(Boolean);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { readPage } from '../../db/paging.js';
 import { projectIdsInScope } from '../projects/projects.js';
-import { filtersOf } from './filters.js';
+import { bySearch, filtersOf } from './filters.js';
 import { withLabels } from './labels.js';
 
 // Each order has an index, whose expression for undated items this must repeat exactly.
@@ -25,6 +25,7 @@ const ORDERS = {
 
 // Sorting this many is as quick as walking an index until a page of them has turned up.
 const FEW = 2000;
+const NEXT_ITEMS = 600;
 
 async function countOf({ db }, rows) {
   const { total } = await db
@@ -46,34 +47,60 @@ async function firstWithFewItems(ctx, filters) {
   return undefined;
 }
 
-/**
- * A page of items. If a filter has few, they are looked up and sorted. Otherwise the index of the
- * sort order is walked, and soon fills a page. The first page has the `total` that match, unless
- * counting them would mean testing thousands one by one.
- */
-export async function listItems(ctx, workspaceId, given) {
-  const projectIds = await projectIdsInScope(ctx, workspaceId, given.projectId);
-  if (projectIds.length === 0) return { data: [], nextCursor: null, total: 0 };
-  const query = { ...given, workspaceId, projectIds };
-  const filters = filtersOf(ctx, query);
-  const start = await firstWithFewItems(ctx, filters);
-  const items = ctx.db.selectFrom('items');
-  const matching = filters
-    .filter((filter) => filter !== start)
-    .reduce(
-      (rows, { test }) => rows.where(test),
-      start ? items.where('id', 'in', start.ids) : items.where('workspaceId', '=', workspaceId),
-    );
+const passing = (rows, filters) => filters.reduce((kept, { test }) => kept.where(test), rows);
 
-  const sortable = matching.selectAll().select(DUE_ORDER.as('dueOrder')).as('items');
+const among = ({ db }, ids) => db.selectFrom('items').where('id', 'in', ids);
+
+const inWorkspace = ({ db }, { workspaceId }) =>
+  db.selectFrom('items').where('workspaceId', '=', workspaceId);
+
+function readSorted({ db }, rows, query, { keysOnly = false } = {}) {
   const order = ORDERS[query.sort ?? 'priority'];
-  const page = await readPage(ctx.db.selectFrom(sortable).selectAll(), order, query);
+  const sortable = db.selectFrom(rows.selectAll().select(DUE_ORDER.as('dueOrder')).as('items'));
+  const keys = order.map(([column]) => column);
+  return readPage(keysOnly ? sortable.select(keys) : sortable.selectAll(), order, query);
+}
 
-  function countAll() {
-    if (!page.nextCursor) return page.data.length;
-    if (filters.length === 1) return countOf(ctx, filters[0].ids);
-    return start && countOf(ctx, matching);
+/** Looks up the items of a filter that has few, and sorts them. */
+async function startFrom(ctx, start, filters, query) {
+  const others = filters.filter((filter) => filter !== start);
+  const matching = passing(among(ctx, start.ids), others);
+  return { ...(await readSorted(ctx, matching, query)), counted: matching };
+}
+
+/** A common word is slow to look up, but fills a page from the next few items in order. */
+async function searchNextItems(ctx, search, filters, query) {
+  const rows = passing(inWorkspace(ctx, query), filters);
+  const next = await readSorted(ctx, rows, { ...query, limit: NEXT_ITEMS }, { keysOnly: true });
+  if (next.data.length === 0) return next;
+  const ids = next.data.map(({ id }) => id);
+  const page = await readSorted(ctx, among(ctx, ids).where(search.test), query);
+  return page.nextCursor || !next.nextCursor ? page : undefined;
+}
+
+/** A page by the quickest way to it, with the rows to be `counted` where that is quick too. */
+async function findPage(ctx, query) {
+  const filters = filtersOf(ctx, query);
+  const search = query.q && bySearch(ctx, query);
+  const all = search ? [...filters, search] : filters;
+  const start = await firstWithFewItems(ctx, filters);
+  if (start) return startFrom(ctx, start, all, query);
+  if (search) {
+    const page = await searchNextItems(ctx, search, filters, query);
+    if (page) return page;
+    if (await firstWithFewItems(ctx, [search])) return startFrom(ctx, search, all, query);
   }
-  const total = query.cursor ? undefined : await countAll();
-  return { ...page, total, data: await withLabels(ctx, page.data) };
+  // Every filter has many items, so walking the sort order's index soon fills a page.
+  const page = await readSorted(ctx, passing(inWorkspace(ctx, query), all), query);
+  return { ...page, counted: all.length === 1 ? all[0].ids : undefined };
+}
+
+/** The first page has the `total` that match, unless that means testing thousands one by one. */
+export async function listItems(ctx, workspaceId, query) {
+  const projectIds = await projectIdsInScope(ctx, workspaceId, query.projectId);
+  if (projectIds.length === 0) return { data: [], nextCursor: null, total: 0 };
+  const { data, nextCursor, counted } = await findPage(ctx, { ...query, workspaceId, projectIds });
+  const page = { data: await withLabels(ctx, data), nextCursor };
+  if (query.cursor) return page;
+  return { ...page, total: nextCursor ? counted && (await countOf(ctx, counted)) : data.length };
 }

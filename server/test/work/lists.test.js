@@ -112,4 +112,6 @@ test('filters that each match thousands give the same answers as those that matc
   assert.equal((await list({ type: 'bug' })).total, 2105);
   assert.equal((await list({ q: 'crash', priority: 'P0', limit: 1 })).total, 2);
   assert.equal((await list({ q: 'crash', type: 'task' })).total, 0);
+  await add({ title: 'Last of all', priority: 'P3' });
+  assert.deepEqual(titlesOf(await list({ q: 'last' })), ['Last of all']);
 });
