@@ -32,7 +32,7 @@ test('a signed-out person goes from an invite link, through Google, to a live al
   const { owner, path, ingest, issuer, open } = await startWithGoogle(t);
   const { url } = await owner.post(`${path}/invites`, { role: 'qa' });
   const page = await open({ url });
-  await see(page, 'Olive Owner invites you to Watchpost as QA.');
+  await see(page, 'Olive Owner invites you as QA.');
   assert.doesNotMatch(page.url(), /#/);
   await auditScreen(page, 'invite-google');
 

@@ -54,11 +54,4 @@ export const useChangeServer = (onDone) =>
   );
 
 export const useFollowLinkToServer = () =>
-  useAction(
-    async (serverUrl) => {
-      if (!(await maySignOut())) return;
-      await moveToServer(serverUrl);
-      forgetIncoming('otherServer');
-    },
-    { inline: true },
-  );
+  useAction(async (serverUrl) => (await maySignOut()) && moveToServer(serverUrl), { inline: true });

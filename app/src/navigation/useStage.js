@@ -1,25 +1,45 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFreshProfile } from '../hooks/profile';
 import { useWorkspaceId, useWorkspaces } from '../hooks/workspaces';
 import { useIncomingLink } from '../services/incomingLink';
 import { accountOf, openWorkspace, useSession } from '../services/session';
+import { showToast, useToast } from '../services/toast';
 
 /** What a link has brought comes before everything else, in this order. */
-const LINK_STAGES = ['otherServer', 'google', 'link', 'invite'];
+function useLinkStage() {
+  const serverUrl = useSession((session) => session.serverUrl);
+  return useIncomingLink(({ server = serverUrl, ...incoming }) =>
+    server === serverUrl
+      ? ['google', 'link', 'invite'].find((name) => incoming[name] !== undefined)
+      : 'otherServer',
+  );
+}
+
+/** Says why the screen has changed when the open workspace goes. Its owner deleted it, and knows. */
+function useDepartureNotice(workspaces, open) {
+  const lastOpen = useRef();
+  useEffect(() => {
+    const last = lastOpen.current;
+    lastOpen.current = open;
+    const isGone = last && workspaces?.every(({ id }) => id !== last.id);
+    if (isGone && last.role !== 'owner' && !useToast.getState().toast) {
+      showToast('You are no longer in that workspace');
+    }
+  }, [workspaces, open]);
+}
 
 /**
- * Which screens exist now: one of LINK_STAGES, signedOut, noWorkspace or inWorkspace. Null while
- * that is unknown.
+ * Which screens exist now: otherServer, google, link, invite, signedOut, noWorkspace or
+ * inWorkspace. Null while that is unknown.
  */
 export function useStage() {
   const isSignedIn = Boolean(useSession(accountOf));
-  const linkStage = useIncomingLink((incoming) =>
-    LINK_STAGES.find((name) => incoming[name] !== undefined),
-  );
+  const linkStage = useLinkStage();
   const workspaces = useWorkspaces({ enabled: isSignedIn });
   const openId = useWorkspaceId();
   const toOpen = workspaces.data?.find(({ id }) => id === openId) ?? workspaces.data?.[0];
   useFreshProfile(isSignedIn);
+  useDepartureNotice(workspaces.data, toOpen);
 
   useEffect(() => {
     if (isSignedIn && toOpen && toOpen.id !== openId) openWorkspace(toOpen.id);

@@ -14,7 +14,7 @@ const ENTRY_PATH = /^\/((sign-in|invite|welcome)\b|\?|$)/;
  * What links have brought and the app has not yet acted on:
  * - `invite`, a token, with `isInviteWanted` once someone has set out to sign in for it;
  * - `link`, a one-time sign-in token, and `google`, Google's answer. Neither is ever stored;
- * - `otherServer`, when the link is for another server than the app's;
+ * - `server`, the address that the link is for, which may not be the app's;
  * - `destination`, the path of a screen to open once there is a workspace to open it in.
  */
 export const useIncomingLink = create(
@@ -47,8 +47,7 @@ export function receiveLink(url) {
     ...(invite && { invite, isInviteWanted: false }),
     ...(link && { link }),
     ...(google !== undefined && { google }),
-    ...(linkServer &&
-      linkServer !== useSession.getState().serverUrl && { otherServer: linkServer }),
+    ...(linkServer && { server: linkServer }),
     ...(!ENTRY_PATH.test(path) && { destination: path }),
   });
   return Boolean(invite || link);
@@ -65,8 +64,6 @@ function receiveOpened(url) {
 }
 
 export async function watchIncomingLinks() {
-  // The session says which server is ours.
-  if (!useSession.persist.hasHydrated()) await new Promise(useSession.persist.onFinishHydration);
   await useIncomingLink.persist.rehydrate();
   receiveOpened(await getInitialURL());
   if (IS_WEB) window.addEventListener('hashchange', ({ newURL }) => receiveOpened(newURL));

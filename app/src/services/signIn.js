@@ -28,17 +28,15 @@ export async function openGoogle() {
 }
 
 async function exchange(idToken) {
+  const isLinking = Boolean(useSession.getState().token);
+  if (isLinking) useIncomingLink.setState({ destination: '/settings' });
   const verifier = await AsyncStorage.getItem(GOOGLE_ATTEMPT);
   await AsyncStorage.removeItem(GOOGLE_ATTEMPT);
   if (!idToken) throw new Error('Google sign-in was cancelled');
   if (!verifier) throw new Error('That Google sign-in was not started here. Try again');
-  if (!useSession.getState().token) {
-    const { invite } = useIncomingLink.getState();
-    await signInAt('/auth/google', { idToken, verifier, invite });
-    return;
-  }
-  useSession.setState({ profile: await api.post('/auth/google/link', { idToken, verifier }) });
-  useIncomingLink.setState({ destination: '/settings' });
+  const proof = { idToken, verifier };
+  if (isLinking) useSession.setState({ profile: await api.post('/auth/google/link', proof) });
+  else await signInAt('/auth/google', { ...proof, invite: useIncomingLink.getState().invite });
 }
 
 let latest = {};

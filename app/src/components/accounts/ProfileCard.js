@@ -31,9 +31,11 @@ export function ProfileCard() {
       <Row gap={14}>
         <Avatar name={profile.displayName} size={56} />
         <Column grow>
-          <Text variant="heading">{profile.displayName}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {profile.displayName}
+          </Text>
           {Boolean(profile.email) && (
-            <Text variant="small" color="secondary">
+            <Text variant="small" color="secondary" numberOfLines={1}>
               {profile.email}
             </Text>
           )}

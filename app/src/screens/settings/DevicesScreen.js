@@ -9,7 +9,7 @@ import { Loaded } from '../../components/common/States';
 import { Tag } from '../../components/common/Tag';
 import { useDevices, useNewDeviceLink, useSignOutDevice } from '../../hooks/profile';
 import { useNow } from '../../hooks/useNow';
-import { formatAgo, formatTime } from '../../utils/format';
+import { formatAgo, formatMoment, formatTime } from '../../utils/format';
 
 const iconOf = ({ deviceName }) =>
   / on (?!iOS|Android)/.test(deviceName) ? 'laptop-outline' : 'phone-portrait-outline';
@@ -26,7 +26,7 @@ function DeviceRow({ device }) {
     <GroupRow
       icon={iconOf(device)}
       label={device.deviceName}
-      detail={describeUse(device, useNow())}
+      detail={`${describeUse(device, useNow())}\nAdded ${formatMoment(device.createdAt)}`}
       trailing={
         device.current ? (
           <Tag label="This device" tone="blue" />

@@ -1,3 +1,4 @@
+import { plural } from '../../../../rules/text';
 import { AccountRows } from '../../components/accounts/AccountRows';
 import { ProfileCard } from '../../components/accounts/ProfileCard';
 import { SegmentedField } from '../../components/common/ChoiceFields';
@@ -7,6 +8,7 @@ import { PermissionBanner } from '../../components/push/PermissionBanner';
 import { WorkspaceRows } from '../../components/workspaces/WorkspaceRows';
 import { useCan, useProfile, useWorkspace } from '../../hooks/workspaces';
 import { usePreferences } from '../../services/preferences';
+import { useWriteQueue } from '../../services/writeQueue';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -18,6 +20,7 @@ export function SettingsScreen({ navigation }) {
   const workspace = useWorkspace();
   const isOwner = useCan('manageWorkspace');
   const theme = usePreferences((preferences) => preferences.theme);
+  const unsent = useWriteQueue(({ writes }) => writes.length);
   const link = (screen, label, icon, more) => (
     <GroupRow label={label} icon={icon} onPress={() => navigation.navigate(screen)} {...more} />
   );
@@ -30,7 +33,9 @@ export function SettingsScreen({ navigation }) {
           <PermissionBanner />
           <RowGroup>
             {link('Notifications', 'Notifications', 'notifications-outline')}
-            {link('NotSent', 'Not sent', 'cloud-upload-outline')}
+            {link('NotSent', 'Not sent', 'cloud-upload-outline', {
+              detail: unsent > 0 && plural(unsent, 'change'),
+            })}
           </RowGroup>
           <WorkspaceRows workspace={workspace} />
         </>

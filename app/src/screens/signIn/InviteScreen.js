@@ -68,7 +68,7 @@ function Offer({ token, profile }) {
   return (
     <WelcomeScreen
       title={`Join ${invite.workspaceName}`}
-      subtitle={`${opening} to Watchpost as ${ROLE_LOOKS[invite.role].phrase}.`}
+      subtitle={`${opening} as ${ROLE_LOOKS[invite.role].phrase}.`}
       below={
         <>
           <OpenInApp path="invite" tokens={{ invite: token }} />

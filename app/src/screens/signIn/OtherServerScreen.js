@@ -8,7 +8,7 @@ import { forgetAllIncoming, useIncomingLink } from '../../services/incomingLink'
 
 /** Nothing is sent to a link's server, and nothing of the link to ours, before the answer. */
 export function OtherServerScreen() {
-  const otherServer = useIncomingLink((incoming) => incoming.otherServer);
+  const otherServer = useIncomingLink((incoming) => incoming.server);
   const serverUrl = useServerUrl();
   const follow = useFollowLinkToServer();
   const cost = useProfile() ? ` You will be signed out of ${hostOf(serverUrl)}.` : '';
