@@ -14,9 +14,9 @@ const fingerprintOfLabels = (labels) =>
       .join('\n'),
   ).slice(0, 16);
 
-function linksOf(alert, annotations, webhook, source) {
+function linksOf(alert, runbook, webhook, source) {
   const links = {
-    Runbook: annotations.runbook_url ?? annotations.runbook,
+    Runbook: runbook,
     [source === 'grafana' ? 'Alert rule' : 'Graph']: alert.generatorURL,
     Dashboard: alert.dashboardURL,
     Panel: alert.panelURL,
@@ -32,7 +32,8 @@ function readAlert(alert, webhook, source) {
   const tags = asRecord(alert.labels);
   const labels = inLowerCase(tags);
   const annotations = inLowerCase(asRecord(alert.annotations));
-  const title = firstText(annotations.summary, labels.alertname, annotations.description);
+  const { summary, description, runbook_url: runbook, ...otherAnnotations } = annotations;
+  const title = firstText(summary, labels.alertname, description);
   const startsAt = readTime(alert.startsAt);
   // The alert's own status: a group that is firing may hold alerts that have recovered.
   const status = firstText(alert.status, webhook.status);
@@ -40,16 +41,16 @@ function readAlert(alert, webhook, source) {
     occurrence: { ordinal: startsAt ?? 0, isOver: status?.trim().toLowerCase() === 'resolved' },
     draft: {
       title,
-      message: firstText(annotations.description, annotations.message, title),
+      message: firstText(description, annotations.message, title),
       severity: labels.severity,
       environment: firstText(labels.environment, labels.env),
       fingerprint: firstText(alert.fingerprint) ?? fingerprintOfLabels(tags),
       timestamp: startsAt,
       tags,
-      links: linksOf(alert, annotations, webhook, source),
+      links: linksOf(alert, runbook, webhook, source),
       payload: {
         receiver: webhook.receiver,
-        annotations: alert.annotations,
+        ...otherAnnotations,
         values: alert.values ?? undefined,
         truncatedAlerts: webhook.truncatedAlerts || undefined,
       },
