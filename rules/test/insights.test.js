@@ -102,6 +102,11 @@ test('projects go by monitors down, worst severity, a surge, then errors today',
   assert.deepEqual(worstFirst.toReversed().sort(worstProjectFirst), worstFirst);
 });
 
+test('a day with no midnight starts when its clocks do', () => {
+  const [, day] = recentDays(Date.parse('2027-09-05T12:00Z'), 'America/Santiago', 2);
+  assert.deepEqual([day.day, day.start], ['2027-09-05', Date.parse('2027-09-05T04:00Z')]);
+});
+
 test('the day on which clocks go forward has 23 hours', () => {
   const days = recentDays(Date.parse('2027-03-28T22:30Z'), 'Europe/Berlin', 3);
   assert.deepEqual(

@@ -10,6 +10,12 @@ async function indexCounts(db) {
   await keptBugs(['projectId', 'createdAt']);
   await keptBugs(['projectId', 'resolvedAt', 'createdAt']);
   await keptBugs(['projectId', 'id', 'status', 'createdAt']);
+  await defineIndex(db, 'alerts', ['projectId', 'severityRank', 'status'])
+    .where(sql`status in ('open', 'acknowledged')`)
+    .execute();
+  await defineIndex(db, 'alerts', ['projectId', 'regressedAt', 'component', 'linkedItemId'])
+    .where('regressedAt', 'is not', null)
+    .execute();
   await defineIndex(db, 'project_counts', ['projectId', 'quarter', 'count']).execute();
 }
 

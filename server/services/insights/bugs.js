@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { earliest, totalsByDay, withGapsBefore } from './daily.js';
 
-/** Spelt with literals, since neither engine would otherwise use the partial indexes on these. */
+/** Bugs that are not cancelled, spelt as their partial indexes spell it. */
 export const keptBugs = (db, projectIds) =>
   db
     .selectFrom('items')

@@ -15,7 +15,7 @@ import { monitorHealth } from '../monitors/series.js';
 import { nextRelease, releaseView } from '../releases/reads.js';
 import { time } from '../views.js';
 import { eventsByDay } from './daily.js';
-import { countedProjectIds } from './scope.js';
+import { countedProjectIds, isOneOf } from './scope.js';
 
 const counts = z.record(z.string(), z.number());
 
@@ -52,11 +52,10 @@ const totalsBy = (groups, column, values) =>
     values.map((value) => [value, total(groups.filter((group) => group[column] === value))]),
   );
 
-async function countOpenAlerts({ db }, workspaceId, projectIds) {
+async function countOpenAlerts({ db }, projectIds) {
   const alerts = db
     .selectFrom('alerts')
-    .where('workspaceId', '=', workspaceId)
-    .where('status', 'in', ACTIVE_STATUSES)
+    .where(isOneOf('status', ACTIVE_STATUSES))
     .where('projectId', 'in', projectIds);
   const groups = await countGroups(alerts, ['projectId', 'severityRank']);
   return groups.map((group) => ({ ...group, severity: SEVERITIES[group.severityRank] }));
@@ -107,7 +106,7 @@ export async function readDashboard(ctx, workspaceId, { projectId }) {
   const projectIds = await countedProjectIds(ctx, workspaceId, projectId);
   const days = await workspaceDays(ctx, workspaceId, USUAL_DAYS + 1);
   const [alerts, bugs, tasks, release, monitors, projects] = await Promise.all([
-    countOpenAlerts(ctx, workspaceId, projectIds),
+    countOpenAlerts(ctx, projectIds),
     countItems(ctx, projectIds, 'bug', OPEN_ITEM_STATUSES),
     countItems(ctx, projectIds, 'task', ['in_progress']),
     nextRelease(ctx, projectIds),

@@ -3,12 +3,10 @@ import { topRiskAreas } from '../../../rules/insights.js';
 import { OPEN_ITEM_STATUSES } from '../../../rules/items.js';
 import { foldCase } from '../../../rules/text.js';
 import { keptBugs } from './bugs.js';
-
-/** The kinds of history entry that take an alert from resolved to open. */
-const REOPENINGS = ['regression', 'still_failing'];
+import { isOneOf } from './scope.js';
 
 function bugsByLabel({ db }, projectIds, since) {
-  const isOpen = sql`status in (${sql.join(OPEN_ITEM_STATUSES)})`;
+  const isOpen = isOneOf('status', OPEN_ITEM_STATUSES);
   const isNew = sql`"createdAt" >= ${since}`;
   return keptBugs(db, projectIds)
     .innerJoin('item_labels', 'item_labels.itemId', 'items.id')
@@ -22,23 +20,30 @@ function bugsByLabel({ db }, projectIds, since) {
     .execute();
 }
 
-/** Each alert that was reopened since then, once for every label of its linked bug. */
-const reopenedAlerts = ({ db }, projectIds, since) =>
-  db
+/** `[{label, count}]` of the alerts that regressed since then, by component and by their bug's labels. */
+async function reopenedByLabel({ db }, projectIds, since) {
+  const reopened = db
     .selectFrom('alerts')
-    .leftJoin('item_labels', 'item_labels.itemId', 'alerts.linkedItemId')
-    .select(['alerts.id', 'component', 'label'])
-    .where(
-      'alerts.id',
-      'in',
-      db
-        .selectFrom('alert_history')
-        .select('alertId')
-        .where('projectId', 'in', projectIds)
-        .where('kind', 'in', REOPENINGS)
-        .where('at', '>=', since),
-    )
-    .execute();
+    .select((eb) => ['component', eb.fn.countAll().as('count')])
+    .where('alerts.projectId', 'in', projectIds)
+    .where('regressedAt', '>=', since)
+    .groupBy('component');
+  const [components, labels] = await Promise.all([
+    reopened.where('component', 'is not', null).execute(),
+    reopened
+      .innerJoin('item_labels', 'item_labels.itemId', 'alerts.linkedItemId')
+      .select('folded')
+      .groupBy('folded')
+      .execute(),
+  ]);
+  return [
+    ...components.map(({ component, count }) => ({ label: component, count })),
+    ...labels
+      // An alert whose component is also a label of its bug counts once.
+      .filter(({ component, folded }) => foldCase(component ?? '') !== folded)
+      .map(({ folded, count }) => ({ label: folded, count })),
+  ];
+}
 
 async function spellingOf({ db }, projectIds, folded) {
   const row = await db
@@ -55,23 +60,19 @@ async function spellingOf({ db }, projectIds, folded) {
 export async function riskAreas(ctx, projectIds, since) {
   const [bugCounts, reopened] = await Promise.all([
     bugsByLabel(ctx, projectIds, since),
-    reopenedAlerts(ctx, projectIds, since),
+    reopenedByLabel(ctx, projectIds, since),
   ]);
   const areas = new Map();
   function areaOf(label) {
     const folded = foldCase(label);
-    if (!areas.has(folded)) areas.set(folded, { label, openBugs: 0, newBugs: 0, ids: new Set() });
+    if (!areas.has(folded))
+      areas.set(folded, { label, openBugs: 0, newBugs: 0, reopenedAlerts: 0 });
     return areas.get(folded);
   }
   for (const { folded, ...counts } of bugCounts) Object.assign(areaOf(folded), counts);
-  for (const { id, component, label } of reopened) {
-    for (const name of [component, label].filter(Boolean)) areaOf(name).ids.add(id);
-  }
-  const ranked = topRiskAreas(
-    [...areas.values()].map(({ ids, ...area }) => ({ ...area, reopenedAlerts: ids.size })),
-  );
+  for (const { label, count } of reopened) areaOf(label).reopenedAlerts += count;
   return Promise.all(
-    ranked.map(async (area) => ({
+    topRiskAreas([...areas.values()]).map(async (area) => ({
       ...area,
       label: (await spellingOf(ctx, projectIds, foldCase(area.label))) ?? area.label,
     })),
