@@ -6,14 +6,27 @@ import { isRecord, readTime, recordsIn } from './values.js';
 
 // The structured parts of an event, each repaired into the shape that the app renders.
 
+// An event has many frames and breadcrumbs, so what they lack is stored as nothing at all.
+const NO_FRAME = {
+  function: null,
+  file: null,
+  line: null,
+  column: null,
+  inApp: false,
+  code: null,
+  before: [],
+  after: [],
+};
+const NO_BREADCRUMB = { category: null, level: null, message: null, data: null };
+
 const shortLine = (value) => cleanLine(value, INGEST.lineLength);
 const codeLine = (value) => makeStorable(cut(scrubCode(asText(value)), INGEST.lineLength));
 const codeLines = (lines, start, end) =>
-  Array.isArray(lines) ? lines.slice(start, end).map(codeLine) : [];
+  Array.isArray(lines) ? lines.slice(start, end).map(codeLine) : undefined;
 
 function position(value) {
   const number = typeof value === 'string' ? Number(value) : value;
-  return Number.isSafeInteger(number) && number > 0 ? number : null;
+  return Number.isSafeInteger(number) && number > 0 ? number : undefined;
 }
 
 const cleanFrame = (frame) => ({
@@ -21,8 +34,8 @@ const cleanFrame = (frame) => ({
   file: shortLine(frame.file),
   line: position(frame.line),
   column: position(frame.column),
-  inApp: frame.inApp === true,
-  code: typeof frame.code === 'string' ? codeLine(frame.code) : null,
+  inApp: frame.inApp === true || undefined,
+  code: typeof frame.code === 'string' ? codeLine(frame.code) : undefined,
   before: codeLines(frame.before, -INGEST.contextLines),
   after: codeLines(frame.after, 0, INGEST.contextLines),
 });
@@ -43,21 +56,30 @@ export const cleanExceptions = (exceptions) =>
       frames: cleanFrames(frames),
     }));
 
-function isoTime(value) {
-  const time = readTime(value);
-  return time && new Date(time).toISOString();
-}
-
 export const cleanBreadcrumbs = (breadcrumbs) =>
   recordsIn(breadcrumbs)
     .slice(-INGEST.breadcrumbs)
     .map(({ timestamp, category, level, message, data }) => ({
-      timestamp: isoTime(timestamp),
-      category: shortLine(category),
-      level: shortLine(level),
-      message: cleanText(message, INGEST.messageLength),
-      data: isRecord(data) ? cleanData(data) : null,
+      timestamp: readTime(timestamp),
+      category: shortLine(category) ?? undefined,
+      level: shortLine(level) ?? undefined,
+      message: cleanText(message, INGEST.messageLength) ?? undefined,
+      data: isRecord(data) ? cleanData(data) : undefined,
     }));
+
+const withDefaults = (defaults, record) =>
+  Object.fromEntries(Object.entries(defaults).map(([key, value]) => [key, record[key] ?? value]));
+
+/** A stored exception or breadcrumb, with every field that the app may read. */
+export const fullException = (exception) => ({
+  ...exception,
+  frames: exception.frames.map((frame) => withDefaults(NO_FRAME, frame)),
+});
+
+export const fullBreadcrumb = ({ timestamp, ...breadcrumb }) => ({
+  timestamp: timestamp && new Date(timestamp).toISOString(),
+  ...withDefaults(NO_BREADCRUMB, breadcrumb),
+});
 
 const unlessEmpty = (record) =>
   Object.values(record).some((value) => value !== null) ? record : null;

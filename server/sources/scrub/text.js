@@ -17,19 +17,22 @@ const NAMES =
 const HEADER_NAMES = 'authorization|cookies?';
 const SEPARATOR = String.raw`(?:\\?["'])?\]?[ \t]{0,4}(?:=>|:=|=(?!=)|:(?!:))[ \t]{0,4}`;
 const QUOTED = String.raw`"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\n]*'?|\\"[^"\n]*"?`;
+const BRACKETED = String.raw`\{[^}]*\}?|\[[^\]]*\]?`;
 const BARE = String.raw`(?:bearer |basic )?[^\s&;"']+`;
 
 const assignment = (names, value) => new RegExp(`((?:${names})${SEPARATOR})(${value})`, 'gi');
 const HEADER = assignment(HEADER_NAMES, String.raw`${QUOTED}|[^\s"'][^\r\n"']*`);
 // A parser's "Unexpected token: }" names no secret.
-const ASSIGNMENT = assignment(`(?:${NAMES})(?<!expected token)`, `${QUOTED}|${BARE}`);
+const ASSIGNMENT = assignment(`(?:${NAMES})(?<!expected token)`, `${QUOTED}|${BRACKETED}|${BARE}`);
 const LITERAL_ASSIGNMENT = assignment(`${NAMES}|${HEADER_NAMES}`, QUOTED);
 
 const PROSE =
   /^(?:[A-Z]?[a-z]{1,10}(?<![Bb]earer|[Bb]asic)[:,]? [A-Za-z]|(?:expired|invalid|missing|null|undefined|EOF)\b)/;
 
-// One pass that clears most text, in place of one for each pattern.
-const SUSPECT = /pass|pwd|secret|token|key|sess|credential|authorization|cookie|bearer/i;
+// Cheap signs that a pattern might match. One pass for all of them clears most text.
+const NAME_SIGN = /pass|pwd|secret|token|key|sess|credential|authorization|cookie|bearer/i;
+const CARD_SIGN = /\d{4}[ -]?\d{4}/;
+const ANY_SIGN = new RegExp(`@|eyJ|${CARD_SIGN.source}|${NAME_SIGN.source}`, 'i');
 const SHORTEST_SECRET = 'pwd=x'.length;
 
 function passesLuhn(digits) {
@@ -52,19 +55,20 @@ function hideValue(match, name, value, at, text) {
   if (isProse(name, text.slice(at + name.length, at + name.length + 20))) return match;
   const quote = /^\\?["']/.exec(value)?.[0];
   if (quote) return name + quote + FILTERED + quote;
-  return name + FILTERED + (',)}'.includes(value.at(-1)) ? value.at(-1) : '');
+  const endsSomethingElse = ',)}'.includes(value.at(-1)) && value[0] !== '{';
+  return name + FILTERED + (endsSomethingElse ? value.at(-1) : '');
 }
 
 const hideBearer = (match, scheme) => (BEARER_PROSE.test(match) ? match : scheme + FILTERED);
 const hideCard = (match) => (passesLuhn(match.replace(/\D/g, '')) ? FILTERED : match);
 
 function scrub(original, assignments) {
-  if (original.length < SHORTEST_SECRET) return original;
+  if (original.length < SHORTEST_SECRET || !ANY_SIGN.test(original)) return original;
   let text = original;
   if (text.includes('@')) text = text.replace(URL_CREDENTIALS, `://${FILTERED}@`);
   if (text.includes('eyJ')) text = text.replace(JSON_WEB_TOKEN, FILTERED);
-  if (/\d{4}[ -]?\d{4}/.test(text)) text = text.replace(CARD_NUMBER, hideCard);
-  if (!SUSPECT.test(text)) return text;
+  if (CARD_SIGN.test(text)) text = text.replace(CARD_NUMBER, hideCard);
+  if (!NAME_SIGN.test(text)) return text;
   text = text.replace(PRIVATE_KEY, FILTERED).replace(BEARER, hideBearer);
   for (const pattern of assignments) text = text.replace(pattern, hideValue);
   return text;

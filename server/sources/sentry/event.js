@@ -13,6 +13,27 @@ const LEVELS = new Map([
   ['50', 'fatal'],
 ]);
 
+// What the Raven clients call these fields.
+const OLD_NAMES = Object.entries({
+  exception: 'sentry.interfaces.Exception',
+  logentry: 'sentry.interfaces.Message',
+  stacktrace: 'sentry.interfaces.Stacktrace',
+  request: 'sentry.interfaces.Http',
+  user: 'sentry.interfaces.User',
+});
+
+function withCurrentNames(event) {
+  const old = OLD_NAMES.filter(([, oldName]) => oldName in event);
+  if (old.length === 0) return event;
+  return { ...Object.fromEntries(old.map(([name, oldName]) => [name, event[oldName]])), ...event };
+}
+
+/** `{{auto}}` asks the server to note the sender's address, which Watchpost does not do. */
+function readUser(user) {
+  const { id, email, username, ip_address: ip } = asRecord(user);
+  return { id, email, username, ip: ip === '{{auto}}' ? null : ip };
+}
+
 function describeContext(context) {
   const { name, version } = asRecord(context);
   return firstText(name) && `${name} ${asText(version)}`;
@@ -76,7 +97,8 @@ function readFingerprint(event, { type, value, frames = [] }, message) {
 }
 
 /** Reads a Sentry error event as a draft event. */
-export function readSentryEvent(event, envelopeHeader = {}) {
+export function readSentryEvent(sent, envelopeHeader = {}) {
+  const event = withCurrentNames(sent);
   const { exceptions, handled } = readExceptions(event);
   const thrown = exceptions[0] ?? {};
   const logged = readLogged(event);
@@ -85,7 +107,6 @@ export function readSentryEvent(event, envelopeHeader = {}) {
   // Node gives a plain message a made-up exception with no type, to carry the caller's stack.
   const heading = type ? [type, value].filter(Boolean).join(': ') : (logged.text ?? value);
   const isLoggedApart = type && logged.text && !heading.includes(logged.text);
-  const user = asRecord(event.user);
   return {
     eventId: firstText(event.event_id, envelopeHeader.event_id),
     title: heading,
@@ -100,7 +121,7 @@ export function readSentryEvent(event, envelopeHeader = {}) {
     exceptions,
     breadcrumbs: event.breadcrumbs && valuesOf(event.breadcrumbs),
     request: readRequest(event.request),
-    user: { id: user.id, email: user.email, username: user.username, ip: user.ip_address },
+    user: readUser(event.user),
     payload: { extra: event.extra, contexts: event.contexts, sdk: describeContext(event.sdk) },
   };
 }

@@ -2,6 +2,7 @@ import { unzipSync } from 'node:zlib';
 import { INGEST } from '../../../rules/limits.js';
 import { invalid } from '../../core/errors.js';
 import { overLimit } from '../sizes.js';
+import { parseJson } from '../values.js';
 
 const looksLikeJson = (bytes) => /^\s*\{/.test(bytes.toString('utf8', 0, 100));
 
@@ -20,7 +21,10 @@ function decode(bytes) {
 }
 
 /** The body of the legacy store route, as the envelope that a newer SDK would have sent. */
-export const readStoreBody = (bytes) => ({
-  header: {},
-  items: [{ type: 'event', payload: decode(bytes) }],
-});
+export function readStoreBody(bytes) {
+  const payload = decode(bytes);
+  // Early tracing SDKs send their transactions here too.
+  const isTransaction =
+    payload.includes('"transaction"') && parseJson(payload)?.type === 'transaction';
+  return { header: {}, items: [{ type: isTransaction ? 'transaction' : 'event', payload }] };
+}

@@ -48,6 +48,10 @@ test('secrets inside text are filtered, and the rest of it stays', () => {
     ["{'secret' => 'a b'}", "{'secret' => '[Filtered]'}"],
     ['token: a1b2 was refused', 'token: [Filtered] was refused'],
     ['password: hunter was wrong', 'password: [Filtered] was wrong'],
+    [
+      '{"credentials": {"a": "b"}, "token": ["c"]}',
+      '{"credentials": [Filtered], "token": [Filtered]}',
+    ],
     ['login(pwd=abc)', 'login(pwd=[Filtered])'],
     ['token=[Filtered]&a=1', 'token=[Filtered]&a=1'],
     ['bad eyJhbGciOiJIUzI1.eyJzdWIiOiIxMjM0.c2ln here', 'bad [Filtered] here'],

@@ -47,7 +47,7 @@ test('gzip, deflate, Brotli and an empty encoding are read, under any Content-Ty
 });
 
 test('the legacy route takes JSON, base64, zlib, an envelope and a query', async (t) => {
-  const { server, ingestKey, alerts } = await startSourceTeam(t);
+  const { server, ingestKey, alerts, p95 } = await startSourceTeam(t);
   const url = `${server.url}/api/1/store/?sentry_key=${ingestKey}`;
   const json = '{"message": "Disk full", "extra": {"free": NaN, "max": -Infinity}}';
   await postRaw(url, json);
@@ -55,7 +55,12 @@ test('the legacy route takes JSON, base64, zlib, an envelope and a query', async
   await postRaw(url, deflateSync(json).toString('base64'));
   await postRaw(url, envelope([ERROR]), { 'content-type': 'application/x-sentry-envelope' });
   await fetch(`${url}&sentry_data=${encodeURIComponent(json)}`);
-  assert.equal((await alerts())[0].eventCount, 5);
+  await postRaw(url, '{"type": "transaction", "start_timestamp": 1, "timestamp": 2}');
+  assert.deepEqual(
+    (await alerts()).map((alert) => alert.eventCount),
+    [5],
+  );
+  assert.equal(Math.round((await p95()).overall / 100), 10);
   assert.equal((await postRaw(url, 'neither')).status, 400);
 });
 
@@ -112,6 +117,7 @@ test('every shape of message gives its formatted text', () => {
   for (const event of [
     { message: 'Order 7 is 5% late' },
     { message: { message: 'Order 7 is 5% late' } },
+    { 'sentry.interfaces.Message': { message: 'Order %s is 5%% late', params: [7] } },
     { message: '', logentry: 'Order 7 is 5% late' },
     { logentry: { message: 'Order {Id}', formatted: 'Order 7 is 5% late' } },
     { logentry: { message: 'Order %s is %d%% late', params: [7, 5] } },
@@ -166,4 +172,27 @@ test("Sentry's own levels and fingerprint variables are understood", () => {
     tags: { eu: 1 },
   };
   assert.equal(prepare(readSentryEvent(event)).fingerprint, '["/pay","7","1"]');
+});
+
+test('breadcrumbs and frames are read back with every field, however sparse they came', () => {
+  const { breadcrumbs, exceptions } = read({
+    breadcrumbs: { values: [{ timestamp: 1_804_672_800, message: 7 }, 'junk'] },
+    stacktrace: { frames: [{ function: 'pay', lineno: '12' }] },
+  });
+  const time = '2027-03-10T10:00:00.000Z';
+  assert.deepEqual(breadcrumbs, [
+    { timestamp: time, category: null, level: null, message: '7', data: null },
+  ]);
+  assert.deepEqual(exceptions[0].frames, [
+    {
+      function: 'pay',
+      file: null,
+      line: 12,
+      column: null,
+      inApp: true,
+      code: null,
+      before: [],
+      after: [],
+    },
+  ]);
 });
