@@ -80,6 +80,9 @@ async function up(db) {
     folded: 'text',
     label: 'text',
     position: 'int',
+    // Copied from a bug that is not cancelled, else null, so that risk areas need no join.
+    bugCreatedAt: 'time?',
+    openBug: 'int?',
   })
     .addPrimaryKeyConstraint('item_labels_key', ['itemId', 'folded'])
     .execute();

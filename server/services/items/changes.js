@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf } from '../../../rules/days.js';
+import { isSameValue } from '../../../rules/edits.js';
 import {
   BLANK_ITEM,
   canDeleteItem,
@@ -17,7 +18,7 @@ import { notifyMembers } from '../push/notices.js';
 import { addToSearch, removeFromSearch, replaceInSearch } from '../search/entries.js';
 import { linkAlert, unlinkAlert } from './alertLink.js';
 import { addItemHistory, entriesFor } from './history.js';
-import { replaceLabels } from './labels.js';
+import { labelRowsOf, replaceLabels } from './labels.js';
 import { announceItem, lockItem } from './records.js';
 import { checkReferences } from './references.js';
 import { scopeWord } from './search.js';
@@ -81,7 +82,7 @@ export async function createItem(tx, call, { id = randomUUID(), savedOn, ...fiel
   };
   await tx.db.insertInto('items').values(columnsOf(item)).execute();
   if (item.alertId) await linkAlert(tx, item, userId);
-  await replaceLabels(tx, item, item.labels);
+  await replaceLabels(tx, item);
   await addToSearch(tx, 'item', [searchEntryOf(item)]);
   await addItemHistory(tx, item, userId, [
     { field: 'created', newValue: item.type },
@@ -110,7 +111,7 @@ export async function editItem(tx, call, edit) {
     .set({ ...columnsOf(item), resolvedAt: resolvedAtOf(item, now) })
     .where('id', '=', item.id)
     .execute();
-  if (changes.labels) await replaceLabels(tx, item, changes.labels);
+  if (!isSameValue(labelRowsOf(item), labelRowsOf(before))) await replaceLabels(tx, item);
   if (searchEntryOf(item).text !== searchEntryOf(before).text) {
     await replaceInSearch(tx, 'item', searchEntryOf(item));
   }

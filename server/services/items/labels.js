@@ -1,3 +1,4 @@
+import { isFinished } from '../../../rules/items.js';
 import { foldCase } from '../../../rules/text.js';
 import { insertRows } from '../../db/insertRows.js';
 
@@ -17,19 +18,23 @@ export async function withLabels({ db }, items) {
   return items.map((item) => ({ ...item, labels: labelsOf.get(item.id) }));
 }
 
-export async function replaceLabels({ db }, { id: itemId, projectId }, labels) {
-  await db.deleteFrom('item_labels').where('itemId', '=', itemId).execute();
-  await insertRows(
-    db,
-    'item_labels',
-    labels.map((label, position) => ({
-      itemId,
-      projectId,
-      label,
-      position,
-      folded: foldCase(label),
-    })),
-  );
+/** The rows of `item_labels` for an item with its `labels`. */
+export function labelRowsOf(item) {
+  const isCountedBug = item.type === 'bug' && !item.cancelled;
+  return item.labels.map((label, position) => ({
+    itemId: item.id,
+    projectId: item.projectId,
+    label,
+    position,
+    folded: foldCase(label),
+    bugCreatedAt: isCountedBug ? item.createdAt : null,
+    openBug: isCountedBug ? Number(!isFinished(item.status)) : null,
+  }));
+}
+
+export async function replaceLabels({ db }, item) {
+  await db.deleteFrom('item_labels').where('itemId', '=', item.id).execute();
+  await insertRows(db, 'item_labels', labelRowsOf(item));
 }
 
 /** The labels in use in some projects, most used first, each in one of its spellings. */
