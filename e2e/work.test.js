@@ -108,10 +108,14 @@ test('a task made offline in Los Angeles is edited, discussed, sent next day and
   await tap(page, 'Save');
   await page.getByTestId('item-row').click();
   await tap(page, 'Start');
+  await page.setViewportSize({ width: 320, height: 640 });
   await fill(page, 'Comment', 'Waiting for the registrar');
   await tap(page, 'Send');
   await see(page.getByTestId('comment'), 'Not sent yet');
-  await page.setViewportSize({ width: 320, height: 640 });
+  await eventually(async () => {
+    const { y, height } = await page.getByTestId('comment').boundingBox();
+    assert.ok(y + height < 640, 'the new comment is scrolled into view');
+  });
   await auditScreen(page, 'item-unsent');
   clock.set('2027-03-13T08:00:00-08:00');
   await server.start();
@@ -157,4 +161,32 @@ test('whoever is second to make an alert’s bug is shown the first, and keeps t
   await eventually(async () =>
     assert.equal((await dana.get(`/alerts/${alertId}`)).status, 'resolved'),
   );
+});
+
+test('a bug that loses the race in the queue can still be saved by itself', async (t) => {
+  const { server, owner, project, path, ingest } = await startLiveTeam(t);
+  const alertId = await ingest({ message: 'Disk full' });
+  const page = await openPhone(t, server, { as: owner, path: `edit-item?alertId=${alertId}` });
+  await page.route(
+    '**/projects/*/items',
+    async (route) => {
+      await owner.post(`/projects/${project.id}/items`, { title: 'Rotate the logs', alertId });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await fill(page, 'Description', 'The log volume filled up');
+  await tap(page, 'Save');
+
+  await see(page, 'This alert already has a bug: “Rotate the logs”');
+  await see(page, 'Open the linked bug');
+  await tap(page, 'Save as a separate bug');
+
+  await eventually(async () => {
+    const { data } = await owner.get(`${path}/items?q=volume`);
+    assert.deepEqual(
+      data.map((item) => [item.title, item.alertId]),
+      [['Disk full', null]],
+    );
+  });
 });

@@ -58,11 +58,17 @@ export function TextField({ label, hint, error, value, onChange, style, ...input
 }
 
 /** Binds a control that takes `value`, `onChange` and `error` to a field of `useRulesForm`. */
-export function FormField({ form, name, as: Control = TextField, ...props }) {
+export function FormField({
+  form,
+  name,
+  as: Control = TextField,
+  isTyped = Control === TextField,
+  ...props
+}) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { value, onChange, ref } = field;
   // With its ref, a text field takes the focus, and so comes into view, when it is wrong.
-  const focusable = Control === TextField && { ref };
+  const focusable = isTyped && { ref };
   return (
     <Control value={value} onChange={onChange} error={fieldState.error} {...focusable} {...props} />
   );

@@ -20,7 +20,7 @@ export function StatusGroup({ release, status }) {
       <SectionLabel>
         {ITEM_STATUS_LOOKS[status].label} · {count}
       </SectionLabel>
-      {items.data?.map((item) => <ItemRow key={item.id} item={item} />) ?? (
+      {items.data?.map((item) => <ItemRow key={item.id} item={item} inRelease />) ?? (
         <SectionNotLoaded query={items} />
       )}
       {items.hasMore && <Button kind="plain" small label="Show more" onPress={items.loadMore} />}

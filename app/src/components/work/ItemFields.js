@@ -88,7 +88,7 @@ export function ItemFields({ form, start, labels }) {
         <ReleaseField form={form} projectId={projectId} linkedId={start.releaseId} />
         {field('dueDate', 'Due date', { as: DateField, min: start.id ? undefined : localDay() })}
       </Pair>
-      <FormField form={form} name="labels" as={LabelsField} known={labels} />
+      <FormField form={form} name="labels" as={LabelsField} isTyped known={labels} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { id } from '../../../../rules/fields';
 import { fitToType, isPastDue, PAST_DUE_DATE, wholeItem } from '../../../../rules/items';
@@ -24,10 +24,10 @@ const unsavedItem = existingItem.refine((item) => !isPastDue(item, localDay()), 
 
 /**
  * The whole screen for an item's fields, which begins with `item` and ignores later changes to it.
- * `onSave(values, start)` queues the write. `pinned(submit)` may add to the footer, where
- * `submit(save)` is a press handler that saves in another way.
+ * `onSave(values, start)` queues the write. A `notice(submit)` is brought into view above the
+ * fields, where `submit(save)` is a press handler that saves in another way.
  */
-export function ItemForm({ title, item, saveLabel = 'Save', onSave, pinned }) {
+export function ItemForm({ title, item, saveLabel = 'Save', onSave, notice }) {
   const [start] = useState(item);
   const isNew = !start.id;
   const form = useRulesForm(isNew ? unsavedItem : existingItem, {
@@ -38,6 +38,12 @@ export function ItemForm({ title, item, saveLabel = 'Save', onSave, pinned }) {
   const labels = useLabels(projectId);
   const saveAndLeave = useSaveAndLeave(form);
   const submit = (save) => saveAndLeave((values) => save(fitToType(values), start));
+
+  const scroller = useRef(null);
+  const hasNotice = Boolean(notice);
+  useEffect(() => {
+    if (hasNotice) scroller.current?.scrollTo({ y: 0 });
+  }, [hasNotice]);
 
   function applyDraft(draft) {
     const drafted = { ...draft, labels: draft.labels.join(', '), aiDrafted: true };
@@ -54,14 +60,10 @@ export function ItemForm({ title, item, saveLabel = 'Save', onSave, pinned }) {
   // The assistant leads a blank form, and follows one that is filled in already.
   const isBlank = isNew && !start.alertId;
   const assist = <AiAssist kind="item" labels={labels} onDraft={applyDraft} />;
-  const footer = (
-    <>
-      {pinned?.(submit)}
-      <Button label={saveLabel} onPress={submit(onSave)} />
-    </>
-  );
+  const footer = <Button label={saveLabel} onPress={submit(onSave)} />;
   return (
-    <StackScreen title={title} footer={footer}>
+    <StackScreen title={title} footer={footer} scrollRef={scroller}>
+      {notice?.(submit)}
       {!start.alertId && (
         <FormField
           form={form}

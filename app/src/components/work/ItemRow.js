@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpenItem, isPastDue } from '../../../../rules/items';
-import { CANCELLED_LOOK, ITEM_STATUS_LOOKS, PRIORITY_LOOKS } from '../../config/workLooks';
+import {
+  CANCELLED_LOOK,
+  ITEM_STATUS_LOOKS,
+  ITEM_TYPE_LOOKS,
+  PRIORITY_LOOKS,
+} from '../../config/workLooks';
 import { useIsSolo, useMemberName, useProject } from '../../hooks/workspaces';
 import { formatDay } from '../../utils/format';
 import { localDay } from '../../utils/localDay';
@@ -23,11 +28,12 @@ export function ItemTags({ item }) {
   );
 }
 
-/** A card that opens its item. */
-export function ItemRow({ item }) {
+/** A card that opens its item. `inRelease`, its type says more than its project. */
+export function ItemRow({ item, inRelease = false }) {
   const navigation = useNavigation();
   const project = useProject(item.projectId);
   const nameOf = useMemberName();
+  const type = ITEM_TYPE_LOOKS[item.type];
   const showsAssignee = !useIsSolo() && Boolean(item.assigneeId);
   return (
     <ListCard
@@ -40,7 +46,11 @@ export function ItemRow({ item }) {
       </Text>
       <Row wrap>
         <ItemTags item={item} />
-        <Meta icon="cube-outline">{project?.name}</Meta>
+        {inRelease ? (
+          <Meta icon={`${type.icon}-outline`}>{type.label}</Meta>
+        ) : (
+          <Meta icon="cube-outline">{project?.name}</Meta>
+        )}
         {showsAssignee && <Meta icon="person-outline">{nameOf(item.assigneeId)}</Meta>}
         {item.dueDate && <Meta icon="calendar-outline">{formatDay(item.dueDate)}</Meta>}
         {item.labels.length > 0 && <Meta icon="pricetag-outline">{item.labels.join(', ')}</Meta>}

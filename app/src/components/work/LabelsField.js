@@ -7,7 +7,7 @@ import { Column } from '../common/Layout';
 const MAX_SUGGESTIONS = 8;
 
 /** Labels as text with commas between them, and the most used of those `known` to tap. */
-export function LabelsField({ value, onChange, error, known }) {
+export function LabelsField({ value, onChange, error, known, ref }) {
   const typed = tidyLabels(value);
   const offered = known.slice(0, MAX_SUGGESTIONS);
   const isIn = (labels) => (label) => labels.some((other) => isSameLabel(label, other));
@@ -16,6 +16,7 @@ export function LabelsField({ value, onChange, error, known }) {
   return (
     <Column gap={10}>
       <TextField
+        ref={ref}
         label="Labels"
         hint={`Up to ${MAX_LABELS}, with commas between them`}
         autoCapitalize="none"

@@ -59,23 +59,21 @@ function BugFromAlert({ alertId, open }) {
 
   const isTaken = Boolean(alert.linkedItemId);
   const comment = (values) => addComment(linkedBug, cut(typedTextOf(values), LENGTHS.comment.max));
-  const showRival = (submit) =>
-    isTaken &&
-    linkedBug && (
-      <>
-        <Notice action={{ label: 'Open the linked bug', onPress: () => open(linkedBug.id) }}>
-          This alert already has a bug: “{linkedBug.title}”. Your text is kept.
-        </Notice>
-        <Button kind="secondary" label="Add my text as a comment" onPress={submit(comment)} />
-      </>
-    );
+  const showRival = (submit) => (
+    <>
+      <Notice action={{ label: 'Open the linked bug', onPress: () => open(linkedBug.id) }}>
+        This alert already has a bug: “{linkedBug.title}”. Your text is kept.
+      </Notice>
+      <Button kind="secondary" label="Add my text as a comment" onPress={submit(comment)} />
+    </>
+  );
   return (
     <ItemForm
       title="New bug"
       item={{ ...bugFromAlert(alert), projectId: alert.projectId, alertId }}
       saveLabel={isTaken ? SAVE_UNLINKED : 'Save'}
       onSave={(values) => createItem({ ...values, alertId: isTaken ? null : alertId })}
-      pinned={showRival}
+      notice={isTaken && linkedBug ? showRival : undefined}
     />
   );
 }
