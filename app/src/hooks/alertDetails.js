@@ -1,54 +1,49 @@
 import { useEffect, useRef } from 'react';
-import { SECOND } from '../../../rules/time';
+import { MINUTE } from '../../../rules/time';
+import { refreshWatchers } from '../services/liveCache';
 import { useSession } from '../services/session';
 import { enqueueWrite } from '../services/writeQueue';
 import { newId } from '../utils/ids';
 import { useRead, useRecordList } from './reads';
 
-const FOLLOW_PAUSE = 2 * SECOND;
+// Watching the kind "alert" would refetch these for every other alert's events as well.
+const eventsOf = (id) => `events of ${id}`;
+const historyOf = (id) => `history of ${id}`;
 
-/**
- * Refetches a query when `marker` changes, at most once a pause. Watching the kind "alert" would
- * refetch it for every other alert's events as well.
- */
-function useFollowing(marker, query) {
-  const fetched = useRef({ marker, at: 0 });
-  const { refetch } = query;
+function useRefreshOnChange(kind, marker) {
+  const seen = useRef(marker);
   useEffect(() => {
-    if (fetched.current.marker === marker) return undefined;
-    const timer = setTimeout(
-      () => {
-        fetched.current = { marker, at: Date.now() };
-        refetch({ cancelRefetch: false });
-      },
-      fetched.current.at + FOLLOW_PAUSE - Date.now(),
-    );
-    return () => clearTimeout(timer);
-  }, [marker, refetch]);
-  return query;
+    if (seen.current !== marker) refreshWatchers(kind);
+    seen.current = marker;
+  }, [kind, marker]);
 }
 
-const useAboutEvents = (alert, part, options) =>
-  useFollowing(alert.eventCount, useRead(`/alerts/${alert.id}/${part}`, options));
+/** Keeps all of the reads below current for as long as an alert is on screen. */
+export function useFollowAlert({ id, eventCount, version }) {
+  useRefreshOnChange(eventsOf(id), eventCount);
+  useRefreshOnChange(historyOf(id), version);
+}
+
+const useAboutEvents = (id, part, options) =>
+  useRead(`/alerts/${id}/${part}`, { watches: [eventsOf(id)], ...options });
 
 // Raw events can be large and hold customers' data, so they are never stored on the device.
-const RAW = { memoryOnly: true, gcTime: 300 * SECOND };
+const RAW = { memoryOnly: true, gcTime: 5 * MINUTE };
 const rowsOf = (reply) => reply.data;
 
-export const useAlertEvents = (alert, limit) =>
-  useAboutEvents(alert, 'events', { params: { limit }, select: rowsOf, ...RAW });
+export const useAlertEvents = (id, limit) =>
+  useAboutEvents(id, 'events', { params: { limit }, select: rowsOf, ...RAW });
 
-export const useTagSummary = (alert) => useAboutEvents(alert, 'tags', RAW);
+export const useTagSummary = (id) => useAboutEvents(id, 'tags', RAW);
 
-export const useAlertCounts = (alert, period) =>
-  useAboutEvents(alert, 'counts', { params: { period }, select: rowsOf });
+export const useAlertCounts = (id, period) =>
+  useAboutEvents(id, 'counts', { params: { period }, select: rowsOf });
 
-export function useAlertHistory(alert) {
-  const history = useRecordList('alertEntry', `/alerts/${alert.id}/history`, {
-    includes: (entry) => entry.alertId === alert.id,
+export const useAlertHistory = (id) =>
+  useRecordList('alertEntry', `/alerts/${id}/history`, {
+    watches: ['alertEntry', historyOf(id)],
+    includes: (entry) => entry.alertId === id,
   });
-  return useFollowing(alert.version, history);
-}
 
 export function addNote(alert, body) {
   const { profile } = useSession.getState();

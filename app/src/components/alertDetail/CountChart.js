@@ -22,7 +22,7 @@ function periodFor({ lastSeen }) {
 
 export function CountChart({ alert }) {
   const [period, setPeriod] = useState(() => periodFor(alert));
-  const counts = useAlertCounts(alert, period);
+  const counts = useAlertCounts(alert.id, period);
   const { span } = CHART_PERIOD_LOOKS[period];
   const total = counts.data?.reduce((sum, { count }) => sum + count, 0);
   const title = `${counts.data ? plural(total, 'event') : 'Events'} in ${span}`;

@@ -18,7 +18,7 @@ function DeleteNoteButton({ note }) {
 }
 
 export function History({ alert, isReadOnly }) {
-  const history = useAlertHistory(alert);
+  const history = useAlertHistory(alert.id);
   const nameOf = useMemberName();
   const ownId = useProfile()?.id;
   const entries = history.data?.map((entry) => ({

@@ -11,7 +11,7 @@ import { TagShares } from './TagShares';
 
 /** The latest event around the alert's figures. It stops following once someone is reading it. */
 export function Overview({ alert }) {
-  const latest = useAlertEvents(alert, 1);
+  const latest = useAlertEvents(alert.id, 1);
   const [held, setHeld] = useState();
   const event = held ?? latest.data?.[0];
   const hold = () => setHeld(event);

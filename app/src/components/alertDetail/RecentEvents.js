@@ -10,7 +10,7 @@ const EXCERPT_LENGTH = 80;
 
 export function RecentEvents({ alert }) {
   const navigation = useNavigation();
-  const events = useAlertEvents(alert);
+  const events = useAlertEvents(alert.id);
   if (!events.data) return <SectionNotLoaded query={events} />;
   if (events.data.length === 0) return <NoRawEvents alert={alert} />;
   return (

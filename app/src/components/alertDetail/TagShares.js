@@ -53,7 +53,7 @@ function TagShare({ tag: { key, values, distinct }, sampled }) {
 /** Which values dominate the recent events. With one event there is nothing to compare. */
 export function TagShares({ alert }) {
   const [showsAll, setShowsAll] = useState(false);
-  const { sampled, tags = [] } = useTagSummary(alert).data ?? {};
+  const { sampled, tags = [] } = useTagSummary(alert.id).data ?? {};
   if (tags.length === 0 || sampled < 2) return null;
   const shown = showsAll ? tags : tags.slice(0, SHOWN_AT_FIRST);
   return (

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { plural } from '../../../../rules/text';
 import { useAlerts } from '../../hooks/alerts';
 import { useHandling } from '../../hooks/useHandling';
 import { useSelection } from '../../hooks/useSelection';
 import { useSteadyRows } from '../../hooks/useSteadyRows';
 import { useProject } from '../../hooks/workspaces';
 import { hideToast } from '../../services/toast';
-import { Button } from '../common/Button';
 import { PagedList } from '../common/PagedList';
 import { AlertRow } from './AlertRow';
 import { BulkBar } from './BulkBar';
-import { ListHeading, SelectionHeading } from './ListHeading';
+import { ListHeading, ListLinks, SelectionLinks } from './ListHeading';
 
 /** What is selected, as `BulkBar` takes it. "All" means all that the user has been shown or told of. */
 function describeSelection({ picked, has }, steady, hasMore, { sort: _sort, ...filter }) {
@@ -21,7 +19,7 @@ function describeSelection({ picked, has }, steady, hasMore, { sort: _sort, ...f
   const total = hasMore ? steady.total : selectable.length;
   if (!picked.isAll || !hasMore) return { chosen, total, count: chosen.length };
   const count = total - picked.ids.size;
-  const beyond = { count, filter, except: [...picked.ids], asOf: steady.asOf };
+  const beyond = { filter, except: [...picked.ids], asOf: steady.asOf };
   return { chosen, total, count, beyond };
 }
 
@@ -56,16 +54,13 @@ export function AlertList({ filters, empty, onSort }) {
 
   return (
     <>
-      {selected ? (
-        <SelectionHeading {...selected} selection={selection} />
-      ) : (
-        <ListHeading
-          total={list.total}
-          sort={filters.sort}
-          onSort={onSort}
-          onSelect={!isReadOnly && startSelecting}
-        />
-      )}
+      <ListHeading total={list.total} steady={steady} onCatchUp={catchUp}>
+        {selected ? (
+          <SelectionLinks {...selected} selection={selection} />
+        ) : (
+          <ListLinks sort={filters.sort} onSort={onSort} onSelect={!isReadOnly && startSelecting} />
+        )}
+      </ListHeading>
       <View style={styles.fill} {...inputs}>
         <PagedList
           ref={scroller}
@@ -83,23 +78,12 @@ export function AlertList({ filters, empty, onSort }) {
             />
           )}
         />
-        <View aria-live="polite" style={styles.offer}>
-          {steady.isBehind && (
-            <Button
-              small
-              icon={steady.unseen > 0 ? 'arrow-up' : 'refresh'}
-              label={steady.unseen > 0 ? plural(steady.unseen, 'new alert') : 'Show changes'}
-              onPress={catchUp}
-            />
-          )}
-        </View>
       </View>
-      {selected && <BulkBar {...selected} onDone={selection.end} />}
+      {selected && steady.rows.length > 0 && <BulkBar {...selected} onDone={selection.end} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  offer: { position: 'absolute', top: 6, alignSelf: 'center' },
 });

@@ -4,7 +4,6 @@ import { isOffered } from '../../../../rules/alerts';
 import { ALERT_ACTION_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { triageWithUndo } from '../../hooks/alerts';
 import { ListCard } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { AlertSummaryLines } from './AlertSummaryLines';
 import { SwipeActions } from './SwipeActions';
 
@@ -64,19 +63,12 @@ export const AlertRow = memo(function Row({
         onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName)}
         style={styles.card}
       >
-        {isSelecting && (
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isSelected ? 'link' : 'outline'}
-            size={24}
-          />
-        )}
-        <AlertSummaryLines alert={alert} hasLeft={hasLeft} />
+        <AlertSummaryLines alert={alert} hasLeft={hasLeft} isSelected={isSelected} />
       </ListCard>
     </SwipeActions>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 9 },
+  card: { paddingVertical: 9, userSelect: 'none' },
 });

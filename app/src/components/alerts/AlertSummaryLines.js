@@ -24,10 +24,20 @@ function StandingTag({ alert: { status, acknowledgedBy, assigneeId } }) {
   return <Tag icon="person" label={name} spoken={`Assigned to ${name}`} />;
 }
 
+const Tick = ({ isOn }) => (
+  <Row style={styles.tick}>
+    <Icon
+      name={isOn ? 'checkmark-circle' : 'ellipse-outline'}
+      color={isOn ? 'link' : 'outline'}
+      size={22}
+    />
+  </Row>
+);
+
 const Quiet = (props) => <Text variant="meta" color="secondary" numberOfLines={1} {...props} />;
 
 /** The three lines of a row: how bad and whose, what, and where and how often. */
-export function AlertSummaryLines({ alert, hasLeft }) {
+export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const project = useProject(alert.projectId);
   const now = useNow();
   const severity = SEVERITY_LOOKS[alert.severity];
@@ -39,9 +49,11 @@ export function AlertSummaryLines({ alert, hasLeft }) {
     release && `since ${shortRelease(release)}`,
   ];
   return (
-    <Column grow gap={5}>
+    <Column gap={5}>
       <Row gap={6}>
         <Row gap={6}>
+          {/* In this line, so that no title wraps anew and no row moves when selection begins. */}
+          {isSelected !== undefined && <Tick isOn={isSelected} />}
           <Tag {...severity} />
           {novelty && <Tag {...NOVELTY_LOOKS[novelty]} />}
         </Row>
@@ -69,4 +81,8 @@ export function AlertSummaryLines({ alert, hasLeft }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, minWidth: 0 }, whole: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  tick: { height: 20 },
+  whole: { flexShrink: 0 },
+});

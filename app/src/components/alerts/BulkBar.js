@@ -9,24 +9,24 @@ import { lightHaptic } from '../../services/haptics';
 import { SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../common/Button';
-import { Row } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
+import { Text } from '../common/Text';
 import { MuteSheet } from './MuteSheet';
 
 /**
  * Acts on the `chosen` rows. When the selection reaches beyond the loaded pages, `beyond` is
- * `{count, filter, except, asOf}`, and a question takes the place of Undo.
+ * `{filter, except, asOf}`, and a question takes the place of Undo.
  */
-export function BulkBar({ chosen, beyond, onDone }) {
+export function BulkBar({ count, chosen, beyond, onDone }) {
   const { colors } = useTheme();
   const [isMuting, setMuting] = useState(false);
   const applies = (action) =>
     beyond
-      ? beyond.filter.status.some((status) => canApply(action, status))
+      ? count > 0 && beyond.filter.status.some((status) => canApply(action, status))
       : chosen.some((alert) => isOffered(action, alert));
 
   async function perform(action, hours) {
     if (beyond) {
-      const { count, ...choice } = beyond;
       const { label } = ALERT_ACTION_LOOKS[action];
       const agreed = await confirm({
         title: `${label} ${plural(count, 'alert')}?`,
@@ -34,7 +34,7 @@ export function BulkBar({ chosen, beyond, onDone }) {
         action: `${label} all`,
       });
       if (!agreed) return;
-      await triageMatching({ ...choice, loaded: chosen }, action, hours);
+      await triageMatching({ ...beyond, loaded: chosen }, action, hours);
     } else {
       await triageSeveral(chosen, action, hours);
     }
@@ -54,16 +54,26 @@ export function BulkBar({ chosen, beyond, onDone }) {
     />
   );
   return (
-    <Row wrap style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
-      {applies('unmute') && !applies('mute')
-        ? button('unmute')
-        : button('mute', { onPress: () => setMuting(true) })}
-      {button('acknowledge')}
-      {button('resolve', { kind: 'primary' })}
+    <Column
+      gap={8}
+      style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}
+    >
+      <Text
+        variant="label"
+        color="secondary"
+        aria-live="polite"
+      >{`${count.toLocaleString('en')} selected`}</Text>
+      <Row wrap>
+        {applies('unmute') && !applies('mute')
+          ? button('unmute')
+          : button('mute', { onPress: () => setMuting(true) })}
+        {button('acknowledge')}
+        {button('resolve', { kind: 'primary' })}
+      </Row>
       {isMuting && (
         <MuteSheet onChoose={(hours) => perform('mute', hours)} onClose={() => setMuting(false)} />
       )}
-    </Row>
+    </Column>
   );
 }
 

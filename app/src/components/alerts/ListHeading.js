@@ -1,31 +1,57 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { plural } from '../../../../rules/text';
 import { ALERT_SORT_LOOKS } from '../../config/alertLooks';
-import { SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { optionsOf } from '../../utils/options';
 import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { OptionSheet } from '../common/Sheet';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
-const Heading = ({ count, children }) => (
-  <Row gap={0} style={styles.row}>
-    <Text variant="label" color="secondary" style={styles.count}>
-      {count}
-    </Text>
-    {children}
-  </Row>
-);
+function CatchUp({ unseen, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable onPress={onPress} style={styles.catchUp}>
+      <Row gap={4} style={[styles.pill, { backgroundColor: colors.primary }]}>
+        <Icon name={unseen > 0 ? 'arrow-up' : 'refresh'} size={14} color="onFill" />
+        <Text variant="chip" color="onFill" numberOfLines={1} style={styles.shrink}>
+          {unseen > 0 ? plural(unseen, 'new alert') : 'Show changes'}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
 
-const Link = (props) => <Button small kind="plain" {...props} />;
+/** The count, or in its place the offer of what waits. Over the rows it could take a tap from one. */
+export function ListHeading({ total, steady, onCatchUp, children }) {
+  return (
+    <Row gap={0} style={styles.row}>
+      <View style={styles.count}>
+        <View aria-live="polite">
+          {steady.isBehind && <CatchUp unseen={steady.unseen} onPress={onCatchUp} />}
+        </View>
+        {!steady.isBehind && total > 0 && (
+          <Text variant="label" color="secondary">
+            {plural(total, 'alert')}
+          </Text>
+        )}
+      </View>
+      {steady.rows?.length > 0 && children}
+    </Row>
+  );
+}
 
-export function ListHeading({ total, sort, onSort, onSelect }) {
+const Link = (props) => <Button small kind="plain" style={styles.link} {...props} />;
+
+export function ListLinks({ sort, onSort, onSelect }) {
   const [isSorting, setSorting] = useState(false);
   const { label } = ALERT_SORT_LOOKS[sort];
-  if (!total) return <Heading />;
   return (
-    <Heading count={plural(total, 'alert')}>
+    <>
       <Link
         label={label}
         aria-label={`Sort: ${label}`}
@@ -42,24 +68,28 @@ export function ListHeading({ total, sort, onSort, onSelect }) {
           onClose={() => setSorting(false)}
         />
       )}
-    </Heading>
+    </>
   );
 }
 
-export function SelectionHeading({ count, total, selection }) {
+export function SelectionLinks({ count, total, selection }) {
   return (
-    <Heading count={`${count.toLocaleString('en')} selected`}>
+    <>
       {count < total ? (
         <Link label={`Select all ${total.toLocaleString('en')}`} onPress={selection.selectAll} />
       ) : (
         <Link label="Select none" onPress={selection.selectNone} />
       )}
       <Link label="Cancel" onPress={selection.end} />
-    </Heading>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, paddingLeft: SPACE.gutter, paddingRight: 4 },
   count: { flex: 1 },
+  link: { marginLeft: -8 },
+  catchUp: { minHeight: TOUCH_TARGET, justifyContent: 'center', alignItems: 'flex-start' },
+  pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADIUS.round },
+  shrink: { flexShrink: 1 },
 });

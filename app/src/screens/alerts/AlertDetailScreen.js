@@ -14,7 +14,7 @@ import { NotLoaded } from '../../components/common/States';
 import { DeliveryLog } from '../../components/push/DeliveryLog';
 import { ArchivedNotice } from '../../components/work/ArchivedNotice';
 import { ItemRow } from '../../components/work/ItemRow';
-import { addNote } from '../../hooks/alertDetails';
+import { addNote, useFollowAlert } from '../../hooks/alertDetails';
 import { useAlert } from '../../hooks/alerts';
 import { useLinkedBug } from '../../hooks/items';
 import { useFollowWorkspace, useIsSolo, useProject } from '../../hooks/workspaces';
@@ -29,6 +29,7 @@ const PANELS = [
 
 function AlertDetail({ alert }) {
   const [panel, setPanel] = useState('overview');
+  useFollowAlert(alert);
   const bug = useLinkedBug(alert);
   const isReadOnly = Boolean(useProject(alert.projectId)?.archived);
   const hasBug = Boolean(bug ?? alert.linkedItemId);

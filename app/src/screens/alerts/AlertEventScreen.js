@@ -60,7 +60,7 @@ function EventPage({ events, index, onShow }) {
 
 export function AlertEventScreen({ route, navigation }) {
   const { id, eventId } = route.params;
-  const query = useAlertEvents({ id });
+  const query = useAlertEvents(id);
   // Kept as it first came, or a storm would push the open event out of the latest 20.
   const [events, setEvents] = useState();
   if (!events && query.data) setEvents(query.data);
