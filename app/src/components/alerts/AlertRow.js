@@ -21,8 +21,7 @@ export const AlertRow = memo(function Row({
   onOpen,
   onToggle,
 }) {
-  // On the web, the mouse-up that ends a swipe also counts as a press.
-  const wasDragged = useRef(false);
+  const isSwiped = useRef(false);
   const isSelecting = isSelected !== undefined;
   const isAvailable = (action) =>
     action === 'select' || (!isSelecting && !hasLeft && isOffered(action, alert));
@@ -45,7 +44,7 @@ export const AlertRow = memo(function Row({
       key={alert.id}
       right={actions.find((action) => action === 'acknowledge')}
       left={actions.find((action) => action === 'resolve')}
-      onDrag={() => (wasDragged.current = true)}
+      onSwiping={(isOn) => (isSwiped.current = isOn)}
       onAction={perform}
     >
       <ListCard
@@ -54,9 +53,8 @@ export const AlertRow = memo(function Row({
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         selected={isSelected}
-        onPressIn={() => (wasDragged.current = false)}
-        onPress={() => wasDragged.current || (isSelecting ? onToggle : onOpen)(alert.id)}
-        onLongPress={() => wasDragged.current || perform('select')}
+        onPress={() => isSwiped.current || (isSelecting ? onToggle : onOpen)(alert.id)}
+        onLongPress={() => isSwiped.current || perform('select')}
         onKeyDown={onKeyDown}
         aria-keyshortcuts={actions.map((action) => KEYS[action]).join(' ')}
         accessibilityActions={actions.map((name) => ({ name, label: labelOf(name) }))}

@@ -13,6 +13,9 @@ import { Text } from '../common/Text';
 
 const THRESHOLD = 96;
 
+// On the web, the mouse-up that ends a swipe also counts as a press, so a swipe lasts until after it.
+const RELEASE_MS = 150;
+
 /** What shows under a row that is dragged by `translation`, towards 1 (right) or -1 (left). */
 function Underlay({ action, translation, towards }) {
   const { tones } = useTheme();
@@ -38,7 +41,8 @@ function Underlay({ action, translation, towards }) {
 }
 
 /** A swipe to the right does the action `right`, and one to the left `left`. Either may be absent. */
-export function SwipeActions({ right, left, onDrag, onAction, children }) {
+export function SwipeActions({ right, left, onSwiping, onAction, children }) {
+  const { colors } = useTheme();
   const swipeable = useRef(null);
   const underlay = (action, towards) =>
     action &&
@@ -60,7 +64,9 @@ export function SwipeActions({ right, left, onDrag, onAction, children }) {
       rightThreshold={THRESHOLD}
       renderLeftActions={underlay(right, 1)}
       renderRightActions={underlay(left, -1)}
-      onSwipeableOpenStartDrag={onDrag}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableWillClose={() => setTimeout(() => onSwiping(false), RELEASE_MS)}
+      childrenContainerStyle={[styles.backing, { backgroundColor: colors.card }]}
       onSwipeableWillOpen={finish}
     >
       {children}
@@ -69,5 +75,7 @@ export function SwipeActions({ right, left, onDrag, onAction, children }) {
 }
 
 const styles = StyleSheet.create({
+  // A pressed row is translucent, and the underlay must not show through it.
+  backing: { borderRadius: RADIUS.row },
   underlay: { flex: 1, paddingHorizontal: 20, borderRadius: RADIUS.row },
 });

@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -5,6 +6,9 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// How far from the left edge the chosen pill may be before the row scrolls to it.
+const PILL_LEAD = 160;
 
 // All of these take `options` as `[{value, label, tone}]`, and a `label` for screen readers.
 
@@ -44,7 +48,7 @@ export function ChipGroup({ label, options, value, onChange, multiple = false })
   );
 }
 
-function Choices({ options, value, onChange, touchStyle, faceStyle }) {
+function Choices({ options, value, onChange, onPlaced, touchStyle, faceStyle }) {
   const { colors } = useTheme();
   return options.map((option) => {
     const chosen = option.value === value;
@@ -54,6 +58,7 @@ function Choices({ options, value, onChange, touchStyle, faceStyle }) {
         role="radio"
         aria-checked={chosen}
         onPress={() => onChange(option.value)}
+        onLayout={onPlaced && (({ nativeEvent }) => onPlaced(option.value, nativeEvent.layout.x))}
         style={[styles.choice, touchStyle]}
       >
         <View style={[faceStyle, chosen && { backgroundColor: colors.primary }]}>
@@ -68,10 +73,23 @@ function Choices({ options, value, onChange, touchStyle, faceStyle }) {
 
 /** One choice in a row that scrolls, from edge to edge above a list. */
 export function Pills({ label, ...choices }) {
+  const scroller = useRef(null);
+  const [offsets, setOffsets] = useState({});
+  const chosenOffset = offsets[choices.value] ?? 0;
+  // A choice kept from an earlier visit may lie beyond the screen's edge.
+  useEffect(() => {
+    scroller.current.scrollTo({ x: Math.max(0, chosenOffset - PILL_LEAD) });
+  }, [chosenOffset]);
+  const place = (value, x) => setOffsets((known) => ({ ...known, [value]: x }));
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.pills}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.pills}
+    >
       <Row gap={2} role="radiogroup" aria-label={label} style={styles.pillRow}>
-        <Choices {...choices} faceStyle={styles.pill} />
+        <Choices {...choices} onPlaced={place} faceStyle={styles.pill} />
       </Row>
     </ScrollView>
   );

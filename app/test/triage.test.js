@@ -1,0 +1,45 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { navigate, renderApp, startTeam } from './support/renderApp';
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+test('a screen reader triages from the list, and an alert opens down to its raw event', async () => {
+  const team = await startTeam();
+  const stack = 'TypeError: No basket\n    at checkout (/srv/shop/checkout.js:27:3)';
+  await team.ingest({ message: 'No basket', stack, release: '2.4.1' });
+  await renderApp(team);
+  await navigate('Tabs', { screen: 'Alerts' });
+
+  const row = await screen.findByTestId('alert-row');
+  const labels = row.props.accessibilityActions.map(({ label }) => label);
+  expect(labels).toEqual(['Acknowledge', 'Resolve', 'Select']);
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'acknowledge' } });
+  expect(await within(row).findByLabelText('Acknowledged by Olive Owner')).toBeOnTheScreen();
+
+  fireEvent.press(row);
+  expect(await screen.findByText('Acknowledged by you')).toBeOnTheScreen();
+  expect(await screen.findByText('…/srv/shop/checkout.js:27')).toBeOnTheScreen();
+  await press('History', 'radio');
+  expect(await screen.findByText('Opened as error in 2.4.1')).toBeOnTheScreen();
+  await press('Events', 'radio');
+  fireEvent.press(await screen.findByTestId('event-row'));
+  expect(await screen.findByText('Event 1 of 1')).toBeOnTheScreen();
+});
+
+test('an alert is raised by hand and renamed', async () => {
+  await renderApp(await startTeam());
+  await navigate('Tabs', { screen: 'Alerts' });
+  await press('Raise an alert');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Invoices are late');
+  await press('Raise alert');
+
+  fireEvent.press(await screen.findByTestId('alert-row'));
+  await press('More');
+  fireEvent.press(await screen.findByText('Edit title and severity'));
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Invoices are not sent');
+  await press('Save');
+
+  await press('History', 'radio');
+  expect(await screen.findByText('Olive Owner changed the title')).toBeOnTheScreen();
+});
