@@ -64,7 +64,7 @@ export async function buildServer({
   async function close() {
     sockets.close();
     await http.close();
-    await ctx.ingest.drained();
+    await ctx.ingest.stop();
     await scheduler.stop();
     announcer.stop();
     await engine.db.destroy();

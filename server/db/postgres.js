@@ -12,7 +12,13 @@ const types = {
 };
 
 function createPool(connectionString, max, log) {
-  const pool = new pg.Pool({ connectionString, types, max, connectionTimeoutMillis: 5 * SECOND });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max,
+    pipeline: true,
+    connectionTimeoutMillis: 5 * SECOND,
+  });
   // Without a handler on the pool and on each client, a lost connection ends the process.
   pool.on('error', (err) => log.warn({ err }, 'lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -29,10 +35,12 @@ export async function openPostgres(url, log) {
       `Cannot connect to the database in WATCHPOST_DATABASE_URL (${error.message || error.code})`,
     );
   }
-  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({ pool });
+  const db = new Kysely({ dialect });
   return {
     name: 'postgres',
     db,
+    dialect,
     pool,
     /** A connection of its own for LISTEN: a pooled one that is lost would keep its place. */
     async connectListener() {

@@ -1,4 +1,7 @@
 import { isOutage } from '../db/failures.js';
+import { inPipelinedTransaction } from '../db/pipeline.js';
+
+const DEFERRED = ['publish', 'announceAlerts', 'wake'];
 
 /**
  * Runs `work` in one transaction and hands it a context whose `db` is that transaction. What the
@@ -8,27 +11,16 @@ import { isOutage } from '../db/failures.js';
 export async function transact(ctx, work) {
   if (ctx.afterCommit) return work(ctx);
   const effects = [];
-  const afterCommit = (effect) => void effects.push(effect);
-  const deferred =
-    (name) =>
-    (...args) =>
-      afterCommit(() => ctx[name](...args));
-  const result = await ctx.db
-    .transaction()
-    .execute((db) =>
-      work({
-        ...ctx,
-        db,
-        afterCommit,
-        publish: deferred('publish'),
-        announceAlerts: deferred('announceAlerts'),
-        wake: deferred('wake'),
-      }),
-    )
-    .catch((error) => {
-      if (isOutage(error)) ctx.outages.seen = true;
-      throw error;
-    });
+  const tx = { ...ctx, afterCommit: (effect) => void effects.push(effect) };
+  for (const name of DEFERRED) tx[name] = (...args) => tx.afterCommit(() => ctx[name](...args));
+
+  let result;
+  try {
+    result = await inPipelinedTransaction(ctx.engine, (db) => work(Object.assign(tx, { db })));
+  } catch (error) {
+    if (isOutage(error)) ctx.outages.seen = true;
+    throw error;
+  }
   for (const effect of effects) effect();
   return result;
 }

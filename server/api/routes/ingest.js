@@ -5,8 +5,6 @@ import { SEVERITIES } from '../../../rules/severity.js';
 import { transactAsSender } from '../../services/ingest/keys.js';
 import { pointView, saveAutoPoint } from '../../services/metrics/points.js';
 import { pageOf, wholeList } from '../../services/views.js';
-import { prepareEvent } from '../../sources/event.js';
-import { readJsonEvent } from '../../sources/json.js';
 import { readMetricPoints } from '../../sources/metrics.js';
 import { readBody } from '../plumbing/body.js';
 import { sourceRoute } from '../plumbing/sourceRoute.js';
@@ -35,9 +33,9 @@ export default [
     body: usualEvent,
     async receive(ctx, sender, request) {
       ctx.ingest.admit(sender);
-      const draft = readJsonEvent(await readBody(request, INGEST.eventBytes));
-      draft.eventId ??= request.headers['idempotency-key'];
-      const event = prepareEvent(draft, { source: 'api', receivedAt: ctx.clock.now() });
+      const bytes = await readBody(request, INGEST.eventBytes);
+      const idempotencyKey = request.headers['idempotency-key'];
+      const event = await ctx.ingest.prepare({ source: 'api', bytes, idempotencyKey });
       return { alertId: await ctx.ingest.submit(sender, event) };
     },
   }),

@@ -1,30 +1,13 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { SelectQueryNode } from 'kysely';
+import { startThread } from '../../core/threads.js';
 
-/** One SQLite connection on a thread of its own, which answers in the order that it is asked. */
-export async function startThread(file, pragmas) {
-  const worker = new Worker(new URL('thread.js', import.meta.url), {
-    workerData: { file, pragmas },
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
-  });
-  await once(worker, 'message');
-  const waiting = [];
-  worker.on('message', ({ result, failure }) => {
-    const { resolve, reject } = waiting.shift();
-    if (failure) reject(Object.assign(new Error(failure.message), failure));
-    else resolve(result);
-  });
+/** One SQLite connection, on a thread of its own. */
+export async function connect(file, pragmas) {
+  const thread = await startThread(new URL('thread.js', import.meta.url), { file, pragmas });
   return {
-    run: (sql, parameters = []) =>
-      new Promise((resolve, reject) => {
-        worker.postMessage({ sql, parameters });
-        waiting.push({ resolve, reject });
-      }),
-    async close() {
-      worker.postMessage({ close: true });
-      await once(worker, 'exit');
-    },
+    run: ({ sql, parameters = [] }, inTransaction) =>
+      thread.call({ sql, parameters, inTransaction }),
+    close: () => thread.call('close').finally(thread.stop),
   };
 }
 
@@ -45,13 +28,13 @@ function createTurns() {
 export function createDriver({ writer, reader }) {
   const takeTurn = createTurns();
 
-  function connect() {
+  function acquire() {
     const connection = {
       endTurn: null,
-      async executeQuery({ sql, parameters, query }) {
-        if (connection.endTurn) return writer.run(sql, parameters);
-        if (reader && SelectQueryNode.is(query)) return reader.run(sql, parameters);
-        return takeTurn().then((endTurn) => writer.run(sql, parameters).finally(endTurn));
+      async executeQuery(statement) {
+        if (connection.endTurn) return writer.run(statement, true);
+        if (reader && SelectQueryNode.is(statement.query)) return reader.run(statement);
+        return takeTurn().then((endTurn) => writer.run(statement).finally(endTurn));
       },
     };
     return connection;
@@ -59,13 +42,13 @@ export function createDriver({ writer, reader }) {
 
   return {
     async init() {},
-    acquireConnection: async () => connect(),
+    acquireConnection: async () => acquire(),
     async beginTransaction(connection) {
       connection.endTurn = await takeTurn();
-      await writer.run('begin immediate');
+      await writer.run({ sql: 'begin immediate' });
     },
-    commitTransaction: () => writer.run('commit'),
-    rollbackTransaction: () => writer.run('rollback'),
+    commitTransaction: () => writer.run({ sql: 'commit' }, true),
+    rollbackTransaction: () => writer.run({ sql: 'rollback' }, true),
     releaseConnection: async (connection) => connection.endTurn?.(),
     async destroy() {
       await takeTurn();

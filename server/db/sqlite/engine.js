@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, sql } from 'kysely';
 import { OperatorError } from '../../core/errors.js';
-import { createDriver, startThread } from './driver.js';
+import { connect, createDriver } from './driver.js';
 import { wipeFreedSpace } from './wipe.js';
 
 export const IN_MEMORY = ':memory:';
@@ -12,7 +12,10 @@ const WRITER_PRAGMAS = [
   'journal_mode = wal',
   'synchronous = full',
   'secure_delete = on',
-  'foreign_keys = on',
+  // Or each statement of many rows spills its undo journal to a temporary file.
+  'temp_store = memory',
+  // A storm rewrites the same pages, which a longer log then copies only once.
+  'wal_autocheckpoint = 8000',
   'journal_size_limit = 67108864',
 ];
 const READER_PRAGMAS = ['query_only = on'];
@@ -37,11 +40,11 @@ async function createPrivateFile(file) {
 }
 
 async function startThreads(file) {
-  if (file === IN_MEMORY) return { writer: await startThread(file, WRITER_PRAGMAS) };
+  if (file === IN_MEMORY) return { writer: await connect(file, WRITER_PRAGMAS) };
   await createPrivateFile(file);
   try {
-    const writer = await startThread(file, WRITER_PRAGMAS);
-    return { writer, reader: await startThread(file, READER_PRAGMAS) };
+    const writer = await connect(file, WRITER_PRAGMAS);
+    return { writer, reader: await connect(file, READER_PRAGMAS) };
   } catch (error) {
     throw new OperatorError(`Cannot open the database ${file} (${error.message ?? error.code})`);
   }
@@ -49,17 +52,17 @@ async function startThreads(file) {
 
 export async function openSqlite(file) {
   const threads = await startThreads(file);
-  const db = new Kysely({
-    dialect: {
-      createAdapter: () => new TransactionalAdapter(),
-      createDriver: () => createDriver(threads),
-      createIntrospector: (handle) => new SqliteIntrospector(handle),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
-    },
-  });
+  const dialect = {
+    createAdapter: () => new TransactionalAdapter(),
+    createDriver: () => createDriver(threads),
+    createIntrospector: (handle) => new SqliteIntrospector(handle),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+  };
+  const db = new Kysely({ dialect });
   return {
     name: 'sqlite',
     db,
+    dialect,
     file,
     wipeFreedSpace(options) {
       return wipeFreedSpace(this, options);

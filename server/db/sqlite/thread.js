@@ -1,15 +1,24 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { workerData } from 'node:worker_threads';
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
+import { answerCalls } from '../../core/threads.js';
 
 const connection = new Database(workerData.file, { timeout: 10_000 });
 for (const pragma of workerData.pragmas) connection.pragma(pragma);
 
-const statements = new LRUCache({ max: 300, memoMethod: (sql) => connection.prepare(sql) });
+// By the length of their text, since a statement of many rows takes much memory.
+const statements = new LRUCache({
+  maxSize: 300_000,
+  sizeCalculation: (_statement, sql) => sql.length,
+  memoMethod: (sql) => connection.prepare(sql),
+});
 
-function run(sql, parameters) {
-  // After a full disk, SQLite has rolled back already and would refuse a second time.
-  if (sql === 'rollback' && !connection.inTransaction) return { rows: [] };
+function run({ sql, parameters, inTransaction }) {
+  // After a full disk SQLite rolls back by itself, and what was already sent must not commit alone.
+  if (inTransaction && !connection.inTransaction) {
+    if (sql === 'rollback') return { rows: [] };
+    throw Object.assign(new Error('The transaction was rolled back'), { code: 'SQLITE_FULL' });
+  }
   // Some pragmas do one step of their work for each row that is read, and claim to have none.
   if (sql.startsWith('pragma ')) return { rows: connection.pragma(sql.slice('pragma '.length)) };
   const statement = statements.memo(sql);
@@ -17,16 +26,4 @@ function run(sql, parameters) {
   return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
 }
 
-parentPort.on('message', ({ sql, parameters, close }) => {
-  if (close) {
-    connection.close();
-    parentPort.close();
-    return;
-  }
-  try {
-    parentPort.postMessage({ result: run(sql, parameters) });
-  } catch ({ message, code }) {
-    parentPort.postMessage({ failure: { message, code } });
-  }
-});
-parentPort.postMessage({ result: 'ready' });
+answerCalls((message) => (message === 'close' ? void connection.close() : run(message)));

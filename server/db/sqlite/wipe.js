@@ -36,6 +36,8 @@ async function rewritePersonalTables(engine) {
 export async function wipeFreedSpace(engine, { whole = false } = {}) {
   const { db } = engine;
   if (whole || (await bytesInUse(db)) <= REWRITE_UP_TO_BYTES) {
+    // The copy that VACUUM makes of a large database would not fit in memory.
+    if (whole) await pragma(db, 'temp_store = file');
     await sql`insert into search_index (search_index) values ('rebuild')`.execute(db);
     await sql`vacuum`.execute(db);
   } else {

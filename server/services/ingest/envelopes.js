@@ -1,17 +1,14 @@
 import { Refusal } from '../../core/errors.js';
-import { prepareEvent } from '../../sources/event.js';
 import { readItem } from '../../sources/sentry/envelope.js';
-import { readSentryEvent } from '../../sources/sentry/event.js';
 import { HEALTH_READERS } from '../../sources/sentry/health.js';
 import { firstText } from '../../sources/values.js';
 import { acceptCheckIn } from '../monitors/checkIns.js';
 
 async function acceptEvent(ctx, sender, item, header) {
   ctx.ingest.admit(sender);
-  const draft = readSentryEvent(readItem(item), header);
-  const receivedAt = ctx.clock.now();
-  await ctx.ingest.submit(sender, prepareEvent(draft, { source: 'sentry', receivedAt }));
-  return draft.eventId;
+  const event = await ctx.ingest.prepare({ source: 'sentry', bytes: item.payload, header });
+  await ctx.ingest.submit(sender, event);
+  return event.eventId;
 }
 
 async function acceptHealth(ctx, sender, item) {

@@ -6,6 +6,7 @@ import { storeHealth } from '../health/storeHealth.js';
 import { lockProject } from '../projects/projects.js';
 import { transact } from '../transact.js';
 import { refusalOf } from './keys.js';
+import { createPreparer } from './preparer.js';
 import { createRateLimit } from './rateLimit.js';
 import { createRefusalCounter } from './refusals.js';
 import { storeEvents } from './storeEvents.js';
@@ -28,8 +29,11 @@ async function storeForProject(tx, projectId, entries) {
 
   const events = accepted.map((entry) => entry.event).filter(Boolean);
   if (events.length === 0) return refusals;
-  await noteLastEvent(tx, project, events.at(-1).receivedAt);
-  const alertIds = (await storeEvents(tx, project, events)).values();
+  const [stored] = await Promise.all([
+    storeEvents(tx, project, events),
+    noteLastEvent(tx, project, events.at(-1).receivedAt),
+  ]);
+  const alertIds = stored.values();
   return entries.map(({ event }, index) => refusals[index] ?? (event && alertIds.next().value));
 }
 
@@ -40,6 +44,7 @@ async function storeForProject(tx, projectId, entries) {
 export function createIngestQueue(ctx) {
   const waiting = new Map();
   const refusals = createRefusalCounter(ctx);
+  const preparer = createPreparer(ctx);
   let draining = null;
 
   function takeBatch() {
@@ -93,13 +98,17 @@ export function createIngestQueue(ctx) {
 
   return {
     admit: createRateLimit(ctx),
+    /** `sent` is `{source, bytes}` and what that source's reader needs: see sources/sent.js. */
+    prepare: (sent) =>
+      preparer.prepare({ ...sent, receivedAt: ctx.clock.now() }, draining !== null),
     submit: (sender, event) => enqueue(sender, event, null),
     submitHealth: (sender, samples) => enqueue(sender, null, samples),
     countRefusal: refusals.count,
     saveRefusals: refusals.save,
-    async drained() {
+    async stop() {
       await draining;
       await refusals.save();
+      await preparer.stop();
     },
   };
 }

@@ -45,9 +45,9 @@ async function findKnownIds({ db }, projectId, events) {
 }
 
 /** One statement for every alert that events joined. Both engines name these columns alike. */
-function saveTallies({ db }, alerts) {
-  const rows = alerts.map(
-    (alert) =>
+function saveTallies({ db }, joined) {
+  const rows = joined.map(
+    ({ alert }) =>
       sql`(${alert.id}, ${alert.eventCount}, ${alert.lastSeen}, ${alert.version}, ${alert.lastRelease})`,
   );
   return sql`
@@ -63,18 +63,18 @@ function saveTallies({ db }, alerts) {
 async function saveAlerts(tx, touched) {
   const opened = touched.filter(({ isNew }) => isNew).map(({ alert }) => alert);
   const joined = touched.filter(({ isNew }) => !isNew);
+  const changed = joined.filter(({ changes }) => changes);
   // Changes first: a recovery may have made way for a new alert of the same group.
-  for (const { alert, changes } of joined) {
-    if (!changes || Object.keys(changes).length === 0) continue;
-    await tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute();
-  }
-  await insertRows(tx.db, 'alerts', opened);
-  await addToSearch(tx, 'alert', opened.map(searchEntryOf));
-  if (joined.length > 0)
-    await saveTallies(
-      tx,
-      joined.map(({ alert }) => alert),
-    );
+  await Promise.all(
+    changed.map(({ alert, changes }) =>
+      tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute(),
+    ),
+  );
+  await Promise.all([
+    insertRows(tx.db, 'alerts', opened),
+    addToSearch(tx, 'alert', opened.map(searchEntryOf)),
+    joined.length > 0 && saveTallies(tx, joined),
+  ]);
 }
 
 async function saveCounts({ db }, projectId, rows) {
@@ -90,14 +90,16 @@ async function saveCounts({ db }, projectId, rows) {
     byQuarter.get(quarter).count += 1;
   }
   const amounts = ['count'];
-  await addToTotals(db, 'alert_counts', [...byAlertHour.values()], {
-    key: ['alertId', 'hour'],
-    amounts,
-  });
-  await addToTotals(db, 'project_counts', [...byQuarter.values()], {
-    key: ['projectId', 'quarter'],
-    amounts,
-  });
+  await Promise.all([
+    addToTotals(db, 'alert_counts', [...byAlertHour.values()], {
+      key: ['alertId', 'hour'],
+      amounts,
+    }),
+    addToTotals(db, 'project_counts', [...byQuarter.values()], {
+      key: ['projectId', 'quarter'],
+      amounts,
+    }),
+  ]);
 }
 
 /**
@@ -106,8 +108,11 @@ async function saveCounts({ db }, projectId, rows) {
  */
 export async function storeEvents(tx, project, events) {
   const projectId = project.id;
-  const knownIds = await findKnownIds(tx, projectId, events);
-  const grouping = createGrouping(project, await findCandidates(tx, projectId, events));
+  const [knownIds, candidates] = await Promise.all([
+    findKnownIds(tx, projectId, events),
+    findCandidates(tx, projectId, events),
+  ]);
+  const grouping = createGrouping(project, candidates);
   const occurrences = await trackOccurrences(tx, projectId, events, grouping);
   const eventRows = [];
   const idRows = [];
@@ -127,16 +132,18 @@ export async function storeEvents(tx, project, events) {
   });
 
   const touched = [...grouping.touched.values()];
-  await saveAlerts(tx, touched);
-  await occurrences?.save();
-  await insertRows(tx.db, 'events', eventRows);
-  await insertRows(tx.db, 'event_ids', idRows);
-  await saveCounts(tx, projectId, eventRows);
-  await addHistory(tx, grouping.history);
+  await Promise.all([
+    saveAlerts(tx, touched),
+    occurrences?.save(),
+    insertRows(tx.db, 'events', eventRows),
+    insertRows(tx.db, 'event_ids', idRows),
+    saveCounts(tx, projectId, eventRows),
+    addHistory(tx, grouping.history),
+    queuePushes(tx, grouping.causes),
+  ]);
   tx.announceAlerts(
     project.workspaceId,
     touched.map(({ alert, isNew, changes }) => ({ id: alert.id, isNew, urgent: Boolean(changes) })),
   );
-  await queuePushes(tx, grouping.causes);
   return alertIds;
 }

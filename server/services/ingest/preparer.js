@@ -1,0 +1,40 @@
+import { Refusal } from '../../core/errors.js';
+import { startThread } from '../../core/threads.js';
+import { prepareSent } from '../../sources/sent.js';
+
+// Past this the thread is the slower of the two, and the main one takes a share.
+const MAX_BACKLOG = 24;
+
+/**
+ * Parsing, scrubbing and compressing are most of an event's cost. In a storm a second thread does
+ * them, so that the main one keeps answering. A quiet server never starts it.
+ */
+export function createPreparer({ log }) {
+  let starting;
+  let thread;
+
+  async function start() {
+    try {
+      thread = await startThread(new URL('preparerThread.js', import.meta.url));
+    } catch (err) {
+      log.warn({ err }, 'events will be prepared on the main thread');
+    }
+  }
+
+  function rethrow(error) {
+    throw error.status ? new Refusal(error.status, error.code, error.message, error) : error;
+  }
+
+  return {
+    prepare(sent, isBusy) {
+      if (isBusy) starting ??= start();
+      if (!thread || thread.backlog() >= MAX_BACKLOG) return prepareSent(sent);
+      // A copy, since the bytes may be a slice of a large buffer, all of which would be sent.
+      return thread.call({ ...sent, bytes: new Uint8Array(sent.bytes) }).catch(rethrow);
+    },
+    async stop() {
+      await starting;
+      await thread?.stop();
+    },
+  };
+}

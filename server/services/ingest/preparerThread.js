@@ -1,0 +1,4 @@
+import { answerCalls } from '../../core/threads.js';
+import { prepareSent } from '../../sources/sent.js';
+
+answerCalls(prepareSent);

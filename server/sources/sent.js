@@ -1,0 +1,19 @@
+import { prepareEvent } from './event.js';
+import { readJsonEvent } from './json.js';
+import { readItem } from './sentry/envelope.js';
+import { readSentryEvent } from './sentry/event.js';
+
+const READERS = {
+  api(bytes, { idempotencyKey }) {
+    const draft = readJsonEvent(bytes);
+    draft.eventId ??= idempotencyKey;
+    return draft;
+  },
+  sentry: (payload, { header }) => readSentryEvent(readItem({ type: 'event', payload }), header),
+};
+
+/** From the bytes of one event, as `source` sends it, to what ingest stores. */
+export function prepareSent(sent) {
+  const { buffer, byteOffset, length } = sent.bytes;
+  return prepareEvent(READERS[sent.source](Buffer.from(buffer, byteOffset, length), sent), sent);
+}
