@@ -5,6 +5,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/programs.js';
 import { startServer } from '../../server/test/support/server.js';
+import { storageFor } from './storage.js';
 
 const PHONE = { width: 390, height: 844 };
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots/', import.meta.url));
@@ -23,19 +24,6 @@ export async function startLiveTeam(t, options) {
   const server = await startLiveServer(t, options);
   return { clock: server.clock, ...(await server.createTeam()) };
 }
-
-const storageFor = (server, { token, profile }) => ({
-  cookies: [],
-  origins: [
-    {
-      origin: server.url,
-      localStorage: [
-        { name: 'watchpost:token', value: token },
-        { name: 'watchpost:session', value: JSON.stringify({ state: { profile }, version: 0 }) },
-      ],
-    },
-  ],
-});
 
 /**
  * A phone-sized page with storage of its own, signed in `as` a user, at `path` under /app/ or at
