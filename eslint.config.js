@@ -7,6 +7,7 @@ import globals from 'globals';
 // Each layer may import only from the layers after it.
 const SERVER_LAYERS = [
   ['commands'],
+  ['demo'],
   ['api', 'workers'],
   ['services'],
   ['channels', 'sources', 'db'],

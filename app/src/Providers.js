@@ -14,7 +14,12 @@ import { paperTheme } from './theme/libraryThemes';
 import { THEMES } from './theme/tokens';
 import { ThemeContext } from './theme/useTheme';
 
-const IONICON_FOR_PAPER = { 'chevron-left': 'chevron-back', 'chevron-right': 'chevron-forward' };
+const IONICON_FOR_PAPER = {
+  'chevron-left': 'chevron-back',
+  'chevron-right': 'chevron-forward',
+  'menu-down': 'chevron-down',
+  'menu-up': 'chevron-up',
+};
 
 const paperSettings = {
   icon: ({ name, size, color }) => (
