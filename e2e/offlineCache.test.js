@@ -41,8 +41,8 @@ async function ingestMany(ingest, count, event) {
 test('with the server down the app starts again and again on what it last knew', async (t) => {
   const { server, owner, ingest } = await startLiveTeam(t);
   await ingest({ message: 'Disk full' });
-  const page = await openPhone(t, server, { as: owner, path: 'alerts', serviceWorkers: 'allow' });
-  await untilStored(page, 'Disk full');
+  const page = await openPhone(t, server, { as: owner, serviceWorkers: 'allow' });
+  await untilStored(page, '"alert","list"');
   await untilInstalled(page);
   const devtools = await page.context().newCDPSession(page);
   assert.deepEqual((await devtools.send('Page.getAppManifest')).errors, []);
@@ -50,7 +50,7 @@ test('with the server down the app starts again and again on what it last knew',
   await server.stop();
   await see(page, BANNER);
   for (let starts = 0; starts < 2; starts += 1) {
-    await page.reload();
+    await page.goto(`${server.url}/app/alerts`);
     await see(page, 'Disk full');
     await see(page, BANNER);
   }
@@ -87,8 +87,10 @@ async function startDeployer(t, server) {
         .then((text) => outgoing.writeHead(200, { 'content-type': type }).end(change(text)));
     }
     const { method, headers } = incoming;
-    const onward = request(server.url + incoming.url, { method, headers }, (response) =>
-      response.pipe(outgoing.writeHead(response.statusCode, response.headers)),
+    const onward = request(
+      server.url + incoming.url,
+      { method, headers: { ...headers, connection: 'close' } },
+      (response) => response.pipe(outgoing.writeHead(response.statusCode, response.headers)),
     );
     return incoming.pipe(onward).on('error', () => outgoing.writeHead(502).end());
   });

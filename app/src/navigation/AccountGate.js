@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AlertsOnHand } from '../components/sync/AlertsOnHand';
 import { ConflictSheet } from '../components/sync/ConflictSheet';
 import { startAccount } from '../services/account';
 import { accountOf, useSession } from '../services/session';
@@ -12,6 +13,7 @@ export function AccountGate({ children }) {
   const account = useSession(accountOf);
   // The same person may sign in again, and the socket must then use the new token.
   const token = useSession((session) => account && session.token);
+  const hasWorkspace = useSession((session) => Boolean(session.workspaceId));
   const [startedWith, setStartedWith] = useState(null);
 
   useEffect(() => {
@@ -27,6 +29,7 @@ export function AccountGate({ children }) {
   return (
     <>
       {children}
+      {account && hasWorkspace && <AlertsOnHand />}
       {account && <ConflictSheet navigate={navigationRef.navigate} />}
     </>
   );

@@ -33,6 +33,13 @@ const send = ({ id, method = 'POST', url, body, holdFor }) =>
     ...(holdFor && OUTLIVE_THE_APP),
   });
 
+function onSent(write, reply) {
+  applySentWrite(write, reply);
+  // A bulk action passes over the records that have changed since the user chose them.
+  if (reply?.skipped > 0)
+    showToast(`${write.label}: ${reply.skipped} left out, as changed meanwhile`);
+}
+
 function onSetAside({ id, kind, label }, { message, data }) {
   if (data?.current?.id) storeRecord(kind, data.current);
   else refreshWatchers(kind);
@@ -56,7 +63,7 @@ export async function startWriteQueue(storage) {
     clock,
     onChange: (writes) =>
       useWriteQueue.setState((shown) => ({ writes: replaceEqualDeep(shown.writes, writes) })),
-    onSent: whileOpen(applySentWrite),
+    onSent: whileOpen(onSent),
     onSetAside: whileOpen(onSetAside),
   });
   queue = started;

@@ -1,3 +1,4 @@
+import { useQuestion } from '../../services/confirm';
 import { isRefused } from '../../services/queue/plans';
 import { markWritesSeen, useWriteQueue } from '../../services/writeQueue';
 import { Button } from '../common/Button';
@@ -10,7 +11,9 @@ const isNewConflict = (write) => write.problem && !isRefused(write) && !write.is
 /** Opens by itself over any screen. Closing it leaves the conflicts in the "Not sent" list. */
 export function ConflictSheet({ navigate }) {
   const conflicts = useWriteQueue((queue) => queue.writes).filter(isNewConflict);
-  if (conflicts.length === 0) return null;
+  // iOS shows one modal at a time, and discarding typed text asks in another.
+  const isAsking = useQuestion(({ question }) => Boolean(question));
+  if (conflicts.length === 0 || isAsking) return null;
   const close = () => markWritesSeen(conflicts.map(({ id }) => id));
   const leaveFor = (...route) => close().then(() => navigate(...route));
   return (
@@ -19,7 +22,7 @@ export function ConflictSheet({ navigate }) {
       onClose={close}
       footer={<Button label="Decide later" kind="secondary" onPress={close} />}
     >
-      <Text color="secondary">The server’s version stays unless you reapply yours.</Text>
+      <Text color="secondary">The server’s version stays unless you reapply.</Text>
       {conflicts.map((write) => (
         <WriteCard key={write.id} write={write} navigate={leaveFor} />
       ))}

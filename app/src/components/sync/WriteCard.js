@@ -40,7 +40,7 @@ function BothValues({ write: { problem, body } }) {
   const { field, theirs } = problem;
   return (
     <Column gap={8}>
-      <Text color="secondary">Someone else changed this while yours was on its way.</Text>
+      <Text color="secondary">Someone else changed this first.</Text>
       <Inset label={`${fieldName(field)} now`}>
         <FieldValue field={field} value={theirs} />
       </Inset>

@@ -13,6 +13,8 @@ const MAX_LIST_CHARACTERS = MAX_CHARACTERS / 3;
 const MAX_UNUSED_QUERIES = 200;
 const SAVE_PAUSE_MS = 1000;
 
+const savedForms = new WeakMap();
+
 const sizeOf = (value) => JSON.stringify(value).length;
 
 function rankOf(query) {
@@ -36,21 +38,30 @@ function topOf(list) {
   return { ...list, records, nextCursor, wanted: Math.min(list.wanted, PAGE_SIZE.max) };
 }
 
+/** What is saved of a query's data, and its size. Worked out once, since most data seldom changes. */
+function savedForm(query) {
+  const { data } = query.state;
+  if (savedForms.get(query)?.source !== data) {
+    const saved = query.queryKey[1] === 'list' ? topOf(data) : data;
+    savedForms.set(query, { source: data, data: saved, size: sizeOf(saved) });
+  }
+  return savedForms.get(query);
+}
+
 function entriesThatFit() {
   // A failed refetch leaves a query's data as good as it was, unless the answer was "gone".
   const isWorthSaving = ({ state, meta }) =>
     state.data !== undefined && !meta?.memoryOnly && !isGone(state.error);
   let room = MAX_CHARACTERS;
-  return mostNeededFirst(findQueries({ predicate: isWorthSaving })).flatMap(
-    ({ queryKey, meta, state: { data, dataUpdatedAt } }) => {
-      const saved = queryKey[1] === 'list' ? topOf(data) : data;
-      const entry = { queryKey, meta, data: saved, dataUpdatedAt };
-      const size = sizeOf(entry) + 1;
-      if (size > room) return [];
-      room -= size;
-      return entry;
-    },
-  );
+  return mostNeededFirst(findQueries({ predicate: isWorthSaving })).flatMap((query) => {
+    const { data, size: dataSize } = savedForm(query);
+    const { queryKey, meta, state } = query;
+    const entry = { queryKey, meta, dataUpdatedAt: state.dataUpdatedAt };
+    const size = dataSize + sizeOf({ ...entry, data: 0 });
+    if (size > room) return [];
+    room -= size;
+    return { ...entry, data };
+  });
 }
 
 function forgetLeastNeeded() {
