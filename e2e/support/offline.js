@@ -5,7 +5,8 @@ import { fill, openPhone, see, seeNo, startLiveTeam, tap } from './browser.js';
 export const BANNER = /^Offline – updated \d\d:\d\d$/;
 
 /** Everything that the page has stored, as one text. */
-export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...window.localStorage }));
+export const storedText = (page) =>
+  page.evaluate(() => Object.entries(window.localStorage).join('\n'));
 
 export const untilStored = (page, words) =>
   eventually(async () => assert.ok((await storedText(page)).includes(words), `no ${words}`));

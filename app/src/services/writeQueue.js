@@ -37,7 +37,7 @@ function onSent(write, reply) {
   applySentWrite(write, reply);
   // A bulk action passes over the records that have changed since the user chose them.
   if (reply?.skipped > 0)
-    showToast(`${write.label}: ${reply.skipped} left out, as changed meanwhile`);
+    showToast(`${write.label}: ${reply.skipped} left out, as already handled or since worse`);
 }
 
 function onSetAside({ id, kind, label }, { message, data }) {
