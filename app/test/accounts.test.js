@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { receiveLink } from '../src/services/incomingLink';
+import { forgetAllIncoming, receiveLink } from '../src/services/incomingLink';
 import { useSession } from '../src/services/session';
 import { tokenStore } from '../src/services/tokenStore';
 import { navigate, renderApp, startTeam } from './support/renderApp';
@@ -22,7 +22,10 @@ const press = async (words) => fireEvent.press((await screen.findAllByText(words
 const openLink = (url) => act(() => receiveLink(url));
 
 let child;
-afterEach(() => child?.connected && child.disconnect());
+afterEach(() => {
+  if (child?.connected) child.disconnect();
+  forgetAllIncoming();
+});
 
 test('an invite to another server asks first, then leads through Google to an alert', async () => {
   child = fork(join(__dirname, 'support/googleServer.mjs'));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
 import { ROLES } from '../../../rules/permissions.js';
 import { severityRank } from '../../../rules/severity.js';
 import { notFound } from '../../core/errors.js';
@@ -27,12 +28,13 @@ const countOf = (query) => query.select((eb) => eb.fn.countAll().as('count'));
 const memberCount = (eb) =>
   countOf(eb.selectFrom('memberships as all')).whereRef('all.workspaceId', '=', 'workspaces.id');
 
+/** As the Dashboard counts them, so acknowledged ones too. */
 const openCriticals = (eb) =>
   countOf(eb.selectFrom('alerts'))
     .innerJoin('projects', 'projects.id', 'alerts.projectId')
     .whereRef('alerts.workspaceId', '=', 'workspaces.id')
     .whereRef('projects.workspaceId', '=', 'workspaces.id')
-    .where('alerts.status', '=', 'open')
+    .where('alerts.status', 'in', ACTIVE_STATUSES)
     .where('alerts.severityRank', '=', severityRank('critical'))
     .where('projects.archived', '=', 0)
     .where('projects.deletedAt', 'is', null);

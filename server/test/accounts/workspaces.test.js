@@ -15,7 +15,8 @@ test('each of a user’s workspaces shows its open criticals', async (t) => {
       one.openCriticals,
     ]);
   await addMember();
-  for (const fingerprint of ['a', 'b']) await ingest({ ...EVENT, fingerprint });
+  await ingest({ ...EVENT, fingerprint: 'a' });
+  await owner.post(`/alerts/${await ingest({ ...EVENT, fingerprint: 'b' })}/acknowledge`);
   await owner.post(`/alerts/${await ingest({ ...EVENT, fingerprint: 'c' })}/resolve`);
   await side.ingest({ ...EVENT, severity: 'error' });
   assert.deepEqual(await counts(), [

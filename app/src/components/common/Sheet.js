@@ -1,4 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
@@ -18,7 +26,8 @@ export function Sheet({ title, action, footer, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      // iOS refuses to present the next sheet or dialog while this one is fading out.
+      animationType={useReducedMotion() || Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={onClose}
       aria-label={title}
     >
