@@ -9,6 +9,9 @@ import { entryMatching, idsFound } from './search.js';
 /** The cast changes nothing, but keeps SQLite from leaving the index that the list has chosen. */
 const unindexed = (column) => sql`cast(${sql.ref(column)} as text)`;
 
+/** As `exists`, which PostgreSQL might turn into a join that reads the other table whole. */
+const hasRow = (rows) => (eb) => eb(rows, 'is not', null);
+
 function byColumns({ db }, conditionsOn) {
   const allOf = (reference) => (eb) => eb.and(conditionsOn(eb, reference).filter(Boolean));
   return {
@@ -38,13 +41,13 @@ function byLabel({ db }, { projectIds, label }) {
     .where('folded', '=', foldCase(label));
   return {
     ids: labelled.where('projectId', 'in', projectIds),
-    test: (eb) => eb.exists(labelled.whereRef('itemId', '=', 'items.id')),
+    test: hasRow(labelled.whereRef('itemId', '=', 'items.id')),
   };
 }
 
 export const bySearch = (ctx, query) => ({
   ids: idsFound(ctx, query, query.q),
-  test: (eb) => eb.exists(entryMatching(ctx, query.q)),
+  test: hasRow(entryMatching(ctx, query.q)),
 });
 
 /** A query's filters but its search. The first, by project, type and so on, is always there. */

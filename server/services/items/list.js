@@ -24,7 +24,7 @@ const ORDERS = {
 };
 
 // Sorting this many is as quick as walking an index until a page of them has turned up.
-const FEW = 2000;
+const FEW = 1000;
 const NEXT_ITEMS = 600;
 
 async function countOf({ db }, rows) {

@@ -98,7 +98,7 @@ test('filters that each match thousands give the same answers as those that matc
     .selectAll()
     .where('id', '=', model.id)
     .executeTakeFirst();
-  const copies = Array.from({ length: 2100 }, () => ({ ...row, id: randomUUID() }));
+  const copies = Array.from({ length: 1100 }, () => ({ ...row, id: randomUUID() }));
   const label = { projectId: row.projectId, label: 'ui', folded: 'ui', position: 0 };
   await insertRows(db, 'items', copies);
   await insertRows(
@@ -109,7 +109,7 @@ test('filters that each match thousands give the same answers as those that matc
   await addToSearch(server.ctx, 'item', copies.map(searchEntryOf));
 
   assert.deepEqual(titlesOf(await list(query)), ['Top crashes', 'Crash']);
-  assert.equal((await list({ type: 'bug' })).total, 2105);
+  assert.equal((await list({ type: 'bug' })).total, 1105);
   assert.equal((await list({ q: 'crash', priority: 'P0', limit: 1 })).total, 2);
   assert.equal((await list({ q: 'crash', type: 'task' })).total, 0);
   await add({ title: 'Last of all', priority: 'P3' });
