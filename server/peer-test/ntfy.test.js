@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { MINUTE } from '../../rules/time.js';
+import { findProgram } from '../../scripts/programs.js';
+import { event, startPushTeam } from '../test/push/support.js';
+import { eventually } from '../test/support/waiting.js';
+
+const TOKEN = `tk_${'a1'.repeat(14)}z`;
+// ntfy wants a user's password as a bcrypt hash. Only the token is used, so any well-formed one does.
+const PASSWORD_HASH = `$2a$10$${'a'.repeat(53)}`;
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** A real ntfy server that is closed to all but one token. `read(topic)` lists its messages. */
+async function startNtfy(t) {
+  const program = findProgram('ntfy');
+  assert.ok(program, 'ntfy is not on the PATH; conda-forge has it');
+  const folder = await mkdtemp(join(tmpdir(), 'watchpost-ntfy-'));
+  const address = `127.0.0.1:${await freePort()}`;
+  const config = {
+    'listen-http': address,
+    'auth-file': join(folder, 'users.db'),
+    'auth-default-access': 'deny-all',
+    'auth-users': [`olive:${PASSWORD_HASH}:admin`],
+    'auth-tokens': [`olive:${TOKEN}`],
+  };
+  await writeFile(join(folder, 'server.yml'), JSON.stringify(config));
+  const child = spawn(program, ['serve', '--config', join(folder, 'server.yml')], {
+    stdio: 'ignore',
+  });
+  const exited = once(child, 'exit');
+  t.after(async () => {
+    child.kill();
+    await exited;
+    await rm(folder, { recursive: true });
+  });
+  const url = `http://${address}`;
+  await eventually(() => fetch(`${url}/v1/health`));
+  async function read(topic) {
+    const headers = { authorization: `Bearer ${TOKEN}` };
+    const lines = await (await fetch(`${url}/${topic}/json?poll=1`, { headers })).text();
+    return lines
+      .split('\n')
+      .filter(Boolean)
+      .map((line) => JSON.parse(line));
+  }
+  return { url, read };
+}
+
+test('a real ntfy server receives a page, and its button acknowledges the alert', async (t) => {
+  const ntfy = await startNtfy(t);
+  const { owner, ingest, server, pass, logOf } = await startPushTeam(t);
+  await owner.post('/me/channels', { kind: 'ntfy', url: `${ntfy.url}/olive/`, accessToken: TOKEN });
+  await owner.post('/me/channels', { kind: 'ntfy', url: `${ntfy.url}/no-token` });
+  const id = await ingest(event('Zahlung läuft nicht 💥', 'critical'));
+
+  const [page] = await ntfy.read('olive');
+  assert.deepEqual(
+    [page.title, page.message, page.priority, page.click],
+    [
+      '[Critical] Zahlung läuft nicht 💥',
+      'Web · production\nNew alert',
+      5,
+      `${server.url}/app/alerts/${id}`,
+    ],
+  );
+  const errors = (await logOf(id)).deliveries.map(({ error }) => error).filter(Boolean);
+  assert.deepEqual(errors, ['The address answered with status 403']);
+
+  const [{ action, label, url, method }] = page.actions;
+  assert.deepEqual([action, label], ['http', 'Acknowledge']);
+  assert.ok((await fetch(url, { method, body: '' })).ok);
+  const alert = await owner.get(`/alerts/${id}`);
+  assert.deepEqual([alert.status, alert.acknowledgedBy], ['acknowledged', owner.id]);
+
+  for (let n = 0; n < 20; n += 1) await ingest(event(`${n} ${'💥'.repeat(200)}`));
+  await pass(MINUTE);
+  const summary = (await ntfy.read('olive')).at(-1);
+  assert.deepEqual(
+    [summary.title, summary.priority, summary.actions],
+    ['[Error] 15 alerts', 4, undefined],
+  );
+});
