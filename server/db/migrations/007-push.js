@@ -60,7 +60,7 @@ async function defineOutbox(db) {
     wasAcknowledged: 'int',
     at: 'time',
   }).execute();
-  await defineIndex(db, 'push_causes', ['critical', 'at']).execute();
+  await defineIndex(db, 'push_causes', ['critical', 'workspaceId', 'at']).execute();
   await defineIndex(db, 'push_causes', ['alertId']).execute();
 
   // What one member is owed about one alert, as of its latest cause. See rules/pushPlan.js.

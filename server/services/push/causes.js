@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { insertRows } from '../../db/insertRows.js';
 
 /**
@@ -20,13 +21,16 @@ export async function queuePushes(tx, causes) {
   if (rows.length > 0) tx.wake('push');
 }
 
-/** Removes the causes of the `limit` alerts that have waited longest, and returns each one's latest. */
+/**
+ * Removes the causes of up to `limit` alerts and returns each one's latest. Workspaces take turns,
+ * oldest cause first, so that one's storm does not delay another's first push.
+ */
 export async function takeCauses({ db }, { critical, limit }) {
   const oldest = db
     .selectFrom('push_causes')
     .select('alertId')
     .where('critical', '=', Number(critical))
-    .orderBy('at')
+    .orderBy(sql`row_number() over (partition by "workspaceId" order by at)`)
     .limit(limit);
   const causes = await db
     .deleteFrom('push_causes')

@@ -1,4 +1,5 @@
 import { EventEmitter, once, setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../../../rules/time.js';
 import { describeFailure, sendToChannel } from '../../channels/send.js';
 import { rooms } from '../../core/rooms.js';
@@ -11,6 +12,9 @@ import { planBatch } from './planning.js';
 
 // A send that is cut off may have arrived, and would then arrive twice. Most need far less.
 const SHUTDOWN_GRACE = SECOND;
+
+// After a large batch the database is left to ingest for a while, in proportion to its size.
+const REST = { fromPages: 200, perPage: 0.1, longest: 100 };
 
 async function hasWork({ db, clock }) {
   const due = (table) => db.selectFrom(table).select('dueAt').where('dueAt', '<=', clock.now());
@@ -81,6 +85,7 @@ function createCourier(ctx, shutdown) {
       }));
       if (shutdown.aborted || (!planned && sends.length === 0)) return;
       sends.forEach(start);
+      if (planned >= REST.fromPages) await sleep(Math.min(REST.longest, planned * REST.perPage));
     }
   }
 

@@ -7,15 +7,17 @@ import { readRecipients } from './recipients.js';
 
 /**
  * Tells members, but never the actor, that they were mentioned in or assigned an item, or an alert
- * when `alertId` is given in its place. `reason` is mention or assignment.
+ * when `alertId` is given in its place. `reason` is mention or assignment, and the rest is
+ * `{workspaceId, projectId, itemId, actorId}`.
  */
 export async function notifyMembers(tx, { userIds, reason, ...about }) {
-  const { workspaceId, projectId, itemId = null, alertId = null, actorId } = about;
+  const { workspaceId, actorId } = about;
   const others = [...new Set(userIds)].filter((userId) => userId && userId !== actorId);
   const pushes = [...(await readRecipients(tx, others)).values()]
     .filter(({ isReachable, workspaceIds }) => isReachable && workspaceIds.includes(workspaceId))
     .map(({ userId, destinations }) => ({
-      ...{ kind: reason, workspaceId, projectId, itemId, alertId, actorId },
+      ...about,
+      kind: reason,
       userId,
       destinations,
     }));

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { PUSH } from '../../../rules/push.js';
 import { planPushes } from '../../../rules/pushPlan.js';
-import { insertRows } from '../../db/insertRows.js';
 import { takeCauses } from './causes.js';
 import { addPushes, announceLogChange, distinct, groupBy, rowsWhereIn } from './outbox.js';
 import { readMemberships, readRecipients } from './recipients.js';
+import { savePages } from './savePages.js';
 import { readAlertSubjects } from './subjects.js';
 import { ALERT_KINDS } from './wording.js';
 
 // These bound how long one transaction keeps ingest, and the next critical alert, waiting.
-const ALERTS_PER_BATCH = 100;
-const MEMBERS_PER_BATCH = 5;
+const ALERTS_PER_BATCH = 50;
+const MEMBERS_PER_BATCH = 2;
 
 const keyOf = ({ alertId, userId }) => alertId + userId;
 const byUser = (rows) => groupBy(rows, ({ userId }) => userId);
@@ -28,10 +28,20 @@ async function pagesCausedBy(tx, causes) {
     (memberships.get(workspaceId) ?? []).map(({ userId }) => {
       const { pushId = null, sentAt = null } = earlier.get(keyOf({ alertId, userId })) ?? {};
       return {
-        ...{ alertId, userId, workspaceId, projectId, cause, causeAt: at, wasAcknowledged },
-        ...{ state: 'waiting', reason: null, dueAt: null, remindersSent: 0, remindsAgain: 0 },
+        alertId,
+        userId,
+        workspaceId,
+        projectId,
+        cause,
+        causeAt: at,
+        wasAcknowledged,
+        state: 'waiting',
+        reason: null,
+        dueAt: null,
         pushId,
         sentAt,
+        remindersSent: 0,
+        remindsAgain: 0,
       };
     }),
   );
@@ -77,55 +87,36 @@ const readRecentPushes = ({ db }, userIds, now) =>
     userIds,
   );
 
-const savePages = ({ db }, rows) =>
-  insertRows(db, 'push_pages', rows, (insert) =>
-    insert.onConflict((clash) =>
-      clash.columns(['alertId', 'userId']).doUpdateSet((eb) =>
-        Object.fromEntries(
-          Object.keys(rows[0])
-            .filter((column) => !['alertId', 'userId'].includes(column))
-            .map((column) => [column, eb.ref(`excluded.${column}`)]),
-        ),
-      ),
-    ),
-  );
-
-/** Decides on one batch of pages, with the outbox locked. Resolves to whether there was one. */
+/** Decides on one batch of pages, with the outbox locked. Resolves to their number. */
 export async function planBatch(tx) {
   const now = tx.clock.now();
   const pages = await nextPages(tx, now);
-  if (!pages) return false;
+  if (!pages) return 0;
   const userIds = distinct(pages, 'userId');
   const alerts = await readAlertSubjects(tx, distinct(pages, 'alertId'));
   const recipients = await readRecipients(tx, userIds);
   const recentPushes = byUser(await readRecentPushes(tx, userIds, now));
   const inFlight = await readPushesInFlight(tx, now);
+  for (const page of pages) {
+    page.alert = alerts.get(page.alertId);
+    page.isInFlight = inFlight.has(page.pushId);
+  }
 
   const newPushes = [];
-  const rows = [];
   for (const [userId, own] of byUser(pages)) {
     const recipient = recipients.get(userId);
-    const { pushes, changes } = planPushes(
-      { ...recipient, recentPushes: recentPushes.get(userId) ?? [] },
-      own.map((page) => ({
-        ...page,
-        alert: alerts.get(page.alertId),
-        isInFlight: inFlight.has(page.pushId),
-      })),
-      now,
-    );
+    const member = { ...recipient, recentPushes: recentPushes.get(userId) ?? [] };
+    const { pushes, changes } = planPushes(member, own, now);
     for (const { pages: named, ...push } of pushes) {
       const id = randomUUID();
       const { workspaceId } = named[0];
       newPushes.push({ ...push, id, userId, workspaceId, destinations: recipient.destinations });
       for (const page of named) page.pushId = id;
     }
-    for (const [{ alert: _alert, isInFlight: _isInFlight, ...page }, change] of changes) {
-      rows.push({ ...page, ...change });
-    }
+    for (const [page, change] of changes) Object.assign(page, change);
   }
-  await savePages(tx, rows);
+  await savePages(tx, pages);
   await addPushes(tx, newPushes);
-  announceLogChange(tx, rows);
-  return true;
+  announceLogChange(tx, pages);
+  return pages.length;
 }

@@ -133,6 +133,24 @@ test('200 errors and then a critical one are all announced in 7 pushes', async (
   assert.ok(bytes > 3900 && bytes <= 4000, `${bytes} bytes`);
 });
 
+test('a storm tells each of several members exactly what they asked for', async (t) => {
+  const { ingestOnly, hook, pass, addMember, path } = await startPagedTeam(t);
+  const [second, picky] = [await addMember(), await addMember()];
+  const hooks = [hook, await addWebhook(t, second), await addWebhook(t, picky)];
+  await picky.post(`${path}/opt-outs`, { skippedEnvironments: ['staging'] });
+  for (const environment of ['production', 'staging']) {
+    const errors = Array.from({ length: 80 }, (_, n) => event(`E${n}`, 'error', { environment }));
+    await Promise.all(errors.map(ingestOnly));
+  }
+  await pass(0);
+  await pass(MINUTE);
+  await pass(MINUTE);
+  assert.deepEqual(
+    hooks.map(({ taken }) => taken.map(({ count }) => count)),
+    [155, 155, 75].map((rest) => [1, 1, 1, 1, 1, rest]),
+  );
+});
+
 test('a storm that goes on gets one summary a minute, and single pushes return after it', async (t) => {
   const { ingest, hook, pass } = await startPagedTeam(t);
   for (let n = 0; n < 30; n += 1) {
