@@ -9,7 +9,9 @@ async function indexCounts(db) {
       .execute();
   await keptBugs(['projectId', 'createdAt']);
   await keptBugs(['projectId', 'resolvedAt', 'createdAt']);
-  await keptBugs(['projectId', 'id', 'status', 'createdAt']);
+  await defineIndex(db, 'item_labels', ['projectId', 'folded', 'openBug', 'bugCreatedAt'])
+    .where('bugCreatedAt', 'is not', null)
+    .execute();
   await defineIndex(db, 'alerts', ['projectId', 'severityRank', 'status'])
     .where(sql`status in ('open', 'acknowledged')`)
     .execute();

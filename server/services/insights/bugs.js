@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { earliest, totalsByDay, withGapsBefore } from './daily.js';
 
 /** Bugs that are not cancelled, spelt as their partial indexes spell it. */
-export const keptBugs = (db, projectIds) =>
+const keptBugs = (db, projectIds) =>
   db
     .selectFrom('items')
-    .where('items.projectId', 'in', projectIds)
+    .where('projectId', 'in', projectIds)
     .where(sql`cancelled = 0 and type = 'bug'`);
 
 /** By day: bugs `opened` and `closed`, and in `resolveTime` how long the closed ones took in all. */

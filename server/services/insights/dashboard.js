@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import * as z from 'zod';
 import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
 import { addSeries } from '../../../rules/insights.js';
@@ -15,7 +16,7 @@ import { monitorHealth } from '../monitors/series.js';
 import { nextRelease, releaseView } from '../releases/reads.js';
 import { time } from '../views.js';
 import { eventsByDay } from './daily.js';
-import { countedProjectIds, isOneOf } from './scope.js';
+import { countedProjectIds } from './scope.js';
 
 const counts = z.record(z.string(), z.number());
 
@@ -52,11 +53,11 @@ const totalsBy = (groups, column, values) =>
     values.map((value) => [value, total(groups.filter((group) => group[column] === value))]),
   );
 
+// Spelt with literals, since neither engine would otherwise use the partial index.
+const IS_ACTIVE = sql`status in (${sql.join(ACTIVE_STATUSES.map((status) => sql.lit(status)))})`;
+
 async function countOpenAlerts({ db }, projectIds) {
-  const alerts = db
-    .selectFrom('alerts')
-    .where(isOneOf('status', ACTIVE_STATUSES))
-    .where('projectId', 'in', projectIds);
+  const alerts = db.selectFrom('alerts').where(IS_ACTIVE).where('projectId', 'in', projectIds);
   const groups = await countGroups(alerts, ['projectId', 'severityRank']);
   return groups.map((group) => ({ ...group, severity: SEVERITIES[group.severityRank] }));
 }

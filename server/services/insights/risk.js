@@ -1,24 +1,19 @@
-import { sql } from 'kysely';
 import { topRiskAreas } from '../../../rules/insights.js';
-import { OPEN_ITEM_STATUSES } from '../../../rules/items.js';
 import { foldCase } from '../../../rules/text.js';
-import { keptBugs } from './bugs.js';
-import { isOneOf } from './scope.js';
 
-function bugsByLabel({ db }, projectIds, since) {
-  const isOpen = isOneOf('status', OPEN_ITEM_STATUSES);
-  const isNew = sql`"createdAt" >= ${since}`;
-  return keptBugs(db, projectIds)
-    .innerJoin('item_labels', 'item_labels.itemId', 'items.id')
-    .select((eb) => [
+/** Grouped by project too, which is the order of the index, so that nothing is sorted. */
+const bugsByLabel = ({ db }, projectIds, since) =>
+  db
+    .selectFrom('item_labels')
+    .select(({ fn }) => [
       'folded',
-      eb.fn.countAll().filterWhere(isOpen).as('openBugs'),
-      eb.fn.countAll().filterWhere(isNew).as('newBugs'),
+      fn.sum('openBug').as('openBugs'),
+      fn.countAll().filterWhere('bugCreatedAt', '>=', since).as('newBugs'),
     ])
-    .where((eb) => eb.or([isOpen, isNew]))
-    .groupBy('folded')
+    .where('projectId', 'in', projectIds)
+    .where('bugCreatedAt', 'is not', null)
+    .groupBy(['projectId', 'folded'])
     .execute();
-}
 
 /** `[{label, count}]` of the alerts that regressed since then, by component and by their bug's labels. */
 async function reopenedByLabel({ db }, projectIds, since) {
@@ -69,7 +64,10 @@ export async function riskAreas(ctx, projectIds, since) {
       areas.set(folded, { label, openBugs: 0, newBugs: 0, reopenedAlerts: 0 });
     return areas.get(folded);
   }
-  for (const { folded, ...counts } of bugCounts) Object.assign(areaOf(folded), counts);
+  for (const { folded, openBugs, newBugs } of bugCounts) {
+    areaOf(folded).openBugs += openBugs;
+    areaOf(folded).newBugs += newBugs;
+  }
   for (const { label, count } of reopened) areaOf(label).reopenedAlerts += count;
   return Promise.all(
     topRiskAreas([...areas.values()]).map(async (area) => ({

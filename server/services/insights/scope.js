@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { notFound } from '../../core/errors.js';
 import { projectIdsInScope } from '../projects/projects.js';
 
@@ -12,7 +11,3 @@ export async function countedProjectIds(ctx, workspaceId, projectId) {
   if (projectId) throw notFound('That project');
   return [NO_PROJECT];
 }
-
-/** For constants. Spelt with literals, since neither engine would otherwise use a partial index. */
-export const isOneOf = (column, constants) =>
-  sql`${sql.ref(column)} in (${sql.join(constants.map((constant) => sql.lit(constant)))})`;

@@ -135,6 +135,8 @@ test('risk areas join the labels of bugs with the components of reopened alerts'
   await addBug('2027-02-21T10:00Z', { labels: ['Payments'] });
   await addBug('2027-03-07T10:00Z', { labels: ['docs'], doneAt: '2027-03-08T10:00Z' });
   await addBug('2027-02-21T10:00Z', { labels: ['old'], doneAt: '2027-03-08T10:00Z' });
+  const cancelled = await addBug('2027-03-07T10:00Z', { labels: ['Payments'] });
+  await owner.post(`/items/${cancelled}`, { changes: { cancelled: true } });
   await addBug('2027-03-07T10:00Z', { labels: ['chores'], type: 'task' });
 
   assert.deepEqual((await insights()).riskAreas, [
