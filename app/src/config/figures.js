@@ -44,6 +44,7 @@ export const CHARTS = [
     figures: ['resolveTimeMs'],
     bars: true,
     timeAxis: true,
+    range: (durations) => ({ min: 0, max: Math.max(1, ...durations), nice: true }),
     source: 'A day counts once a bug is done on it.',
   },
   {

@@ -38,7 +38,7 @@ export function ReleaseTile({ release }) {
       spoken={`Next release: ${version}, ${progress}% done, ${facts}`}
       onPress={() => navigation.navigate('ReleaseDetail', { id })}
     >
-      <Row spread>
+      <Row spread wrap gap={4}>
         <Text variant="heading" numberOfLines={1} style={styles.version}>
           {version}
         </Text>

@@ -40,8 +40,8 @@ export function Figure({ name, figure: { points, value, previous, trend }, label
   const { label, better, format, perDay } = FIGURES[name];
   const caption = [
     labelled && label,
+    previous !== null && `Was ${format(previous)}`,
     perDay && value > 0 && formatMeasure(mean(knownValues(points)), 'a day', 1),
-    previous !== null && `${format(previous)} last period`,
   ];
   return (
     <Column grow testID={`figure-${name}`}>

@@ -19,7 +19,6 @@ function Overview({ projects }) {
   return (
     <>
       <ProjectPicker />
-      <PushNotices />
       <Loaded query={useDashboard(projectId)}>
         {(dashboard) => (
           <>
@@ -27,6 +26,7 @@ function Overview({ projects }) {
             {shown.map((project) => (
               <ConnectCard key={project.id} project={project} />
             ))}
+            <PushNotices />
             <ErrorsCard days={dashboard.errorsByDay} onPress={lists.openErrors} />
             <ProjectHealth
               projects={dashboard.projects}

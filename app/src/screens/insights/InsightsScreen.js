@@ -50,7 +50,6 @@ export function InsightsScreen({ navigation }) {
           <Button
             small
             label="Share report"
-            icon="share-outline"
             disabled={!insights.data}
             onPress={shareReport}
             style={styles.action}
