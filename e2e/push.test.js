@@ -94,10 +94,13 @@ test('a push from another workspace opens its alert, where the log says who was 
   await auditScreen(page, 'delivery-log');
 
   await page.goto('about:blank');
-  const missed = [event('Refunds fail'), event('Exports fail')];
-  for (const one of missed) await other.ingest(one);
+  const missed = await other.ingest(event('Refunds fail'));
   await page.goto(`${server.url}/app/workspaces/${other.workspace.id}/alerts`);
   await see(page.getByTestId('alert-row'), 'Refunds fail');
+  await eventually(async () => {
+    const { data } = await owner.get(`/alerts/${missed}/deliveries`);
+    assert.equal(data.find(({ userId }) => userId === owner.id).state, 'sent');
+  });
   await page.goto(`${server.url}/app/settings/notifications`);
   await see(page, 'reach you at once while Watchpost is open');
 });

@@ -19,9 +19,11 @@ test('a push is allowed, rings, is acknowledged from its button, and ends at sig
   const team = await startTeam();
   await renderApp(team);
   fireEvent.press(await screen.findByText('Allow notifications'));
-  await untilRegistered();
+  await screen.findByText('Get paged on a locked phone');
 
-  const { alertId } = await team.ingest({ message: 'Database down', severity: 'critical' });
+  const { alertId } = await act(() =>
+    team.ingest({ message: 'Database down', severity: 'critical' }),
+  );
   await waitFor(() => expect(titles()).toEqual(['[Critical] Database down']));
   const [{ content, trigger }] = centre.shown;
   expect(content).toMatchObject({ interruptionLevel: 'timeSensitive', badge: 1 });
@@ -39,7 +41,7 @@ test('a push is allowed, rings, is acknowledged from its button, and ends at sig
     expect((await api.get(`/alerts/${alertId}`)).status).toBe('acknowledged'),
   );
 
-  await team.ingest({ message: 'Disk full' });
+  await act(() => team.ingest({ message: 'Disk full' }));
   await waitFor(() => expect(titles()).toEqual(['[Error] Disk full']));
   await act(wipeSession);
   await waitFor(() => expect([titles(), centre.badge]).toEqual([[], 0]));

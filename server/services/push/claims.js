@@ -13,6 +13,7 @@ const DEVICE_ANSWER_TIME = 3 * SECOND;
 const DEVICE_TRIES = 3;
 const NO_ANSWER = 'The device did not answer';
 
+const wasHeld = ({ state }) => state === 'held';
 const isForDevice = ({ destination }) => destination.kind === 'device';
 
 /** What is due, and with it whatever else is waiting to be tried again at those destinations. */
@@ -62,8 +63,8 @@ export async function claimSends(tx, carried) {
     ]),
   );
   const sends = composeSends(tx, claimed, {
-    isLate: ({ attempts }) => attempts > 0,
-    mostApart: PUSH.stormAllowance,
+    isLate: (delivery) => delivery.attempts > 0 || wasHeld(delivery),
+    isCatchUp: (late) => late.length > PUSH.stormAllowance || late.some(wasHeld),
   });
   if (sends.length === 0) return [];
   const buttonUrlOf = await buttonUrlMaker(tx);

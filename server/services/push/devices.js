@@ -79,7 +79,7 @@ export async function checkIn(tx, { userId, sessionId }, token) {
     .limit(MAX_MISSED)
     .execute();
   const deliveries = await reviewDeliveries(tx, missed);
-  return composeSends(tx, deliveries, { isLate: () => true, mostApart: 1 }).map(forDevice);
+  return composeSends(tx, deliveries, { isLate: () => true, isCatchUp: () => true }).map(forDevice);
 }
 
 export async function confirmDeliveries(tx, sessionId, deliveryIds) {

@@ -79,7 +79,7 @@ export async function reviewDeliveries(tx, deliveries) {
     if (!destination || !content) {
       stopped.push([delivery, { state: 'dropped', dueAt: null }]);
     } else if (quietEnd && !breaksQuiet(content)) {
-      stopped.push([delivery, { state: 'held', dueAt: quietEnd }]);
+      stopped.push([delivery, { state: 'held', dueAt: quietEnd, attempts: 0 }]);
     } else {
       ready.push({ ...delivery, content, destination });
     }
@@ -105,9 +105,9 @@ function sendOf({ settings }, deliveries) {
 
 /**
  * Words reviewed deliveries as sends, `{destination, deliveries, message}`, critical ones first.
- * Where a destination has more than `mostApart` late alerts of a workspace, they become one catch-up.
+ * A destination's late alerts of one workspace become one catch-up if `isCatchUp` says so of them.
  */
-export function composeSends(ctx, deliveries, { isLate, mostApart }) {
+export function composeSends(ctx, deliveries, { isLate, isCatchUp }) {
   const groups = groupBy(deliveries, (delivery) =>
     isLate(delivery) && ALERT_KINDS.includes(delivery.content.kind)
       ? delivery.destinationId + delivery.workspaceId
@@ -115,7 +115,7 @@ export function composeSends(ctx, deliveries, { isLate, mostApart }) {
   );
   const isCritical = ({ message }) => Number(message.severity === 'critical');
   return [...groups.values()]
-    .flatMap((group) => (group.length > mostApart ? [group] : group.map((one) => [one])))
+    .flatMap((group) => (isCatchUp(group) ? [group] : group.map((one) => [one])))
     .map((group) => sendOf(ctx, group))
     .sort((a, b) => isCritical(b) - isCritical(a));
 }

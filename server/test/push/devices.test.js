@@ -61,6 +61,21 @@ test('a device that comes back gets one catch-up of what is still open', async (
   assert.equal((await logOf(ids[0])).state, 'sent');
 });
 
+test('a device that comes back in quiet hours gets its catch-up when they end', async (t) => {
+  const team = await startPushTeam(t);
+  const { server, owner, ingest, jumpTo } = team;
+  await owner.post('/me/notifications', { quietStart: '22:00', quietEnd: '07:00' });
+  await checkIn(owner);
+  for (const name of ['First', 'Second']) await ingest(event(name));
+  await outlastDeviceTries(team);
+
+  await jumpTo('2027-03-10T23:00:00Z');
+  const socket = await server.socket(owner);
+  assert.deepEqual(await checkIn(owner), []);
+  await jumpTo('2027-03-11T07:00:00Z');
+  assert.equal((await socket.heard('push:message')).title, '[Error] 2 alerts that you missed');
+});
+
 test('a device ends with its session, or when someone else registers it', async (t) => {
   const { server, owner, addMember } = await startPushTeam(t);
   const token = randomUUID();

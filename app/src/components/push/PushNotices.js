@@ -12,7 +12,7 @@ import { Text } from '../common/Text';
 
 const NAMED_PROJECTS = 3;
 
-function describeGap(coverage = []) {
+function describeGap(coverage) {
   const names = coverage.filter(({ reach }) => reach === 'never').map(({ name }) => name);
   if (names.length === 0) return null;
   if (names.length === coverage.length) return 'A critical alert could reach nobody.';
@@ -20,20 +20,20 @@ function describeGap(coverage = []) {
   return `A critical alert in ${names.slice(0, NAMED_PROJECTS).join(', ')}${more} could reach nobody.`;
 }
 
-function PermissionPrompt({ gap, onAllow, onDecline }) {
+function Prompt({ title, message, action, onDecline }) {
   return (
     <Card style={styles.prompt}>
       <Row gap={12}>
         <IconSquare name="notifications" tone="blue" />
         <Column grow>
-          <Text variant="rowTitle">Know when production breaks</Text>
+          <Text variant="rowTitle">{title}</Text>
           <Text variant="small" color="secondary">
-            {gap ?? 'Get a notification on this device for new errors.'}
+            {message}
           </Text>
         </Column>
       </Row>
       <Row wrap>
-        <Button small label="Allow notifications" onPress={onAllow} />
+        <Button small {...action} />
         <Button small kind="plain" label="Not now" onPress={onDecline} />
       </Row>
     </Card>
@@ -44,20 +44,39 @@ function PermissionPrompt({ gap, onAllow, onDecline }) {
 export function PushNotices() {
   const navigation = useNavigation();
   const { permission, allow } = usePermission();
-  const [hasDeclined, setDeclined] = useChoice('declinedPushPrompt', false);
+  const [declinedPermission, setDeclinedPermission] = useChoice('declinedPushPermission', false);
+  const [declinedChannel, setDeclinedChannel] = useChoice('declinedPushChannel', false);
   const isOwner = useCan('manageWorkspace');
-  const { data: coverage } = useCoverage(isOwner);
-  const gap = isOwner ? describeGap(coverage) : null;
+  const { data } = useCoverage(isOwner);
+  const coverage = (isOwner && data) || [];
+  const gap = describeGap(coverage);
 
-  if (permission === 'undetermined' && !hasDeclined) {
-    return <PermissionPrompt gap={gap} onAllow={allow} onDecline={() => setDeclined(true)} />;
+  if (permission === 'undetermined' && !declinedPermission) {
+    return (
+      <Prompt
+        title="Know when production breaks"
+        message={gap ?? 'Get a notification on this device for new errors.'}
+        action={{ label: 'Allow notifications', onPress: allow }}
+        onDecline={() => setDeclinedPermission(true)}
+      />
+    );
   }
-  if (!gap) return null;
-  const action = { label: 'Set up a push', onPress: () => navigation.navigate('Notifications') };
+  if (gap) {
+    const action = { label: 'Set up a push', onPress: () => navigation.navigate('Notifications') };
+    return (
+      <Notice icon="warning" action={action}>
+        {gap}
+      </Notice>
+    );
+  }
+  if (declinedChannel || !coverage.some(({ reach }) => reach === 'whileOpen')) return null;
   return (
-    <Notice icon="warning" action={action}>
-      {gap}
-    </Notice>
+    <Prompt
+      title="Get paged on a locked phone"
+      message="While Watchpost is closed, a critical alert could reach nobody in time."
+      action={{ label: 'Add a channel', onPress: () => navigation.navigate('AddChannel') }}
+      onDecline={() => setDeclinedChannel(true)}
+    />
   );
 }
 
