@@ -14,21 +14,22 @@ const liveAlerts = (db) =>
     .where('projects.archived', '=', 0)
     .where('projects.deletedAt', 'is', null);
 
+const recoveredWhileMuted = (db) =>
+  db.selectFrom('occurrences').select('alertId').where('state', '=', 'recovered_muted');
+
 const expired = ({ db, clock }) =>
-  liveAlerts(db).where('mutedUntil', '<=', clock.now()).where('status', '=', 'muted');
+  liveAlerts(db)
+    .where('mutedUntil', '<=', clock.now())
+    .where('status', '=', 'muted')
+    .where((eb) =>
+      eb.not(eb.exists(recoveredWhileMuted(db).whereRef('alertId', '=', 'alerts.id'))),
+    );
 
 /** Alerts whose source recovered during a mute that has since run out, or been ended by hand. */
 const recovered = ({ db, clock }) =>
   liveAlerts(db)
-    .where(
-      'alerts.id',
-      'in',
-      db.selectFrom('occurrences').select('alertId').where('state', '=', 'recovered_muted'),
-    )
+    .where('alerts.id', 'in', recoveredWhileMuted(db))
     .where((eb) => eb.or([eb('status', '<>', 'muted'), eb('mutedUntil', '<=', clock.now())]));
-
-const ofProject = (alerts, projectId) =>
-  alerts.selectAll('alerts').where('projectId', '=', projectId).limit(ALERTS_PER_TRANSACTION);
 
 async function resolveRecovered(tx, alert) {
   await tx.db
@@ -45,27 +46,30 @@ async function resolveRecovered(tx, alert) {
 async function reopenExpired(tx, alert) {
   const hadEvents = alert.firedInMuteUntil === alert.mutedUntil;
   const entry = { kind: 'mute_expired', details: { hadEvents } };
-  await changeAlert(tx, alert, { status: 'open', mutedUntil: null }, entry);
-  if (hadEvents) await queuePushes(tx, [{ alert, cause: 'unmute', at: tx.clock.now() }]);
+  const reopened = await changeAlert(tx, alert, { status: 'open', mutedUntil: null }, entry);
+  if (hadEvents) await queuePushes(tx, [{ alert: reopened, cause: 'unmute', at: tx.clock.now() }]);
 }
 
-async function settleSome(tx, projectId) {
-  await lockProject(tx, projectId);
-  const toResolve = await ofProject(recovered(tx), projectId).execute();
-  for (const alert of toResolve) await resolveRecovered(tx, alert);
-  if (toResolve.length > 0) return;
-  for (const alert of await ofProject(expired(tx), projectId).execute()) {
-    await reopenExpired(tx, alert);
+/** Applies `settle` to each alert that `due` finds, reading it again under its project's lock. */
+async function settleAll(ctx, signal, due, settle) {
+  while (!signal.aborted) {
+    const found = await due(ctx)
+      .select(['alerts.id', 'projectId'])
+      .limit(ALERTS_PER_TRANSACTION)
+      .execute();
+    if (found.length === 0) return;
+    await transact(ctx, async (tx) => {
+      const projectIds = new Set(found.map(({ projectId }) => projectId).sort());
+      for (const projectId of projectIds) await lockProject(tx, projectId);
+      const ids = found.map(({ id }) => id);
+      const alerts = await due(tx).selectAll('alerts').where('alerts.id', 'in', ids).execute();
+      for (const alert of alerts) await settle(tx, alert);
+    });
   }
 }
-
-const firstOf = (alerts) => alerts.select('projectId').limit(1).executeTakeFirst();
 
 /** Ends every mute whose time is up. All that it needs is stored, so a restart loses nothing. */
 export async function endMutes(ctx, signal) {
-  while (!signal.aborted) {
-    const due = (await firstOf(recovered(ctx))) ?? (await firstOf(expired(ctx)));
-    if (!due) return;
-    await transact(ctx, (tx) => settleSome(tx, due.projectId));
-  }
+  await settleAll(ctx, signal, recovered, resolveRecovered);
+  await settleAll(ctx, signal, expired, reopenExpired);
 }

@@ -77,7 +77,7 @@ export async function trackOccurrences(tx, projectId, events, grouping) {
         remember(report, state, latest?.alertId ?? null);
       }
     } else if (alert.status === 'muted' && !report.actorId) {
-      grouping.record(alert, report, 'recovered', {}, { stillMuted: true });
+      grouping.record(alert, report, 'recovered', { status: 'muted' }, { stillMuted: true });
       remember(report, 'recovered_muted', alert.id);
     } else {
       const kind = report.actorId ? 'resolved' : 'recovered';

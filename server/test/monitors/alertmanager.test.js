@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { HOUR, MINUTE, SECOND } from '../../../rules/time.js';
 import { readWebhook } from '../../sources/alertmanager.js';
 import { prepareEvent } from '../../sources/event.js';
+import { startPagedTeam } from '../push/support.js';
 import { startWatching, summaryOf } from './support.js';
 
 const ROUTE = '/ingest/alertmanager';
@@ -161,6 +162,22 @@ for (const [firesAgain, outcome] of [
     assert.deepEqual(await state(), [outcome]);
   });
 }
+
+test('a failure is pushed, and again if it outlasts a resolve, but its repeats are not', async (t) => {
+  const { owner, source, hook, pass } = await startPagedTeam(t);
+  const alerts = [firing({ labels: { severity: 'error' } })];
+  async function reportLater() {
+    await pass(11 * MINUTE);
+    await source.post(ROUTE, { alerts });
+    await pass(0);
+    return hook.taken.length;
+  }
+
+  assert.deepEqual([await reportLater(), await reportLater()], [1, 1]);
+  await owner.post(`/alerts/${hook.taken[0].alertIds[0]}/resolve`);
+  assert.equal(await reportLater(), 2);
+  assert.match(hook.taken[1].body, /Still failing/);
+});
 
 test('unmuting an alert that has recovered resolves it', async (t) => {
   const { server, send, state, act } = await start(t);

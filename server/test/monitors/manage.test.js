@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { KEPT_RESULTS } from '../../../rules/monitors.js';
+import { KEPT_RESULTS, MAX_MONITORS } from '../../../rules/monitors.js';
 import { startWatching } from './support.js';
 
 const JOB = { kind: 'heartbeat', name: 'Send invoices', intervalMinutes: 60 };
@@ -72,4 +72,11 @@ test('only the latest results are kept, and deletion resolves the open alert', a
   await owner.delete(`/monitors/${job.id}`);
   assert.equal((await alerts())[0].status, 'resolved');
   assert.equal((await ping(job)).status, 401);
+});
+
+test('a project’s monitors are limited', async (t) => {
+  const { owner, monitorsPath, create } = await startWatching(t);
+  for (let made = 0; made < MAX_MONITORS; made += 1) await create({ ...JOB, name: `Job ${made}` });
+  const { status, body } = await owner.send('POST', monitorsPath, JOB);
+  assert.deepEqual([status, body.error.message], [409, 'A project can have at most 200 monitors']);
 });
