@@ -1,4 +1,4 @@
-import { createHttp } from './api/http.js';
+import { closeHttp, createHttp } from './api/http.js';
 import { createSockets } from './api/sockets.js';
 import { systemClock } from './core/clock.js';
 import { OperatorError } from './core/errors.js';
@@ -24,6 +24,15 @@ export async function buildServer({
   log = createLog(settings.logLevel),
 }) {
   const engine = await openDatabase(settings, log);
+  try {
+    return await assemble({ settings, clock, log, engine });
+  } catch (error) {
+    await engine.db.destroy();
+    throw error;
+  }
+}
+
+async function assemble({ settings, clock, log, engine }) {
   const ctx = {
     settings,
     clock,
@@ -63,7 +72,7 @@ export async function buildServer({
 
   async function close() {
     sockets.close();
-    await http.close();
+    await closeHttp(http);
     await ctx.ingest.stop();
     await scheduler.stop();
     announcer.stop();

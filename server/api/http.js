@@ -7,12 +7,16 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { MAX_API_BODY_BYTES } from '../../rules/limits.js';
+import { SECOND } from '../../rules/time.js';
 import { invalid, notFound } from '../core/errors.js';
 import { importFolder } from '../core/importFolder.js';
 import { version } from '../core/product.js';
 import { sendError } from './plumbing/errors.js';
 import { addRoute } from './plumbing/route.js';
 import { webApp } from './plumbing/webApp.js';
+
+// Within the 10 seconds that Docker gives before it kills.
+const SHUTDOWN_GRACE = 8 * SECOND;
 
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
 
@@ -83,4 +87,13 @@ export async function createHttp(ctx) {
   });
   await http.register(webApp);
   return { http, routeTable };
+}
+
+/** Lets requests in flight finish, but waits for no kept-alive connection and no slow client. */
+export async function closeHttp(http) {
+  const sweep = setInterval(() => http.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE);
+  await http.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }
