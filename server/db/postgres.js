@@ -78,7 +78,8 @@ export async function openPostgres(url, log) {
       }),
     matchesWordStarts: (words) => {
       const query = words.map((word) => `'${word}':*`).join(' & ');
-      return sql`array_to_tsvector(string_to_array(search_entries.words, ' ')) @@ ${query}::tsquery`;
+      // As a subquery, or under a limit the planner may scan every entry in place of the index.
+      return sql`array_to_tsvector(string_to_array(search_entries.words, ' ')) @@ (select ${query}::tsquery)`;
     },
   };
 }
