@@ -26,8 +26,7 @@ export const rowsWhereIn = async (query, column, values) =>
   values.length > 0 ? query.where(column, 'in', values).execute() : [];
 
 /** Adds pushes, each with the `destinations` that it goes to. */
-export async function addPushes({ db, clock }, pushes) {
-  const createdAt = clock.now();
+export async function addPushes({ db, clock }, pushes, createdAt = clock.now()) {
   const rows = pushes.map(({ destinations: _destinations, ...push }) => ({
     id: randomUUID(),
     workspaceId: null,

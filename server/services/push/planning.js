@@ -116,7 +116,8 @@ export async function planBatch(tx) {
     for (const [page, change] of changes) Object.assign(page, change);
   }
   await savePages(tx, pages);
-  await addPushes(tx, newPushes);
+  // The plan's own time, so that all of a storm's pages come due together, in one summary.
+  await addPushes(tx, newPushes, now);
   announceLogChange(tx, pages);
   return pages.length;
 }

@@ -133,6 +133,25 @@ test('200 errors and then a critical one are all announced in 7 pushes', async (
   assert.ok(bytes > 3900 && bytes <= 4000, `${bytes} bytes`);
 });
 
+test('a storm makes one summary although time passes while it is planned', async (t) => {
+  const { ingest, ingestOnly, server, hook, clock, settle, logOf } = await startPagedTeam(t);
+  const { now } = clock;
+  clock.now = () => {
+    clock.advance(1);
+    return now();
+  };
+  const { wake } = server.ctx;
+  server.ctx.wake = () => {};
+  const first = await Promise.all(Array.from({ length: 7 }, (_, n) => ingestOnly(event(`E${n}`))));
+  server.ctx.wake = wake;
+  await settle();
+  const last = await ingest(event('Last'));
+
+  const entries = await Promise.all([...first, last].map((id) => logOf(id)));
+  const dueTimes = entries.map(({ dueAt }) => dueAt).filter(Boolean);
+  assert.deepEqual([hook.taken.length, dueTimes.length, new Set(dueTimes).size], [5, 3, 1]);
+});
+
 test('a storm tells each of several members exactly what they asked for', async (t) => {
   const { ingestOnly, hook, pass, addMember, path } = await startPagedTeam(t);
   const [second, picky] = [await addMember(), await addMember()];
