@@ -10,6 +10,9 @@ export const ERASURE_LIFETIME = HOUR;
 
 export const ERASURE_STATES = ['counting', 'counted', 'erasing', 'erased'];
 
+/** A mail program copies an address as `Ann Lee <ann@x.io>` or `mailto:ann@x.io`. */
+const bareAddress = (text) => /(?:<|^mailto:)([^\s<>]+@[^\s<>]+)>?$/i.exec(text)?.[1] ?? text;
+
 export const newErasure = z.object({
-  identifier: line('The e-mail address or id', { min: 1, max: 254 }),
+  identifier: line('The e-mail address or id', { min: 1, max: 254 }).transform(bareAddress),
 });

@@ -15,6 +15,10 @@ async function up(db) {
     updatedAt: 'time',
   }).execute();
   await defineIndex(db, 'search_entries', ['projectId']).execute();
+  // Exports and erasures page through these. Without an index, every page would sort the project.
+  for (const table of ['items', 'comments', 'item_history', 'alert_history']) {
+    await defineIndex(db, table, ['projectId', 'id']).execute();
+  }
 }
 
 export default { name: '010-deletion', up };

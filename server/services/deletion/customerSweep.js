@@ -3,7 +3,7 @@ import { eachPage } from '../../db/eachPage.js';
 import { packEvent, unpackEvent } from '../../sources/packing.js';
 import { searchEntryOf as alertEntryOf } from '../alerts/records.js';
 import { searchEntryOf as itemEntryOf } from '../items/changes.js';
-import { lockProject } from '../projects/projects.js';
+import { listProjects, lockProject } from '../projects/projects.js';
 import { replaceInSearch } from '../search/entries.js';
 import { transact } from '../transact.js';
 
@@ -17,32 +17,37 @@ const TEXTS = {
   comments: { columns: ['body'] },
   item_history: { columns: ['oldValue', 'newValue'] },
   alert_history: { columns: ['details'], isJson: true },
+  // A risk area may be an event's component.
+  reports: { columns: ['snapshot'], isJson: true },
 };
+const PROJECT_TABLES = Object.keys(TEXTS).filter((table) => table !== 'reports');
 
-function changesTo(table, row, erase) {
+/** Each text of a row, read out of its JSON where that is how it is stored. */
+function mapRow(table, row, change) {
   const { columns, isJson } = TEXTS[table];
-  const eraseJson = (text) =>
-    JSON.stringify(JSON.parse(text), (_key, value) =>
-      typeof value === 'string' ? erase(value) : value,
+  const changeJson = (text) =>
+    JSON.stringify(
+      JSON.parse(text, (_key, value) => (typeof value === 'string' ? change(value) : value)),
     );
-  const erased = columns.map((column) => [
-    column,
-    row[column] && (isJson ? eraseJson : erase)(row[column]),
-  ]);
-  return differences(row, Object.fromEntries(erased));
+  return Object.fromEntries(
+    columns.map((column) => [column, row[column] && (isJson ? changeJson : change)(row[column])]),
+  );
 }
 
-/** Reads the row again under the project's lock, so that a member's edit meanwhile is not lost. */
-async function eraseFromRow(tx, table, id, erase) {
-  const row = await tx.db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
-  const changes = row ? changesTo(table, row, erase) : {};
-  if (Object.keys(changes).length === 0) return;
+/** Reads the rows under the project's lock, so that a member's edit meanwhile is not lost. */
+async function eraseFromRows(tx, table, [column, value], erase) {
   const { search } = TEXTS[table];
-  if (search) changes.version = row.version + 1;
-  await tx.db.updateTable(table).set(changes).where('id', '=', id).execute();
-  if (search) await replaceInSearch(tx, search[0], search[1]({ ...row, ...changes }));
+  const rows = await tx.db.selectFrom(table).selectAll().where(column, '=', value).execute();
+  for (const row of rows) {
+    const changes = differences(row, mapRow(table, row, erase));
+    if (Object.keys(changes).length === 0) continue;
+    if (search) changes.version = row.version + 1;
+    await tx.db.updateTable(table).set(changes).where('id', '=', row.id).execute();
+    if (search) await replaceInSearch(tx, search[0], search[1]({ ...row, ...changes }));
+  }
 }
 
+/** Its alert, and a bug made from that, may repeat what only the event shows to be the customer. */
 async function eraseFromEvent(tx, matcher, { seq, alertId, body }) {
   const { event, erase } = matcher.eraseFrom(unpackEvent(body));
   await tx.db
@@ -50,39 +55,49 @@ async function eraseFromEvent(tx, matcher, { seq, alertId, body }) {
     .set({ body: packEvent(event) })
     .where('seq', '=', seq)
     .execute();
-  await eraseFromRow(tx, 'alerts', alertId, erase);
+  await eraseFromRows(tx, 'alerts', ['id', alertId], erase);
+  await eraseFromRows(tx, 'items', ['alertId', alertId], erase);
 }
 
-/** Counts a project's events and other records that hold the customer and, if told to, erases. */
-export async function sweepProject(ctx, projectId, { matcher, erasing, found, signal }) {
-  async function sweep(table, key, holds, erase) {
-    for await (const rows of eachPage(
-      ctx.db.selectFrom(table).selectAll().where('projectId', '=', projectId),
-      key,
-    )) {
+/**
+ * Resolves to how many `events` and other `records` of a workspace hold the customer and, if
+ * `erasing`, erases them there.
+ */
+export async function sweepWorkspace(ctx, workspaceId, { matcher, erasing, signal }) {
+  const found = { events: 0, records: 0 };
+
+  async function sweep(table, owner, holds, erase) {
+    for await (const rows of eachPage(ctx, table, owner)) {
       if (signal.aborted) return;
       const holding = rows.filter(holds);
       found[table === 'events' ? 'events' : 'records'] += holding.length;
       if (!erasing || holding.length === 0) continue;
       await transact(ctx, async (tx) => {
-        await lockProject(tx, projectId);
+        if (owner.projectId) await lockProject(tx, owner.projectId);
         for (const row of holding) await erase(tx, row);
       });
     }
   }
 
-  for (const table of matcher.isFoundInText ? Object.keys(TEXTS) : []) {
+  async function sweepTexts(table, owner) {
+    if (!matcher.isFoundInText) return;
     await sweep(
       table,
-      ['id'],
+      owner,
       (row) => TEXTS[table].columns.some((column) => matcher.isIn(row[column])),
-      (tx, { id }) => eraseFromRow(tx, table, id, matcher.eraseText),
+      (tx, { id }) => eraseFromRows(tx, table, ['id', id], matcher.eraseText),
     );
   }
-  await sweep(
-    'events',
-    ['receivedAt', 'seq'],
-    ({ body }) => matcher.isIn(unpackEvent(body)),
-    (tx, row) => eraseFromEvent(tx, matcher, row),
-  );
+
+  await sweepTexts('reports', { workspaceId });
+  for (const { id: projectId } of await listProjects(ctx, workspaceId)) {
+    for (const table of PROJECT_TABLES) await sweepTexts(table, { projectId });
+    await sweep(
+      'events',
+      { projectId },
+      ({ body }) => matcher.isIn(unpackEvent(body)),
+      (tx, row) => eraseFromEvent(tx, matcher, row),
+    );
+  }
+  return found;
 }

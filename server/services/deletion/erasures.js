@@ -3,10 +3,9 @@ import * as z from 'zod';
 import { ERASURE_LIFETIME, ERASURE_STATES } from '../../../rules/deletion.js';
 import { conflict, notFound } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
-import { listProjects } from '../projects/projects.js';
 import { transact } from '../transact.js';
 import { createCustomerMatcher } from './customerText.js';
-import { sweepProject } from './customerSweep.js';
+import { sweepWorkspace } from './customerSweep.js';
 import { schedulePurge } from './requests.js';
 
 // Stored events are compressed, so both counting and erasing read them all, as a job.
@@ -60,11 +59,8 @@ export async function confirmErasure(tx, id) {
 /** After a crash this starts over, which is harmless. */
 async function carryOut(ctx, { id, workspaceId, identifier, state }, signal) {
   const erasing = state === 'erasing';
-  const found = { events: 0, records: 0 };
   const matcher = createCustomerMatcher(identifier);
-  for (const project of await listProjects(ctx, workspaceId)) {
-    await sweepProject(ctx, project.id, { matcher, erasing, found, signal });
-  }
+  const found = await sweepWorkspace(ctx, workspaceId, { matcher, erasing, signal });
   if (signal.aborted) return;
   await transact(ctx, async (tx) => {
     await change(tx, id, {
@@ -75,7 +71,10 @@ async function carryOut(ctx, { id, workspaceId, identifier, state }, signal) {
     // An earlier search for the same customer would otherwise keep their address.
     await tx.db
       .deleteFrom('erasures')
-      .where((eb) => eb.and({ workspaceId, identifier }))
+      .where('workspaceId', '=', workspaceId)
+      .where(({ eb, fn, val }) =>
+        eb(fn('lower', ['identifier']), '=', fn('lower', [val(identifier)])),
+      )
       .execute();
     tx.publish(rooms.workspace(workspaceId), 'customer:erased', { workspaceId });
     await schedulePurge(tx);

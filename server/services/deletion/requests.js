@@ -4,7 +4,7 @@ import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { conflict } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { endSessions } from '../accounts/sessions.js';
-import { lockAsOwner } from '../workspaces/locks.js';
+import { lockAsOwner, lockWorkspace } from '../workspaces/locks.js';
 import { listMembers, removeMember } from '../workspaces/members.js';
 import { listWorkspaces } from '../workspaces/workspaces.js';
 import { deleteOwnRows } from './purge.js';
@@ -55,9 +55,16 @@ async function everJoined({ db }, userId) {
   return invites.map(({ workspaceId }) => workspaceId);
 }
 
+/** So that none can be handed to them meanwhile. In the order of ids, so two leavers cannot deadlock. */
+async function lockWorkspacesOf(tx, userId) {
+  const ids = (await listWorkspaces(tx, userId)).map(({ id }) => id);
+  for (const id of ids.sort()) await lockWorkspace(tx, id);
+  return listWorkspaces(tx, userId);
+}
+
 /** Names are joined from the user's row, so emptying it makes every screen read "Former member". */
 export async function deleteAccount(tx, userId) {
-  const workspaces = await listWorkspaces(tx, userId);
+  const workspaces = await lockWorkspacesOf(tx, userId);
   const owned = workspaces.filter(({ role }) => role === 'owner');
   if (owned.length > 0) {
     throw conflict('First transfer or delete the workspaces that you own', {

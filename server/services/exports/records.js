@@ -6,7 +6,7 @@ const TIME = /(At|Seen|Until|Since)$|^(at|hour|quarter)$/;
 const FLAGS = ['archived', 'cancelled', 'aiDrafted', 'paused', 'reminders'];
 const JSON_TEXTS = ['details', 'snapshot', 'durations'];
 const INTERNAL =
-  /Hash$|^(secret|sessionId|groupKey|severityRank|folded|series|position|revision|firedInMuteUntil|deletedAt)$/;
+  /Hash$|^(secret|sessionId|groupKey|severityRank|folded|series|position|revision|firedInMuteUntil|bugCreatedAt|openBug|asleep|deletedAt)$/;
 
 function readable(column, value) {
   if (value === null) return null;
@@ -52,27 +52,12 @@ async function asComments({ db }, rows) {
 
 const PRESENTERS = { events: asEvents, comments: asComments };
 
-/** The columns that order a table which has no `id`. */
-const KEYS = {
-  events: ['receivedAt', 'seq'],
-  alert_counts: ['hour', 'alertId'],
-  project_counts: ['quarter'],
-  project_uptime: ['quarter'],
-  health_days: ['day'],
-  item_labels: ['folded', 'itemId'],
-  push_preferences: ['userId'],
-};
-
 /** A list for `jsonStream`: a table's rows for each of `{column: [owners]}` that also equal `match`. */
 export const listOf = (ctx, table, owners, match = {}) =>
   async function* pages() {
     const [[column, ids]] = Object.entries(owners);
     for (const id of ids) {
-      const query = ctx.db
-        .selectFrom(table)
-        .selectAll()
-        .where((eb) => eb.and({ [column]: id, ...match }));
-      for await (const rows of eachPage(query, KEYS[table]))
+      for await (const rows of eachPage(ctx, table, { [column]: id, ...match }))
         yield (PRESENTERS[table] ?? asRows)(ctx, rows);
     }
   };

@@ -5,48 +5,33 @@ import {
   SESSION_UPDATE_WINDOW,
 } from '../../../rules/limits.js';
 import { DAY } from '../../../rules/time.js';
+import { deleteInBatches } from '../../db/deleteInBatches.js';
 
-// Each batch is a transaction of its own, so ingest never waits for more than one.
-const BATCH_ROWS = 500;
-
-/** For each table: the `key` that finds a row within its project, and what makes the row old. */
+/** For each table, what makes a row old. */
 function lifetimes({ clock, settings }) {
   const now = clock.now();
   const rawEvents = now - settings.keepEventDays * DAY;
   const counts = now - COUNT_RETENTION;
   return [
-    { table: 'events', key: ['seq'], age: 'receivedAt', before: rawEvents },
-    { table: 'event_ids', key: ['projectId', 'eventId'], age: 'receivedAt', before: rawEvents },
-    { table: 'alert_counts', key: ['alertId', 'hour'], age: 'hour', before: counts },
-    { table: 'project_counts', key: ['projectId', 'quarter'], age: 'quarter', before: counts },
-    { table: 'health_days', key: ['projectId', 'day'], age: 'day', before: dayOf(counts, 'UTC') },
+    { table: 'events', age: 'receivedAt', before: rawEvents },
+    { table: 'event_ids', age: 'receivedAt', before: rawEvents },
+    { table: 'alert_counts', age: 'hour', before: counts },
+    { table: 'project_counts', age: 'quarter', before: counts },
+    { table: 'health_days', age: 'day', before: dayOf(counts, 'UTC') },
     {
       table: 'crashed_sessions',
-      key: ['projectId', 'sessionHash'],
       age: 'receivedAt',
       before: now - SESSION_UPDATE_WINDOW,
     },
     {
       table: 'refusal_counts',
-      key: ['projectId', 'hour', 'reason'],
       age: 'hour',
       before: now - REFUSAL_RETENTION,
     },
   ];
 }
 
-async function deleteInBatches({ db }, signal, table, key, matches) {
-  const batch = db.selectFrom(table).select(key).where(matches).limit(BATCH_ROWS);
-  while (!signal.aborted) {
-    const { numDeletedRows } = await db
-      .deleteFrom(table)
-      .where((eb) => eb(eb.refTuple(...key), 'in', batch))
-      .executeTakeFirst();
-    if (numDeletedRows < BATCH_ROWS) return;
-  }
-}
-
-async function removeOldRows(ctx, signal, { table, key, age, before }) {
+async function removeOldRows(ctx, signal, { table, age, before }) {
   const isOld = (eb, projectId) => eb('projectId', '=', projectId).and(age, '<', before);
   const projects = await ctx.db
     .selectFrom('projects')
@@ -61,7 +46,7 @@ async function removeOldRows(ctx, signal, { table, key, age, before }) {
     )
     .execute();
   for (const { id } of projects) {
-    await deleteInBatches(ctx, signal, table, key, (eb) => isOld(eb, id));
+    await deleteInBatches(ctx, table, (eb) => isOld(eb, id), signal);
   }
 }
 
@@ -83,9 +68,8 @@ async function trimBusyAlerts(ctx, signal) {
     .execute();
   for (const { id, newestSurplus } of alerts) {
     if (newestSurplus === null) continue;
-    await deleteInBatches(ctx, signal, 'events', ['seq'], (eb) =>
-      eb('alertId', '=', id).and('seq', '<=', newestSurplus),
-    );
+    const isSurplus = (eb) => eb('alertId', '=', id).and('seq', '<=', newestSurplus);
+    await deleteInBatches(ctx, 'events', isSurplus, signal);
   }
 }
 

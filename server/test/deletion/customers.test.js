@@ -58,20 +58,70 @@ test('an address is counted, then erased from events, titles, bugs and search; c
   assert.equal(await ingest(failure), alertId);
 });
 
-test('a longer address that contains the customer’s is someone else', async (t) => {
+test('what names someone else is not counted, however the customer is written', async (t) => {
   const { ingest, count } = await startShop(t);
-  for (const who of ['joann@x.io', 'jo.ann@x.io', 'ann@x.io.uk', 'ann@x.iot', '<ann@x.io>'])
-    await ingest({ message: `Bounce from ${who}` });
+  const others = ['joann@x.io', 'jo.ann@x.io', "o'ann@x.io", 'ann@x.io.uk', 'ann@x.iot'];
+  const them = [
+    '<ann@x.io>',
+    "'ann@x.io'",
+    '用户ann@x.io不存在',
+    '\\u003cann@x.io',
+    'ann@x.io_cart',
+  ];
+  for (const who of [...others, ...them]) await ingest({ message: `Bounce from ${who}` });
+  await ingest({ message: 'Too young', payload: { user: { id: 7, age: 42 } } });
+  await ingest({ message: 'Merged', payload: { userIds: [7, 42] } });
 
-  assert.equal((await count('ann@x.io')).events, 1);
+  for (const typed of ['ann@x.io', 'Ann Lee <ann@x.io>', 'mailto:ann@x.io'])
+    assert.equal((await count(typed)).events, them.length, typed);
+  assert.equal((await count('42')).events, 1);
+});
+
+test('no piece stays in a cut title, an event id, a saved report or an earlier search', async (t) => {
+  const { server, owner, path, ingest, count, erase, titles } = await startShop(t);
+  const address = 'wilhelmina@buyer.example';
+  const failure = {
+    message: `${'x'.repeat(102)} ${address} has no card`,
+    tags: { component: address },
+    payload: { release: address, [address]: 1 },
+  };
+  const alertId = await ingest({ ...failure, eventId: `signup:${address}` });
+  await owner.post(`/alerts/${alertId}/resolve`);
+  await ingest(failure);
+  const report = await owner.post(`${path}/reports`, { periodDays: 7 });
+  assert.equal(report.snapshot.riskAreas[0].label, address);
+  assert.match((await titles())[0], / wilhelmina@buyer…$/);
+  await count(address.toUpperCase());
+
+  await erase(await count(address));
+
+  await assertGone(server, ['wilhelmina']);
+  assert.match((await titles())[0], / \[erased]…$/);
+});
+
+test('a customer named like a field of the event leaves the event readable', async (t) => {
+  const { owner, path, sendSentry, count, erase } = await startShop(t);
+  await sendSentry({ message: 'No card', user: { id: 'message', username: 'exceptions' } });
+
+  await erase(await count('message'));
+
+  const [event] = (await owner.get(`${path}/export`)).events;
+  assert.deepEqual([event.message, event.exceptions, event.user], ['No card', [], null]);
 });
 
 test('a short id matches only where it names the user, whose other details go with it', async (t) => {
-  const { server, sendSentry, count, erase, titles } = await startShop(t);
+  const { server, owner, project, path, sendSentry, count, erase, titles } = await startShop(t);
   await sendSentry({
     message: 'Cart of wilhelmina@buyer.example is empty',
-    user: { id: 42, email: 'wilhelmina@buyer.example', ip_address: '203.0.113.77' },
+    user: {
+      id: 42,
+      username: 'wilhelmina',
+      email: 'wilhelmina@buyer.example',
+      ip_address: '203.0.113.77',
+    },
   });
+  const [{ id: alertId, title }] = (await owner.get(`${path}/alerts`)).data;
+  await owner.post(`/projects/${project.id}/items`, { type: 'bug', title, alertId });
   await sendSentry({ message: 'Slow page', tags: { customer_id: '42' } });
   await sendSentry({ message: 'Order 42 failed', user: { id: 7 } });
 
