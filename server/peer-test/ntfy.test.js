@@ -61,9 +61,8 @@ async function startNtfy(t) {
 
 test('a real ntfy server receives a page, and its button acknowledges the alert', async (t) => {
   const ntfy = await startNtfy(t);
-  const { owner, ingest, server, pass, logOf } = await startPushTeam(t);
+  const { owner, ingest, server, pass } = await startPushTeam(t);
   await owner.post('/me/channels', { kind: 'ntfy', url: `${ntfy.url}/olive/`, accessToken: TOKEN });
-  await owner.post('/me/channels', { kind: 'ntfy', url: `${ntfy.url}/no-token` });
   const id = await ingest(event('Zahlung läuft nicht 💥', 'critical'));
 
   const [page] = await ntfy.read('olive');
@@ -76,8 +75,6 @@ test('a real ntfy server receives a page, and its button acknowledges the alert'
       `${server.url}/app/alerts/${id}`,
     ],
   );
-  const errors = (await logOf(id)).deliveries.map(({ error }) => error).filter(Boolean);
-  assert.deepEqual(errors, ['The address answered with status 403']);
 
   const [{ action, label, url, method }] = page.actions;
   assert.deepEqual([action, label], ['http', 'Acknowledge']);
@@ -92,4 +89,13 @@ test('a real ntfy server receives a page, and its button acknowledges the alert'
     [summary.title, summary.priority, summary.actions],
     ['[Error] 15 alerts', 4, undefined],
   );
+});
+
+test('a channel without the token that ntfy asks for says that it was refused', async (t) => {
+  const ntfy = await startNtfy(t);
+  const { owner, ingest, logOf } = await startPushTeam(t);
+  await owner.post('/me/channels', { kind: 'ntfy', url: `${ntfy.url}/olive` });
+  const { deliveries } = await logOf(await ingest(event('Disk full')));
+  assert.equal(deliveries[0].error, 'The address answered with status 403');
+  assert.deepEqual(await ntfy.read('olive'), []);
 });

@@ -37,6 +37,20 @@ test('a channel that fails for a minute, over a restart, gets one push afterward
   assert.equal(hook.taken.length, 2);
 });
 
+test('each of a member’s channels has its own outcome and its own retries', async (t) => {
+  const { ingest, hook, owner, pass, logOf } = await startPagedTeam(t);
+  const broken = await addWebhook(t, owner);
+  broken.status = 403;
+  const { state, deliveries } = await logOf(await ingest(event('Disk full')));
+  assert.deepEqual(
+    [state, ...deliveries.map((one) => one.state).sort()],
+    ['sent', 'sent', 'waiting'],
+  );
+  broken.status = 200;
+  await pass(2 * SECOND);
+  assert.deepEqual([hook.taken.length, broken.taken.length], [1, 1]);
+});
+
 test('a restart tries at once what had a long pause ahead', async (t) => {
   const { ingest, hook, pass, server } = await startPagedTeam(t);
   hook.status = 500;
