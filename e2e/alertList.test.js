@@ -57,7 +57,7 @@ test('rows say who has what, and filters, search and sort are kept between visit
   await ingest(EVENTS[3]);
   await see(rowOf(page, 'TypeError'), 'Sam Okafor');
   await see(rowOf(page, 'Mail queue'), 'Regressed');
-  await see(rowOf(page, 'PaymentError'), 'Web · since 2.4.1');
+  await see(rowOf(page, 'PaymentError'), 'since 2.4.1');
   await auditScreen(page, 'alerts');
   await page.setViewportSize({ width: 320, height: 640 });
   await auditScreen(page, 'alerts-narrow');

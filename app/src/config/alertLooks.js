@@ -37,3 +37,13 @@ export const CHART_PERIOD_LOOKS = {
   '7d': { label: '7 d', span: '7 days' },
   '30d': { label: '30 d', span: '30 days' },
 };
+
+export const SOURCE_LABELS = {
+  api: 'HTTP API',
+  sentry: 'Sentry SDK',
+  alertmanager: 'Alertmanager',
+  grafana: 'Grafana',
+  monitor: 'Monitor',
+  manual: 'By hand',
+  test: 'Test event',
+};

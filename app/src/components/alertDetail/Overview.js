@@ -1,13 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAlertEvents } from '../../hooks/alertDetails';
 import { SPACE } from '../../theme/tokens';
+import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
+import { GroupRow, RowGroup } from '../common/RowGroup';
 import { EventContext, SourceLinks } from '../events/EventContext';
+import { FoldedText } from '../events/FoldedText';
 import { StackCard } from '../events/StackCard';
 import { SectionNotLoaded } from '../work/SectionNotLoaded';
 import { CountChart } from './CountChart';
 import { NoRawEvents } from './NoRawEvents';
 import { TagShares } from './TagShares';
+
+/** The alert keeps the message of its first event, and the latest may say something else. */
+function LatestMessage({ event, alert }) {
+  if (['', alert.message].includes(event.message)) return null;
+  return (
+    <Card title="Latest message">
+      <FoldedText text={event.message} />
+    </Card>
+  );
+}
+
+function MonitorLink({ alert: { source, fingerprint } }) {
+  const navigation = useNavigation();
+  if (source !== 'monitor') return null;
+  const open = () =>
+    navigation.navigate('MonitorDetail', { id: fingerprint.replace('monitor:', '') });
+  return (
+    <RowGroup>
+      <GroupRow icon="pulse" label="Open the monitor" onPress={open} />
+    </RowGroup>
+  );
+}
 
 /** The latest event around the alert's figures. It stops following once someone is reading it. */
 export function Overview({ alert }) {
@@ -19,8 +45,10 @@ export function Overview({ alert }) {
     <Column gap={SPACE.cards} onTouchStart={hold} onPointerDown={hold}>
       {!latest.data && <SectionNotLoaded query={latest} />}
       {latest.data && !event && <NoRawEvents alert={alert} />}
+      {event && <LatestMessage event={event} alert={alert} />}
+      <MonitorLink alert={alert} />
       {event && <SourceLinks links={event.links} />}
-      {event && <StackCard event={event} known={alert.message} />}
+      {event && <StackCard event={event} known={event.message} />}
       <CountChart alert={alert} />
       <TagShares alert={alert} />
       {event && <EventContext event={event} />}

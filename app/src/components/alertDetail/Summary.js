@@ -1,5 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
+import {
+  ALERT_STATUS_LOOKS,
+  NOVELTY_LOOKS,
+  SEVERITY_LOOKS,
+  SOURCE_LABELS,
+} from '../../config/alertLooks';
 import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/workspaces';
 import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
@@ -35,16 +40,18 @@ function Figure({ label, value, note }) {
 
 function ReleaseFigure({ alert }) {
   const { regressedAt, firstRelease, lastRelease } = alert;
+  if (!lastRelease)
+    return <Figure label="Source" value={SOURCE_LABELS[alert.source] ?? alert.source} />;
   const onset = releaseOfOnset(alert);
   const others = [
     regressedAt && firstRelease && `first ${shortRelease(firstRelease)}`,
-    lastRelease && `latest ${shortRelease(lastRelease)}`,
+    lastRelease === onset ? 'still the latest' : `latest ${shortRelease(lastRelease)}`,
   ];
   return (
     <Figure
       label={regressedAt ? 'Back since' : 'Since release'}
       value={onset ? shortRelease(onset) : 'Unknown'}
-      note={others.filter(Boolean).join(', ') || 'No release was sent'}
+      note={others.filter(Boolean).join(', ')}
     />
   );
 }

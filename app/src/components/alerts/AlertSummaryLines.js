@@ -43,11 +43,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const severity = SEVERITY_LOOKS[alert.severity];
   const novelty = noveltyOf(alert, now);
   const release = releaseOfOnset(alert);
-  const origin = [
-    project?.name,
-    alert.environment !== 'production' && alert.environment,
-    release && `since ${shortRelease(release)}`,
-  ];
+  const origin = [project?.name, alert.environment !== 'production' && alert.environment];
   return (
     <Column gap={5}>
       <Row gap={6}>
@@ -71,7 +67,12 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
         {alert.title}
       </Text>
       <Row>
-        <Quiet style={styles.fill}>{origin.filter(Boolean).join(' · ')}</Quiet>
+        <Row gap={4} style={styles.fill}>
+          <Quiet style={styles.shrink}>{origin.filter(Boolean).join(' · ')}</Quiet>
+          {Boolean(release) && (
+            <Quiet style={styles.release}>{`· since ${shortRelease(release)}`}</Quiet>
+          )}
+        </Row>
         <Quiet color="text" style={styles.whole}>
           {`${formatCount(alert.eventCount)} ${alert.eventCount === 1 ? 'event' : 'events'}`}
         </Quiet>
@@ -84,5 +85,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   tick: { height: 20 },
+  shrink: { flexShrink: 1 },
+  release: { flexShrink: 0, maxWidth: '70%' },
   whole: { flexShrink: 0 },
 });

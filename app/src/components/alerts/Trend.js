@@ -4,6 +4,8 @@ import { useTheme } from '../../theme/useTheme';
 const HEIGHT = 18;
 const STEP = 2.5;
 const LOWEST_BAR = 3;
+// So that one event an hour does not look like a storm.
+const LEAST_SCALE = 5;
 
 /** A bar for each hour. Two paths and no chart library, since every row of a list draws one. */
 export function Trend({ counts, tone }) {
@@ -12,7 +14,7 @@ export function Trend({ counts, tone }) {
   const highest = Math.max(...counts);
   const bars = counts.map((count, hour) =>
     count > 0
-      ? `M${(hour + 0.5) * STEP} ${HEIGHT}v-${Math.max(LOWEST_BAR, (count / highest) * HEIGHT)}`
+      ? `M${(hour + 0.5) * STEP} ${HEIGHT}v-${Math.max(LOWEST_BAR, (count / Math.max(highest, LEAST_SCALE)) * HEIGHT)}`
       : '',
   );
   return (
