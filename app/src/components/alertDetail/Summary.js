@@ -79,10 +79,7 @@ export function Summary({ alert }) {
         >
           {alert.title}
         </Text>
-        {![alert.title, ''].includes(alert.message) && (
-          <FoldedText variant="small" color="secondary" text={alert.message} />
-        )}
-        <Row wrap gap={12}>
+        <Row gap={12}>
           <Meta icon="cube-outline">{project?.name}</Meta>
           <Meta icon="server-outline">{alert.environment}</Meta>
         </Row>
@@ -96,6 +93,9 @@ export function Summary({ alert }) {
         <Figure label="First seen" {...moment(alert.firstSeen)} />
         <Figure label="Last seen" {...moment(alert.lastSeen)} />
       </Row>
+      {![alert.title, ''].includes(alert.message) && (
+        <FoldedText variant="small" color="secondary" text={alert.message} />
+      )}
     </Card>
   );
 }

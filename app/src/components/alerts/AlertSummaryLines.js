@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { useNow } from '../../hooks/useNow';
 import { useMemberName, useProject } from '../../hooks/workspaces';
@@ -9,6 +9,9 @@ import { Column, Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Trend } from './Trend';
+
+// Below this, three tags leave no room for a name, so "New" and "Regressed" keep only their icons.
+const ROOMY_WIDTH = 375;
 
 /** Who has the alert, or else its status unless it is simply open. */
 function StandingTag({ alert: { status, acknowledgedBy, assigneeId } }) {
@@ -41,7 +44,9 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const project = useProject(alert.projectId);
   const now = useNow();
   const severity = SEVERITY_LOOKS[alert.severity];
-  const novelty = noveltyOf(alert, now);
+  const novelty = NOVELTY_LOOKS[noveltyOf(alert, now)];
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const isCrowded = isNarrow && (alert.status !== 'open' || Boolean(alert.assigneeId));
   const release = releaseOfOnset(alert);
   const origin = [project?.name, alert.environment !== 'production' && alert.environment];
   return (
@@ -51,7 +56,9 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
           {/* In this line, so that no title wraps anew and no row moves when selection begins. */}
           {isSelected !== undefined && <Tick isOn={isSelected} />}
           <Tag {...severity} />
-          {novelty && <Tag {...NOVELTY_LOOKS[novelty]} />}
+          {novelty && (
+            <Tag {...novelty} {...(isCrowded && { label: null, spoken: novelty.label })} />
+          )}
         </Row>
         <Row style={styles.fill}>
           <StandingTag alert={alert} />
@@ -83,7 +90,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, minWidth: 0 },
+  fill: { flex: 1, minWidth: 0, overflow: 'hidden' },
   tick: { height: 20 },
   shrink: { flexShrink: 1 },
   release: { flexShrink: 0, maxWidth: '70%' },

@@ -16,9 +16,11 @@ export function Tag({ label, icon, tone = 'grey', spoken }) {
       style={[styles.tag, { backgroundColor: tones[tone].fill }]}
     >
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
+      {Boolean(label) && (
+        <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -28,6 +30,12 @@ export const NotSentTag = ({ record }) =>
   record.notSent ? <Tag label="Not sent yet" icon="cloud-upload-outline" /> : null;
 
 const styles = StyleSheet.create({
-  tag: { borderRadius: RADIUS.tag, paddingHorizontal: 7, paddingVertical: 3, flexShrink: 1 },
+  tag: {
+    borderRadius: RADIUS.tag,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    minHeight: 20,
+    flexShrink: 1,
+  },
   label: { flexShrink: 1 },
 });
