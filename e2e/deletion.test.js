@@ -89,6 +89,7 @@ test('an owner erases a customer, then deletes a project and the workspace by na
 
   await page.goto(`${server.url}/app/projects/${spare.id}/delete`);
   await fill(page, 'Name of the project', 'Spare');
+  await auditScreen(page, 'delete-project');
   await tap(page, 'Delete project');
   await see(page, 'Spare was deleted');
 

@@ -5,6 +5,7 @@ const PAGE_ROWS = 200;
 /** Tables that are not read in the order of `id`. An index has each of these after `projectId`. */
 const KEYS = {
   alerts: ['groupKey', 'id'],
+  alert_history: ['alertId', 'id'],
   events: ['receivedAt', 'seq'],
   alert_counts: ['hour', 'alertId'],
   project_counts: ['quarter'],

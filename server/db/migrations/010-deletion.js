@@ -16,9 +16,10 @@ async function up(db) {
   }).execute();
   await defineIndex(db, 'search_entries', ['projectId']).execute();
   // Exports and erasures page through these. Without an index, every page would sort the project.
-  for (const table of ['items', 'comments', 'item_history', 'alert_history']) {
+  for (const table of ['items', 'comments', 'item_history']) {
     await defineIndex(db, table, ['projectId', 'id']).execute();
   }
+  await defineIndex(db, 'alert_history', ['projectId', 'alertId', 'id']).execute();
 }
 
 export default { name: '010-deletion', up };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createLog } from '../../core/log.js';
 import { createAccount } from '../../services/accounts/profiles.js';
 import { LOOPBACK_ALLOWED } from '../push/support.js';
 import { startServer, startTeam } from '../support/server.js';
@@ -20,7 +21,9 @@ const PERSON = {
 };
 
 test('a deleted account leaves no name, address, Google id or user id, and the work still reads', async (t) => {
-  const server = await startServer(t, { env: LOOPBACK_ALLOWED });
+  const logged = [];
+  const log = createLog('trace', { write: (line) => logged.push(line) });
+  const server = await startServer(t, { env: LOOPBACK_ALLOWED, log });
   const user = await server.signIn({ id: await createAccount(server.ctx, PERSON) });
   const team = await server.createTeam({ owner: user });
   const teammate = await team.addMember();
@@ -55,6 +58,8 @@ test('a deleted account leaves no name, address, Google id or user id, and the w
   assert.equal((await user.send('GET', '/me')).body.error.code, 'session_ended');
   await server.runJob('purge');
   await assertGone(server, markers);
+  assert.ok(logged.length > 0);
+  for (const marker of markers) assert.ok(!logged.join('').includes(marker), marker);
 
   const comments = (await teammate.get(`/items/${item.id}/comments`)).data;
   assert.deepEqual(comments.map(({ authorName, body }) => [authorName, body]).sort(), [
@@ -93,4 +98,22 @@ test('an owner is refused with the workspaces that they own', async (t) => {
   assert.deepEqual(body.workspaces, [{ id: workspace.id, name: 'Acme', memberCount: 1 }]);
   await owner.delete(path);
   await owner.post('/me/deletion');
+});
+
+test('a workspace that is handed to someone who is leaving never loses its owner', async (t) => {
+  const { owner, path, addMember } = await startTeam(t);
+  const heir = await addMember();
+
+  const [transfer, deletion] = await Promise.all([
+    owner.send('POST', `${path}/transfer`, { userId: heir.id }),
+    heir.send('POST', '/me/deletion'),
+  ]);
+
+  const wasHandedOver = transfer.status < 300;
+  assert.equal(deletion.body.workspaces?.length, wasHandedOver ? 1 : undefined);
+  const owners = (await owner.get(`${path}/members`)).data.filter(({ role }) => role === 'owner');
+  assert.deepEqual(
+    owners.map(({ userId }) => userId),
+    [wasHandedOver ? heir.id : owner.id],
+  );
 });

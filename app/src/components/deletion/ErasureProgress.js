@@ -9,6 +9,8 @@ import { Notice } from '../common/Notice';
 import { NotLoaded } from '../common/States';
 import { Text } from '../common/Text';
 
+const otherRecords = ({ records }) => plural(records, 'other record');
+
 export function ErasureProgress({ id, identifier }) {
   const query = useErasure(id);
   const erase = useConfirmErasure(id);
@@ -32,7 +34,8 @@ export function ErasureProgress({ id, identifier }) {
   if (erasure.state === 'erased') {
     return (
       <Notice tone="green" icon="checkmark-circle">
-        {identifier} was erased from {plural(erasure.events, 'event')}. Counts are unchanged.
+        {identifier} was erased from {plural(erasure.events, 'event')}
+        {erasure.records > 0 && ` and ${otherRecords(erasure)}`}. Counts are unchanged.
       </Notice>
     );
   }
@@ -50,7 +53,7 @@ export function ErasureProgress({ id, identifier }) {
       <Text variant="kpi">{plural(erasure.events, 'event')}</Text>
       {erasure.records > 0 && (
         <Text color="secondary">
-          Also in {plural(erasure.records, 'alert, item or comment', 'alerts, items and comments')}.
+          Also in {otherRecords(erasure)}, such as alerts, items and comments.
         </Text>
       )}
       <Button label="Erase this customer" kind="danger" busy={erase.busy} onPress={askThenErase} />

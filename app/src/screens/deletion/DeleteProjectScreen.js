@@ -1,25 +1,31 @@
 import { StackScreen } from '../../components/common/Screen';
+import { NotLoaded } from '../../components/common/States';
+import { Text } from '../../components/common/Text';
 import { Consequences } from '../../components/deletion/Consequences';
 import { DeleteByName } from '../../components/deletion/DeleteByName';
 import { OwnersOnly } from '../../components/deletion/OwnersOnly';
-import { useCan, useProject } from '../../hooks/workspaces';
+import { useCan, useProjects } from '../../hooks/workspaces';
 
 const GOES = [
   'Its alerts, events, items, comments, releases and metrics',
   'Its ingest key and monitors, at once',
 ];
-const STAYS = [
-  'Other projects, and reports that were saved for all projects',
-  'To keep its data readable, archive it instead',
-];
+const STAYS = ['Other projects, and reports that were saved for all projects'];
 
 export function DeleteProjectScreen({ navigation, route }) {
-  const project = useProject(route.params.projectId);
+  const projects = useProjects();
+  const project = projects.data?.find(({ id }) => id === route.params.projectId);
   const mayDelete = useCan('manageProjects');
+  const refusal = projects.data ? (
+    <OwnersOnly />
+  ) : (
+    <NotLoaded query={projects} what="This project" />
+  );
   return (
     <StackScreen title="Delete project">
       {project && mayDelete ? (
         <>
+          <Text color="secondary">To keep {project.name} readable, archive it instead.</Text>
           <Consequences goes={GOES} stays={STAYS} />
           <DeleteByName
             kind="project"
@@ -28,7 +34,7 @@ export function DeleteProjectScreen({ navigation, route }) {
           />
         </>
       ) : (
-        <OwnersOnly />
+        refusal
       )}
     </StackScreen>
   );
