@@ -9,8 +9,9 @@ export const lockWorkspace = ({ db }, id) =>
     .returningAll()
     .executeTakeFirstOrThrow(() => notFound('That workspace'));
 
-/** The same, for an owner's action: ownership may have moved since the route checked the role. */
+/** The same, for an owner's action: since the route's check, the workspace may have moved or gone. */
 export async function lockAsOwner(tx, { workspaceId, userId }) {
-  const { ownerId } = await lockWorkspace(tx, workspaceId);
+  const { ownerId, deletedAt } = await lockWorkspace(tx, workspaceId);
+  if (deletedAt) throw notFound('That workspace');
   if (ownerId !== userId) throw forbidden('You are no longer the owner of this workspace');
 }

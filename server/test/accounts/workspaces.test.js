@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addProject } from '../../services/projects/manage.js';
+import { transact } from '../../services/transact.js';
 import { startTeam } from '../support/server.js';
 import { refused } from './refusals.js';
 
@@ -82,4 +84,13 @@ test('an archived project refuses events and writes, stays readable and can be r
 
   await owner.post(`/projects/${project.id}/restore`);
   assert.equal(await ingest(EVENT), alertId);
+});
+
+test('a write that passed its access check just before a deletion makes no project', async (t) => {
+  const { server, owner, workspace } = await startTeam(t);
+  // The mark that deletion leaves until its purge has run.
+  await server.ctx.db.updateTable('workspaces').set({ deletedAt: server.clock.now() }).execute();
+  const caller = { workspaceId: workspace.id, userId: owner.id };
+  const late = transact(server.ctx, (tx) => addProject(tx, caller, { name: 'Late' }));
+  await assert.rejects(late, { status: 404 });
 });
