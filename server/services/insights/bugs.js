@@ -11,13 +11,12 @@ const keptBugs = (db, projectIds) =>
 /** By day: bugs `opened` and `closed`, and in `resolveTime` how long the closed ones took in all. */
 export async function bugsByDay({ db }, projectIds, days) {
   const bugs = keptBugs(db, projectIds);
-  const [opened, closed, resolveTime, ...firsts] = await Promise.all([
+  const [opened, closed, resolveTime, first] = await Promise.all([
     totalsByDay(db, days, bugs, 'createdAt', sql`count(*)`),
     totalsByDay(db, days, bugs, 'resolvedAt', sql`count(*)`),
     totalsByDay(db, days, bugs, 'resolvedAt', sql`sum("resolvedAt" - "createdAt")`),
-    ...projectIds.map((id) => earliest(keptBugs(db, [id]), 'createdAt')),
+    earliest((ids) => keptBugs(db, ids), projectIds, 'createdAt'),
   ]);
-  const first = Math.min(...firsts);
   return {
     opened: withGapsBefore(first, days, opened),
     closed: withGapsBefore(first, days, closed),

@@ -27,22 +27,28 @@ export async function totalsByDay(db, days, rows, column, aggregate) {
   return totals.map(({ total }) => total);
 }
 
-/** The time of a project's first row, or Infinity. By project, it is one step down an index. */
-export async function earliest(rows, column) {
-  const { first } = await rows.select((eb) => eb.fn.min(column).as('first')).executeTakeFirst();
-  return first ?? Infinity;
+/** The earliest `column` of `rowsOf(projectIds)`, or Infinity. By project, it is one index step. */
+export async function earliest(rowsOf, projectIds, column) {
+  const firsts = await Promise.all(
+    projectIds.map((id) =>
+      rowsOf([id])
+        .select(({ fn }) => fn.min(column).as('time'))
+        .executeTakeFirst(),
+    ),
+  );
+  return Math.min(...firsts.map(({ time }) => time ?? Infinity));
 }
 
 /** Days that ended before anything was recorded are gaps. Later days with nothing are zeros. */
 export const withGapsBefore = (first, days, totals) =>
   totals.map((total, position) => (days[position].end > first ? total : null));
 
-/** A project's events by day, from its running totals. */
-export async function eventsByDay({ db }, projectId, days) {
-  const counts = db.selectFrom('project_counts').where('projectId', '=', projectId);
+/** Events by day, from the totals that ingest keeps. */
+export async function eventsByDay({ db }, projectIds, days) {
+  const countsOf = (ids) => db.selectFrom('project_counts').where('projectId', 'in', ids);
   const [first, totals] = await Promise.all([
-    earliest(counts, 'quarter'),
-    totalsByDay(db, days, counts, 'quarter', sql`sum(count)`),
+    earliest(countsOf, projectIds, 'quarter'),
+    totalsByDay(db, days, countsOf(projectIds), 'quarter', sql`sum(count)`),
   ]);
   return withGapsBefore(first, days, totals);
 }

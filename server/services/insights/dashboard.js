@@ -85,7 +85,7 @@ async function projectsWithEvents(ctx, projectIds, days) {
   return Promise.all(
     projects.map(async (project) => ({
       ...project,
-      events: await eventsByDay(ctx, project.projectId, days),
+      events: await eventsByDay(ctx, [project.projectId], days),
     })),
   );
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { addSeries, meanTimeToResolve, totalOf, trendOf } from '../../../rules/insights.js';
+import { meanTimeToResolve, totalOf, trendOf } from '../../../rules/insights.js';
 import { workspaceDays } from '../metrics/calendar.js';
 import { bugsByDay } from './bugs.js';
 import { eventsByDay } from './daily.js';
@@ -39,19 +39,19 @@ export const insightsView = z.object({
 
 const counted = (points) => ({ points, overall: totalOf(points) });
 
-/** Every figure of one period, each as `{points, overall}`. */
-async function measurePeriod(ctx, projectIds, days) {
+/** Every figure of one period, each as `{points, overall}`. Events and bugs are counted by `spans`. */
+async function measurePeriod(ctx, projectIds, days, spans = days) {
   const [events, { opened, closed, resolveTime }, crashFreeRate, p95Ms, uptime] = await Promise.all(
     [
-      Promise.all(projectIds.map((id) => eventsByDay(ctx, id, days))),
-      bugsByDay(ctx, projectIds, days),
+      eventsByDay(ctx, projectIds, spans),
+      bugsByDay(ctx, projectIds, spans),
       metricByDay(ctx, 'crash_free_rate', projectIds, days),
       metricByDay(ctx, 'p95_ms', projectIds, days),
       metricByDay(ctx, 'uptime_pct', projectIds, days),
     ],
   );
   return {
-    errors: counted(addSeries(events, days.length)),
+    errors: counted(events),
     crashFreeRate,
     p95Ms,
     uptime,
@@ -68,9 +68,13 @@ export async function readInsights(ctx, workspaceId, { periodDays, projectId }) 
   const projectIds = await countedProjectIds(ctx, workspaceId, projectId);
   const bothPeriods = await workspaceDays(ctx, workspaceId, 2 * periodDays);
   const days = bothPeriods.slice(periodDays);
+  const daysBefore = bothPeriods.slice(0, periodDays);
   const [current, before, areas] = await Promise.all([
     measurePeriod(ctx, projectIds, days),
-    measurePeriod(ctx, projectIds, bothPeriods.slice(0, periodDays)),
+    // The period before is not drawn, so it is counted in one piece.
+    measurePeriod(ctx, projectIds, daysBefore, [
+      { start: daysBefore[0].start, end: days[0].start },
+    ]),
     riskAreas(ctx, projectIds, days[0].start),
   ]);
   const figures = Object.entries(current).map(([name, { points, overall }]) => {
