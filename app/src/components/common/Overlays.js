@@ -2,6 +2,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { UNDO_WINDOW } from '../../../../rules/limits';
 import { useQuestion } from '../../services/confirm';
+import { useIsTopLayer } from '../../services/layers';
 import { hideToast, useToast } from '../../services/toast';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -14,9 +15,11 @@ import { Text } from './Text';
 const TOAST_MS = UNDO_WINDOW - 400;
 
 /** Shows what `showToast` was given, clear of the tab bar and of pinned buttons. */
-export function ToastHost() {
+export function ToastHost({ layer }) {
+  const isOnTop = useIsTopLayer(layer);
   const toast = useToast((state) => state.toast);
   return (
+    isOnTop &&
     toast && (
       <Snackbar
         key={toast.id}
@@ -35,10 +38,11 @@ export function ToastHost() {
 }
 
 /** Asks what `confirm` was given. */
-export function QuestionHost() {
+export function QuestionHost({ layer }) {
+  const isOnTop = useIsTopLayer(layer);
   const { colors } = useTheme();
   const question = useQuestion((state) => state.question);
-  if (!question) return null;
+  if (!isOnTop || !question) return null;
   const { title, message, action, danger, answer } = question;
   return (
     <Modal transparent statusBarTranslucent onRequestClose={() => answer(false)} aria-label={title}>
