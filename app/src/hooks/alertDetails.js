@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { MINUTE } from '../../../rules/time';
 import { refreshWatchers } from '../services/liveCache';
 import { useSession } from '../services/session';
 import { enqueueWrite } from '../services/writeQueue';
@@ -28,7 +27,7 @@ const useAboutEvents = (id, part, options) =>
   useRead(`/alerts/${id}/${part}`, { watches: [eventsOf(id)], ...options });
 
 // Raw events can be large and hold customers' data, so they are never stored on the device.
-const RAW = { memoryOnly: true, gcTime: 5 * MINUTE };
+const RAW = { memoryOnly: true };
 const rowsOf = (reply) => reply.data;
 
 export const useAlertEvents = (id, limit) =>
