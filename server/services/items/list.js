@@ -88,7 +88,10 @@ async function findPage(ctx, query) {
   if (search) {
     const page = await searchNextItems(ctx, search, filters, query);
     if (page) return page;
-    if (await firstWithFewItems(ctx, [search])) return startFrom(ctx, search, all, query);
+    // Read once, since each look in the search index costs as much as the rest of the list.
+    const ids = (await search.ids.limit(FEW + 1).execute()).map(({ recordId }) => recordId);
+    if (ids.length === 0) return { data: [], nextCursor: null };
+    if (ids.length <= FEW) return startFrom(ctx, { ids }, filters, query);
   }
   // Every filter has many items, so walking the sort order's index soon fills a page.
   const page = await readSorted(ctx, passing(inWorkspace(ctx, query), all), query);
