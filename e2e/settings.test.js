@@ -32,6 +32,8 @@ test('a solo owner invites a teammate, changes their role and removes them', asy
     .waitFor();
   await see(page, 'WATCHPOST_PUBLIC_URL');
   await auditScreen(page, 'invite-link');
+  await tap(page, 'Copy link');
+  await see(page.getByRole('dialog'), 'Invite link copied');
   await tap(page, 'Close');
 
   const sam = await openPhone(t, server, { as: await server.signIn('Sam Okafor'), url });
@@ -107,6 +109,9 @@ test('an owner names things, and creates, rotates, archives and restores a proje
   await fill(page, 'Workspace name', 'A');
   await tap(page, 'Save');
   await see(page, 'Workspace name must be 2–60 characters');
+  await tap(page, 'Close');
+  await see(page, 'Discard your change?');
+  await tap(page, 'Cancel');
   await fill(page, 'Workspace name', 'Acme International Payments and Logistics Platform');
   await tap(page, 'Save');
   await tapRow(page, 'Time zone');

@@ -9,10 +9,12 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayer } from '../../services/layers';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { QuestionHost, ToastHost } from './Overlays';
 import { GroupRow, RowGroup } from './RowGroup';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,6 +23,7 @@ import { Text } from './Text';
 export function Sheet({ title, action, footer, onClose, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const layer = useLayer();
   return (
     <Modal
       transparent
@@ -55,6 +58,8 @@ export function Sheet({ title, action, footer, onClose, children }) {
           {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <ToastHost layer={layer} />
+      <QuestionHost layer={layer} />
     </Modal>
   );
 }

@@ -1,4 +1,3 @@
-import { useQuestion } from '../../services/confirm';
 import { isRefused } from '../../services/queue/plans';
 import { markWritesSeen, useWriteQueue } from '../../services/writeQueue';
 import { Button } from '../common/Button';
@@ -11,9 +10,7 @@ const isNewConflict = (write) => write.problem && !isRefused(write) && !write.is
 /** Opens by itself over any screen. Closing it leaves the conflicts in the "Not sent" list. */
 export function ConflictSheet({ navigate }) {
   const conflicts = useWriteQueue((queue) => queue.writes).filter(isNewConflict);
-  // iOS shows one modal at a time, and discarding typed text asks in another.
-  const isAsking = useQuestion(({ question }) => Boolean(question));
-  if (conflicts.length === 0 || isAsking) return null;
+  if (conflicts.length === 0) return null;
   const close = () => markWritesSeen(conflicts.map(({ id }) => id));
   const leaveFor = (...route) => close().then(() => navigate(...route));
   return (
