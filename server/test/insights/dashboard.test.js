@@ -152,3 +152,22 @@ test('health lines come worst first, with today against the usual day', async (t
     ['Idle', null, 0, null, null],
   ]);
 });
+
+test('a project with a monitor that is down comes first', async (t) => {
+  const team = await startTeam(t);
+  const { owner, path } = team;
+  await team.ingest({ message: 'Down', severity: 'critical' });
+  const { project } = await addProject(team, 'Jobs');
+  const backup = { kind: 'heartbeat', name: 'Nightly backup', intervalMinutes: 60 };
+  const { pingUrl } = await owner.post(`/projects/${project.id}/monitors`, backup);
+  await team.server.client().post(`${new URL(pingUrl).pathname}/fail`);
+
+  const { projects } = await owner.get(`${path}/dashboard`);
+  assert.deepEqual(
+    projects.map(({ name, monitorsDown }) => [name, monitorsDown]),
+    [
+      ['Jobs', 1],
+      ['Web', 0],
+    ],
+  );
+});
