@@ -11,7 +11,7 @@ import { ChipField } from '../common/ChoiceFields';
 import { DateField } from '../common/DateField';
 import { FormField } from '../common/Fields';
 import { StackScreen } from '../common/Screen';
-import { ProjectField } from '../work/ProjectField';
+import { ProjectField } from '../common/ProjectField';
 
 const withNewVersion = (others) =>
   newRelease

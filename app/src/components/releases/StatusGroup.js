@@ -5,7 +5,7 @@ import { Button } from '../common/Button';
 import { SectionLabel } from '../common/Card';
 import { Column } from '../common/Layout';
 import { ItemRow } from '../work/ItemRow';
-import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 const PAGE = 10;
 

@@ -1,7 +1,1 @@
-import { Notice } from '../common/Notice';
-
-export const ArchivedNotice = () => (
-  <Notice tone="grey" icon="archive">
-    This project is archived, so nothing in it can be changed.
-  </Notice>
-);
+export { ArchivedNotice } from '../common/ArchivedNotice';

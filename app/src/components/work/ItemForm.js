@@ -14,7 +14,7 @@ import { SegmentedField } from '../common/ChoiceFields';
 import { FormField } from '../common/Fields';
 import { StackScreen } from '../common/Screen';
 import { ItemFields } from './ItemFields';
-import { ProjectField } from './ProjectField';
+import { ProjectField } from '../common/ProjectField';
 
 const existingItem = wholeItem.extend({ projectId: id() });
 const unsavedItem = existingItem.refine((item) => !isPastDue(item, localDay()), {

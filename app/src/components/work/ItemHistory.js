@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Timeline } from '../common/Timeline';
 import { describeChange } from './describeChange';
-import { SectionNotLoaded } from './SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 const SHOWN_AT_FIRST = 4;
 

@@ -1,9 +1,1 @@
-import { useActiveProjects } from '../../hooks/workspaces';
-import { SelectField } from '../common/ChoiceFields';
-
-/** Asks only when there is a choice. */
-export function ProjectField(field) {
-  const projects = useActiveProjects().data ?? [];
-  const options = projects.map(({ id, name }) => ({ value: id, label: name }));
-  return projects.length > 1 ? <SelectField label="Project" options={options} {...field} /> : null;
-}
+export { ProjectField } from '../common/ProjectField';

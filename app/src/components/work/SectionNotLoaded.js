@@ -1,16 +1,1 @@
-import { Notice } from '../common/Notice';
-import { Skeleton } from '../common/States';
-
-/** Stands in for one part of a screen whose other parts may well have loaded. */
-export function SectionNotLoaded({ query: { error, refetch } }) {
-  if (!error) return <Skeleton rows={1} height={56} />;
-  return (
-    <Notice
-      tone="grey"
-      icon="cloud-offline-outline"
-      action={{ label: 'Try again', onPress: refetch }}
-    >
-      This part is not loaded. {error.message}
-    </Notice>
-  );
-}
+export { SectionNotLoaded } from '../common/SectionNotLoaded';

@@ -8,7 +8,7 @@ import { Card } from '../common/Card';
 import { OptionSheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { CommentRow } from './CommentRow';
-import { SectionNotLoaded } from './SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 const OPTIONS = [
   { value: 'edit', label: 'Edit comment', icon: 'create-outline' },

@@ -10,7 +10,7 @@ import { EmptyState, NotLoaded } from '../../components/common/States';
 import { OpenBugs } from '../../components/releases/OpenBugs';
 import { ReleaseSummary } from '../../components/releases/ReleaseSummary';
 import { StatusGroup } from '../../components/releases/StatusGroup';
-import { ArchivedNotice } from '../../components/work/ArchivedNotice';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { useItems } from '../../hooks/items';
 import { editRelease, useRelease } from '../../hooks/releases';
 import { useFollowWorkspace, useProject } from '../../hooks/workspaces';

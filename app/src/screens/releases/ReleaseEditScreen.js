@@ -1,7 +1,7 @@
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { ReleaseForm } from '../../components/releases/ReleaseForm';
-import { WithProject } from '../../components/work/WithProject';
+import { WithProject } from '../../components/common/WithProject';
 import { createRelease, editRelease, useRelease } from '../../hooks/releases';
 
 const BLANK_RELEASE = { version: '', targetDate: null, state: 'planned' };

@@ -5,7 +5,7 @@ import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { Tag } from '../../components/common/Tag';
 import { Text } from '../../components/common/Text';
-import { ArchivedNotice } from '../../components/work/ArchivedNotice';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { CommentComposer } from '../../components/work/CommentComposer';
 import { ItemFacts } from '../../components/work/ItemFacts';
 import { ItemHistory } from '../../components/work/ItemHistory';

@@ -6,7 +6,7 @@ import { Notice } from '../../components/common/Notice';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { ItemForm } from '../../components/work/ItemForm';
-import { WithProject } from '../../components/work/WithProject';
+import { WithProject } from '../../components/common/WithProject';
 import { useAlert } from '../../hooks/alerts';
 import { addComment } from '../../hooks/comments';
 import {

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useActiveProjects, useCan } from '../../hooks/workspaces';
+import { StackScreen } from './Screen';
+import { EmptyState, Loaded } from './States';
+
+/** For a screen that creates something: calls `children` with `wantedId`, or else any project's. */
+export function WithProject({ title, wantedId, children }) {
+  const navigation = useNavigation();
+  const projects = useActiveProjects();
+  const create = { label: 'Create a project', onPress: () => navigation.navigate('NewProject') };
+  const canCreate = useCan('manageProjects');
+  const project = projects.data?.find(({ id }) => id === wantedId) ?? projects.data?.[0];
+  if (project) return children(project.id);
+  return (
+    <StackScreen title={title}>
+      <Loaded query={projects}>
+        {() => (
+          <EmptyState
+            icon="cube-outline"
+            title="No projects yet"
+            message="Alerts, work and releases belong to a project, which the owner creates."
+            action={canCreate ? create : undefined}
+          />
+        )}
+      </Loaded>
+    </StackScreen>
+  );
+}
