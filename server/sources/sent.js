@@ -12,7 +12,7 @@ const READERS = {
   sentry: (payload, { header }) => readSentryEvent(readItem({ type: 'event', payload }), header),
 };
 
-/** From the bytes of one event, as `source` sends it, to what ingest stores. */
+/** From `{source, bytes, receivedAt}`, and what that source's reader needs, to what ingest stores. */
 export function prepareSent(sent) {
   const { buffer, byteOffset, length } = sent.bytes;
   return prepareEvent(READERS[sent.source](Buffer.from(buffer, byteOffset, length), sent), sent);

@@ -35,7 +35,12 @@ export default [
       ctx.ingest.admit(sender);
       const bytes = await readBody(request, INGEST.eventBytes);
       const idempotencyKey = request.headers['idempotency-key'];
-      const event = await ctx.ingest.prepare({ source: 'api', bytes, idempotencyKey });
+      const event = await ctx.ingest.prepare({
+        source: 'api',
+        bytes,
+        idempotencyKey,
+        receivedAt: ctx.clock.now(),
+      });
       return { alertId: await ctx.ingest.submit(sender, event) };
     },
   }),

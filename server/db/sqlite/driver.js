@@ -45,7 +45,8 @@ export function createDriver({ writer, reader }) {
     acquireConnection: async () => acquire(),
     async beginTransaction(connection) {
       connection.endTurn = await takeTurn();
-      await writer.run({ sql: 'begin immediate' });
+      // Not awaited, to save a round trip. If it fails, so does each statement that follows.
+      writer.run({ sql: 'begin immediate' }).catch(() => {});
     },
     commitTransaction: () => writer.run({ sql: 'commit' }, true),
     rollbackTransaction: () => writer.run({ sql: 'rollback' }, true),

@@ -14,10 +14,10 @@ const statements = new LRUCache({
 });
 
 function run({ sql, parameters, inTransaction }) {
-  // After a full disk SQLite rolls back by itself, and what was already sent must not commit alone.
+  // It never began, or a full disk rolled it back. What was already sent must not commit alone.
   if (inTransaction && !connection.inTransaction) {
     if (sql === 'rollback') return { rows: [] };
-    throw Object.assign(new Error('The transaction was rolled back'), { code: 'SQLITE_FULL' });
+    throw Object.assign(new Error('The database is full or locked'), { code: 'SQLITE_BUSY' });
   }
   // Some pragmas do one step of their work for each row that is read, and claim to have none.
   if (sql.startsWith('pragma ')) return { rows: connection.pragma(sql.slice('pragma '.length)) };

@@ -6,7 +6,12 @@ import { acceptCheckIn } from '../monitors/checkIns.js';
 
 async function acceptEvent(ctx, sender, item, header) {
   ctx.ingest.admit(sender);
-  const event = await ctx.ingest.prepare({ source: 'sentry', bytes: item.payload, header });
+  const event = await ctx.ingest.prepare({
+    source: 'sentry',
+    bytes: item.payload,
+    header,
+    receivedAt: ctx.clock.now(),
+  });
   await ctx.ingest.submit(sender, event);
   return event.eventId;
 }

@@ -3,7 +3,7 @@ import { startThread } from '../../core/threads.js';
 import { prepareSent } from '../../sources/sent.js';
 
 // Past this the thread is the slower of the two, and the main one takes a share.
-const MAX_BACKLOG = 24;
+const MAX_BACKLOG = 32;
 
 /**
  * Parsing, scrubbing and compressing are most of an event's cost. In a storm a second thread does
@@ -30,7 +30,8 @@ export function createPreparer({ log }) {
       if (isBusy) starting ??= start();
       if (!thread || thread.backlog() >= MAX_BACKLOG) return prepareSent(sent);
       // A copy, since the bytes may be a slice of a large buffer, all of which would be sent.
-      return thread.call({ ...sent, bytes: new Uint8Array(sent.bytes) }).catch(rethrow);
+      sent.bytes = new Uint8Array(sent.bytes);
+      return thread.call(sent).catch(rethrow);
     },
     async stop() {
       await starting;

@@ -9,7 +9,9 @@ import { refusalOf } from './keys.js';
 import { createPreparer } from './preparer.js';
 import { createRateLimit } from './rateLimit.js';
 import { createRefusalCounter } from './refusals.js';
-import { storeEvents } from './storeEvents.js';
+import { readStored, storeEvents } from './storeEvents.js';
+
+const eventsOf = (entries) => entries.map(({ event }) => event).filter(Boolean);
 
 async function noteLastEvent(tx, project, lastEventAt) {
   await tx.db.updateTable('projects').set({ lastEventAt }).where('id', '=', project.id).execute();
@@ -20,17 +22,22 @@ async function noteLastEvent(tx, project, lastEventAt) {
 
 /** Resolves to each entry's outcome: the refusal of its key, or its event's alert id. */
 async function storeForProject(tx, projectId, entries) {
-  const project = await lockProject(tx, projectId);
+  const offered = eventsOf(entries);
+  // Statements run in the order sent, so the read sees what the lock protects.
+  const [project, known] = await Promise.all([
+    lockProject(tx, projectId),
+    offered.length > 0 && readStored(tx, projectId, offered),
+  ]);
   const refusals = entries.map(({ sender }) => refusalOf(project, sender));
   const accepted = entries.filter((_, index) => !refusals[index]);
 
   const samples = accepted.flatMap((entry) => entry.samples ?? []);
   if (samples.length > 0) await storeHealth(tx, project, samples);
 
-  const events = accepted.map((entry) => entry.event).filter(Boolean);
+  const events = eventsOf(accepted);
   if (events.length === 0) return refusals;
   const [stored] = await Promise.all([
-    storeEvents(tx, project, events),
+    storeEvents(tx, project, events, known),
     noteLastEvent(tx, project, events.at(-1).receivedAt),
   ]);
   const alertIds = stored.values();
@@ -66,8 +73,11 @@ export function createIngestQueue(ctx) {
           all.push(...(await storeForProject(tx, part.projectId, part.entries)));
         return all;
       });
-      entries.forEach(({ resolve, reject }, index) =>
-        (outcomes[index] instanceof Error ? reject : resolve)(outcomes[index]),
+      // A turn later, so that the database is at work on the next batch while replies are written.
+      setImmediate(() =>
+        entries.forEach(({ resolve, reject }, index) =>
+          (outcomes[index] instanceof Error ? reject : resolve)(outcomes[index]),
+        ),
       );
     } catch (error) {
       if (isOutage(error) || entries.length === 1) {
@@ -98,9 +108,8 @@ export function createIngestQueue(ctx) {
 
   return {
     admit: createRateLimit(ctx),
-    /** `sent` is `{source, bytes}` and what that source's reader needs: see sources/sent.js. */
-    prepare: (sent) =>
-      preparer.prepare({ ...sent, receivedAt: ctx.clock.now() }, draining !== null),
+    /** `sent` is described in sources/sent.js. */
+    prepare: (sent) => preparer.prepare(sent, draining !== null),
     submit: (sender, event) => enqueue(sender, event, null),
     submitHealth: (sender, samples) => enqueue(sender, null, samples),
     countRefusal: refusals.count,

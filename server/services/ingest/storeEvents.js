@@ -102,16 +102,17 @@ async function saveCounts({ db }, projectId, rows) {
   ]);
 }
 
+/** What `storeEvents` needs to know, for a caller that asks in the same round trip as its lock. */
+export const readStored = (tx, projectId, events) =>
+  Promise.all([findKnownIds(tx, projectId, events), findCandidates(tx, projectId, events)]);
+
 /**
  * The one path by which events become alerts, whatever their source. The project must be locked.
  * Resolves to each event's alert id, or null for a recovery of something never heard of.
  */
-export async function storeEvents(tx, project, events) {
+export async function storeEvents(tx, project, events, stored) {
   const projectId = project.id;
-  const [knownIds, candidates] = await Promise.all([
-    findKnownIds(tx, projectId, events),
-    findCandidates(tx, projectId, events),
-  ]);
+  const [knownIds, candidates] = stored ?? (await readStored(tx, projectId, events));
   const grouping = createGrouping(project, candidates);
   const occurrences = await trackOccurrences(tx, projectId, events, grouping);
   const eventRows = [];
