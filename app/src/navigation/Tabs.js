@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
@@ -6,6 +7,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { ReleasesScreen } from '../screens/releases/ReleasesScreen';
 import { WorkScreen } from '../screens/work/WorkScreen';
+import { COLUMN } from '../theme/tokens';
 import { fontFamily } from '../theme/type';
 import { useTheme } from '../theme/useTheme';
 
@@ -32,20 +34,26 @@ const tabOptions = ({ name, icon }) => ({
 
 export function Tabs() {
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const besideColumn = Math.max(left, right, (width - COLUMN.maxWidth) / 2);
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
+        // A fifth of a phone's width has no room for larger text.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondary,
-        tabBarStyle: { height: 62 + bottom, paddingTop: 4 },
+        tabBarStyle: { height: 62 + bottom, paddingTop: 4, paddingHorizontal: besideColumn },
         tabBarLabelStyle: {
           fontFamily: fontFamily(600),
           fontSize: 11,
           lineHeight: 15,
+          // "Dashboard" needs the tab's padding too on the narrowest phones.
           marginHorizontal: -5,
+          maxWidth: COLUMN.maxWidth / TABS.length,
         },
       }}
     >

@@ -23,6 +23,21 @@ const face = (fontSize, weight, lineHeight, more) => ({
   ...more,
 });
 
+/** How far the phone's text size may enlarge text that has to fit a bar or a button. */
+export const CHROME_SCALE = 1.4;
+
+/** The same by variant. Large type needs less help, and reading text has no limit. */
+export const MAX_SCALE = {
+  tile: 1.3,
+  kpi: 1.5,
+  detailTitle: 1.6,
+  tabTitle: CHROME_SCALE,
+  stackTitle: CHROME_SCALE,
+  chip: CHROME_SCALE,
+  tag: 1.6,
+  label: 1.6,
+};
+
 export const TYPE = {
   tile: face(32, 800, 38, { letterSpacing: -1 }),
   kpi: face(26, 800, 32, { letterSpacing: -0.5 }),

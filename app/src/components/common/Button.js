@@ -1,6 +1,7 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
+import { CHROME_SCALE } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ const KINDS = {
   plain: { ink: 'link' },
 };
 
+/** `done` keeps the button in its place once its action is taken: ticked, tinted and inert. */
 export function Button({
   label,
   kind = 'primary',
@@ -19,12 +21,15 @@ export function Button({
   small,
   busy,
   disabled,
+  done,
   onPress,
   style,
   ...props
 }) {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const { fill, ink, border = fill } = KINDS[kind];
+  const tone = done ? 'blue' : undefined;
+  const shownIcon = done ? 'checkmark' : icon;
   const scale = useSharedValue(1);
   const pressedLook = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const springTo = (value) => () => scale.set(withSpring(value, { duration: 150 }));
@@ -34,7 +39,7 @@ export function Button({
       <Pressable
         role="button"
         aria-busy={busy}
-        disabled={disabled || busy}
+        disabled={disabled || busy || done}
         onPress={() => onPress()}
         onPressIn={springTo(0.96)}
         onPressOut={springTo(1)}
@@ -42,16 +47,24 @@ export function Button({
           styles.button,
           small && styles.small,
           { backgroundColor: colors[fill], borderColor: colors[border] ?? 'transparent' },
-          disabled && styles.disabled,
+          done
+            ? { backgroundColor: tones[tone].fill, borderColor: 'transparent' }
+            : disabled && styles.disabled,
         ]}
         {...props}
       >
         {busy ? (
           <ActivityIndicator color={colors[ink]} aria-hidden />
         ) : (
-          icon && <Icon name={icon} size={18} color={ink} />
+          shownIcon && <Icon name={shownIcon} size={18} color={ink} tone={tone} />
         )}
-        <Text variant={small ? 'chip' : 'rowTitle'} color={ink} style={styles.label}>
+        <Text
+          variant={small ? 'chip' : 'rowTitle'}
+          color={ink}
+          tone={tone}
+          maxFontSizeMultiplier={CHROME_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
       </Pressable>
@@ -73,5 +86,5 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: 12, borderRadius: RADIUS.row, gap: 6 },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

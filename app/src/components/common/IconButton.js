@@ -18,7 +18,7 @@ export function IconButton({ icon, label, count = 0, color = 'text', onPress, st
       <Icon name={icon} size={22} color={count > 0 ? 'link' : color} />
       {count > 0 && (
         <View style={[styles.count, { backgroundColor: colors.primary }]}>
-          <Text variant="tag" color="onFill">
+          <Text variant="tag" color="onFill" allowFontScaling={false}>
             {count}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { TYPE } from '../../theme/type';
+import { MAX_SCALE, TYPE } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';
 
 /** `variant` is a key of TYPE; `color` a key of the theme's colours; `tone` a status tone. */
@@ -7,6 +7,7 @@ export function Text({ variant = 'body', color = 'text', tone, style, ...props }
   const { colors, tones } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant]}
       style={[TYPE[variant], { color: tone ? tones[tone].text : colors[color] }, style]}
       {...props}
     />
