@@ -31,10 +31,15 @@ const judgeKey = remembering((key) => {
 const isSecretName = (name) =>
   typeof name === 'string' && /^[\w.[\]-]{1,60}$/.test(name) && judgeKey(name).isSecret;
 
+const isSecretOption = (item) => typeof item === 'string' && item[0] === '-' && isSecretName(item);
+
 function cleanList(list, depth) {
   // Headers and query strings often come as pairs.
   if (list.length === 2 && isSecretName(list[0])) return [list[0], FILTERED];
-  return list.map((item) => cleanData(item, depth));
+  // Python's SDK sends the command line.
+  return list.map((item, at) =>
+    at > 0 && isSecretOption(list[at - 1]) ? FILTERED : cleanData(item, depth),
+  );
 }
 
 function cleanRecord(record, depth) {

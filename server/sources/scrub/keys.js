@@ -2,12 +2,13 @@ const SECRET_WORDS = [
   '\\w*pass(?:word|wd|phrase)s?|pwd|passcode',
   '\\w*secrets?|\\w*token|(?:api|access|refresh|auth) tokens',
   '(?:api|access|private|secret|signing|encryption|ingest|sentry) ?keys?',
+  '(?:account|app|auth|functions|master|subscription) ?key|(?:amz|goog) signature',
   'authori[sz]ation|credentials?|bearer|jwt|otp|csrf|xsrf',
   'cookies?|\\w*sess(?:ion)? ?id|session key',
   'card ?number|cvv|cvc',
 ];
 // These have innocent uses inside longer names, such as `auth_provider` and `pass_rate`.
-const SECRET_LAST_WORDS = 'auth|pass|sid|tokens(?<=^tokens)';
+const SECRET_LAST_WORDS = 'auth|pass|pw|sid|sig|tokens(?<=^tokens)';
 const SECRET_NAME = new RegExp(`\\b(?:${SECRET_WORDS.join('|')})\\b|\\b(?:${SECRET_LAST_WORDS})$`);
 
 const wordsOf = (key) =>

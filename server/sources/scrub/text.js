@@ -4,6 +4,8 @@ export const FILTERED = '[Filtered]';
 
 const PRIVATE_KEY = /-----BEGIN [A-Z ]{0,20}PRIVATE KEY[^]*?(?:-----END [A-Z ]{0,40}-----|$)/g;
 const URL_CREDENTIALS = /:\/\/[^\s/?#:@"']*(?::[^\s/"']*)?@/g;
+// Go's MySQL driver and Oracle's JDBC driver write theirs with no `://`.
+const DRIVER_CREDENTIALS = /:[^\s:"']+@(?=tcp\(|unix\()|:(?<=oracle:thin:)[^\s:@]+@/g;
 const BEARER = /(bearer(?: +|%20))[\w.~+/=|-]+/gi;
 const BEARER_PROSE =
   / (?:tokens?|auth[a-z]*|header|scheme|prefix|realm|is|was|not|or|null|undefined)\b(?![\w.~+/=|-]{2})/i;
@@ -11,28 +13,57 @@ const JSON_WEB_TOKEN = /(?<![\w-])eyJ[\w-]{8,}\.[\w-]{8,}\.[\w-]*/g;
 const CARD_NUMBER =
   /(?<![a-z\d]|\d[.-])[2-6]\d{3}(?:\d{9,15}|[ -]\d{4}[ -]\d{4}[ -]\d{4}|[ -]\d{6}[ -]\d{4,5})(?![a-z\d]|-[a-z\d]{4})/gi;
 
-const NAMES =
-  'pass(?:word|wd|phrase)|pwd|secret|token|(?:api|access|private|secret|sentry)[ _-]?key|sess(?:ion)?[ _-]?id|credentials?';
+// Their issuers mark these tokens, and a webhook's path is its secret. An SDK records both in the
+// breadcrumbs of outgoing requests.
+const ISSUED = String.raw`[sr]k_live_|sk-(?:ant|proj)-|gh[opsu]_|github_pat_|glpat-|xox[abp]-|AIza|\/bot\d{6,12}:|hooks\.slack\.com\/services\/|discord\.com\/api\/webhooks\/|\/heartbeats\/(?=[\w-]{40})`;
+const ISSUED_TOKEN = new RegExp(String.raw`(${ISSUED})[\w-][\w/-]{15,}`, 'g');
+
+const NAMES = [
+  String.raw`pass(?:word|wd|phrase)(?:[_-]?(?:confirm(?:ation)?|digest|hash|\d))?|[_?&]pass|pwd`,
+  'secret|token|credentials?|sess(?:ion)?[ _-]?id|secret_key_base',
+  '(?:api|access|private|secret|sentry)[ _-]?key',
+  '(?:account|auth|encryption|master|signing|subscription)[_-]?key',
+  '[?&](?:sig|(?:x-amz-|x-goog-)?signature)',
+].join('|');
 // Their values hold spaces, as in `Authorization: Basic …` and `Cookie: a=1; b=2`.
 const HEADER_NAMES = 'authorization|cookies?';
-const SEPARATOR = String.raw`(?:\\?["'])?\]?[ \t]{0,4}(?:=>|:=|=(?!=)|:(?!:))[ \t]{0,4}`;
+const SEPARATOR = String.raw`(?:\\?["'])?(?:\]|%5D|\)(?==\())?[ \t]{0,4}(?:=>|:=|=(?!=)|:(?!:)|%3D)[ \t]{0,4}`;
+// How languages print a string: `Some("a")`, `Optional("a")`, `b'a'`.
+const WRAPPER = String.raw`(?:(?:[a-z]{1,12}\(|[bu@])(?=\\?["']))?`;
 const QUOTED = String.raw`"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\n]*'?|\\"[^"\n]*"?`;
 const BRACKETED = String.raw`\{[^}]*\}?|\[[^\]]*\]?`;
 const BARE = String.raw`(?:bearer |basic )?[^\s&;"']+`;
 
-const assignment = (names, value) => new RegExp(`((?:${names})${SEPARATOR})(${value})`, 'gi');
+const assignment = (names, value, separator = SEPARATOR) =>
+  new RegExp(`((?:${names})${separator})(${value})`, 'gi');
 const HEADER = assignment(HEADER_NAMES, String.raw`${QUOTED}|[^\s"'][^\r\n"']*`);
-// A parser's "Unexpected token: }" names no secret.
-const ASSIGNMENT = assignment(`(?:${NAMES})(?<!expected token)`, `${QUOTED}|${BRACKETED}|${BARE}`);
+// A parser's "Unexpected token: }" names no secret, and nor does MySQL's "(using password: YES)".
+const ASSIGNMENT = assignment(
+  String.raw`(?:${NAMES})(?<!expected token|\(using password)`,
+  `${QUOTED}|${BRACKETED}|${BARE}`,
+  SEPARATOR + WRAPPER,
+);
+const OPTION = assignment(
+  String.raw`--[a-z-]{0,20}(?:${NAMES})`,
+  String.raw`${QUOTED}|(?!-|(?:is|must|or|and|option|flag|require[sd]) )${BARE}`,
+  ' ',
+);
+const ELEMENT = assignment(
+  String.raw`<[\w:]{0,20}(?:${NAMES})`,
+  '[^<]+(?=</)',
+  '(?: [^<>]{0,200})?>',
+);
 const LITERAL_ASSIGNMENT = assignment(`${NAMES}|${HEADER_NAMES}`, QUOTED);
 
 const PROSE =
   /^(?:[A-Z]?[a-z]{1,10}(?<![Bb]earer|[Bb]asic)[:,]? [A-Za-z]|(?:expired|invalid|missing|null|undefined|EOF)\b)/;
 
 // Cheap signs that a pattern might match. One pass for all of them clears most text.
-const NAME_SIGN = /pass|pwd|secret|token|key|sess|credential|authorization|cookie|bearer/i;
+const NAME_SIGN =
+  /pass|pwd|secret|token|key|sess|credential|authorization|cookie|bearer|sig(?:nature)?=/i;
+const DRIVER_SIGN = /@tcp\(|@unix\(|:thin:/;
 const CARD_SIGN = /\d{4}[ -]?\d{4}/;
-const ANY_SIGN = new RegExp(`@|eyJ|${CARD_SIGN.source}|${NAME_SIGN.source}`, 'i');
+const ANY_SIGN = new RegExp(`@|eyJ|${ISSUED}|${CARD_SIGN.source}|${NAME_SIGN.source}`, 'i');
 const SHORTEST_SECRET = 'pwd=x'.length;
 
 function passesLuhn(digits) {
@@ -65,13 +96,18 @@ const hideCard = (match) => (passesLuhn(match.replace(/\D/g, '')) ? FILTERED : m
 function scrub(original, assignments) {
   if (original.length < SHORTEST_SECRET || !ANY_SIGN.test(original)) return original;
   let text = original;
-  if (text.includes('@')) text = text.replace(URL_CREDENTIALS, `://${FILTERED}@`);
+  if (text.includes('@')) {
+    text = text.replace(URL_CREDENTIALS, `://${FILTERED}@`);
+    if (DRIVER_SIGN.test(text)) text = text.replace(DRIVER_CREDENTIALS, `:${FILTERED}@`);
+  }
+  text = text.replace(ISSUED_TOKEN, `$1${FILTERED}`);
   if (text.includes('eyJ')) text = text.replace(JSON_WEB_TOKEN, FILTERED);
   if (CARD_SIGN.test(text)) text = text.replace(CARD_NUMBER, hideCard);
   if (!NAME_SIGN.test(text)) return text;
   text = text.replace(PRIVATE_KEY, FILTERED).replace(BEARER, hideBearer);
   for (const pattern of assignments) text = text.replace(pattern, hideValue);
-  return text;
+  if (text.includes('--')) text = text.replace(OPTION, hideValue);
+  return text.includes('</') ? text.replace(ELEMENT, hideValue) : text;
 }
 
 const IN_TEXT = [HEADER, ASSIGNMENT];

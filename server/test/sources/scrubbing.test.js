@@ -10,9 +10,8 @@ test('values under keys that name a secret are filtered, whole', () => {
     `password PASSWORD db_password userPassword passwd MYSQL_PWD client_secret clientSecret token
     accessToken refresh_token csrftoken api_key apiKey APIKey X-Api-Key HTTP_X_API_KEY apikey auth
     Authorization proxy-authorization Cookie set-cookie cookies session_id sessionId JSESSIONID
-    PHPSESSID connect.sid privateKey AWS_SECRET_ACCESS_KEY credentials password2 user[password]`.split(
-      /\s+/,
-    );
+    PHPSESSID connect.sid privateKey AWS_SECRET_ACCESS_KEY credentials password2 user[password]
+    php-auth-pw Ocp-Apim-Subscription-Key x-functions-key APP_KEY X-Amz-Signature`.split(/\s+/);
   for (const key of keys) {
     const { payload, tags } = stored({
       payload: { deep: [{ [key]: { a: 'b' } }], pairs: [[key, 'b']], [key]: 1234 },
@@ -66,6 +65,35 @@ test('secrets inside text are filtered, and the rest of it stays', () => {
   assert.deepEqual(stored({ payload: { n: 4111111111111111 } }).payload, { n: '[Filtered]' });
 });
 
+test('secrets are filtered as each language and tool prints them', () => {
+  const token = 'a1B2'.repeat(11);
+  for (const text of [
+    'Config { user: "app", password: Some("§") }',
+    'Login(token: Optional("§"))',
+    "connect(password=b'§')",
+    'user%5Bpassword%5D=§&user%5Bpassword_confirmation%5D=§&commit=Save',
+    '/login?next=%2Freset%3Ftoken%3D§&a=1',
+    '#<User id: 1, password_digest: "§">',
+    'DB_PASS=§ SECRET_KEY_BASE=§ rails s',
+    'dial app:§@tcp(db:3306)/shop',
+    'jdbc:oracle:thin:§@db:1521',
+    'AccountName=shop;AccountKey=§;EndpointSuffix=a',
+    'https://a.example.com/b?sv=1&sig=§',
+    'https://a.example.com/b?X-Amz-Expires=60&X-Amz-Signature=§',
+    '<a><wsse:Password Type="text">§</wsse:Password><apiKey>§</apiKey></a>',
+    'Command failed: psql --db-password § --quiet',
+    'Invalid API Key sk_live_§',
+    'GET https://maps.example.com/?key=AIza§&q=1',
+    'POST https://hooks.slack.com/services/§',
+    'POST https://watchpost.example.com/heartbeats/§',
+  ]) {
+    assert.equal(scrubbed(text.replaceAll('§', token)), text.replaceAll('§', '[Filtered]'));
+  }
+  assert.doesNotMatch(scrubbed(`Key (token)=(${token}) already exists`), /a1B2/);
+  const { payload } = stored({ payload: { argv: ['job.py', '--password', token, '-v'] } });
+  assert.deepEqual(payload.argv, ['job.py', '--password', '[Filtered]', '-v']);
+});
+
 test('text that only speaks of secrets stays', () => {
   for (const text of [
     'SyntaxError: Unexpected token < in JSON at position 0',
@@ -80,6 +108,10 @@ test('text that only speaks of secrets stays', () => {
     'mail https://example.com/?to=ann@example.com',
     'at Token::parse (auth/token.js:10:3)',
     'if (token == null)',
+    "Access denied for user 'app'@'web' (using password: YES)",
+    'The option --token is required',
+    'usage: login <token> <b>now</b>',
+    'GET /heartbeats/3fa85f64-5717-4562-b3fc-2c963f66afa6',
   ]) {
     assert.equal(scrubbed(text), text);
   }
