@@ -23,7 +23,7 @@ export async function withDatabase(work) {
   }
 }
 
-export const untilStopSignal = () =>
+export const untilStopSignal = (...otherSignals) =>
   new Promise((resolve) => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+    for (const signal of ['SIGINT', 'SIGTERM', ...otherSignals]) process.on(signal, resolve);
   });

@@ -60,7 +60,7 @@ test('the demo shows a full product, goes on live, and leaves no trace', async (
   const eventsIn = (records) => records.reduce((sum, { eventCount }) => sum + eventCount, 0);
   await eventually(async () => assert.ok(eventsIn(await list('alerts')) > eventsIn(alerts)));
 
-  child.kill('SIGINT');
+  child.kill('SIGHUP');
   assert.deepEqual(await closed, [0, null]);
   assert.deepEqual(await readdir(folder), []);
 });
