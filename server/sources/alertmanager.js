@@ -28,20 +28,32 @@ function linksOf(alert, runbook, webhook, source) {
     .map(([label, url]) => ({ label, url }));
 }
 
+// Grafana sends these when it cannot evaluate a rule, with the summary of a rule that has not fired.
+const RULE_FAULTS = new Map([
+  ['DatasourceNoData', 'No data'],
+  ['DatasourceError', 'Query failed'],
+]);
+
+function wordingOf(labels, { summary, description, message, error }) {
+  const fault = RULE_FAULTS.get(labels.alertname);
+  const rule = firstText(labels.rulename);
+  if (fault && rule) return { title: `${fault}: ${rule}`, message: firstText(error) };
+  const title = firstText(summary, labels.alertname, description);
+  return { title, message: firstText(description, message, title) };
+}
+
 function readAlert(alert, webhook, source) {
   const tags = asRecord(alert.labels);
   const labels = inLowerCase(tags);
   const annotations = inLowerCase(asRecord(alert.annotations));
   const { summary, description, runbook_url: runbook, ...otherAnnotations } = annotations;
-  const title = firstText(summary, labels.alertname, description);
   const startsAt = readTime(alert.startsAt);
   // The alert's own status: a group that is firing may hold alerts that have recovered.
   const status = firstText(alert.status, webhook.status);
   return {
     occurrence: { ordinal: startsAt ?? 0, isOver: status?.trim().toLowerCase() === 'resolved' },
     draft: {
-      title,
-      message: firstText(description, annotations.message, title),
+      ...wordingOf(labels, { summary, description, ...otherAnnotations }),
       severity: labels.severity,
       environment: firstText(labels.environment, labels.env),
       fingerprint: firstText(alert.fingerprint) ?? fingerprintOfLabels(tags),

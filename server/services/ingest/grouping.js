@@ -110,6 +110,7 @@ export function createGrouping(project, candidates) {
     matchOf: (event) => matches.get(event.groupKey),
     /** For a source that goes on failing after a resolve: no new event, and no rise. */
     reopen: (alert, event) => escalate(alert, event, 'still_failing', REOPENED),
+    change,
     record,
     touched,
     history,

@@ -1,5 +1,7 @@
 import { STILL_FAILING_AFTER } from '../../../rules/monitors.js';
 import { insertRows } from '../../db/insertRows.js';
+import { searchEntryOf } from '../alerts/records.js';
+import { replaceInSearch } from '../search/entries.js';
 
 // Some sources report a state, again and again, where others report an error once. Their events
 // carry `occurrence: {ordinal, isOver}`. The ordinal tells one spell of failure from the next, and
@@ -15,6 +17,26 @@ async function findLatest({ db }, projectId, reports) {
     .where('groupKey', 'in', [...new Set(reports.map((report) => report.groupKey))])
     .execute();
   return new Map(rows.map((row) => [row.groupKey, row]));
+}
+
+/** The stored wording of `alerts` by id, and whether a member chose the title. */
+async function findWording({ db }, alerts) {
+  if (alerts.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('alerts')
+    .select(['id', 'title', 'message'])
+    .select((eb) =>
+      eb
+        .selectFrom('alert_history')
+        .select('kind')
+        .whereRef('alertId', '=', 'alerts.id')
+        .where('kind', '=', 'retitled')
+        .limit(1)
+        .as('retitled'),
+    )
+    .where('id', 'in', [...new Set(alerts.map(({ id }) => id))])
+    .execute();
+  return new Map(rows.map(({ id, ...wording }) => [id, wording]));
 }
 
 const saveLatest = ({ db }, rows) =>
@@ -35,6 +57,11 @@ export async function trackOccurrences(tx, projectId, events, grouping) {
   if (reports.length === 0) return null;
   const latestOf = await findLatest(tx, projectId, reports);
   const changed = new Map();
+  const wordingOf = await findWording(
+    tx,
+    reports.filter(isNew).map(grouping.matchOf).filter(Boolean),
+  );
+  const reworded = new Set();
 
   function remember({ groupKey, occurrence, receivedAt }, state, alertId) {
     const { ordinal } = occurrence;
@@ -50,6 +77,18 @@ export async function trackOccurrences(tx, projectId, events, grouping) {
     if (!latest || report.occurrence.ordinal > latest.ordinal) return true;
     // With no alert to follow, as after a deletion, a failure that goes on starts afresh.
     return !grouping.matchOf(report) && !isStraggler(report, latest);
+  }
+
+  /** Each failure has its own cause and figures, and the alert tells of the latest. */
+  function reword(alert, report) {
+    const stored = wordingOf.get(alert.id);
+    if (!stored || alert.source !== report.source) return;
+    const title = stored.retitled ? stored.title : report.title;
+    if (title === stored.title && report.message === stored.message) return;
+    const wording = { title, message: report.message };
+    Object.assign(stored, wording);
+    grouping.change(alert, wording);
+    reworded.add(alert);
   }
 
   function repeat(report, latest, alert) {
@@ -88,14 +127,20 @@ export async function trackOccurrences(tx, projectId, events, grouping) {
 
   return {
     isNew,
-    begin: (report, alertId) => remember(report, 'firing', alertId),
+    begin(report, alertId) {
+      remember(report, 'firing', alertId);
+      reword(grouping.matchOf(report), report);
+    },
     /** Applies a repeat or a recovery, and returns the id of the alert that it concerns. */
     follow(report) {
       const alert = grouping.matchOf(report);
       (report.occurrence.isOver ? recover : repeat)(report, latestOf.get(report.groupKey), alert);
       return alert?.id ?? null;
     },
-    save: () => saveLatest(tx, [...changed.values()]),
+    async save() {
+      await saveLatest(tx, [...changed.values()]);
+      for (const alert of reworded) await replaceInSearch(tx, 'alert', searchEntryOf(alert));
+    },
   };
 }
 

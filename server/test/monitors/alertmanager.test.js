@@ -84,6 +84,39 @@ test('repeats are one event, recovery resolves, and a new start is a regression'
   assert.deepEqual(await state(), [['open', 'error', 2]]);
 });
 
+test("Grafana's own faults name the rule, and not the summary that did not fire", () => {
+  const wording = (alertname, more) => {
+    const labels = { alertname, rulename: 'Disk space', datasource_uid: 'prom', ref_id: 'A' };
+    const annotations = { summary: 'Disk is full on [no value]', ...more };
+    const { reports } = readWebhook({ orgId: 1, alerts: [firing({ labels, annotations })] });
+    const { title, message } = prepareEvent(reports[0].draft, { source: 'grafana', receivedAt: 0 });
+    return [title, message];
+  };
+  assert.deepEqual(wording('DatasourceNoData'), ['No data: Disk space', 'No data: Disk space']);
+  assert.deepEqual(wording('DatasourceError', { Error: 'timed out' }), [
+    'Query failed: Disk space',
+    'timed out',
+  ]);
+});
+
+test("an alert tells of its latest occurrence, but keeps a member's title", async (t) => {
+  const { owner, path, send, alerts } = await start(t);
+  const fire = (minute, summary, description) =>
+    send(
+      firing({ startsAt: `2027-03-10T09:${minute}:00Z`, annotations: { summary, description } }),
+    );
+  const wording = async () => (await alerts()).map(({ title, message }) => [title, message]);
+  const found = async (word) => (await owner.get(`${path}/alerts?q=${word}`)).data.length;
+  await fire(10, 'Disk at 91%', 'Logs grew');
+  await fire(20, 'Disk at 99%', 'Backups piled up');
+  assert.deepEqual(await wording(), [['Disk at 99%', 'Backups piled up']]);
+  assert.deepEqual([await found('logs'), await found('backups')], [0, 1]);
+
+  await owner.post(`/alerts/${(await alerts())[0].id}`, { changes: { title: 'Buy a disk' } });
+  await fire(30, 'Disk at 95%', 'Core dumps');
+  assert.deepEqual(await wording(), [['Buy a disk', 'Core dumps']]);
+});
+
 test('a late recovery of an earlier occurrence resolves nothing', async (t) => {
   const { send, state } = await start(t);
   await send(firing(), firing({ startsAt: SECOND_START }));
