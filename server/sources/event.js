@@ -64,6 +64,7 @@ function describeThrown(exceptions, stack) {
  * A draft may hold `message`, `title`, `severity`, `fingerprint` (text or a list), `environment`,
  * `release`, `timestamp`, `eventId`, `tags`, `stack` (text), `payload`, and:
  * - `template`: what to group by in place of the message;
+ * - `errorCode`: a number that tells errors of one type apart, and so must not be masked;
  * - `exceptions`: `[{type, value, frames}]`, the thrown one first and then its causes. A frame is
  *   `{function, file, line, column, inApp, code, before, after}`, innermost first;
  * - `breadcrumbs`: `[{timestamp, category, level, message, data}]`, oldest first;
@@ -99,7 +100,10 @@ export function prepareEvent(draft, { source, receivedAt }) {
     payload: cleanPayload(draft.payload),
   };
   const template = cleanText(draft.template, INGEST.messageLength);
-  const { fingerprint, version } = fingerprintOf(record, draft.fingerprint, template);
+  const { fingerprint, version } = fingerprintOf(record, draft.fingerprint, {
+    template,
+    errorCode: draft.errorCode,
+  });
   return {
     source,
     receivedAt,

@@ -1,7 +1,7 @@
 import { asText, tagPairs } from '../repair.js';
 import { asRecord, firstText, isRecord } from '../values.js';
 import { readExceptions, valuesOf } from './exceptions.js';
-import { readLogged } from './message.js';
+import { readWording } from './wording.js';
 
 // Spellings that Sentry reads beside the usual ones. The numbers are Python's logging levels.
 const LEVELS = new Map([
@@ -99,25 +99,21 @@ function readFingerprint(event, { type, value, frames = [] }, message) {
 /** Reads a Sentry error event as a draft event. */
 export function readSentryEvent(sent, envelopeHeader = {}) {
   const event = withCurrentNames(sent);
-  const { exceptions, handled } = readExceptions(event);
+  const { exceptions, mechanism } = readExceptions(event);
   const thrown = exceptions[0] ?? {};
-  const logged = readLogged(event);
-  const type = asText(thrown.type).trim();
-  const value = asText(thrown.value).trim();
-  // Node gives a plain message a made-up exception with no type, to carry the caller's stack.
-  const heading = type ? [type, value].filter(Boolean).join(': ') : (logged.text ?? value);
-  const isLoggedApart = type && logged.text && !heading.includes(logged.text);
+  const { title, message, template } = readWording(event, thrown, mechanism);
   return {
     eventId: firstText(event.event_id, envelopeHeader.event_id),
-    title: heading,
-    message: isLoggedApart ? `${heading}\n\n${logged.text}` : heading,
-    template: type ? heading : logged.template,
+    title,
+    message,
+    template,
+    errorCode: mechanism.meta?.ns_error?.code,
     severity: LEVELS.get(asText(event.level).toLowerCase()) ?? event.level,
-    fingerprint: readFingerprint(event, thrown, heading),
+    fingerprint: readFingerprint(event, thrown, title),
     environment: event.environment,
     release: event.release,
     timestamp: event.timestamp,
-    tags: readTags(event, handled),
+    tags: readTags(event, mechanism.handled),
     exceptions,
     breadcrumbs: event.breadcrumbs && valuesOf(event.breadcrumbs),
     request: readRequest(event.request),

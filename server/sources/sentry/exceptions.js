@@ -7,18 +7,28 @@ export function valuesOf(container) {
   return 'values' in container ? recordsIn(container.values) : [container];
 }
 
-function readFrames(stacktrace) {
+// Unless they are told otherwise, these SDKs mark the frames of dependencies as the team's own.
+const DEPENDENCY_FOLDERS = new Map([
+  ['go', '/pkg/mod/'],
+  ['php', '/vendor/'],
+]);
+
+function readFrames(stacktrace, platform) {
+  const dependencies = DEPENDENCY_FOLDERS.get(platform);
   const frames = recordsIn(asRecord(stacktrace).frames);
   const marksInApp = frames.some((frame) => typeof frame.in_app === 'boolean');
   return frames.reverse().map((frame) => {
     const name = firstText(frame.function, frame.raw_function, frame.symbol);
     const file = firstText(frame.filename, frame.abs_path, frame.module, frame.package);
+    const isDependency = dependencies && file?.includes(dependencies);
     return {
-      function: name ?? (file ? null : frame.instruction_addr),
+      function: name ?? frame.instruction_addr,
       file,
       line: frame.lineno,
       column: frame.colno,
-      inApp: marksInApp ? frame.in_app : looksInApp(firstText(frame.module, name), file),
+      inApp: marksInApp
+        ? frame.in_app && !isDependency
+        : looksInApp(firstText(frame.module, name), file),
       code: frame.context_line,
       before: frame.pre_context,
       after: frame.post_context,
@@ -34,30 +44,32 @@ function framesElsewhere(event, threadId) {
     threads.find(({ crashed }) => crashed) ??
     threads.find(({ current }) => current) ??
     (threads.length === 1 ? threads[0] : undefined);
-  return readFrames(event.stacktrace ?? thread?.stacktrace);
+  return readFrames(event.stacktrace ?? thread?.stacktrace, event.platform);
 }
 
 const saysAnything = ({ type, value, stacktrace }) =>
   !isBlank(type) || !isBlank(value) || stacktrace;
 
 /** Sentry lists causes oldest first. In a group of exceptions, the root is the one thrown. */
-function thrownFirst(values) {
+function thrownFirst(values, platform) {
   const newestFirst = values.filter(saysAnything).reverse();
+  // Until late 2025, Go's SDK gave the root's id to the oldest cause.
+  if (platform === 'go') return newestFirst;
   const root = newestFirst.find(({ mechanism }) => mechanism?.exception_id === 0);
   return root ? [root, ...newestFirst.filter((other) => other !== root)] : newestFirst;
 }
 
-/** An event's `exceptions`, the thrown one first, and whether the program `handled` it. */
+/** An event's `exceptions`, the thrown one first, and the `mechanism` that caught it. */
 export function readExceptions(event) {
-  const values = thrownFirst(valuesOf(event.exception));
+  const values = thrownFirst(valuesOf(event.exception), event.platform);
   const exceptions = values.map(({ type, value, stacktrace }) => ({
     type,
     value,
-    frames: readFrames(stacktrace),
+    frames: readFrames(stacktrace, event.platform),
   }));
   if (!exceptions[0]?.frames.length) {
     const frames = framesElsewhere(event, values[0]?.thread_id);
     if (frames.length > 0) exceptions[0] = { ...exceptions[0], frames };
   }
-  return { exceptions, handled: values[0]?.mechanism?.handled };
+  return { exceptions, mechanism: asRecord(values[0]?.mechanism) };
 }
