@@ -19,8 +19,10 @@ export const workspaceEdit = editOf({ name: workspaceName, timeZone });
 export const newProject = z.object({ id: id().optional(), name: projectName });
 export const projectEdit = editOf({ name: projectName });
 
-/** The body of an invite, and of a change of role. Ownership moves only by transfer. */
+/** The body of a change of role. Ownership moves only by transfer. */
 export const grantedRole = z.object({ role: choice('Role', INVITABLE_ROLES) });
+
+export const newInvite = grantedRole.extend({ id: id().optional() });
 
 export const newOwner = z.object({ userId: id('userId') });
 

@@ -1,32 +1,18 @@
 import cors from '@fastify/cors';
-import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { MAX_API_BODY_BYTES } from '../../rules/limits.js';
 import { SECOND } from '../../rules/time.js';
 import { invalid, notFound } from '../core/errors.js';
 import { importFolder } from '../core/importFolder.js';
-import { version } from '../core/product.js';
 import { sendError } from './plumbing/errors.js';
+import { describeApi } from './plumbing/openapi.js';
+import { withPaging } from './plumbing/paging.js';
 import { addRoute } from './plumbing/route.js';
 import { webApp } from './plumbing/webApp.js';
 
 // Within the 10 seconds that Docker gives before it kills.
 const SHUTDOWN_GRACE = 8 * SECOND;
-
-const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
-
-const openapi = {
-  openapi: '3.1.0',
-  info: { title: 'Watchpost', version },
-  components: {
-    securitySchemes: { session: bearer('A session token'), ingestKey: bearer('An ingest key') },
-  },
-};
 
 // Credentials travel only in headers that a page must set itself, so any origin is safe.
 const crossOrigin = {
@@ -42,7 +28,13 @@ async function jsonRoutes(http, { ctx, definitions }) {
   http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, undefined) : parse(request, text, done),
   );
-  for (const definition of definitions) addRoute(http, ctx, definition);
+  // HTTP libraries label even an empty POST, most often as a form.
+  http.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(
+      text === '' ? null : invalid('Send the body as JSON, with Content-Type: application/json'),
+    ),
+  );
+  for (const definition of definitions) addRoute(http, ctx, withPaging(definition));
 }
 
 async function rawRoutes(http, { ctx, definitions }) {
@@ -76,7 +68,7 @@ export async function createHttp(ctx) {
 
   const definitions = (await importFolder(new URL('routes/', import.meta.url))).flat();
   await http.register(cors, crossOrigin);
-  await http.register(swagger, { openapi, transform: jsonSchemaTransform });
+  await describeApi(http);
   await http.register(jsonRoutes, {
     ctx,
     definitions: definitions.filter(({ rawBody }) => !rawBody),

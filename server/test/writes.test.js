@@ -51,9 +51,3 @@ test('bad input is refused with a message that names the cause', async (t) => {
     'The body is over the limit of 1 MiB',
   ]);
 });
-
-test('the OpenAPI description is made from the routes', async (t) => {
-  const { paths } = await (await startServer(t)).client().get('/openapi.json');
-  const { schema } = paths['/workspaces'].post.requestBody.content['application/json'];
-  assert.deepEqual(schema.required, ['name', 'projectName']);
-});

@@ -1,4 +1,4 @@
-import { Refusal, tooLarge, unavailable } from '../../core/errors.js';
+import { invalid, Refusal, tooLarge, unavailable } from '../../core/errors.js';
 import { isOutage } from '../../db/failures.js';
 
 const FRAMEWORK_CODES = { 404: 'not_found', 429: 'too_fast' };
@@ -24,13 +24,7 @@ export function refusalFor(error, request) {
       `The body is over the limit of ${request.routeOptions.bodyLimit / 2 ** 20} MiB`,
     );
   }
-  if (error.statusCode === 415) {
-    return new Refusal(
-      400,
-      'invalid',
-      'Send the body as JSON, with Content-Type: application/json',
-    );
-  }
+  if (error.statusCode === 415) return invalid('The Content-Type header is malformed');
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal(
       error.statusCode,

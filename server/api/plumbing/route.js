@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isDuplicateKey } from '../../db/failures.js';
 import { alreadyCreated, writeOnce } from '../../services/appliedWrites.js';
 import { transact } from '../../services/transact.js';
 
@@ -6,22 +7,35 @@ const errorReply = z.looseObject({ error: z.object({ code: z.string(), message: 
 
 const SECURITY = { member: 'session', signedIn: 'session', ingestKey: 'ingestKey' };
 
+function successOf({ reply, read, handle }) {
+  if (read || handle) return { 200: reply ?? z.unknown() };
+  return { 204: z.undefined().describe('Done') };
+}
+
 function ownersOf({ userId, workspaceId, projectId }) {
   if (projectId) return { projectId };
   return workspaceId ? { workspaceId } : { ownerId: userId };
 }
 
 function runWrite(ctx, { write, creates }, call, { method, url, headers, body }) {
-  return transact(ctx, (tx) => {
-    async function apply() {
-      const ownId = creates && body.id;
-      if (ownId && (await alreadyCreated(tx, creates, ownId, ownersOf(call)))) return { id: ownId };
-      return write(tx, call);
-    }
-    const key = headers['idempotency-key'];
-    return key && call.userId
-      ? writeOnce(tx, { ...call, key, request: [method, url, body] }, apply)
-      : apply();
+  const ownId = creates && body.id;
+  const attempt = () =>
+    transact(ctx, (tx) => {
+      async function apply() {
+        if (ownId && (await alreadyCreated(tx, creates, ownId, ownersOf(call))))
+          return { id: ownId };
+        return write(tx, call);
+      }
+      const key = headers['idempotency-key'];
+      return key && call.userId
+        ? writeOnce(tx, { ...call, key, request: [method, url, body] }, apply)
+        : apply();
+    });
+  // On PostgreSQL, a repeat that races the first create sees its row only in a new transaction.
+  return attempt().catch((error) => {
+    const lostRace = ownId && (isDuplicateKey(error) || [400, 409].includes(error.status));
+    if (!lostRace) throw error;
+    return attempt();
   });
 }
 
@@ -64,7 +78,7 @@ export function addRoute(http, ctx, definition) {
       security: SECURITY[access.kind] ? [{ [SECURITY[access.kind]]: [] }] : [],
       ...(query && { querystring: query }),
       ...(body && { body }),
-      response: { ...(reply && { 200: reply }), ...(!rawBody && { '4xx': errorReply }) },
+      response: { ...successOf(definition), ...(!rawBody && { '4xx': errorReply }) },
     },
     ...(rawBody && { validatorCompiler: () => () => true }),
     async onRequest(request) {

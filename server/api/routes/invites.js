@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { grantedRole } from '../../../rules/workspaces.js';
+import { newInvite } from '../../../rules/workspaces.js';
 import { anyone, inWorkspace, onWorkspaceRecord, signedIn } from '../../services/access/rules.js';
 import { limitGuesses } from '../../services/accounts/failedTries.js';
 import { transact } from '../../services/transact.js';
@@ -28,7 +28,8 @@ export default [
     route: 'POST /workspaces/:id/invites',
     summary: 'Create an invite link, which only this reply shows',
     access: inWorkspace('manageMembers'),
-    body: grantedRole,
+    body: newInvite,
+    creates: 'invites',
     reply: inviteView.extend({ token: z.string().optional(), url: z.string().optional() }),
     write: (tx, call) => createInvite(tx, call, call.body),
     read: (ctx, { id }) => readInvite(ctx, id),

@@ -8,7 +8,11 @@ export const GOOGLE_RETURN_PATH = '/auth/google/return';
 const CLOCK_SKEW_SECONDS = 60;
 const DISCOVERY_TIMEOUT = 10 * SECOND;
 
-const discoveryDocument = z.object({ authorization_endpoint: z.url(), jwks_uri: z.url() });
+// An issuer that only hands tokens to scripts has no sign-in page.
+const discoveryDocument = z.object({
+  authorization_endpoint: z.url().optional(),
+  jwks_uri: z.url(),
+});
 
 const identityClaims = z.object({
   sub: z.string().regex(/^[ -~]{1,255}$/),
@@ -63,7 +67,9 @@ function providerOf(ctx) {
  * through a browser and the verifier never does, so a token caught on the way is useless.
  */
 export async function startGoogleSignIn(ctx, client) {
-  const url = new URL((await providerOf(ctx)).authorizationUrl);
+  const { authorizationUrl } = await providerOf(ctx);
+  if (!authorizationUrl) throw unavailable('This server’s OpenID issuer has no sign-in page');
+  const url = new URL(authorizationUrl);
   const verifier = newToken();
   url.search = new URLSearchParams({
     client_id: ctx.settings.googleClientIds[0],
@@ -87,9 +93,9 @@ async function verifiedPayload(ctx, idToken) {
     });
   try {
     const { payload } = await jose.jwtVerify(idToken, findKey, {
-      algorithms: ['RS256'],
-      // Google writes its issuer with or without the scheme.
-      issuer: [googleIssuer, googleIssuer.replace(/^https?:\/\//, '')],
+      algorithms: ['RS256', 'ES256'],
+      // Google writes its issuer with or without the scheme, and others end theirs with a slash.
+      issuer: [googleIssuer, `${googleIssuer}/`, googleIssuer.replace(/^https?:\/\//, '')],
       audience: googleClientIds,
       currentDate: new Date(ctx.clock.now()),
       clockTolerance: CLOCK_SKEW_SECONDS,

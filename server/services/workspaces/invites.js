@@ -47,9 +47,8 @@ export const listOpenInvites = ({ db, clock }, workspaceId) =>
     .orderBy('createdAt', 'desc')
     .execute();
 
-export async function createInvite(tx, { workspaceId, userId }, { role }) {
+export async function createInvite(tx, { workspaceId, userId }, { id = randomUUID(), role }) {
   await lockAsOwner(tx, { workspaceId, userId });
-  const id = randomUUID();
   const token = newToken();
   const createdAt = tx.clock.now();
   await tx.db

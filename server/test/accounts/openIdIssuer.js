@@ -43,7 +43,7 @@ export async function startIssuer(t, now = Date.now) {
     const documents = {
       '/.well-known/openid-configuration': {
         issuer: issuer.url,
-        authorization_endpoint: `${issuer.url}/authorize`,
+        authorization_endpoint: issuer.hasPage ? `${issuer.url}/authorize` : undefined,
         jwks_uri: `${issuer.url}/signing-keys`,
       },
       '/signing-keys': { keys: [jwk] },
@@ -60,6 +60,7 @@ export async function startIssuer(t, now = Date.now) {
     url,
     mint,
     isDown: false,
+    hasPage: true,
     person: { sub: '1001', name: 'Dana Reyes', email: 'Dana@Example.com', email_verified: true },
     env: {
       WATCHPOST_GOOGLE_ISSUER: url,
