@@ -38,7 +38,19 @@ export const hasOutgrownAcknowledgement = ({ status, escalatedAt, actedAt }) =>
 export const isOffered = (action, alert) =>
   canApply(action, alert.status) || (action === 'acknowledge' && hasOutgrownAcknowledgement(alert));
 
-const ALERT_SORTS = ['severity', 'lastSeen', 'eventCount'];
+const NEWEST_FIRST = [
+  ['lastSeen', 'desc'],
+  ['id', 'asc'],
+];
+
+/** The keys of each sort, for the server's pages and for the app when it places a new row. */
+export const ALERT_ORDERS = {
+  severity: [['severityRank', 'desc'], ...NEWEST_FIRST],
+  lastSeen: NEWEST_FIRST,
+  eventCount: [['eventCount', 'desc'], ...NEWEST_FIRST],
+};
+
+export const TREND_HOURS = 24;
 export const CHART_PERIODS = ['24h', '7d', '30d'];
 
 /** As a filter's `assigneeId`, the alerts that nobody is assigned to. */
@@ -68,7 +80,7 @@ export const alertFilters = {
   q: searchText,
 };
 
-export const alertSort = filter(choice('sort', ALERT_SORTS));
+export const alertSort = filter(choice('sort', Object.keys(ALERT_ORDERS)));
 
 /** Whether an alert passes the filters. Search text is left to the server. */
 export const matchesFilters = (alert, filters) =>

@@ -1,7 +1,7 @@
+import { TREND_HOURS } from '../../../rules/alerts.js';
 import { recentDays } from '../../../rules/days.js';
 import { floorTo, HOUR } from '../../../rules/time.js';
 
-const TREND_HOURS = 24;
 const DAYS_OF_PERIOD = { '7d': 7, '30d': 30 };
 
 const firstTrendHour = ({ clock }) => floorTo(clock.now(), HOUR) - (TREND_HOURS - 1) * HOUR;

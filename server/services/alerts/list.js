@@ -1,21 +1,13 @@
-import { ALERT_STATUSES, UNASSIGNED } from '../../../rules/alerts.js';
+import { ALERT_ORDERS, ALERT_STATUSES, UNASSIGNED } from '../../../rules/alerts.js';
 import { severityRank } from '../../../rules/severity.js';
 import { readPage } from '../../db/paging.js';
 import { projectIdsInScope } from '../projects/projects.js';
-import { idsMatching } from '../search/entries.js';
+import { entryInIndex, entryMatching, idsMatching } from '../search/entries.js';
 import { readTrends } from './counts.js';
 import { readAlerts } from './records.js';
 
-const NEWEST_FIRST = [
-  ['lastSeen', 'desc'],
-  ['id', 'asc'],
-];
-
-const ORDERS = {
-  severity: [['severityRank', 'desc'], ...NEWEST_FIRST],
-  lastSeen: NEWEST_FIRST,
-  eventCount: [['eventCount', 'desc'], ...NEWEST_FIRST],
-};
+// A word is common if this many pages of alerts hold one page of matches.
+const PAGES_SAMPLED = 12;
 
 /** The alerts of some projects that pass the filters. It needs only the index `alerts_listed`. */
 export function matchingAlerts(ctx, workspaceId, projectIds, filters) {
@@ -48,19 +40,45 @@ async function countOf(matching) {
   return total;
 }
 
+const readKeys = (rows, order, paging) =>
+  readPage(rows.select(order.map(([column]) => column)), order, paging);
+
+/** A common word is slow to look up, but fills a page from the next few alerts in order. */
+async function searchNextAlerts(ctx, rows, order, { q, limit, cursor }) {
+  const next = await readKeys(rows, order, { cursor, limit: limit * PAGES_SAMPLED });
+  if (next.data.length === 0) return next;
+  const found = ctx.db
+    .selectFrom('alerts')
+    .where(
+      'id',
+      'in',
+      next.data.map(({ id }) => id),
+    )
+    .where(({ exists }) => exists(entryMatching(ctx, 'alerts.id', q)));
+  const page = await readKeys(found, order, { limit });
+  const counted = rows.where(({ exists }) => exists(entryInIndex(ctx, 'alerts.id', q)));
+  return page.nextCursor || !next.nextCursor ? { ...page, counted } : undefined;
+}
+
+/** The keys of a page, with the quickest form of the whole list to be `counted`. */
+async function findPage(ctx, workspaceId, projectIds, query) {
+  const order = ALERT_ORDERS[query.sort ?? 'severity'];
+  const passing = (filters) => matchingAlerts(ctx, workspaceId, projectIds, filters);
+  const { q, ...otherFilters } = query;
+  const near = q && (await searchNextAlerts(ctx, passing(otherFilters), order, query));
+  return near || { ...(await readKeys(passing(query), order, query)), counted: passing(query) };
+}
+
 /** A page of alerts. The first also has the `total`, and in `asOf` the time that it was read. */
 export async function listAlerts(ctx, workspaceId, query) {
   const asOf = ctx.clock.now();
   const projectIds = await projectIdsInScope(ctx, workspaceId, query.projectId);
   if (projectIds.length === 0) return { data: [], nextCursor: null, total: 0, asOf };
-  const matching = matchingAlerts(ctx, workspaceId, projectIds, query);
-  const order = ORDERS[query.sort ?? 'severity'];
-  const keys = matching.select(order.map(([column]) => column));
-  const { data, nextCursor } = await readPage(keys, order, query);
+  const { data, nextCursor, counted } = await findPage(ctx, workspaceId, projectIds, query);
   const ids = data.map(({ id }) => id);
   const page = { data: await withTrends(ctx, ids), nextCursor };
   if (query.cursor) return page;
-  return { ...page, total: nextCursor ? await countOf(matching) : ids.length, asOf };
+  return { ...page, total: nextCursor ? await countOf(counted) : ids.length, asOf };
 }
 
 /** The names of the environments that a workspace has alerts in, busiest first. */

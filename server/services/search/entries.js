@@ -27,3 +27,20 @@ export function idsMatching({ db, engine }, kind, text) {
     .where('kind', '=', kind)
     .where(words.length > 0 ? engine.matchesWordStarts(words) : sql`1 = 0`);
 }
+
+const entryOf = ({ db }, idColumn) =>
+  db.selectFrom('search_entries').select('seq').whereRef('recordId', '=', idColumn);
+
+/** For `exists`: the same test for the row whose id is in `idColumn`, when most rows will pass. */
+export const entryInIndex = (ctx, idColumn, text) =>
+  // Without `is true`, SQLite tries every match in turn for every row.
+  entryOf(ctx, idColumn).where(sql`(${ctx.engine.matchesWordStarts(wordsOf(text))}) is true`);
+
+/** The same without the index, for a few rows. Words hold nothing that means anything to `like`. */
+export function entryMatching(ctx, idColumn, text) {
+  const words = wordsOf(text);
+  return words.reduce(
+    (entry, word) => entry.where(sql`' ' || words`, 'like', `% ${word}%`),
+    entryOf(ctx, idColumn).where(sql.lit(words.length > 0)),
+  );
+}

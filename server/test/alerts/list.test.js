@@ -64,6 +64,27 @@ test('search ignores case in any script, matches word starts and takes punctuati
   assert.deepEqual(await titles({ q: 'disk OR login*' }), []);
 });
 
+test('a common word and a rare one are both paged and counted in full', async (t) => {
+  const { clock, ingest, owner, path } = await startTeam(t);
+  const messages = Array.from({ length: 30 }, (_, n) => `Shard ${n < 3 ? 'lost' : 'slow'} ${n}`);
+  for (const message of messages) {
+    clock.advance(MINUTE);
+    await ingest({ message, fingerprint: message });
+  }
+  for (const q of ['shar', 'lost', 'slow', '"']) {
+    const expected = messages.filter((message) => message.toLowerCase().includes(q)).reverse();
+    const read = (more) =>
+      owner.get(`${path}/alerts?${new URLSearchParams({ q, limit: 2, ...more })}`);
+    const pages = [await read()];
+    while (pages.at(-1).nextCursor) pages.push(await read({ cursor: pages.at(-1).nextCursor }));
+    assert.equal(pages[0].total, expected.length);
+    assert.deepEqual(
+      pages.flatMap(({ data }) => data.map(({ title }) => title)),
+      expected,
+    );
+  }
+});
+
 test('a row carries the events of each of the last 24 hours', async (t) => {
   const { clock, ingest, list } = await startWithAlerts(t);
   clock.advance(23 * HOUR);
