@@ -9,7 +9,7 @@ import {
   newAlert,
 } from '../../../rules/alerts.js';
 import { inProject, inWorkspace, onProjectRecord } from '../../services/access/rules.js';
-import { triageMany } from '../../services/alerts/bulk.js';
+import { beginTriageOfMany } from '../../services/alerts/bulk.js';
 import { editAlert } from '../../services/alerts/edit.js';
 import { listAlerts, listEnvironments } from '../../services/alerts/list.js';
 import { raiseAlert } from '../../services/alerts/raise.js';
@@ -44,7 +44,10 @@ export default [
     summary: 'Acknowledge, resolve, mute or unmute many alerts',
     access: inWorkspace('triage'),
     body: bulkTriage,
-    write: (tx, call) => triageMany(tx, call, call.body),
+    async before(ctx, call) {
+      call.finish = await beginTriageOfMany(ctx, call);
+    },
+    write: (tx, call) => call.finish(tx),
     reply: z.object({ changed: z.number(), skipped: z.number() }),
     // What a repeat of an Idempotency-Key answers. The first reply has the write's own figures.
     read: () => ({ changed: 0, skipped: 0 }),

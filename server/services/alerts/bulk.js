@@ -1,46 +1,56 @@
 import { isOffered } from '../../../rules/alerts.js';
 import { archived } from '../../core/errors.js';
 import { lockProject, projectIdsInScope } from '../projects/projects.js';
+import { transact } from '../transact.js';
 import { matchingAlerts } from './list.js';
 import { addHistory } from './records.js';
 import { effectOf } from './triage.js';
 
-const IDS_PER_STATEMENT = 5000;
+// Incoming events wait for each transaction.
+export const ALERTS_PER_TRANSACTION = 500;
 
-async function findChosen(tx, workspaceId, { ids, filter = {}, except }) {
-  const projectIds = await projectIdsInScope(tx, workspaceId, filter.projectId);
+async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, except }) {
   if (projectIds.length === 0 || ids?.length === 0) return [];
-  for (const projectId of projectIds.toSorted()) {
-    if ((await lockProject(tx, projectId)).archived) throw archived();
-  }
-  const rows = await matchingAlerts(tx, workspaceId, projectIds, filter)
-    .select(['id', 'projectId', 'status', 'escalatedAt', 'actedAt', 'version'])
+  const rows = await matchingAlerts(ctx, workspaceId, projectIds, filter)
+    .select('id')
     .$if(Boolean(ids), (alerts) => alerts.where('id', 'in', ids))
     .execute();
   const leftOut = new Set(except);
-  return rows.filter(({ id }) => !leftOut.has(id));
+  // In the order of the indexes, so that each transaction rewrites few of their pages.
+  return rows
+    .map(({ id }) => id)
+    .filter((id) => !leftOut.has(id))
+    .sort();
 }
 
-/**
- * Applies one action to the alerts with `ids`, or to all that pass `filter`. It skips those that
- * the action does not apply to, and those that opened or got worse after `asOf`, which the member
- * has not seen. Ids from elsewhere are treated like ids that do not exist.
- */
-export async function triageMany(tx, { workspaceId, userId }, { action, hours, asOf, ...choice }) {
-  const chosen = await findChosen(tx, workspaceId, choice);
+/** Skips those that the action does not apply to, and those that opened or got worse after `asOf`. */
+async function triageBatch(tx, { workspaceId, userId, body }, projectIds, ids) {
+  if (ids.length === 0) return 0;
+  const { action, hours, asOf } = body;
+  for (const projectId of projectIds.toSorted()) {
+    if ((await lockProject(tx, projectId)).archived) throw archived();
+  }
+  const chosen = await tx.db
+    .selectFrom('alerts')
+    .select(['id', 'projectId', 'status', 'escalatedAt', 'actedAt', 'version'])
+    .where('id', 'in', ids)
+    .execute();
   const seenUntil = asOf ? Date.parse(asOf) : Infinity;
   const alerts = chosen.filter(
     (alert) => isOffered(action, alert) && alert.escalatedAt <= seenUntil,
   );
-  const ids = alerts.map(({ id }) => id);
+  if (alerts.length === 0) return 0;
+
   const { changes, entry } = effectOf(tx, action, { userId, hours });
-  for (let start = 0; start < ids.length; start += IDS_PER_STATEMENT) {
-    await tx.db
-      .updateTable('alerts')
-      .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
-      .where('id', 'in', ids.slice(start, start + IDS_PER_STATEMENT))
-      .execute();
-  }
+  await tx.db
+    .updateTable('alerts')
+    .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
+    .where(
+      'id',
+      'in',
+      alerts.map(({ id }) => id),
+    )
+    .execute();
   const at = tx.clock.now();
   await addHistory(
     tx,
@@ -48,8 +58,29 @@ export async function triageMany(tx, { workspaceId, userId }, { action, hours, a
   );
   tx.announceAlerts(
     workspaceId,
-    ids.map((id) => ({ id, urgent: true })),
+    alerts.map(({ id }) => ({ id, urgent: true })),
   );
   if (action === 'unmute') tx.wake('mute-expiry');
-  return { changed: alerts.length, skipped: chosen.length - alerts.length };
+  return alerts.length;
+}
+
+/**
+ * Applies one action to the alerts with `ids`, or to all that pass `filter`. Ids from elsewhere are
+ * treated like ids that do not exist. Resolves to a function that does the last batch, for the
+ * transaction that spends the Idempotency-Key: a request that was cut short can then be repeated.
+ */
+export async function beginTriageOfMany(ctx, call) {
+  const { workspaceId, body } = call;
+  const projectIds = await projectIdsInScope(ctx, workspaceId, body.filter?.projectId);
+  const ids = await findChosenIds(ctx, workspaceId, projectIds, body);
+  const total = ids.length;
+  let changed = 0;
+  while (ids.length > ALERTS_PER_TRANSACTION) {
+    const batch = ids.splice(0, ALERTS_PER_TRANSACTION);
+    changed += await transact(ctx, (tx) => triageBatch(tx, call, projectIds, batch));
+  }
+  return async function finish(tx) {
+    changed += await triageBatch(tx, call, projectIds, ids);
+    return { changed, skipped: total - changed };
+  };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../../rules/time.js';
+import { ALERTS_PER_TRANSACTION } from '../../services/alerts/bulk.js';
 import { startTeam } from '../support/server.js';
 
 async function startWithStorm(t) {
@@ -75,4 +76,23 @@ test('refuses a request that does not say exactly what to change', async (t) => 
     assert.match((await owner.send('POST', url, body)).body.error.message, message);
   }
   assert.deepEqual(await statuses(), ['open', 'open', 'open']);
+});
+
+test('more alerts than one transaction takes are each changed once, and counted', async (t) => {
+  const { server, owner, ids, url, ingest, path } = await startWithStorm(t);
+  for (let n = 0; n < ALERTS_PER_TRANSACTION; n += 50) {
+    const events = Array.from({ length: 50 }, (_, k) => ({
+      message: 'Down',
+      fingerprint: `${n + k}`,
+    }));
+    await Promise.all(events.map((event) => ingest(event)));
+  }
+  await owner.post(`/alerts/${ids[0]}/resolve`);
+
+  const reply = await owner.post(url, { action: 'acknowledge', filter: {} });
+
+  assert.deepEqual(reply, { changed: ALERTS_PER_TRANSACTION + 2, skipped: 1 });
+  assert.equal((await owner.get(`${path}/alerts?status=open`)).total, 0);
+  const history = server.ctx.db.selectFrom('alert_history').select('alertId');
+  assert.equal((await history.where('kind', '=', 'acknowledged').execute()).length, reply.changed);
 });

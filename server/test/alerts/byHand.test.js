@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MINUTE } from '../../../rules/time.js';
+import { addWebhook, startPushTeam } from '../push/support.js';
 import { startTeam } from '../support/server.js';
 
 const rowsOf = ({ ctx }, table, alertId) =>
@@ -47,6 +49,28 @@ test('edits merge by field, are found by search, and outlast later events', asyn
   assert.equal((await assign(stranger.id)).status, 400);
   assert.equal((await assign(member.id)).body.assigneeId, member.id);
   assert.equal((await assign('')).body.assigneeId, null);
+});
+
+test('raising, worsening and assigning by hand each reach a teammate', async (t) => {
+  const { owner, project, addMember, pass } = await startPushTeam(t);
+  const member = await addMember();
+  const hook = await addWebhook(t, member);
+  const pushed = async () => {
+    await pass(11 * MINUTE);
+    return hook.taken.splice(0).map(({ title, url }) => [title, url.split('/').at(-1)]);
+  };
+  const raise = (fields) => owner.post(`/projects/${project.id}/alerts`, fields);
+
+  const loud = await raise({ title: 'Invoices are late' });
+  const quiet = await raise({ title: 'Disk is filling', severity: 'info' });
+  assert.deepEqual(await pushed(), [['[Error] Invoices are late', loud.id]]);
+
+  await owner.post(`/alerts/${quiet.id}`, { changes: { severity: 'error' } });
+  await owner.post(`/alerts/${loud.id}`, { changes: { severity: 'warning' } });
+  assert.deepEqual(await pushed(), [['[Error] Disk is filling', quiet.id]]);
+
+  await owner.post(`/alerts/${loud.id}`, { changes: { assigneeId: member.id } });
+  assert.deepEqual(await pushed(), [['Invoices are late', loud.id]]);
 });
 
 test('only the owner deletes an alert, and nothing of it stays', async (t) => {
