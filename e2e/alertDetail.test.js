@@ -71,6 +71,14 @@ test('an alert says what broke, since which release and where in the code', asyn
   await tap(page, 'Older');
   await see(page, 'customer-6');
   await auditScreen(page, 'alert-event');
+
+  await page.route(
+    (address) => !address.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await page.goto(`${server.url}/app${url}`);
+  await see(page, 'throw new PaymentError');
+  await auditScreen(page, 'alert-offline');
 });
 
 test('two members mute, assign, acknowledge and discuss an alert, and history tells it all', async (t) => {
@@ -153,8 +161,8 @@ test('an alert is raised, edited and deleted by hand', async (t) => {
   await see(page, 'This alert is gone');
 });
 
-test('markup in a stack or a title stays text', async (t) => {
-  const { server, owner, ingest } = await startLiveTeam(t);
+test('markup stays text, links name their host, and an archived alert can only be read', async (t) => {
+  const { server, owner, ingest, ingestKey, project, path } = await startLiveTeam(t);
   const stack = '<img src="x" id="planted"><b>bold</b>';
   const id = await ingest({ title: '=SUM(A1)\n<i>second</i> line', message: 'Odd', stack });
   const page = await openPhone(t, server, { as: owner, path: `alerts/${id}` });
@@ -162,4 +170,21 @@ test('markup in a stack or a title stays text', async (t) => {
   await see(page, stack);
   await see(page, '=SUM(A1) <i>second</i> line');
   assert.equal(await page.locator('#planted, b, i').count(), 0);
+
+  const firing = { labels: { alertname: 'DiskFull' }, generatorURL: 'https://prom.example/graph' };
+  await server
+    .client(ingestKey)
+    .post('/ingest/alertmanager', { status: 'firing', alerts: [firing] });
+  const [linked] = (await owner.get(`${path}/alerts?q=diskfull`)).data;
+  await page.goto(`${server.url}/app/alerts/${linked.id}`);
+  await see(page.getByRole('link', { name: 'Graph' }), 'prom.example');
+  await see(page, 'Acknowledge', { exact: true });
+
+  await owner.post(`/projects/${project.id}/archive`);
+  await see(page, 'This project is archived');
+  await seeNo(page, 'Acknowledge', { exact: true });
+  await tap(page, 'More');
+  await see(page, 'Copy link');
+  await seeNo(page, 'Edit title and severity');
+  await seeNo(page, 'Delete alert');
 });

@@ -101,6 +101,22 @@ test('a swipe can be undone, and a key does what a swipe does', async (t) => {
   assert.deepEqual([await statusOf(0), await statusOf(1)], ['open', 'acknowledged']);
 });
 
+test('a new alert takes its place on an untouched list without waiting for a fetch', async (t) => {
+  const { page, ingest } = await startWithAlerts(t);
+  await page.route('**/workspaces/*/alerts?*', () => {});
+  await ingest({ message: 'Login refused' });
+
+  await see(page, '6 alerts');
+  const tops = [];
+  for (const words of ['PaymentError', 'Login refused', 'TypeError']) {
+    tops.push(await topOf(rowOf(page, words)));
+  }
+  assert.deepEqual(
+    tops,
+    tops.toSorted((a, b) => a - b),
+  );
+});
+
 test('no row moves while the list is in use, and what arrives is offered', async (t) => {
   const { page, member, ids, ingest, statusOf } = await startWithAlerts(t);
   await tap(page, 'Select');

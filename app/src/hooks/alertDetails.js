@@ -26,14 +26,17 @@ export function useFollowAlert({ id, eventCount, version }) {
 const useAboutEvents = (id, part, options) =>
   useRead(`/alerts/${id}/${part}`, { watches: [eventsOf(id)], ...options });
 
-// Raw events can be large and hold customers' data, so they are never stored on the device.
-const RAW = { memoryOnly: true };
 const rowsOf = (reply) => reply.data;
 
-export const useAlertEvents = (id, limit) =>
-  useAboutEvents(id, 'events', { params: { limit }, select: rowsOf, ...RAW });
+/** Stored on the device, so that a stack that was seen can be read again with no signal. */
+export const useLatestEvent = (id) =>
+  useAboutEvents(id, 'events', { params: { limit: 1 }, select: rowsOf });
 
-export const useTagSummary = (id) => useAboutEvents(id, 'tags', RAW);
+// The others are large and hold many customers' data.
+export const useAlertEvents = (id) =>
+  useAboutEvents(id, 'events', { select: rowsOf, memoryOnly: true });
+
+export const useTagSummary = (id) => useAboutEvents(id, 'tags', { memoryOnly: true });
 
 export const useAlertCounts = (id, period) =>
   useAboutEvents(id, 'counts', { params: { period }, select: rowsOf });

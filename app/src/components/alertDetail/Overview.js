@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAlertEvents } from '../../hooks/alertDetails';
+import { useLatestEvent } from '../../hooks/alertDetails';
 import { SPACE } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
@@ -37,7 +37,7 @@ function MonitorLink({ alert: { source, fingerprint } }) {
 
 /** The latest event around the alert's figures. It stops following once someone is reading it. */
 export function Overview({ alert }) {
-  const latest = useAlertEvents(alert.id, 1);
+  const latest = useLatestEvent(alert.id);
   const [held, setHeld] = useState();
   const event = held ?? latest.data?.[0];
   const hold = () => setHeld(event);

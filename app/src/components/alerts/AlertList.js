@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAlerts } from '../../hooks/alerts';
 import { useHandling } from '../../hooks/useHandling';
 import { useSelection } from '../../hooks/useSelection';
 import { useSteadyRows } from '../../hooks/useSteadyRows';
 import { useProject } from '../../hooks/workspaces';
+import { placeNewAlerts } from '../../services/newAlerts';
 import { hideToast } from '../../services/toast';
 import { PagedList } from '../common/PagedList';
 import { AlertRow } from './AlertRow';
@@ -28,6 +29,7 @@ export function AlertList({ filters, empty, onSort }) {
   const navigation = useNavigation();
   const scroller = useRef(null);
   const list = useAlerts(filters);
+  useEffect(placeNewAlerts, []);
   const selection = useSelection();
   const { isHandled, inputs, onScroll } = useHandling();
   const steady = useSteadyRows(list, filters, isHandled || Boolean(selection.picked));
