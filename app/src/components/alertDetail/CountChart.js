@@ -9,7 +9,7 @@ import { Card } from '../common/Card';
 import { Chart } from '../common/Chart';
 import { Segmented } from '../common/Chips';
 import { Skeleton } from '../common/States';
-import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 const HEIGHT = 160;
 

@@ -5,7 +5,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Timeline } from '../common/Timeline';
-import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { describeEntry } from './describeEntry';
 
 function DeleteNoteButton({ note }) {

@@ -8,7 +8,7 @@ import { GroupRow, RowGroup } from '../common/RowGroup';
 import { EventContext, SourceLinks } from '../events/EventContext';
 import { FoldedText } from '../events/FoldedText';
 import { StackCard } from '../events/StackCard';
-import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { CountChart } from './CountChart';
 import { NoRawEvents } from './NoRawEvents';
 import { TagShares } from './TagShares';

@@ -46,12 +46,11 @@ export function LesserActions({ alert, hasBug }) {
     !hasBug && {
       label: 'Create bug from alert',
       onPress: () => navigation.navigate('ItemEdit', { alertId: alert.id }),
-      style: styles.longest,
     },
   ].filter(Boolean);
   if (buttons.length === 0) return null;
   return (
-    <Row>
+    <Row wrap>
       {buttons.map((button) => (
         <Button key={button.label} small kind="secondary" style={styles.button} {...button} />
       ))}
@@ -67,6 +66,7 @@ export function LesserActions({ alert, hasBug }) {
 export function MainActions({ alert }) {
   if (alert.status === 'resolved') return null;
   const mayAcknowledge = isOffered('acknowledge', alert);
+  const isAcknowledged = !mayAcknowledge && alert.status === 'acknowledged';
   const { acknowledge, resolve } = ALERT_ACTION_LOOKS;
   const press = (triage, action) => () => {
     lightHaptic();
@@ -75,19 +75,20 @@ export function MainActions({ alert }) {
   return (
     <Row>
       <Button
-        label={acknowledge.label}
+        label={isAcknowledged ? acknowledge.done : acknowledge.label}
+        done={isAcknowledged}
         icon={acknowledge.icon}
         kind={mayAcknowledge ? 'primary' : 'secondary'}
-        disabled={!mayAcknowledge}
+        disabled={!mayAcknowledge && !isAcknowledged}
         onPress={press(triageAlert, 'acknowledge')}
-        style={styles.longest}
+        style={styles.acknowledge}
       />
       <Button
         label={resolve.label}
         icon={resolve.icon}
         kind={mayAcknowledge ? 'secondary' : 'primary'}
         onPress={press(triageWithUndo, 'resolve')}
-        style={styles.button}
+        style={styles.resolve}
       />
     </Row>
   );
@@ -95,5 +96,6 @@ export function MainActions({ alert }) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  longest: { flexGrow: 1, flexShrink: 1 },
+  acknowledge: { flex: 3 },
+  resolve: { flex: 2 },
 });

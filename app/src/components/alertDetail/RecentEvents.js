@@ -3,7 +3,7 @@ import { cut, oneLine } from '../../../../rules/text';
 import { useAlertEvents } from '../../hooks/alertDetails';
 import { formatExactMoment, shortRelease } from '../../utils/alertFacts';
 import { GroupRow, RowGroup } from '../common/RowGroup';
-import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { NoRawEvents } from './NoRawEvents';
 
 const EXCERPT_LENGTH = 80;

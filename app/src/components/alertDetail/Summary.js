@@ -79,7 +79,7 @@ export function Summary({ alert }) {
         >
           {alert.title}
         </Text>
-        <Row gap={12}>
+        <Row wrap>
           <Meta icon="cube-outline">{project?.name}</Meta>
           <Meta icon="server-outline">{alert.environment}</Meta>
         </Row>

@@ -75,7 +75,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
       </Text>
       <Row>
         <Row gap={4} style={styles.fill}>
-          <Quiet style={styles.shrink}>{origin.filter(Boolean).join(' · ')}</Quiet>
+          <Quiet style={styles.origin}>{origin.filter(Boolean).join(' · ')}</Quiet>
           {Boolean(release) && (
             <Quiet style={styles.release}>{`· since ${shortRelease(release)}`}</Quiet>
           )}
@@ -92,7 +92,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0, overflow: 'hidden' },
   tick: { height: 20 },
-  shrink: { flexShrink: 1 },
-  release: { flexShrink: 0, maxWidth: '70%' },
+  origin: { flexShrink: 0, maxWidth: '100%' },
+  release: { flexShrink: 1 },
   whole: { flexShrink: 0 },
 });

@@ -12,7 +12,7 @@ import { Composer } from '../../components/common/Composer';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { DeliveryLog } from '../../components/push/DeliveryLog';
-import { ArchivedNotice } from '../../components/work/ArchivedNotice';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { ItemRow } from '../../components/work/ItemRow';
 import { addNote, useFollowAlert } from '../../hooks/alertDetails';
 import { useAlert } from '../../hooks/alerts';

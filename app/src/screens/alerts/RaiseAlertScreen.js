@@ -5,8 +5,8 @@ import { TitleAndSeverity } from '../../components/alerts/TitleAndSeverity';
 import { Button } from '../../components/common/Button';
 import { FormField } from '../../components/common/Fields';
 import { StackScreen } from '../../components/common/Screen';
-import { ProjectField } from '../../components/work/ProjectField';
-import { WithProject } from '../../components/work/WithProject';
+import { ProjectField } from '../../components/common/ProjectField';
+import { WithProject } from '../../components/common/WithProject';
 import { raiseAlert } from '../../hooks/alerts';
 import { useAlertFilters } from '../../hooks/useAlertFilters';
 import { useRulesForm } from '../../hooks/useRulesForm';
@@ -31,6 +31,7 @@ function RaiseForm({ projectId }) {
   return (
     <StackScreen title={TITLE} footer={<Button label="Raise alert" onPress={raise} />}>
       <FormField form={form} name="projectId" as={ProjectField} />
+      <AiAssist kind="alert" onDraft={fillIn} />
       <TitleAndSeverity form={form} />
       <FormField form={form} name="message" label="Message" placeholder="Optional" multiline />
       <FormField
@@ -40,7 +41,6 @@ function RaiseForm({ projectId }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <AiAssist kind="alert" onDraft={fillIn} />
     </StackScreen>
   );
 }
