@@ -67,7 +67,7 @@ async function answer(ctx, definition, request, reply) {
  * `call` is the caller that the access rule found, with `id`, `params`, `query` and `body`.
  */
 export function addRoute(http, ctx, definition) {
-  const { route, summary, access, query, body, reply, rawBody, options } = definition;
+  const { route, summary, access, query, body, rawBody, options } = definition;
   if (!access) throw new Error(`${route} declares no access rule`);
   const [method, url] = route.split(' ');
   http.route({
