@@ -14,11 +14,7 @@ function GoogleRow() {
     <GroupRow
       icon="logo-google"
       label="Link Google"
-      detail={
-        isOff
-          ? 'Off until the operator sets WATCHPOST_GOOGLE_CLIENT_IDS'
-          : 'Sign in anywhere without a link'
-      }
+      detail={isOff ? 'Not set up on this server' : 'Sign in anywhere without a link'}
       onPress={isOff ? undefined : open.run}
     />
   );
@@ -31,7 +27,7 @@ export function AccountRows() {
     <RowGroup title="Account" note={`Signed in to ${hostOf(useServerUrl())}`}>
       <GroupRow icon="phone-portrait-outline" label="Devices" onPress={() => navigate('Devices')} />
       <GoogleRow />
-      <GroupRow icon="log-out-outline" label="Sign out" onPress={signOut.run} />
+      <GroupRow icon="log-out-outline" label="Sign out" trailing={false} onPress={signOut.run} />
     </RowGroup>
   );
 }

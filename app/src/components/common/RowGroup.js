@@ -38,6 +38,7 @@ export function GroupRow({
   leading,
   label,
   detail,
+  tag,
   trailing,
   danger,
   onPress,
@@ -56,6 +57,7 @@ export function GroupRow({
             {detail}
           </Text>
         )}
+        {tag && <View style={styles.tag}>{tag}</View>}
       </Column>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={16} />)}
     </Container>
@@ -72,6 +74,7 @@ export function SwitchRow({ value, onChange, ...row }) {
 
 const styles = StyleSheet.create({
   group: { padding: 0, gap: 0, overflow: 'hidden' },
+  tag: { flexDirection: 'row', marginTop: 4 },
   line: { height: 1, marginLeft: 16 },
   row: {
     flexDirection: 'row',

@@ -4,12 +4,10 @@ import { plural } from '../../../../rules/text';
 import { ROLE_LOOKS } from '../../config/roleLooks';
 import { useChangeRole, useRemoveMember, useTransferOwnership } from '../../hooks/members';
 import { useProfile } from '../../hooks/workspaces';
-import { formatMoment } from '../../utils/format';
+import { formatDay } from '../../utils/format';
 import { optionsOf } from '../../utils/options';
 import { Avatar } from '../common/Avatar';
 import { Labelled } from '../common/Fields';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/Layout';
 import { GroupRow, RowGroup } from '../common/RowGroup';
 import { OptionRows, Sheet } from '../common/Sheet';
 import { Tag } from '../common/Tag';
@@ -36,13 +34,8 @@ function MemberRow({ member, onPress }) {
       testID="member-row"
       leading={<Avatar name={member.displayName} size={40} />}
       label={isMe ? `${member.displayName} (you)` : member.displayName}
-      detail={member.email ?? `Joined ${formatMoment(member.joinedAt)}`}
-      trailing={
-        <Row gap={6}>
-          <Tag label={label} tone={tone} />
-          {onPress && <Icon name="chevron-forward" size={16} />}
-        </Row>
-      }
+      detail={member.email ?? `Joined ${formatDay(member.joinedAt)}`}
+      tag={<Tag label={label} tone={tone} />}
       onPress={onPress}
     />
   );

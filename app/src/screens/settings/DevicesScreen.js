@@ -9,7 +9,7 @@ import { Loaded } from '../../components/common/States';
 import { Tag } from '../../components/common/Tag';
 import { useDevices, useNewDeviceLink, useSignOutDevice } from '../../hooks/profile';
 import { useNow } from '../../hooks/useNow';
-import { formatAgo, formatMoment, formatTime } from '../../utils/format';
+import { formatAgo, formatDay, formatTime } from '../../utils/format';
 
 const iconOf = ({ deviceName }) =>
   / on (?!iOS|Android)/.test(deviceName) ? 'laptop-outline' : 'phone-portrait-outline';
@@ -26,11 +26,10 @@ function DeviceRow({ device }) {
     <GroupRow
       icon={iconOf(device)}
       label={device.deviceName}
-      detail={`${describeUse(device, useNow())}\nAdded ${formatMoment(device.createdAt)}`}
+      detail={`${describeUse(device, useNow())}\nAdded ${formatDay(device.createdAt)}`}
+      tag={device.current && <Tag label="This device" tone="blue" />}
       trailing={
-        device.current ? (
-          <Tag label="This device" tone="blue" />
-        ) : (
+        !device.current && (
           <Button
             label="Sign out"
             aria-label={`Sign out ${device.deviceName}`}
