@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { monitorEdit, newMonitor } from '../../../rules/monitors.js';
-import { notFound } from '../../core/errors.js';
+import { notFound, Refusal } from '../../core/errors.js';
 import { anyone, inProject, onProjectRecord } from '../../services/access/rules.js';
 import { acceptPing, findByToken } from '../../services/monitors/heartbeats.js';
 import {
@@ -45,7 +45,12 @@ const pingRoute = (route, summary) => ({
   route,
   summary,
   access: anyone,
-  async handle(ctx, { params }) {
+  async handle(ctx, { params }, request) {
+    // A link preview must not pass for the job, but a plain `curl` should learn what is wrong.
+    if (request.method !== 'POST') {
+      const help = 'A ping must be a POST, as with: curl -X POST <url>';
+      throw new Refusal(405, 'wrong_method', help, { headers: { allow: 'POST' } });
+    }
     const ping = pingOf(params.outcome);
     const heartbeat = await findByToken(ctx, params.token);
     ctx.ingest.admit(heartbeat, 1, 'ping');
@@ -109,6 +114,6 @@ export default [
     access: toManage,
     write: deleteMonitor,
   },
-  pingRoute('POST /heartbeats/:token', 'Report that a job succeeded'),
-  pingRoute('POST /heartbeats/:token/:outcome', 'Report start, fail or an exit code of a job'),
+  pingRoute('GET|POST /heartbeats/:token', 'Report that a job succeeded'),
+  pingRoute('GET|POST /heartbeats/:token/:outcome', 'Report start, fail or an exit code of a job'),
 ];

@@ -182,3 +182,12 @@ test('uptime is the share of watched time, by day, and our downtime counts for n
   const [{ uptime }] = (await owner.get(monitorsPath)).data;
   assert.deepEqual([uptime.overall, uptime.points.slice(-4)], [92.857, [null, 100, 75, null]]);
 });
+
+test('a GET is no ping, and is told to be a POST', async (t) => {
+  const { server, create, read } = await startWatching(t);
+  const heartbeat = await create({ kind: 'heartbeat', name: 'Backup', intervalMinutes: 5 });
+  const { status, body } = await server.client().send('GET', new URL(heartbeat.pingUrl).pathname);
+  assert.equal(status, 405);
+  assert.match(body.error.message, /-X POST/);
+  assert.equal((await read(heartbeat)).state, 'waiting');
+});
