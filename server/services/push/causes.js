@@ -4,10 +4,12 @@ import { insertRows } from '../../db/insertRows.js';
 
 /**
  * Records, in the alerts' own transaction, that they may be worth a push. Each of `causes` is
- * `{alert, cause, at}`, where `cause` is new, regression, rise, unmute or still_failing.
+ * `{alert, cause}`, where `cause` is new, regression, rise, unmute or still_failing.
  */
 export async function queuePushes(tx, causes) {
-  const rows = causes.map(({ alert, cause, at }) => ({
+  // Not the event's arrival: a resolve that overtook it in the queue would seem to have answered it.
+  const at = tx.clock.now();
+  const rows = causes.map(({ alert, cause }) => ({
     id: randomUUID(),
     workspaceId: alert.workspaceId,
     projectId: alert.projectId,

@@ -25,6 +25,17 @@ export function groupBy(rows, keyOf) {
 export const rowsWhereIn = async (query, column, values) =>
   values.length > 0 ? query.where(column, 'in', values).execute() : [];
 
+/** The ids of pushes that some destination may be taking at this moment. */
+export async function readPushesInFlight({ db }, now) {
+  const rows = await db
+    .selectFrom('push_deliveries')
+    .select('pushId')
+    .where('dueAt', '>', now)
+    .where('state', '=', 'sending')
+    .execute();
+  return new Set(distinct(rows, 'pushId'));
+}
+
 /** Adds pushes, each with the `destinations` that it goes to. */
 export async function addPushes({ db, clock }, pushes, createdAt = clock.now()) {
   const rows = pushes.map(({ destinations: _destinations, ...push }) => ({

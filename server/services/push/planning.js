@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { PUSH } from '../../../rules/push.js';
 import { planPushes } from '../../../rules/pushPlan.js';
 import { takeCauses } from './causes.js';
-import { addPushes, announceLogChange, distinct, groupBy, rowsWhereIn } from './outbox.js';
+import {
+  addPushes,
+  announceLogChange,
+  distinct,
+  groupBy,
+  readPushesInFlight,
+  rowsWhereIn,
+} from './outbox.js';
 import { readMemberships, readRecipients } from './recipients.js';
 import { savePages } from './savePages.js';
 import { readAlertSubjects } from './subjects.js';
@@ -64,16 +71,6 @@ async function nextPages(tx, now) {
   if (due.length > 0) return due;
   const others = await take(false);
   return others.length > 0 ? pagesCausedBy(tx, others) : null;
-}
-
-async function readPushesInFlight({ db }, now) {
-  const rows = await db
-    .selectFrom('push_deliveries')
-    .select('pushId')
-    .where('dueAt', '>', now)
-    .where('state', '=', 'sending')
-    .execute();
-  return new Set(distinct(rows, 'pushId'));
 }
 
 const readRecentPushes = ({ db }, userIds, now) =>

@@ -1,7 +1,14 @@
 import { reasonToSkip } from '../../../rules/pushPlan.js';
 import { quietUntil } from '../../../rules/quietHours.js';
 import { sha256 } from '../../core/tokens.js';
-import { changeDeliveries, distinct, groupBy, indexBy, rowsWhereIn } from './outbox.js';
+import {
+  changeDeliveries,
+  distinct,
+  groupBy,
+  indexBy,
+  readPushesInFlight,
+  rowsWhereIn,
+} from './outbox.js';
 import { readRecipients } from './recipients.js';
 import { readAlertSubjects, readItemSubjects } from './subjects.js';
 import { ALERT_KINDS, wordPush } from './wording.js';
@@ -10,10 +17,13 @@ import { ALERT_KINDS, wordPush } from './wording.js';
 const REQUESTED_KINDS = ['test', 'confirmation'];
 
 /** Marks pages that no destination has taken, and that are no longer worth telling, as skipped. */
-async function skipPages({ db }, pages) {
-  const queued = pages.filter(({ state }) => state === 'queued');
+async function skipPages(tx, pages) {
+  if (pages.length === 0) return;
+  // Another destination may yet take these, and the member has then been told.
+  const inFlight = await readPushesInFlight(tx, tx.clock.now());
+  const queued = pages.filter(({ state, pushId }) => state === 'queued' && !inFlight.has(pushId));
   for (const alike of groupBy(queued, ({ pushId, skip }) => pushId + skip).values()) {
-    await db
+    await tx.db
       .updateTable('push_pages')
       .set({ state: 'skipped', reason: alike[0].skip })
       .where('pushId', '=', alike[0].pushId)
