@@ -64,9 +64,11 @@ test('a closed app fetches what it missed, and a tap starts it in that workspace
     expect(titles()).toEqual(['[Error] Invoices fail']);
   });
 
+  await api.post('/ingest', { message: 'Refunds fail' }, { headers });
   centre.tap(centre.shown[0]);
   await renderApp(team, { signedIn: false });
   await screen.findByText('First seen');
+  await waitFor(() => expect(titles()).toEqual(['[Error] Refunds fail']));
   expect(useSession.getState().workspaceId).toBe(other.workspace.id);
 });
 

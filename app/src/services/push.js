@@ -21,7 +21,8 @@ export async function allowPushes() {
 
 function onAppStateChange(state) {
   if (state !== 'active') return;
-  quietly(checkIn().finally(PushGateway.clearBadge));
+  // In this order, because Android empties the tray when the badge is cleared.
+  quietly(PushGateway.clearBadge().finally(checkIn));
 }
 
 /** Receives the signed-in account's pushes. Resolves to a function that stops that. */

@@ -1,4 +1,5 @@
-// Stands in for the phone's notifications, after expo-notifications' declared types.
+// Stands in for the phone's notifications, after expo-notifications' types and native source.
+import { Platform } from 'react-native';
 
 const listeners = new Set();
 
@@ -31,7 +32,10 @@ export const expoNotifications = {
     return request.identifier;
   },
   getBadgeCountAsync: async () => centre.badge,
-  setBadgeCountAsync: async (count) => void (centre.badge = count),
+  async setBadgeCountAsync(count) {
+    centre.badge = count;
+    if (count === 0 && Platform.OS === 'android') centre.shown = [];
+  },
   async dismissNotificationAsync(id) {
     centre.shown = centre.shown.filter(({ identifier }) => identifier !== id);
   },

@@ -6,8 +6,13 @@ const { AndroidImportance } = Notifications;
 
 // Android lets the user give each of these its own sound, and let one through Do Not Disturb.
 const CHANNELS = {
-  critical: { name: 'Critical alerts', importance: AndroidImportance.MAX, bypassDnd: true },
-  error: { name: 'Errors', importance: AndroidImportance.HIGH },
+  critical: {
+    name: 'Critical alerts',
+    importance: AndroidImportance.MAX,
+    bypassDnd: true,
+    enableVibrate: true,
+  },
+  error: { name: 'Errors', importance: AndroidImportance.HIGH, enableVibrate: true },
   other: { name: 'Warnings, info and mentions', importance: AndroidImportance.DEFAULT },
 };
 
@@ -39,8 +44,9 @@ async function prepare() {
 }
 
 // Android 13 reports "denied" before it has ever asked, so what counts is whether it can ask.
-function stateOf({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+// It also reports `granted` while the app's notifications are off, and only `status` tells.
+function stateOf({ granted, status, canAskAgain }) {
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
