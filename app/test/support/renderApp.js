@@ -1,3 +1,4 @@
+import './leftTimers';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -10,9 +11,18 @@ import { beginSession, loseSession, useSession } from '../../src/services/sessio
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// A real server answers when it likes, so no test can wrap every update in `act`.
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!/not wrapped in act|not configured to support act/.test(message)) logError(message, ...rest);
+};
+
 let child;
 afterEach(async () => {
-  child?.disconnect();
+  if (child) {
+    child.disconnect();
+    await once(child, 'exit');
+  }
   child = null;
   await loseSession();
   await AsyncStorage.clear();
