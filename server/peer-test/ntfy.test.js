@@ -5,6 +5,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { MINUTE } from '../../rules/time.js';
 import { findProgram } from '../../scripts/programs.js';
@@ -38,8 +39,9 @@ async function startNtfy(t) {
   };
   await writeFile(join(folder, 'server.yml'), JSON.stringify(config));
   const child = spawn(program, ['serve', '--config', join(folder, 'server.yml')], {
-    stdio: 'ignore',
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
+  const errors = text(child.stderr);
   const exited = once(child, 'exit');
   t.after(async () => {
     child.kill();
@@ -47,7 +49,14 @@ async function startNtfy(t) {
     await rm(folder, { recursive: true });
   });
   const url = `http://${address}`;
-  await eventually(() => fetch(`${url}/v1/health`));
+  const hasEnded = () => child.exitCode !== null;
+  const health = async () => (await fetch(`${url}/v1/health`)).json();
+  await eventually(async () => hasEnded() || assert.equal((await health()).healthy, true));
+  if (hasEnded()) {
+    // Another program can take the port between the probe and ntfy's start.
+    assert.match(await errors, /address already in use/);
+    return startNtfy(t);
+  }
   async function read(topic) {
     const headers = { authorization: `Bearer ${TOKEN}` };
     const lines = await (await fetch(`${url}/${topic}/json?poll=1`, { headers })).text();
