@@ -79,7 +79,7 @@ function webAddress(example) {
     .max(2000, 'The address must be at most 2000 characters');
 }
 
-const NTFY_EXAMPLE = 'https://ntfy.example.com/your-topic';
+const NTFY_EXAMPLE = 'https://ntfy.example.com/topic';
 
 export const NEW_CHANNELS = {
   ntfy: z.object({

@@ -9,7 +9,7 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { describeDelivery, describeEntry } from './describeDelivery';
 
 const SHOWN_AT_FIRST = 5;

@@ -2,7 +2,7 @@ import { foldCase } from '../../../../rules/text';
 import { useEnvironmentNames, useOptOuts } from '../../hooks/push';
 import { useActiveProjects, useWorkspace } from '../../hooks/workspaces';
 import { RowGroup, SwitchRow } from '../common/RowGroup';
-import { SectionNotLoaded } from '../work/SectionNotLoaded';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 /** A switch for each of `options`, which is off while its value is among `skipped`. */
 function Switches({ title, note, icon, options, skipped, onChange }) {

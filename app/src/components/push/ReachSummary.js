@@ -32,11 +32,12 @@ function describeReach(reach, { preferences, destinations, now }) {
 }
 
 /** One plain sentence on what can reach this member now. */
-export function ReachSummary({ preferences, destinations }) {
+export function ReachSummary({ preferences, destinations, onAddChannel }) {
   const now = useNow();
   const reach = reachOf(destinations);
+  const action = reach === 'never' && { label: 'Set up a channel', onPress: onAddChannel };
   return (
-    <Notice {...REACH_LOOKS[reach]}>
+    <Notice {...REACH_LOOKS[reach]} action={action}>
       {describeReach(reach, { preferences, destinations, now })}
     </Notice>
   );

@@ -25,7 +25,7 @@ const FORMS = {
       {
         name: 'url',
         label: 'Topic address',
-        placeholder: 'https://ntfy.example.com/your-topic',
+        placeholder: 'https://ntfy.example.com/topic',
         hint: 'Whoever can read the topic can press its buttons, so use one of your own.',
         inputMode: 'url',
       },

@@ -33,7 +33,11 @@ export function NotificationsScreen({ navigation }) {
     <StackScreen title="Notifications">
       <Column gap={SPACE.section}>
         <Column gap={SPACE.list}>
-          <ReachSummary preferences={preferences} destinations={destinations} />
+          <ReachSummary
+            preferences={preferences}
+            destinations={destinations}
+            onAddChannel={() => navigation.navigate('AddChannel')}
+          />
           <PermissionBanner />
           <Button
             kind="secondary"
