@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { draftRequest } from '../../../rules/ai.js';
 import { signedIn } from '../../services/access/rules.js';
 import { draftFromText } from '../../services/ai/drafts.js';
+import { withinShare } from '../../services/ai/share.js';
 
 const draftView = z.union([
   z.object({
@@ -27,6 +28,6 @@ export default [
     access: signedIn,
     body: draftRequest,
     reply: draftView,
-    read: (ctx, { body }) => draftFromText(ctx, body),
+    read: (ctx, { userId, body }) => withinShare(userId, () => draftFromText(ctx, body)),
   },
 ];

@@ -101,7 +101,6 @@ async function up(db) {
     at: 'time',
   }).execute();
   await defineIndex(db, 'item_history', ['itemId', 'position']).execute();
-  await defineIndex(db, 'item_history', ['projectId']).execute();
 
   await defineTable(db, 'comments', {
     id: 'text',
@@ -116,7 +115,6 @@ async function up(db) {
     body: 'text',
   }).execute();
   await defineIndex(db, 'comments', ['itemId', 'position']).execute();
-  await defineIndex(db, 'comments', ['projectId']).execute();
 }
 
 export default { name: '005-work', up };

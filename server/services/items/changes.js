@@ -16,6 +16,7 @@ import { acceptedChanges } from '../edits.js';
 import { lockProject } from '../projects/projects.js';
 import { notifyMembers } from '../push/notices.js';
 import { addToSearch, removeFromSearch, replaceInSearch } from '../search/entries.js';
+import { timeZoneOf } from '../workspaces/workspaces.js';
 import { linkAlert, unlinkAlert } from './alertLink.js';
 import { addItemHistory, entriesFor } from './history.js';
 import { labelRowsOf, replaceLabels } from './labels.js';
@@ -50,14 +51,7 @@ const notifyAssignee = (tx, { id: itemId, workspaceId, projectId, assigneeId }, 
     reason: 'assignment',
   });
 
-async function todayIn({ db, clock }, workspaceId) {
-  const { timeZone } = await db
-    .selectFrom('workspaces')
-    .select('timeZone')
-    .where('id', '=', workspaceId)
-    .executeTakeFirstOrThrow();
-  return dayOf(clock.now(), timeZone);
-}
+const todayIn = async (tx, workspaceId) => dayOf(tx.clock.now(), await timeZoneOf(tx, workspaceId));
 
 /** `fields` are those of `newItem`. */
 export async function createItem(tx, call, { id = randomUUID(), savedOn, ...fields }) {

@@ -1,13 +1,7 @@
 import { recentDays } from '../../../rules/days.js';
+import { timeZoneOf } from '../workspaces/workspaces.js';
 
-export async function timeZoneOf({ db }, workspaceId) {
-  const { timeZone } = await db
-    .selectFrom('workspaces')
-    .select('timeZone')
-    .where('id', '=', workspaceId)
-    .executeTakeFirstOrThrow();
-  return timeZone;
-}
+export { timeZoneOf };
 
 /** The last `count` days in a workspace's own time zone, today included. */
 export const workspaceDays = async (ctx, workspaceId, count) =>

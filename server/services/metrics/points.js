@@ -7,7 +7,7 @@ import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
 import { lockProject } from '../projects/projects.js';
 import { publishRecord } from '../views.js';
-import { timeZoneOf } from './calendar.js';
+import { timeZoneOf } from '../workspaces/workspaces.js';
 
 // The zone in which a new day begins first, so that a member's own today is always accepted.
 const EARLIEST_ZONE = 'Pacific/Kiritimati';

@@ -93,6 +93,20 @@ test('every failure of the AI server gives the one message', async (t) => {
   assertUnavailable(await draft({ text: 'slow' }));
 });
 
+test('one user cannot queue up work for the model', async (t) => {
+  const { ai, draft, server } = await start(t, DRAFT);
+  const other = await server.signIn('Sam Second');
+  ai.hangs = true;
+  const drafts = [1, 2, 3].map(() => draft({ text: 'slow' }));
+  assert.equal((await Promise.race(drafts)).status, 429);
+
+  ai.hangs = false;
+  assert.equal((await other.send('POST', '/ai/draft', { text: 'slow' })).status, 200);
+  ai.stop();
+  await Promise.all(drafts);
+  assertUnavailable(await draft({ text: 'slow' }));
+});
+
 test('with no AI server set, it says so, and it needs a session and some text', async (t) => {
   const { server, owner } = await startTeam(t);
   assertUnavailable(await owner.send('POST', '/ai/draft', { text: 'slow', labels: [] }));
