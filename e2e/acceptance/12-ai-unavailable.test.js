@@ -21,3 +21,26 @@ test('check 12: with the AI service stopped, the message shows and the text is k
   }
   await auditScreen(page, 'ai-unavailable');
 });
+
+test('an AI draft fills in an item only once accepted, and is stored only by Save', async (t) => {
+  const draft = { title: 'Cart spins', description: 'On Safari.', priority: 'P1', labels: ['web'] };
+  const ai = await startAiServer(t, draft);
+  const { server, owner, path } = await startLiveTeam(t, { env: ai.env });
+  const page = await openPhone(t, server, { as: owner, path: 'edit-item' });
+  await fill(page, 'Title', 'My own words');
+  await fill(page, BOX, 'it spins for ever on Safari');
+  await tap(page, 'AI assist');
+
+  await see(page, draft.title);
+  assert.equal(await page.getByLabel('Title', { exact: true }).inputValue(), 'My own words');
+  await tap(page, 'Use this draft');
+  assert.deepEqual((await owner.get(`${path}/items`)).data, []);
+
+  const saved = page.waitForResponse(
+    (reply) => reply.request().method() === 'POST' && reply.url().endsWith('/items'),
+  );
+  await tap(page, 'Save');
+  const { title, description, priority, labels, aiDrafted } = await (await saved).json();
+  assert.deepEqual({ title, description, priority, labels }, draft);
+  assert.equal(aiDrafted, true);
+});
