@@ -1,6 +1,6 @@
 import { withEnteredValues, worstOfProjects } from '../../../rules/insights.js';
 import { crashFreeByDay, p95ByDay } from '../health/series.js';
-import { uptimeByDay } from '../monitors/series.js';
+import { uptimeByDay } from './uptime.js';
 
 const MEASURED_BY = { crash_free_rate: crashFreeByDay, p95_ms: p95ByDay, uptime_pct: uptimeByDay };
 

@@ -172,3 +172,26 @@ test('a report is frozen, seen by members only, and deleted by its author or the
   await owner.delete(`/reports/${(await qa.post(`${path}/reports`, { periodDays: 7 })).id}`);
   assert.deepEqual((await qa.get(`${path}/reports`)).data, []);
 });
+
+test('uptime is pooled by time watched, and a day unwatched is a gap', async (t) => {
+  const { server, owner, path, project } = await startTeam(t, { timeZone: 'UTC' });
+  const other = await server.createTeam({ owner });
+  const row = (time, up, watched, projectId = project.id) => ({
+    projectId,
+    quarter: Date.parse(time),
+    up,
+    watched,
+  });
+  await server.ctx.db
+    .insertInto('project_uptime')
+    .values([
+      row('2027-03-08T23:45Z', 100, 100),
+      row('2027-03-10T00:00Z', 100, 100),
+      row('2027-03-10T00:15Z', 200, 300),
+      row('2027-03-10T00:15Z', 0, 900, other.project.id),
+    ])
+    .execute();
+
+  const { uptime } = await owner.get(`${path}/insights`);
+  assert.deepEqual([uptime.points.slice(-3), uptime.value], [[100, null, 75], 80]);
+});
