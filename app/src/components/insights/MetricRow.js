@@ -25,7 +25,7 @@ export function MetricRow({ point, onPress }) {
       </Row>
       <Row wrap gap={10}>
         <Meta icon="calendar-outline">{formatDay(point.day)}</Meta>
-        <Meta icon="folder-outline">{project?.name}</Meta>
+        <Meta icon="cube-outline">{project?.name}</Meta>
         {!isManual && <Tag label="Automatic" />}
         <NotSentTag record={point} />
       </Row>
