@@ -1,1 +1,0 @@
-export { ArchivedNotice } from '../common/ArchivedNotice';

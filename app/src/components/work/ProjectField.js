@@ -1,1 +1,0 @@
-export { ProjectField } from '../common/ProjectField';

@@ -1,1 +1,0 @@
-export { SectionNotLoaded } from '../common/SectionNotLoaded';

@@ -1,1 +1,0 @@
-export { WithProject } from '../common/WithProject';
