@@ -71,6 +71,36 @@ test('with the server down the app starts again and again on what it last knew',
   await see(page, 'Came live');
 });
 
+test('the first load is within its budget, waits for no font, and outlasts a refused socket', async (t) => {
+  const { server, owner, ingest } = await startLiveTeam(t);
+  const page = await openPhone(t, server, { as: owner, url: 'about:blank' });
+  await page.route('**/*.ttf', () => {});
+  // The page's date stands still, so a wait for fonts could not end by timing out.
+  await page.clock.setFixedTime(Date.now());
+  let bytes = 0;
+  page.on('response', (response) => {
+    if (response.url().endsWith('.js')) bytes += Number(response.headers()['content-length']);
+  });
+  let isRefusing = true;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    const upstream = socket.connectToServer();
+    const refusal = `44${JSON.stringify({ message: 'no', data: { code: 'unavailable' } })}`;
+    socket.onMessage((frame) =>
+      isRefusing && frame.startsWith('40') ? socket.send(refusal) : upstream.send(frame),
+    );
+  });
+  await page.goto(`${server.url}/app/`, { waitUntil: 'domcontentloaded' });
+  await see(page, 'Open alerts');
+  assert.ok(bytes > 0 && bytes < 900_000, `${bytes} bytes of gzipped JavaScript`);
+
+  await see(page, BANNER);
+  isRefusing = false;
+  await seeNo(page, /^Offline/);
+  await openTab(page, 'Alerts');
+  await ingest({ message: 'Came live' });
+  await see(page, 'Came live');
+});
+
 /** Stands before the server and, once `deploy` is called, serves the build as a newer one. */
 async function startDeployer(t, server) {
   let isDeployed = false;

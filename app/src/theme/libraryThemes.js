@@ -1,4 +1,6 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// By path, since Paper's Babel plugin does not know these two and would bundle every component.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { fontFamily } from './type';
 
 /** Paper's theme in our colours, with its elevation tints turned off. */
