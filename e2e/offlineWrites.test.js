@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createSignInLink } from '../server/services/accounts/signInLinks.js';
 import { eventually } from '../server/test/support/waiting.js';
-import { SESSION_LIFETIME } from '../rules/limits.js';
+import { CALL_TIMEOUT, SESSION_LIFETIME, UNDO_WINDOW } from '../rules/limits.js';
 import {
   auditScreen,
   fill,
   openPhone,
+  openTab,
   see,
   seeNo,
   startLiveTeam,
@@ -14,6 +15,7 @@ import {
   tap,
 } from './support/browser.js';
 import {
+  BANNER,
   comment,
   editItem,
   goOffline,
@@ -126,7 +128,7 @@ test('an item made offline opens, takes a comment, and stays in its list while i
   assert.equal((await owner.get(`/items/${item.id}/comments`)).data[0].body, 'In a tunnel');
 });
 
-test('a swipe can be undone, goes when the tab closes, and conflicts with a later rise', async (t) => {
+test('a swipe can be undone, is not counted yet, and conflicts with a later rise', async (t) => {
   const { server, owner, ingest } = await startLiveTeam(t);
   const id = await ingest({ message: 'Disk full', severity: 'warning' });
   const statusOf = async () => (await owner.get(`/alerts/${id}`)).status;
@@ -143,6 +145,10 @@ test('a swipe can be undone, goes when the tab closes, and conflicts with a late
 
   await swipe(page, row, 'left');
   await seeNo(row, 'Disk full');
+  await openTab(page, 'Dashboard');
+  await see(page, '1 waiting, not counted here');
+  await auditScreen(page, 'offline-dashboard');
+  await openTab(page, 'Alerts');
   await ingest({ message: 'Disk full', severity: 'critical' });
   await goOnline(page);
   await see(page.getByRole('dialog'), 'This alert has risen to critical since you saw it');
@@ -150,11 +156,85 @@ test('a swipe can be undone, goes when the tab closes, and conflicts with a late
   await tap(page, 'Discard');
   await see(row, 'Critical');
   assert.equal(await statusOf(), 'open');
+});
 
-  await swipe(page, row, 'right');
-  await untilStored(page, '/acknowledge');
+test('a bulk action says what it left out, and closing the tab sends every held swipe', async (t) => {
+  const { server, owner, ingest } = await startLiveTeam(t);
+  const titles = ['Disk full', 'Cache cold', 'Login refused'];
+  const ids = [];
+  for (const message of titles) ids.push(await ingest({ message, severity: 'warning' }));
+  const statuses = () =>
+    Promise.all(ids.map(async (id) => (await owner.get(`/alerts/${id}`)).status));
+  const page = await openPhone(t, server, { as: owner, path: 'alerts' });
+  const rowOf = (title) => page.getByTestId('alert-row').filter({ hasText: title });
+  await see(page, 'Disk full');
+
+  await goOffline(page);
+  await tap(page, 'Select');
+  for (const title of titles.slice(0, 2)) await rowOf(title).click();
+  await tap(page, 'Resolve');
+  await untilStored(page, '/bulk');
+  await ingest({ message: 'Disk full', severity: 'critical' });
+  await goOnline(page);
+  await see(page, 'Resolve 2 alerts: 1 left out');
+  await see(rowOf('Disk full'), 'Critical');
+  await seeNo(page, 'Cache cold');
+
+  // With the clock stopped, only leaving can end the holds.
+  await page.clock.setFixedTime(Date.now());
+  for (const at of [0, 2]) {
+    await swipe(page, rowOf(titles[at]), 'right');
+    await untilStored(page, `${ids[at]}/acknowledge`);
+  }
   await page.goto('about:blank');
-  await eventually(async () => assert.equal(await statusOf(), 'acknowledged'));
+  await eventually(async () =>
+    assert.deepEqual(await statuses(), ['acknowledged', 'resolved', 'acknowledged']),
+  );
+});
+
+test('a write that times out or is put off says that it waits, and goes later', async (t) => {
+  const { server, owner, ingest } = await startLiveTeam(t);
+  const id = await ingest({ message: 'Disk full' });
+  const page = await openPhone(t, server, { as: owner, path: 'alerts' });
+  await page.clock.install();
+  const row = page.getByTestId('alert-row');
+  await see(row, 'Disk full');
+  const hung = [];
+  await onPost(page, '**/acknowledge', (route) => hung.push(route));
+  await page.route('**/health', () => {});
+  await swipe(page, row, 'right');
+  await see(page, 'Undo');
+  await page.clock.fastForward(UNDO_WINDOW);
+  await eventually(() => assert.equal(hung.length, 1));
+  await page.clock.fastForward(CALL_TIMEOUT);
+  await see(page, BANNER);
+  await see(row, 'Disk full');
+
+  const json = { error: { code: 'unavailable', message: 'Try again' } };
+  await onPost(page, '**/acknowledge', (route) => route.fulfill({ status: 503, json }));
+  await seeNo(page, /^Offline/);
+  await see(page, '1 waiting');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await seeNo(page, '1 waiting');
+  assert.equal((await owner.get(`/alerts/${id}`)).status, 'acknowledged');
+});
+
+test('a bug that lost the race for its alert leads to the one that won, and is kept', async (t) => {
+  const { server, owner, project, ingest } = await startLiveTeam(t);
+  const alertId = await ingest({ message: 'Payment failed' });
+  const page = await openPhone(t, server, { as: owner, path: `alerts/${alertId}` });
+  await tap(page, 'Create bug from alert');
+  await goOffline(page);
+  await tap(page, 'Save');
+  const bug = await owner.post(`/projects/${project.id}/items`, { title: 'First', alertId });
+  await goOnline(page);
+
+  await tap(page, 'Open the linked bug');
+  await page.waitForURL(`**/items/${bug.id}`);
+  await tap(page, '1 not sent');
+  await tap(page, 'Save as a separate bug');
+  await see(page, 'Everything is sent');
 });
 
 test('two tabs share one queue, and signing out in one leaves nothing in either', async (t) => {

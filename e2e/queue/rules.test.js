@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { canOvertake } from '../../app/src/services/queue/plans.js';
 import { UNDO_WINDOW } from '../../rules/limits.js';
 import { startTeam } from '../../server/test/support/server.js';
 import { createDevice } from '../support/device.js';
@@ -107,6 +108,16 @@ test('a write on which the server keeps failing is set aside, and the rest go on
   await device.send();
   assert.deepEqual(problemsOf(device), ['refused']);
   assert.equal((await onServer()).priority, 'P0');
+});
+
+test('when holds end, a write overtakes only those about other records', async (t) => {
+  const { device, url } = await startWithItem(t);
+  for (const id of ['a', 'b', 'a']) await device.add({ url, patch: { ids: [id] } });
+  const writes = device.waiting();
+  assert.deepEqual(
+    writes.map((write) => canOvertake(writes, write)),
+    [true, true, false],
+  );
 });
 
 test('a held write waits out its time, unless it is released or the clock goes back', async (t) => {

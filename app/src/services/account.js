@@ -27,6 +27,7 @@ export async function startAccount(account) {
     forgetKeys,
     forgetDownloads,
     resetConnection,
+    storage.close,
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { accountOf, useSession } from './session';
 
 export const CACHE_NAME = 'cache';
+export const CHOICES_NAME = 'choices';
 
 function parsed(text) {
   try {
@@ -21,8 +22,9 @@ export const dropSavedCaches = async () =>
   );
 
 /**
- * One account's part of the device's storage, holding JSON by name. It stops saving the moment
- * that the account is signed out, so that nothing lands after a wipe.
+ * One account's part of the device's storage, holding JSON by name. It stops changing the moment
+ * that the account is signed out, so that nothing lands after a wipe, and no write is removed
+ * whose replacement was not saved.
  */
 export function openAccountStorage(account) {
   const keyOf = (name) => `${account}:${name}`;
@@ -43,6 +45,13 @@ export function openAccountStorage(account) {
         Object.entries(values).map(([name, value]) => [keyOf(name), JSON.stringify(value)]),
       );
     },
-    remove: (names) => AsyncStorage.multiRemove(names.map(keyOf)),
+    /** A tab that hears late of a sign-out in another may have saved since that one's wipe. */
+    async close() {
+      if (isOpen() || useSession.getState().lapsed === account) return;
+      await AsyncStorage.multiRemove([CACHE_NAME, CHOICES_NAME].map(keyOf));
+    },
+    async remove(names) {
+      if (isOpen()) await AsyncStorage.multiRemove(names.map(keyOf));
+    },
   };
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { CHOICES_NAME } from './accountStorage';
 
 /** Filters and other choices that an account keeps between visits. */
 export const useChoices = create(() => ({}));
@@ -10,7 +11,9 @@ export function dropChoicesOf(workspaceId) {
 
 /** Loads an account's choices and keeps them stored. Resolves to a function that stops that. */
 export async function startChoices(storage) {
-  useChoices.setState((await storage.read('choices')) ?? {}, true);
+  useChoices.setState((await storage.read(CHOICES_NAME)) ?? {}, true);
   // On a full device a choice lasts for this visit only.
-  return useChoices.subscribe((choices) => storage.save({ choices }).catch(() => {}));
+  return useChoices.subscribe((choices) =>
+    storage.save({ [CHOICES_NAME]: choices }).catch(() => {}),
+  );
 }

@@ -11,8 +11,14 @@ import { useSession } from './session';
 import { hideToast, showToast } from './toast';
 import { createWriteStorage, WRITE_PREFIX } from './writeStorage';
 
-/** Every stored write, in order: those that wait, and those with a `problem`. */
-export const useWriteQueue = create(() => ({ writes: [] }));
+/**
+ * Every stored write, in order: those that wait, and those with a `problem`. `isStalled` while the
+ * last one sent has to be tried again, as it may even though the server answers.
+ */
+export const useWriteQueue = create(() => ({ writes: [], isStalled: false }));
+
+// Browsers refuse, every time, a call that is to outlive its tab and has a body of 64 KB.
+const MAX_OUTLIVING_CHARACTERS = 16_000;
 
 let queue;
 
@@ -24,18 +30,28 @@ const clock = {
   },
 };
 
-const send = ({ id, method = 'POST', url, body, holdFor }) =>
-  request({
+function send({ id, method = 'POST', url, body, holdFor }) {
+  const data = method === 'POST' ? (body ?? {}) : body;
+  const isToOutlive = holdFor && JSON.stringify(data).length < MAX_OUTLIVING_CHARACTERS;
+  const sending = request({
     method,
     url,
-    data: method === 'POST' ? (body ?? {}) : body,
+    data,
     headers: { 'Idempotency-Key': id },
-    ...(holdFor && OUTLIVE_THE_APP),
+    ...(isToOutlive && OUTLIVE_THE_APP),
   });
+  sending.then(
+    () => useWriteQueue.setState({ isStalled: false }),
+    (error) => useWriteQueue.setState({ isStalled: error.isPassing }),
+  );
+  return sending;
+}
 
 function onSent(write, reply) {
-  applySentWrite(write, reply);
-  // A bulk action passes over the records that have changed since the user chose them.
+  // A bulk action passes over records that have changed since the user chose them, and a repeat of
+  // it reports nothing. Neither reply says which, so only the server may show them as handled.
+  if (reply?.skipped > 0 || reply?.changed === 0) refreshWatchers(write.kind);
+  else applySentWrite(write, reply);
   if (reply?.skipped > 0)
     showToast(`${write.label}: ${reply.skipped} left out, as already handled or since worse`);
 }
@@ -73,7 +89,7 @@ export async function startWriteQueue(storage) {
   return () => {
     stopWatching();
     started.stop();
-    useWriteQueue.setState({ writes: [] });
+    useWriteQueue.setState(useWriteQueue.getInitialState());
   };
 }
 

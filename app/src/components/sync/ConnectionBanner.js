@@ -1,8 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { isToday } from 'date-fns/isToday';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useProfile } from '../../hooks/workspaces';
 import { useConnection } from '../../services/connection';
+import { isWaiting } from '../../services/queue/plans';
 import { useWriteQueue } from '../../services/writeQueue';
 import { COLUMN, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -30,38 +32,46 @@ function offlineLabel(updatedAt) {
   return `Offline – updated ${(isToday(updatedAt) ? formatTime : formatMoment)(updatedAt)}`;
 }
 
-/** Writes that are about to go need no mention while the server answers. */
-function queueLook(writes, online) {
-  const stuck = writes.filter(({ problem }) => problem).length;
+// These show the server's counts, which queued writes are not laid over.
+const COUNTING_SCREENS = ['Dashboard', 'Insights'];
+
+/** Writes that are about to go need no mention, so those that wait show only if `isHeldUp`. */
+function queueLooks(writes, { isHeldUp, screen }) {
+  if (screen === 'NotSent') return [];
   if (writes.some(({ isUnsaved }) => isUnsaved)) {
-    return { label: 'Storage is full: keep the app open', icon: 'warning', tone: 'rose' };
+    return [{ label: 'Storage is full: keep the app open', icon: 'warning', tone: 'rose' }];
   }
-  if (stuck > 0) return { label: `${stuck} not sent`, icon: 'alert-circle', tone: 'rose' };
-  if (online || writes.length === 0) return null;
-  return { label: `${writes.length} waiting`, icon: 'cloud-upload-outline', tone: 'blue' };
+  const waiting = writes.filter(isWaiting).length;
+  const stuck = writes.length - waiting;
+  const label = `${waiting} waiting${COUNTING_SCREENS.includes(screen) ? ', not counted here' : ''}`;
+  return [
+    stuck > 0 && { label: `${stuck} not sent`, icon: 'alert-circle', tone: 'rose' },
+    isHeldUp && waiting > 0 && { label, icon: 'cloud-upload-outline', tone: 'blue' },
+  ].filter(Boolean);
 }
 
 /** A row under the header, while the server is out of reach or a write needs the user. */
 export function ConnectionBanner() {
   const navigation = useNavigation();
-  const isOnTheList = useRoute().name === 'NotSent';
+  const screen = useRoute().name;
   const isSignedIn = Boolean(useProfile());
   const offline = useConnection(({ online, updatedAt }) => !online && offlineLabel(updatedAt));
-  const writes = useWriteQueue((queue) => queue.writes);
-  const unsent = !isOnTheList && queueLook(writes, !offline);
-  if (!isSignedIn || (!offline && !unsent)) return null;
+  const { writes, isStalled } = useWriteQueue(useShallow((queue) => queue));
+  const unsent = queueLooks(writes, { isHeldUp: offline || isStalled, screen });
+  if (!isSignedIn || (!offline && unsent.length === 0)) return null;
   return (
     <Row gap={0} wrap style={styles.row}>
       {offline && <Pill role="status" label={offline} icon="cloud-offline" tone="amber" />}
-      {unsent && (
+      {unsent.map((look) => (
         <Touchable
-          aria-label={unsent.label}
+          key={look.icon}
+          aria-label={look.label}
           onPress={() => navigation.navigate('NotSent')}
           style={styles.target}
         >
-          <Pill {...unsent} leadsOn />
+          <Pill {...look} leadsOn />
         </Touchable>
-      )}
+      ))}
     </Row>
   );
 }

@@ -10,6 +10,8 @@ const FORMAT = 1;
 // three quarters of a browser's 5 MB to the queue.
 const MAX_CHARACTERS = 600_000;
 const MAX_LIST_CHARACTERS = MAX_CHARACTERS / 3;
+// One huge event must not crowd out the lists.
+const MAX_REPLY_CHARACTERS = MAX_CHARACTERS / 6;
 const MAX_UNUSED_QUERIES = 200;
 const SAVE_PAUSE_MS = 1000;
 
@@ -58,7 +60,8 @@ function entriesThatFit() {
     const { queryKey, meta, state } = query;
     const entry = { queryKey, meta, dataUpdatedAt: state.dataUpdatedAt };
     const size = dataSize + sizeOf({ ...entry, data: 0 });
-    if (size > room) return [];
+    const isHuge = queryKey[1] !== 'list' && rankOf(query) > 0 && size > MAX_REPLY_CHARACTERS;
+    if (size > room || isHuge) return [];
     room -= size;
     return { ...entry, data };
   });

@@ -1,5 +1,5 @@
 import { isGone, retryDelay } from './failures.js';
-import { inOrder, isWaiting, sendAgain, setAside, withdraw } from './plans.js';
+import { canOvertake, inOrder, isWaiting, sendAgain, setAside, withdraw } from './plans.js';
 
 // A write on which the server itself fails this often must not hold up the rest for ever.
 const MAX_SERVER_FAULTS = 5;
@@ -146,14 +146,23 @@ export function createQueue({ storage, send, clock, onChange, onSent, onSetAside
         ),
       ),
 
-    /** Ends every hold. Resolves to whether there was one. */
-    releaseHolds: () =>
-      thenFlush(
-        change((writes) => {
-          const held = writes.filter((write) => holdLeft(write) > 0);
-          return held.length > 0 && { put: held.map((write) => ({ ...write, heldUntil: 0 })) };
-        }),
-      ),
+    /**
+     * Ends every hold, for when the app leaves the screen. A closing tab never sees the reply that
+     * would let the next write go, so they go side by side. Resolves to whether there was one.
+     */
+    async releaseHolds() {
+      let overtaking = [];
+      const wasHeld = await change((writes) => {
+        const held = writes.filter((write) => holdLeft(write) > 0);
+        const first = writes.find(isWaiting);
+        overtaking = held.filter((write) => write !== first && canOvertake(writes, write));
+        return held.length > 0 && { put: held.map((write) => ({ ...write, heldUntil: 0 })) };
+      });
+      // One that fails is still stored, and goes in its turn.
+      Promise.allSettled(overtaking.map(deliver));
+      flush();
+      return wasHeld;
+    },
 
     markSeen: (ids) =>
       change((writes) => ({

@@ -88,6 +88,16 @@ export function setAside(writes, write, { status, message, data }) {
   return { put: [{ ...write, problem }, ...rebasedSuccessors(writes, write)] };
 }
 
+const recordsOf = ({ patch, create, remove }) => patch?.ids ?? [create?.id ?? remove];
+
+/** Whether a write can go ahead of its turn: no earlier one that waits is about the same record. */
+export function canOvertake(writes, write) {
+  const own = new Set(recordsOf(write));
+  return !writes
+    .slice(0, writes.indexOf(write))
+    .some((earlier) => isWaiting(earlier) && recordsOf(earlier).some((id) => own.has(id)));
+}
+
 export const withdraw = (writes, write) => ({
   put: isWaiting(write) ? rebasedSuccessors(writes, write) : [],
   drop: [write.id],
