@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { NONE } from '../../../rules/items.js';
 import { foldCase } from '../../../rules/text.js';
-import { entryMatching, idsFound } from './search.js';
+import { entryMatching } from '../search/entries.js';
+import { idsFound } from './search.js';
 
 // Each filter can be met in two ways: `ids` lists its items from an index of its own, and `test`
 // judges one item that was reached some other way.
@@ -47,7 +48,7 @@ function byLabel({ db }, { projectIds, label }) {
 
 export const bySearch = (ctx, query) => ({
   ids: idsFound(ctx, query, query.q),
-  test: hasRow(entryMatching(ctx, query.q)),
+  test: hasRow(entryMatching(ctx, 'items.id', query.q)),
 });
 
 /** A query's filters but its search. The first, by project, type and so on, is always there. */

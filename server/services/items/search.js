@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { idsMatching } from '../search/entries.js';
 import { wordsOf } from '../search/words.js';
 
@@ -10,14 +9,3 @@ export const scopeWord = ({ workspaceId, type = '' }) =>
 /** The ids of the items of `{workspaceId, type}` that the search index finds for `text`. */
 export const idsFound = (ctx, scope, text) =>
   idsMatching(ctx, 'item', wordsOf(text).length > 0 ? `${text} ${scopeWord(scope)}` : '');
-
-/** The same test for the one item at hand. Words hold nothing that means anything to `like`. */
-export const entryMatching = ({ db }, text) =>
-  wordsOf(text).reduce(
-    (entry, word) => entry.where(sql`' ' || words`, 'like', `% ${word}%`),
-    db
-      .selectFrom('search_entries')
-      .select('seq')
-      .whereRef('recordId', '=', 'items.id')
-      .where(sql.lit(wordsOf(text).length > 0)),
-  );
