@@ -94,8 +94,9 @@ export function MainActions({ alert }) {
   );
 }
 
+// Little padding, so that each row fits a phone that is 320 wide.
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-  acknowledge: { flex: 3 },
-  resolve: { flex: 2 },
+  button: { flexGrow: 1, paddingHorizontal: 8 },
+  acknowledge: { flex: 3, paddingHorizontal: 8 },
+  resolve: { flex: 2, paddingHorizontal: 8 },
 });
