@@ -27,11 +27,11 @@ function Overview({ projects }) {
               <ConnectCard key={project.id} project={project} />
             ))}
             <PushNotices />
-            <ErrorsCard days={dashboard.errorsByDay} onPress={lists.openErrors} />
             <ProjectHealth
               projects={dashboard.projects}
               onOpen={(health) => lists.openAlerts({ projectId: health.projectId })}
             />
+            <ErrorsCard days={dashboard.errorsByDay} onPress={lists.openErrors} />
           </>
         )}
       </Loaded>
