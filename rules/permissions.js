@@ -4,7 +4,7 @@ export const INVITABLE_ROLES = ['developer', 'qa'];
 const OWNER = ['owner'];
 
 /** Which roles may do what. The server enforces it, and the app hides what it would refuse. */
-export const PERMISSIONS = {
+const PERMISSIONS = {
   read: ROLES,
   triage: ROLES,
   editWork: ROLES,

@@ -81,7 +81,7 @@ function webAddress(example) {
 
 const NTFY_EXAMPLE = 'https://ntfy.example.com/topic';
 
-export const NEW_CHANNELS = {
+const NEW_CHANNELS = {
   ntfy: z.object({
     kind: z.literal('ntfy'),
     url: webAddress(NTFY_EXAMPLE).refine(
@@ -116,7 +116,7 @@ export const newChannel = z.preprocess(
   tidyKind,
   z.discriminatedUnion(
     'kind',
-    Object.values(NEW_CHANNELS),
+    Object.values(NEW_CHANNELS).map((channel) => channel.extend({ id: id().optional() })),
     `kind must be one of ${CHANNEL_KINDS.join(', ')}`,
   ),
 );

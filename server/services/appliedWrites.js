@@ -38,12 +38,17 @@ export async function writeOnce(tx, { userId, workspaceId, key, request }, write
   return earlier.recordId ? { id: earlier.recordId } : undefined;
 }
 
+function belongsTo(row, { userId, workspaceId, projectId }) {
+  if (projectId) return row.projectId === projectId;
+  if (workspaceId) return row.workspaceId === workspaceId;
+  return (row.ownerId ?? row.userId) === userId;
+}
+
 /** Whether a create with its own id has already happened. An id in use elsewhere is refused. */
-export async function alreadyCreated({ db }, table, id, owners) {
+export async function alreadyCreated({ db }, table, id, call) {
   const row = await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
   if (!row) return false;
-  const sameOwners = Object.entries(owners).every(([column, value]) => row[column] === value);
-  if (!sameOwners) throw conflict('That id is already in use');
+  if (!belongsTo(row, call)) throw conflict('That id is already in use');
   return true;
 }
 

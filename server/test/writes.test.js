@@ -51,3 +51,14 @@ test('bad input is refused with a message that names the cause', async (t) => {
     'The body is over the limit of 1 MiB',
   ]);
 });
+
+test('a channel with its own id is added once', async (t) => {
+  const server = await startServer(t, { env: { WATCHPOST_OUTBOUND_ALLOW: '127.0.0.1' } });
+  const [user, stranger] = [await server.signIn(), await server.signIn('Stranger')];
+  const body = { id: randomUUID(), kind: 'webhook', url: `${server.url}/hook` };
+
+  assert.ok((await user.post('/me/channels', body)).secret);
+
+  assert.equal((await user.post('/me/channels', body)).secret, undefined);
+  assert.equal((await stranger.send('POST', '/me/channels', body)).status, 409);
+});

@@ -12,18 +12,12 @@ function successOf({ reply, read, handle }) {
   return { 204: z.undefined().describe('Done') };
 }
 
-function ownersOf({ userId, workspaceId, projectId }) {
-  if (projectId) return { projectId };
-  return workspaceId ? { workspaceId } : { ownerId: userId };
-}
-
 function runWrite(ctx, { write, creates }, call, { method, url, headers, body }) {
   const ownId = creates && body.id;
   const attempt = () =>
     transact(ctx, (tx) => {
       async function apply() {
-        if (ownId && (await alreadyCreated(tx, creates, ownId, ownersOf(call))))
-          return { id: ownId };
+        if (ownId && (await alreadyCreated(tx, creates, ownId, call))) return { id: ownId };
         return write(tx, call);
       }
       const key = headers['idempotency-key'];

@@ -73,6 +73,7 @@ const channelRoutes = [
     route: 'POST /me/channels',
     summary: 'Add a channel. A webhook’s signing secret is shown only in this reply',
     body: newChannel,
+    creates: 'push_destinations',
     before: (ctx, { body }) => channels.assertUsable(ctx, body),
     write: (tx, { userId, body }) => channels.addChannel(tx, userId, body),
     ...theChannel,

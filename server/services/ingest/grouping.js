@@ -42,7 +42,7 @@ export function createGrouping(project, candidates) {
     const severity = changes.severity ?? alert.severity;
     const facts = { release: event.release, severity, ...details };
     record(alert, event, cause, { ...changes, escalatedAt: at }, facts);
-    causes.push({ alert, cause, at });
+    causes.push({ alert, cause });
   }
 
   function open(event) {

@@ -47,7 +47,7 @@ async function reopenExpired(tx, alert) {
   const hadEvents = alert.firedInMuteUntil === alert.mutedUntil;
   const entry = { kind: 'mute_expired', details: { hadEvents } };
   const reopened = await changeAlert(tx, alert, { status: 'open', mutedUntil: null }, entry);
-  if (hadEvents) await queuePushes(tx, [{ alert: reopened, cause: 'unmute', at: tx.clock.now() }]);
+  if (hadEvents) await queuePushes(tx, [{ alert: reopened, cause: 'unmute' }]);
 }
 
 /** Applies `settle` to each alert that `due` finds, reading it again under its project's lock. */

@@ -55,8 +55,8 @@ const announce = (tx, userId) => tx.publish(rooms.user(userId), 'destination:cha
 
 export async function addChannel(tx, userId, fields) {
   const now = tx.clock.now();
-  const { kind } = fields;
-  const channel = { id: randomUUID(), userId, kind, confirmedAt: now, ...COLUMNS[kind](fields) };
+  const { id = randomUUID(), kind } = fields;
+  const channel = { id, userId, kind, confirmedAt: now, ...COLUMNS[kind](fields) };
   const channels = (await readDestinations(tx, [userId])).filter((own) => own.kind !== 'device');
   if (channels.some((own) => own.kind === kind && own.address === channel.address)) {
     throw conflict('You have that channel already');

@@ -1,5 +1,6 @@
 import { buildServer } from '../../app.js';
 import { readSettings } from '../../core/settings.js';
+import { IN_MEMORY } from '../../db/sqlite/engine.js';
 import { createAccount } from '../../services/accounts/profiles.js';
 import { createSignInLink } from '../../services/accounts/signInLinks.js';
 import { createClient, openSocket } from './client.js';
@@ -22,7 +23,7 @@ function createTestClock(start) {
  */
 export async function startServer(
   t,
-  { env, now = '2027-03-10T10:00:00Z', jobs = false, log } = {},
+  { env, now = '2027-03-10T10:00:00Z', jobs = false, log, inMemory = false } = {},
 ) {
   const database = await createScratchDatabase();
   const clock = createTestClock(now);
@@ -34,6 +35,7 @@ export async function startServer(
     env: { ...database.env, WATCHPOST_LOG_LEVEL: 'error', ...env },
     async start(options = { jobs }) {
       const settings = readSettings({ ...server.env, WATCHPOST_PORT: port });
+      if (inMemory) settings.file = IN_MEMORY;
       running = await buildServer({ settings, clock, log });
       const url = await running.listen();
       port = new URL(url).port;
