@@ -85,7 +85,6 @@ export function MainActions({ alert }) {
       />
       <Button
         label={resolve.label}
-        icon={resolve.icon}
         kind={mayAcknowledge ? 'secondary' : 'primary'}
         onPress={press(triageWithUndo, 'resolve')}
         style={styles.resolve}
@@ -94,9 +93,8 @@ export function MainActions({ alert }) {
   );
 }
 
-// Little padding, so that each row fits a phone that is 320 wide.
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: 8 },
-  acknowledge: { flex: 3, paddingHorizontal: 8 },
-  resolve: { flex: 2, paddingHorizontal: 8 },
+  button: { flexGrow: 1 },
+  acknowledge: { flex: 5 },
+  resolve: { flex: 3 },
 });
