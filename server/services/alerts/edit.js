@@ -26,7 +26,7 @@ async function setSeverity(tx, alert, severity, actorId) {
     { kind: isRise ? 'rise' : 'lowered', actorId, details: { from: alert.severity, severity } },
   );
   if (isRise && ACTIVE_STATUSES.includes(alert.status)) {
-    await queuePushes(tx, [{ alert: changed, cause: 'rise', at }]);
+    await queuePushes(tx, [{ alert: changed, cause: 'rise' }]);
   }
   return changed;
 }

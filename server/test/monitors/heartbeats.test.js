@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { recentDays } from '../../../rules/days.js';
 import { HOUR, MINUTE } from '../../../rules/time.js';
-import { monitorHealth, uptimeByDay } from '../../services/monitors/series.js';
+import { uptimeByDay } from '../../services/insights/uptime.js';
+import { monitorHealth } from '../../services/monitors/series.js';
 import { startWatching, summaryOf } from './support.js';
 
 const BACKUP = { kind: 'heartbeat', name: 'Nightly backup', intervalMinutes: 10, graceMinutes: 2 };

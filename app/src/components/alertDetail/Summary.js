@@ -16,9 +16,7 @@ import { NotSentTag, Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { FoldedText } from '../events/FoldedText';
 import { Standing } from './Standing';
-
-// Beyond this, a title in the large face would push everything else off the screen.
-const LONG_TITLE = 50;
+import { titleVariant } from '../../theme/titles';
 
 function Figure({ label, value, note }) {
   return (
@@ -71,12 +69,7 @@ export function Summary({ alert }) {
           {novelty && <Tag {...NOVELTY_LOOKS[novelty]} />}
           <NotSentTag record={alert} />
         </Row>
-        <Text
-          variant={alert.title.length > LONG_TITLE ? 'heading' : 'detailTitle'}
-          role="heading"
-          aria-level={2}
-          selectable
-        >
+        <Text variant={titleVariant(alert.title)} role="heading" aria-level={2} selectable>
           {alert.title}
         </Text>
         <Row wrap>

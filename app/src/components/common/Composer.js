@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { commentBody } from '../../../../rules/comments';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
+import { CHROME_SCALE } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';
 import { ErrorText, useFieldStyle } from './Fields';
 import { IconButton } from './IconButton';
@@ -41,6 +42,7 @@ export function Composer({ label, placeholder, onSend, people = [], initialText 
         <TextInput
           {...mentions.input}
           multiline
+          maxFontSizeMultiplier={CHROME_SCALE}
           autoFocus={initialText !== ''}
           aria-label={label}
           aria-invalid={Boolean(error)}

@@ -33,11 +33,12 @@ export function ReleaseSummary({ release, variant = 'heading' }) {
             <Meta icon="checkmark-circle-outline">
               {itemCount > 0 ? `${doneCount} of ${itemCount} done` : 'No items'}
             </Meta>
-            <Meta icon="calendar-outline">
-              {targetDate ? `Target ${formatDay(targetDate)}` : 'No target date'}
-            </Meta>
-            {state === 'released' && releasedAt && (
+            {state === 'released' && releasedAt ? (
               <Meta icon="rocket-outline">Released {formatDay(releasedAt)}</Meta>
+            ) : (
+              <Meta icon="calendar-outline">
+                {targetDate ? `Target ${formatDay(targetDate)}` : 'No target date'}
+              </Meta>
             )}
           </Row>
         </Column>

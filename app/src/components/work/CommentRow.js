@@ -17,7 +17,7 @@ export function CommentRow({ comment, onOptions }) {
       <Row gap={10}>
         <Avatar name={comment.authorName} size={32} />
         <Column grow>
-          <Text variant="chip" numberOfLines={1}>
+          <Text variant="chip" numberOfLines={1} style={styles.author}>
             {comment.authorName}
           </Text>
           <Text variant="meta" color="secondary">
@@ -51,4 +51,7 @@ export function CommentRow({ comment, onOptions }) {
   );
 }
 
-const styles = StyleSheet.create({ options: { marginVertical: -6, marginRight: -12 } });
+const styles = StyleSheet.create({
+  author: { alignSelf: 'flex-start', maxWidth: '100%' },
+  options: { marginVertical: -6, marginRight: -12 },
+});

@@ -17,8 +17,8 @@ import { useFollowWorkspace, useProject } from '../../hooks/workspaces';
 import { confirm } from '../../services/confirm';
 
 const NEXT_MOVES = {
-  planned: { label: 'Start', icon: 'play', to: 'in_progress' },
-  in_progress: { label: 'Mark released', icon: 'rocket', to: 'released' },
+  planned: { label: 'Start', to: 'in_progress' },
+  in_progress: { label: 'Mark released', to: 'released' },
 };
 
 async function move(release, state) {
@@ -44,13 +44,7 @@ function ReleaseDetail({ release, navigation }) {
   const addItem = () => navigation.navigate('ItemEdit', { type: 'task', projectId, releaseId: id });
   const footer = (
     <Row wrap gap={10}>
-      <Button
-        kind="secondary"
-        icon="add"
-        label="Add item"
-        onPress={addItem}
-        style={styles.button}
-      />
+      <Button kind="secondary" label="Add item" onPress={addItem} style={styles.button} />
       {to && <Button {...nextMove} onPress={() => move(release, to)} style={styles.button} />}
     </Row>
   );

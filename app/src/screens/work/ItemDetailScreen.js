@@ -17,6 +17,7 @@ import { Thread } from '../../components/work/Thread';
 import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
 import { useItem } from '../../hooks/items';
 import { useFollowWorkspace, useProject } from '../../hooks/workspaces';
+import { titleVariant } from '../../theme/titles';
 
 const TextCard = ({ title, text }) =>
   text ? (
@@ -48,7 +49,7 @@ function ItemDetail({ item }) {
     >
       {readOnly && <ArchivedNotice />}
       <Card>
-        <Text variant="detailTitle" selectable>
+        <Text variant={titleVariant(item.title)} selectable>
           {item.title}
         </Text>
         <Row wrap>
