@@ -9,6 +9,7 @@ services:
       WATCHPOST_DATABASE_URL: postgres://watchpost@postgres/watchpost
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD}
       WATCHPOST_GOOGLE_CLIENT_IDS: ${WATCHPOST_GOOGLE_CLIENT_IDS:-}
+      WATCHPOST_TRUST_PROXY: ${WATCHPOST_TRUST_PROXY:-}
       WATCHPOST_OUTBOUND_ALLOW: ntfy
     depends_on:
       postgres: { condition: service_healthy }

@@ -58,6 +58,7 @@ export async function startPostgres({ durable = false } = {}) {
       isRunning = false;
     },
   };
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
   process.on('exit', () => {
     postgres.stop();
     rmSync(folder, { recursive: true, force: true });

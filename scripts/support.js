@@ -54,6 +54,9 @@ export const runNodeTests = (files, { env, concurrency } = {}) =>
     [
       '--test',
       '--test-reporter=spec',
+      // A test that fails half way may leave a server open, and must not hang the run.
+      '--test-force-exit',
+      '--test-timeout=900000',
       ...(concurrency ? [`--test-concurrency=${concurrency}`] : []),
       ...files,
     ],

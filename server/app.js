@@ -71,11 +71,12 @@ async function assemble({ settings, clock, log, engine }) {
   }
 
   async function close() {
-    sockets.close();
+    sockets.dropConnections();
     await closeHttp(http);
     await ctx.ingest.stop();
     await scheduler.stop();
     announcer.stop();
+    sockets.leaveCluster();
     await engine.db.destroy();
   }
 

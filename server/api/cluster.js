@@ -36,6 +36,7 @@ export function joinCluster({ engine, log }, io, { deliver, onGap }) {
     },
     leave() {
       clearImmediate(flushing);
+      if (batch.length > 0) flush();
       io.sockets.adapter.close();
     },
   };

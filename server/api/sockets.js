@@ -81,9 +81,7 @@ export async function createSockets(ctx, httpServer) {
       const lapsed = await findLapsedAccess(ctx, connected);
       for (const sessionId of lapsed) io.local.in(rooms.session(sessionId)).disconnectSockets();
     },
-    close() {
-      dropConnections();
-      cluster?.leave();
-    },
+    dropConnections,
+    leaveCluster: () => cluster?.leave(),
   };
 }

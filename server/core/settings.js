@@ -1,6 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
+import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { choice } from '../../rules/fields.js';
 import { OperatorError } from './errors.js';
@@ -33,7 +34,10 @@ const schema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user@host/watchpost')
     .optional(),
-  trustProxy: list,
+  trustProxy: list.refine(
+    (entries) => entries.every((entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)),
+    'must be addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8',
+  ),
   logLevel: choice('', ['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   googleClientIds: list,
   googleIssuer: webAddress('https://accounts.google.com').default('https://accounts.google.com'),

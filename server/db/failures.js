@@ -1,5 +1,5 @@
 const OUTAGE_CODES =
-  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08|53|57P|58)/;
+  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN|NOMEM)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08|53|57P|58)/;
 
 /** Whether the database is full, locked or out of reach, as opposed to given a bad statement. */
 export const isOutage = (error) =>

@@ -16,6 +16,8 @@ export const OPEN_ROUTES = [
   'POST /auth/link',
   'POST /auth/link/preview',
   'GET /invites/:token/preview',
+  'GET /heartbeats/:token',
+  'GET /heartbeats/:token/:outcome',
   'POST /heartbeats/:token',
   'POST /heartbeats/:token/:outcome',
   'POST /push/acknowledge/:token',

@@ -208,7 +208,9 @@ test('a route that carries its own token refuses every other kind', async (t) =>
   for (const route of ofKind('anyone').filter(({ url }) => url.includes(':token'))) {
     for (const token of ['made-up', owner.token, team.ingestKey]) {
       const reply = await call(owner, route, { token, outcome: 'start' });
-      assert.ok(REFUSALS.includes(reply.status), summary(route, 'the wrong token', reply));
+      // A ping by GET is refused for its method, before its token is looked at.
+      const refusals = route.name.startsWith('GET /heartbeats') ? [405] : REFUSALS;
+      assert.ok(refusals.includes(reply.status), summary(route, 'the wrong token', reply));
     }
   }
 });

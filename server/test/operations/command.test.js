@@ -25,6 +25,7 @@ test('a bad setting gets one line that names it', async () => {
     { WATCHPOST_PUBLIC_URL: 'example.com' },
     /WATCHPOST_PUBLIC_URL must be an address/,
   );
+  await assertOneLine({ WATCHPOST_TRUST_PROXY: 'true' }, /WATCHPOST_TRUST_PROXY must be/);
   await assertOneLine({ WATCHPOST_DATABASE_URL: 'mysql://db' }, /WATCHPOST_DATABASE_URL must be/);
 });
 
