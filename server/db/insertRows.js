@@ -1,25 +1,55 @@
+import { runReusing } from './reuse.js';
+
 // Both engines take at most 32,766 parameters in a statement.
 const MAX_PARAMETERS = 30_000;
 
-/** Inserts any number of rows, none included. `finish` may add an `onConflict` clause. */
-export async function insertRows(db, table, rows, finish = (insert) => insert) {
+// Plain loops: these two run for every event, and `flatMap` is several times slower.
+function columnsOf(rows) {
+  const columns = new Set();
+  for (const row of rows) for (const column in row) columns.add(column);
+  return [...columns];
+}
+
+function parametersOf(rows, columns) {
+  const parameters = [];
+  for (const row of rows) for (const column of columns) parameters.push(row[column] ?? null);
+  return parameters;
+}
+
+async function insertInParts(db, table, rows, { shape, finish = (insert) => insert }) {
   if (rows.length === 0) return;
-  const perStatement = Math.floor(MAX_PARAMETERS / Object.keys(rows[0]).length);
+  const columns = columnsOf(rows);
+  const filled = (row) =>
+    Object.fromEntries(columns.map((column) => [column, row[column] ?? null]));
+  const perStatement = Math.floor(MAX_PARAMETERS / columns.length);
   for (let start = 0; start < rows.length; start += perStatement) {
-    await finish(db.insertInto(table).values(rows.slice(start, start + perStatement))).execute();
+    const part = rows.slice(start, start + perStatement);
+    const build = () => finish(db.insertInto(table).values(part.map(filled)));
+    if (shape)
+      await runReusing(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), build);
+    else await build().execute();
   }
 }
 
+/** Inserts any number of rows, none included. What a row lacks is null. `finish` may add `onConflict`. */
+export const insertRows = (db, table, rows, finish) =>
+  insertInParts(db, table, rows, finish ? { finish } : { shape: 'insert' });
+
 /** Inserts rows of totals, adding `amounts` to those of a row that has the same `key` already. */
 export const addToTotals = (db, table, rows, { key, amounts }) =>
-  insertRows(db, table, rows, (insert) =>
-    insert.onConflict((clash) =>
-      clash
-        .columns(key)
-        .doUpdateSet((eb) =>
-          Object.fromEntries(
-            amounts.map((name) => [name, eb(`${table}.${name}`, '+', eb.ref(`excluded.${name}`))]),
+  insertInParts(db, table, rows, {
+    shape: `add ${amounts} by ${key}`,
+    finish: (insert) =>
+      insert.onConflict((clash) =>
+        clash
+          .columns(key)
+          .doUpdateSet((eb) =>
+            Object.fromEntries(
+              amounts.map((name) => [
+                name,
+                eb(`${table}.${name}`, '+', eb.ref(`excluded.${name}`)),
+              ]),
+            ),
           ),
-        ),
-    ),
-  );
+      ),
+  });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { addToTotals, insertRows } from '../../db/insertRows.js';
+import { runReusing } from '../../db/reuse.js';
 import { addHistory, searchEntryOf } from '../alerts/records.js';
 import { queuePushes } from '../push/causes.js';
 import { addToSearch } from '../search/entries.js';
@@ -24,40 +25,48 @@ const GROUPING_COLUMNS = [
   'version',
 ];
 
-const findCandidates = ({ db }, projectId, events) =>
-  db
-    .selectFrom('alerts')
-    .select(GROUPING_COLUMNS)
-    .where('projectId', '=', projectId)
-    .where('groupKey', 'in', [...new Set(events.map((event) => event.groupKey))])
-    .execute();
+function findCandidates({ db }, projectId, events) {
+  const keys = [...new Set(events.map((event) => event.groupKey))];
+  return runReusing(db, 'candidates', [projectId, ...keys], () =>
+    db
+      .selectFrom('alerts')
+      .select(GROUPING_COLUMNS)
+      .where('projectId', '=', projectId)
+      .where('groupKey', 'in', keys),
+  );
+}
 
 async function findKnownIds({ db }, projectId, events) {
   const ids = events.map((event) => event.eventId).filter(Boolean);
   if (ids.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('event_ids')
-    .select(['eventId', 'alertId'])
-    .where('projectId', '=', projectId)
-    .where('eventId', 'in', ids)
-    .execute();
+  const rows = await runReusing(db, 'known ids', [projectId, ...ids], () =>
+    db
+      .selectFrom('event_ids')
+      .select(['eventId', 'alertId'])
+      .where('projectId', '=', projectId)
+      .where('eventId', 'in', ids),
+  );
   return new Map(rows.map(({ eventId, alertId }) => [eventId, alertId]));
 }
 
 /** One statement for every alert that events joined. Both engines name these columns alike. */
 function saveTallies({ db }, joined) {
-  const rows = joined.map(
-    ({ alert }) =>
-      sql`(${alert.id}, ${alert.eventCount}, ${alert.lastSeen}, ${alert.version}, ${alert.lastRelease})`,
-  );
-  return sql`
+  const rows = joined.map(({ alert }) => [
+    alert.id,
+    alert.eventCount,
+    alert.lastSeen,
+    alert.version,
+    alert.lastRelease,
+  ]);
+  const build = () => sql`
     update alerts set
       "eventCount" = cast(tally.column2 as bigint),
       "lastSeen" = cast(tally.column3 as bigint),
       version = cast(tally.column4 as bigint),
       "lastRelease" = tally.column5
-    from (values ${sql.join(rows)}) as tally
-    where alerts.id = tally.column1`.execute(db);
+    from (values ${sql.join(rows.map((row) => sql`(${sql.join(row)})`))}) as tally
+    where alerts.id = tally.column1`;
+  return runReusing(db, 'tallies', rows.flat(), build);
 }
 
 async function saveAlerts(tx, touched) {
