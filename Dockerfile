@@ -1,7 +1,7 @@
 FROM node:22-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN npm pack --pack-destination /tmp && npm install --global --allow-scripts=better-sqlite3 --prefix /opt/watchpost /tmp/watchpost-*.tgz
+RUN npm pack --pack-destination /tmp && npm install --global --prefix /opt/watchpost /tmp/watchpost-*.tgz
 
 FROM node:22-bookworm-slim
 COPY --from=build /opt/watchpost /opt/watchpost

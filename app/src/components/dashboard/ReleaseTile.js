@@ -48,7 +48,7 @@ export function ReleaseTile({ release }) {
         <Progress label={`Progress of ${version}`} percent={progress} />
       </View>
       <Label />
-      <Text variant="meta" color="secondary" numberOfLines={1}>
+      <Text variant="meta" color="secondary" numberOfLines={2}>
         {facts}
       </Text>
     </Tile>
