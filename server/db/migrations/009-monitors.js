@@ -96,6 +96,8 @@ async function up(db) {
   })
     .addPrimaryKeyConstraint('project_uptime_key', ['projectId', 'quarter'])
     .execute();
+  // Holds all that Insights sums, so that a 90-day chart visits no row.
+  await defineIndex(db, 'project_uptime', ['projectId', 'quarter', 'up', 'watched']).execute();
 
   // One row: when monitors were last looked at, and when uptime was last added up.
   await defineTable(db, 'monitor_rounds', { id: 'int', at: 'time', countedAt: 'time' }).execute();

@@ -57,16 +57,24 @@ async function searchNextAlerts(ctx, rows, order, { q, limit, cursor }) {
     .where(({ exists }) => exists(entryMatching(ctx, 'alerts.id', q)));
   const page = await readKeys(found, order, { limit });
   const counted = rows.where(({ exists }) => exists(entryInIndex(ctx, 'alerts.id', q)));
-  return page.nextCursor || !next.nextCursor ? { ...page, counted } : undefined;
+  return page.nextCursor || !next.nextCursor
+    ? { ...page, count: () => countOf(counted) }
+    : undefined;
 }
 
-/** The keys of a page, with the quickest form of the whole list to be `counted`. */
+/** The keys of a page, with the quickest way to `count` the whole list. */
 async function findPage(ctx, workspaceId, projectIds, query) {
   const order = ALERT_ORDERS[query.sort ?? 'severity'];
   const passing = (filters) => matchingAlerts(ctx, workspaceId, projectIds, filters);
   const { q, ...otherFilters } = query;
-  const near = q && (await searchNextAlerts(ctx, passing(otherFilters), order, query));
-  return near || { ...(await readKeys(passing(query), order, query)), counted: passing(query) };
+  const matching = passing(query);
+  if (!q) return { ...(await readKeys(matching, order, query)), count: () => countOf(matching) };
+  const near = await searchNextAlerts(ctx, passing(otherFilters), order, query);
+  if (near) return near;
+  // Sorting reads every match anyway, so they are counted in the same look-up.
+  const withTotal = matching.select((eb) => eb.fn.countAll().over().as('total'));
+  const page = await readKeys(withTotal, order, query);
+  return { ...page, count: () => page.data[0].total };
 }
 
 /** A page of alerts. The first also has the `total`, and in `asOf` the time that it was read. */
@@ -74,11 +82,11 @@ export async function listAlerts(ctx, workspaceId, query) {
   const asOf = ctx.clock.now();
   const projectIds = await projectIdsInScope(ctx, workspaceId, query.projectId);
   if (projectIds.length === 0) return { data: [], nextCursor: null, total: 0, asOf };
-  const { data, nextCursor, counted } = await findPage(ctx, workspaceId, projectIds, query);
+  const { data, nextCursor, count } = await findPage(ctx, workspaceId, projectIds, query);
   const ids = data.map(({ id }) => id);
   const page = { data: await withTrends(ctx, ids), nextCursor };
   if (query.cursor) return page;
-  return { ...page, total: nextCursor ? await countOf(counted) : ids.length, asOf };
+  return { ...page, total: nextCursor ? await count() : ids.length, asOf };
 }
 
 /** The names of the environments that a workspace has alerts in, busiest first. */

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 // Totals by day are one small index range for each day, so no row ever leaves the database.
 
 /** A table of `{position, dayStart, dayEnd}`. Both engines name the columns of `values` alike. */
-export function daysTable(days) {
+function daysTable(days) {
   const rows = days.map(({ start, end }, position) => sql`(${position}, ${start}, ${end})`);
   return sql`(
     select cast(column1 as integer) as position,

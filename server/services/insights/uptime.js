@@ -1,24 +1,13 @@
 import { sql } from 'kysely';
 import { total, uptimePercent } from '../monitors/series.js';
-import { daysTable } from './daily.js';
+import { totalsByDay } from './daily.js';
 
 /** The share of watched time for which the projects' monitors were up, as `{points, overall}`. */
 export async function uptimeByDay({ db }, projectIds, days) {
-  const totals = await db
-    .selectFrom(daysTable(days))
-    // A left join keeps days with no rows, and makes each day one range of the index.
-    .leftJoin('project_uptime', (join) =>
-      join
-        .on('projectId', 'in', projectIds)
-        .onRef('quarter', '>=', 'days.dayStart')
-        .onRef('quarter', '<', 'days.dayEnd'),
-    )
-    .select([sql`sum(up)`.as('up'), sql`sum(watched)`.as('watched')])
-    .groupBy('days.position')
-    .orderBy('days.position')
-    .execute();
-  return {
-    points: totals.map((day) => uptimePercent(total([day]))),
-    overall: uptimePercent(total(totals)),
-  };
+  const quarters = db.selectFrom('project_uptime').where('projectId', 'in', projectIds);
+  const [up, watched] = await Promise.all(
+    [sql`sum(up)`, sql`sum(watched)`].map((sum) => totalsByDay(db, days, quarters, 'quarter', sum)),
+  );
+  const totals = days.map((_, day) => ({ up: up[day], watched: watched[day] }));
+  return { points: totals.map(uptimePercent), overall: uptimePercent(total(totals)) };
 }
