@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 
 /** Set by `npm run test:peers`, which runs the same suites on PostgreSQL. */
-export const postgresUrl = process.env.WATCHPOST_TEST_POSTGRES_URL;
+const postgresUrl = process.env.WATCHPOST_TEST_POSTGRES_URL;
 
 async function asAdmin(statement) {
   const client = new pg.Client(postgresUrl);

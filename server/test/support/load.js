@@ -20,7 +20,7 @@ export function sendUntilRefused(source, acknowledged) {
   return Promise.allSettled(Array.from({ length: SENDERS }, (_, sender) => send(sender)));
 }
 
-export async function readAllPages(client, path) {
+async function readAllPages(client, path) {
   const records = [];
   let cursor = '';
   do {
