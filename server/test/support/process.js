@@ -8,13 +8,14 @@ import { eventually } from './waiting.js';
 
 const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
-function start(args, env, cli = CLI) {
+function start(args, env, { cli = CLI, stdout = 'pipe' } = {}) {
   const child = spawn(process.execPath, [cli, ...args], {
     env: { PATH: process.env.PATH, WATCHPOST_PORT: '0', ...env },
+    stdio: ['ignore', stdout, 'pipe'],
   });
   const output = { stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr'])
-    child[stream].on('data', (text) => (output[stream] += text));
+    child[stream]?.on('data', (text) => (output[stream] += text));
   const exited = once(child, 'close').then(([code]) => ({ code, ...output }));
   return { child, output, exited };
 }
@@ -22,19 +23,25 @@ function start(args, env, cli = CLI) {
 /** Runs the `watchpost` command to its end: `{code, stdout, stderr}`. */
 export const runCommand = (args, env) => start(args, env).exited;
 
-/** `watchpost serve` as a process of its own. `kill(signal)` resolves once it has gone. */
-export async function serveProcess(t, env, { cli } = {}) {
-  const { child, output, exited } = start(['serve'], env, cli);
+/** A command that ends with the test at the latest. `kill(signal)` resolves once it has gone. */
+export function startCommand(t, args, env, options) {
+  const { child, output, exited } = start(args, env, options);
   function kill(signal = 'SIGKILL') {
     child.kill(signal);
     return exited;
   }
   t.after(() => kill());
+  return { pid: child.pid, output, exited, kill };
+}
+
+/** `watchpost serve` as a process of its own. */
+export async function serveProcess(t, env, options) {
+  const { pid, output, kill } = startCommand(t, ['serve'], env, options);
   await eventually(() => assert.match(output.stdout, /sign-in-link/, output.stderr), 60_000);
   const [, url] = /running at (\S+)/.exec(output.stdout);
   return {
     url,
-    pid: child.pid,
+    pid,
     output,
     kill,
     client: (token) => createClient(url, token),
