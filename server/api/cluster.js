@@ -5,15 +5,29 @@ import { createAdapter } from '@socket.io/postgres-adapter';
  * turn of the event loop travels as one message, which keeps its order and costs one query.
  * `onGap` is called when this server may have missed messages.
  */
-export function joinCluster({ engine, log }, io, { deliver, onGap }) {
-  let hasListened = false;
+export async function joinCluster({ engine, log }, io, { deliver, onGap }) {
+  // Before any phone connects, or it would miss the first messages.
+  let first = await engine.connectListener();
+  let hasLeft = false;
+
+  async function reconnect() {
+    const [{ value: listener, reason }] = await Promise.allSettled([engine.connectListener()]);
+    if (hasLeft) {
+      listener?.release();
+      // Given any answer, even a closed adapter would keep the connection or try again for ever.
+      return new Promise(() => {});
+    }
+    if (!listener) throw reason;
+    onGap();
+    return listener;
+  }
+
   const connections = {
     query: (...statement) => engine.pool.query(...statement),
-    async connect() {
-      const client = await engine.connectListener();
-      if (hasListened) onGap();
-      hasListened = true;
-      return client;
+    connect() {
+      const listener = first ?? reconnect();
+      first = null;
+      return listener;
     },
   };
   io.adapter(
@@ -35,6 +49,7 @@ export function joinCluster({ engine, log }, io, { deliver, onGap }) {
       if (batch.push(message) === 1) flushing = setImmediate(flush);
     },
     leave() {
+      hasLeft = true;
       clearImmediate(flushing);
       if (batch.length > 0) flush();
       io.sockets.adapter.close();

@@ -64,7 +64,9 @@ export async function createSockets(ctx, httpServer) {
   const dropConnections = () => io.engine.close();
   const cluster =
     ctx.engine.pool &&
-    (await import('./cluster.js')).joinCluster(ctx, io, { deliver, onGap: dropConnections });
+    (await (
+      await import('./cluster.js')
+    ).joinCluster(ctx, io, { deliver, onGap: dropConnections }));
 
   return {
     publish(room, event, data) {

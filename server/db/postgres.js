@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../../rules/time.js';
 import { OperatorError } from '../core/errors.js';
+import { runExclusively, watchConnections } from './liveness.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 
@@ -27,6 +28,7 @@ function createPool(connectionString, max, log) {
 
 export async function openPostgres(url, log) {
   const pool = createPool(url, 20, log);
+  const connectListener = watchConnections(pool, log);
   try {
     await pool.query('select 1');
   } catch (error) {
@@ -42,15 +44,7 @@ export async function openPostgres(url, log) {
     db,
     dialect,
     pool,
-    /** A connection of its own for LISTEN: a pooled one that is lost would keep its place. */
-    async connectListener() {
-      const client = new pg.Client({ connectionString: url, keepAlive: true }).on(
-        'error',
-        () => {},
-      );
-      await client.connect();
-      return Object.assign(client, { release: () => client.end() });
-    },
+    connectListener,
     // Its files are PostgreSQL's own: autovacuum frees dead rows in its own time.
     wipeFreedSpace: async () => true,
     rowAddress: 'ctid',
@@ -64,18 +58,7 @@ export async function openPostgres(url, log) {
       await sql`close reading`.execute(transaction);
     },
     types: { bytes: 'bytea', serial: 'bigserial' },
-    /** Runs `work` unless another server is running it. The lock ends with the connection. */
-    exclusively: (name, work) =>
-      db.connection().execute(async (connection) => {
-        const key = sql`hashtext(${name})`;
-        const { rows } = await sql`select pg_try_advisory_lock(${key}) as held`.execute(connection);
-        if (!rows[0].held) return undefined;
-        try {
-          return await work();
-        } finally {
-          await sql`select pg_advisory_unlock(${key})`.execute(connection);
-        }
-      }),
+    exclusively: (name, work) => runExclusively(db, name, work),
     matchesWordStarts: (words) => {
       const query = words.map((word) => `'${word}':*`).join(' & ');
       // As a subquery, or under a limit the planner may scan every entry in place of the index.

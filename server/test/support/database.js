@@ -7,7 +7,7 @@ import pg from 'pg';
 /** Set by `npm run test:peers`, which runs the same suites on PostgreSQL. */
 const postgresUrl = process.env.WATCHPOST_TEST_POSTGRES_URL;
 
-async function asAdmin(statement) {
+export async function asAdmin(statement) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
