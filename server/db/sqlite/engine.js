@@ -73,14 +73,14 @@ export async function openSqlite(file) {
         const rows = await transaction
           .selectFrom(table)
           .selectAll()
-          .select('rowid as address')
+          .select('rowid as _position')
           .where('rowid', '>', last)
           .orderBy('rowid')
           .limit(size)
           .execute();
         if (rows.length === 0) return;
-        last = rows.at(-1).address;
-        yield rows.map(({ address: _address, ...row }) => row);
+        last = rows.at(-1)._position;
+        yield rows.map(({ _position, ...row }) => row);
       }
     },
     types: { bytes: 'blob', serial: 'integer' },
