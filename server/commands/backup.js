@@ -1,40 +1,35 @@
-import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { plural } from '../../rules/text.js';
 import { OperatorError } from '../core/errors.js';
-import { readSettings } from '../core/settings.js';
-import { sqliteFileIn } from '../db/open.js';
-import { backUp, loadFrom, restore } from '../services/operations/backups.js';
-import { withDatabase } from './support/running.js';
+import { isOutage } from '../db/failures.js';
+import { backUp } from '../services/operations/backups.js';
+import { moveToPostgres, restore } from '../services/operations/restoring.js';
+import { operatorContext } from './support/running.js';
 
 const REPLACE = ['--replace', 'overwrite a database that has accounts already'];
 
-/** Opening a database would create it, and a backup of nothing must not pass for a backup. */
-function existingSqliteFile({ dataDir }) {
-  const file = sqliteFileIn(dataDir);
-  if (!existsSync(file))
-    throw new OperatorError(`There is no database at ${file}. Check WATCHPOST_DATA_DIR`);
-  return file;
+/** Files and databases fail with a code, for reasons that the operator can mend. */
+const explaining = (what) => (error) => {
+  if (error instanceof OperatorError || !(error.code || isOutage(error))) throw error;
+  throw new OperatorError(`Cannot ${what} (${error.message || error.code})`);
+};
+
+async function backupCommand(name) {
+  const file = resolve(name);
+  await backUp(operatorContext(), file).catch(explaining(`back up to ${file}`));
+  console.log(`Backed up to ${file}`);
 }
 
-async function backupCommand(file) {
-  const settings = readSettings(process.env);
-  if (!settings.databaseUrl) existingSqliteFile(settings);
-  await withDatabase((ctx) => backUp(ctx, resolve(file)));
-  console.log(`Backed up to ${resolve(file)}`);
-}
-
-async function restoreCommand(file, options) {
-  const rows = await withDatabase((ctx) => restore(ctx, resolve(file), options));
+async function restoreCommand(name, options) {
+  const file = resolve(name);
+  const rows = await restore(operatorContext(), file, options).catch(explaining(`restore ${file}`));
   console.log(`Restored ${plural(rows, 'row')}`);
 }
 
 async function moveCommand(options) {
-  const settings = readSettings(process.env);
-  if (!settings.databaseUrl)
-    throw new OperatorError('Set WATCHPOST_DATABASE_URL to the PostgreSQL database to move to');
-  const file = existingSqliteFile(settings);
-  const rows = await withDatabase((ctx) => loadFrom(ctx, file, options));
+  const { file, rows } = await moveToPostgres(operatorContext(), options).catch(
+    explaining('move to PostgreSQL'),
+  );
   console.log(
     `Copied ${plural(rows, 'row')} to PostgreSQL. Delete ${file} once you have checked them`,
   );

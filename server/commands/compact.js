@@ -1,9 +1,12 @@
 import { OperatorError } from '../core/errors.js';
-import { withDatabase } from './support/running.js';
+import { existingSqliteFile } from '../services/operations/sqliteFiles.js';
+import { operatorContext, withDatabase } from './support/running.js';
 
-async function compact({ engine }) {
-  if (engine.name !== 'sqlite') throw new OperatorError('On PostgreSQL, run VACUUM FULL instead');
-  if (!(await engine.wipeFreedSpace({ whole: true })))
+async function compact() {
+  const { settings } = operatorContext();
+  if (settings.databaseUrl) throw new OperatorError('On PostgreSQL, run VACUUM FULL instead');
+  existingSqliteFile(settings);
+  if (!(await withDatabase(({ engine }) => engine.wipeFreedSpace({ whole: true }))))
     throw new OperatorError('The database is in use. Stop the server first');
   console.log('The database has been rewritten, and holds nothing that was deleted');
 }
@@ -12,4 +15,4 @@ export default (program) =>
   program
     .command('compact')
     .description('rewrite the SQLite file without any deleted bytes, with the server stopped')
-    .action(() => withDatabase(compact));
+    .action(compact);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../../rules/time.js';
+import { LISTEN } from './listeners.js';
 
 // A frozen process or a cut cable closes no connection, so each end must notice the silence.
 
@@ -11,17 +12,7 @@ const PINGS_MISSED = 3;
 const GIVE_UP_ON_SILENCE = `set idle_in_transaction_session_timeout = '15s';
   set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3`;
 
-/** What Socket.IO's adapter sends. Repeating it is harmless, and it marks a server of any version. */
-const LISTEN = 'LISTEN "socket.io#/"';
-
 const ignore = () => {};
-
-/** Whether any server is running on this PostgreSQL database. */
-export async function hasListeners(db) {
-  const { rows } = await sql`select 1 from pg_stat_activity
-    where datname = current_database() and query = ${LISTEN}`.execute(db);
-  return rows.length > 0;
-}
 
 /**
  * Call it before the pool's first use. Returns `connectListener`, which opens a connection of its

@@ -1,18 +1,47 @@
-import { Migrator } from 'kysely';
+import { Migrator, sql } from 'kysely';
 import { OperatorError } from '../core/errors.js';
 import { importFolder } from '../core/importFolder.js';
+import { hasListeners } from './listeners.js';
+
+const tooNew = (what) =>
+  new OperatorError(`${what} was made by a newer Watchpost. Upgrade to open it`);
+
+export const shippedMigrations = () => importFolder(new URL('migrations/', import.meta.url));
+
+/** The migrations that a database has had: none if it is empty, or is not Watchpost's. */
+export async function appliedMigrations({ db }, what = 'This database') {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === 'alerts')) return [];
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
+  const rows = await db.selectFrom('kysely_migration').select('name').execute();
+  const applied = (await shippedMigrations()).filter((step) =>
+    rows.some(({ name }) => name === step.name),
+  );
+  if (applied.length < rows.length) throw tooNew(what);
+  return applied;
+}
+
+/** Runs under the migration lock, so a server that started beside this one is not yet listening. */
+async function assertMayChangePostgres(db, { isFirst }) {
+  if (await hasListeners(db)) throw new Error('an older server is running on it: stop that first');
+  if (!isFirst) return;
+  const [{ server_encoding: encoding }] = (await sql`show server_encoding`.execute(db)).rows;
+  if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and must be UTF8`);
+}
 
 /** Applies every migration that is due, in one transaction. */
 export async function migrate(engine, migrations) {
-  const steps = migrations ?? (await importFolder(new URL('migrations/', import.meta.url)));
-  const byName = Object.fromEntries(
-    steps.map(({ name, up }) => [name, { up: (db) => up(db, engine) }]),
-  );
+  const steps = migrations ?? (await shippedMigrations());
+  const apply = (step) => async (db) => {
+    if (engine.name === 'postgres')
+      await assertMayChangePostgres(db, { isFirst: step === steps[0] });
+    await step.up(db, engine);
+  };
+  const byName = Object.fromEntries(steps.map((step) => [step.name, { up: apply(step) }]));
   const migrator = new Migrator({ db: engine.db, provider: { getMigrations: async () => byName } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
-  if (/previously executed migration .* is missing/.test(error.message)) {
-    throw new OperatorError('This database was made by a newer Watchpost. Upgrade to open it');
-  }
+  if (/previously executed migration .* is missing/.test(error.message))
+    throw tooNew('This database');
   throw new OperatorError(`The database could not be upgraded and is unchanged (${error.message})`);
 }

@@ -17,3 +17,12 @@ export async function listTables({ name: engineName, db }) {
       serials: columns.filter((column) => column.isAutoIncrementing).map((column) => column.name),
     }));
 }
+
+export async function countRows(engine) {
+  let total = 0;
+  for (const { name } of await listTables(engine)) {
+    const { rows } = await sql`select count(*) as found from ${sql.table(name)}`.execute(engine.db);
+    total += rows[0].found;
+  }
+  return total;
+}

@@ -1,26 +1,22 @@
 import { systemClock } from '../../core/clock.js';
 import { createLog } from '../../core/log.js';
 import { readSettings } from '../../core/settings.js';
-import { openDatabase } from '../../db/open.js';
+import { migrate } from '../../db/migrate.js';
+import { withEngine } from '../../db/open.js';
+
+export const operatorContext = () => ({
+  settings: readSettings(process.env),
+  log: createLog('warn'),
+});
 
 /** Runs `work(ctx)` on the server's database, whether or not the server is running. */
-export async function withDatabase(work) {
-  const settings = readSettings(process.env);
-  const log = createLog('warn');
-  const engine = await openDatabase(settings, log);
-  try {
-    return await work({
-      settings,
-      log,
-      engine,
-      db: engine.db,
-      clock: systemClock,
-      outages: {},
-      publish() {},
-    });
-  } finally {
-    await engine.db.destroy();
-  }
+export function withDatabase(work) {
+  const { settings, log } = operatorContext();
+  return withEngine(settings, log, async (engine) => {
+    await migrate(engine);
+    const { db } = engine;
+    return work({ settings, log, engine, db, clock: systemClock, outages: {}, publish() {} });
+  });
 }
 
 export const untilStopSignal = (...otherSignals) =>

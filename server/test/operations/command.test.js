@@ -5,14 +5,15 @@ import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { version } from '../../core/product.js';
-import { createFirstTeam, runCommand, scratchSettings, serveProcess } from '../support/process.js';
+import {
+  assertRefused,
+  createFirstTeam,
+  runCommand,
+  scratchSettings,
+  serveProcess,
+} from '../support/process.js';
 
-async function assertOneLine(env, expected) {
-  const { code, stderr } = await runCommand(['serve'], env);
-  assert.equal(code, 1);
-  assert.equal(stderr.trim().split('\n').length, 1, stderr);
-  assert.match(stderr, expected);
-}
+const assertOneLine = (env, expected) => assertRefused(['serve'], env, expected);
 
 test('--version and --help work', async () => {
   assert.equal((await runCommand(['--version'])).stdout.trim(), version);

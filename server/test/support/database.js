@@ -3,6 +3,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import { createLog } from '../../core/log.js';
+import { readSettings } from '../../core/settings.js';
+import { withEngine } from '../../db/open.js';
 
 /** Set by `npm run test:peers`, which runs the same suites on PostgreSQL. */
 const postgresUrl = process.env.WATCHPOST_TEST_POSTGRES_URL;
@@ -28,3 +31,6 @@ export async function createScratchDatabase() {
   }
   return { env, remove };
 }
+
+/** Runs `work(engine)` on the database that these settings name, without upgrading it. */
+export const inspect = (env, work) => withEngine(readSettings(env), createLog('silent'), work);

@@ -2,12 +2,17 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 const SENDERS = 16;
-const MOST_EVENTS_EACH = 300;
 
-/** Sends events in parallel until the server goes away, adding each acknowledged id to a list. */
-export function sendUntilRefused(source, acknowledged) {
+/** Settings under which no event is refused or trimmed, however fast the machine. */
+export const UNLIMITED = { WATCHPOST_INGEST_RATE: '0', WATCHPOST_KEEP_EVENTS: '1000000' };
+
+/**
+ * Sends events in parallel until the server goes away or `signal` aborts, adding each acknowledged
+ * id to a list.
+ */
+export function sendUntilRefused(source, acknowledged, signal) {
   async function send(sender) {
-    for (let sent = 0; sent < MOST_EVENTS_EACH; sent += 1) {
+    for (let sent = 0; !signal?.aborted; sent += 1) {
       const eventId = randomUUID().replaceAll('-', '');
       await source.post('/ingest', {
         message: 'Load',

@@ -23,6 +23,21 @@ function start(args, env, { cli = CLI, stdout = 'pipe' } = {}) {
 /** Runs the `watchpost` command to its end: `{code, stdout, stderr}`. */
 export const runCommand = (args, env) => start(args, env).exited;
 
+/** Resolves to what a command printed, and fails the test if it fails. */
+export async function succeed(args, env) {
+  const { code, stdout, stderr } = await runCommand(args, env);
+  assert.equal(code, 0, stderr);
+  return stdout;
+}
+
+/** The command fails with one line, and no stack. */
+export async function assertRefused(args, env, expected) {
+  const { code, stderr } = await runCommand(args, env);
+  assert.equal(code, 1);
+  assert.equal(stderr.trim().split('\n').length, 1, stderr);
+  assert.match(stderr, expected);
+}
+
 /** A command that ends with the test at the latest. `kill(signal)` resolves once it has gone. */
 export function startCommand(t, args, env, options) {
   const { child, output, exited } = start(args, env, options);

@@ -20,10 +20,11 @@ function createTestClock(start) {
 /**
  * The real server on a free port and a database of its own, both gone when the test ends. Jobs
  * run only when woken or through `runJob`, unless `jobs` is true. `now: null` is the real time.
+ * `prepare(env)` may fill the database first.
  */
 export async function startServer(
   t,
-  { env, now = '2027-03-10T10:00:00Z', jobs = false, log, inMemory = false } = {},
+  { env, now = '2027-03-10T10:00:00Z', jobs = false, log, inMemory = false, prepare } = {},
 ) {
   const database = await createScratchDatabase();
   const clock = createTestClock(now);
@@ -89,6 +90,7 @@ export async function startServer(
     await server.stop();
     await database.remove();
   });
+  await prepare?.(server.env);
   await server.start();
   return server;
 }
