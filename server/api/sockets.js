@@ -61,12 +61,11 @@ export async function createSockets(ctx, httpServer) {
     EVICTIONS[event]?.(io.local.in(room), data);
   }
   // Without a goodbye, so that clients reconnect by themselves, prove their access and refetch.
-  const dropConnections = () => io.engine.close();
+  // One by one, since closing the engine would refuse every later WebSocket.
+  const onGap = () => Object.values(io.engine.clients).forEach((client) => client.close(true));
   const cluster =
     ctx.engine.pool &&
-    (await (
-      await import('./cluster.js')
-    ).joinCluster(ctx, io, { deliver, onGap: dropConnections }));
+    (await (await import('./cluster.js')).joinCluster(ctx, io, { deliver, onGap }));
 
   return {
     publish(room, event, data) {
@@ -83,7 +82,7 @@ export async function createSockets(ctx, httpServer) {
       const lapsed = await findLapsedAccess(ctx, connected);
       for (const sessionId of lapsed) io.local.in(rooms.session(sessionId)).disconnectSockets();
     },
-    dropConnections,
+    dropConnections: () => io.engine.close(),
     leaveCluster: () => cluster?.leave(),
   };
 }

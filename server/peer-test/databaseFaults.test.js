@@ -41,6 +41,11 @@ test('a lost database gives 503 and a failing health check, then recovers with n
   await assertRecovers();
   // It may have missed messages from other servers, so it is made to reconnect and refetch.
   await eventually(() => assert.ok(phone.socket.disconnected));
+  const reconnected = await server.socket(team);
+  await reconnected.join(team.workspace.id);
+  const other = await serveProcess(t, { WATCHPOST_DATABASE_URL: postgres.url });
+  await other.client(team.ingestKey).post('/ingest', { message: 'Back again' });
+  await reconnected.heard('alert:new', ({ title }) => title === 'Back again');
   assert.equal((await server.kill('SIGTERM')).code, 0);
 });
 
