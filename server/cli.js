@@ -1,8 +1,11 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { OperatorError } from './core/errors.js';
+import { keepHeapSmall } from './core/heap.js';
 import { importFolder } from './core/importFolder.js';
 import { version } from './core/product.js';
+
+keepHeapSmall();
 
 const program = new Command('watchpost')
   .description('Self-hosted error alerts, paging and triage. Settings are WATCHPOST_* variables.')

@@ -17,6 +17,8 @@ const WRITER_PRAGMAS = [
   // A storm rewrites the same pages, which a longer log then copies only once.
   'wal_autocheckpoint = 8000',
   'journal_size_limit = 67108864',
+  // A larger cache saves a writer nothing that the system's own does not.
+  'cache_size = -4000',
 ];
 const READER_PRAGMAS = ['query_only = on'];
 
