@@ -1,4 +1,4 @@
-import { runReusing } from './reuse.js';
+import { writeReusing } from './reuse.js';
 
 // Both engines take at most 32,766 parameters in a statement.
 const MAX_PARAMETERS = 30_000;
@@ -26,7 +26,7 @@ async function insertInParts(db, table, rows, { shape, finish = (insert) => inse
     const part = rows.slice(start, start + perStatement);
     const build = () => finish(db.insertInto(table).values(part.map(filled)));
     if (shape)
-      await runReusing(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), build);
+      await writeReusing(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), build);
     else await build().execute();
   }
 }

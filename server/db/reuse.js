@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { LRUCache } from 'lru-cache';
 
-const compiled = new LRUCache({ maxSize: 1_000_000, sizeCalculation: ({ sql }) => sql.length });
+const compiled = new LRUCache({ maxSize: 300_000, sizeCalculation: ({ sql }) => sql.length });
 
-/**
- * Runs a statement whose text depends only on its `shape`, building it just once: in a storm,
- * building costs more than running. `parameters` are what `build` binds, in order. Resolves to rows.
- */
-export async function runReusing(db, shape, parameters, build) {
+function run(db, shape, parameters, build, needsNoAnswer) {
   const key = `${db.getExecutor().adapter.constructor.name} ${parameters.length} ${shape}`;
   let statement = compiled.get(key);
   if (!statement) {
@@ -17,5 +13,21 @@ export async function runReusing(db, shape, parameters, build) {
     statement = { sql, queryId, query: { kind: query.kind } };
     compiled.set(key, statement);
   }
-  return (await db.executeQuery({ ...statement, parameters })).rows;
+  const { sql, queryId, query } = statement;
+  return db.executeQuery({ sql, queryId, query, parameters, needsNoAnswer });
+}
+
+/**
+ * Runs a statement whose text depends only on its `shape`, building it just once: in a storm,
+ * building costs more than running. `parameters` are what `build` binds, in order. Resolves to rows.
+ */
+export const runReusing = async (db, shape, parameters, build) =>
+  (await run(db, shape, parameters, build, false)).rows;
+
+/**
+ * The same for a write. Inside `transact` it resolves once it is sent, and a failure comes from the
+ * next statement or from the commit.
+ */
+export async function writeReusing(db, shape, parameters, build) {
+  await run(db, shape, parameters, build, true);
 }

@@ -1,12 +1,25 @@
 import { SelectQueryNode } from 'kysely';
 import { startThread } from '../../core/threads.js';
 
+function rowOf(columns, values) {
+  const row = {};
+  for (let index = 0; index < columns.length; index += 1) row[columns[index]] = values[index];
+  return row;
+}
+
+function resultOf({ changes, columns, lists, rows = [] }) {
+  if (lists) return { rows: lists.map((values) => rowOf(columns, values)) };
+  return { rows, numAffectedRows: BigInt(changes ?? 0) };
+}
+
 /** One SQLite connection, on a thread of its own. */
 export async function connect(file, pragmas) {
-  const thread = await startThread(new URL('thread.js', import.meta.url), { file, pragmas });
+  const thread = await startThread(new URL('thread.js', import.meta.url), {
+    workerData: { file, pragmas },
+  });
   return {
     run: ({ sql, parameters = [] }, inTransaction) =>
-      thread.call({ sql, parameters, inTransaction }),
+      thread.call({ sql, parameters, inTransaction }).then(resultOf),
     close: () => thread.call('close').finally(thread.stop),
   };
 }

@@ -4,6 +4,8 @@ import { prepareSent } from '../../sources/sent.js';
 
 // Past this the thread is the slower of the two, and the main one takes a share.
 const MAX_BACKLOG = 32;
+// Few enough that the first of them does not wait long for the last.
+const CALLS_AT_ONCE = 8;
 
 /**
  * Parsing, scrubbing and compressing are most of an event's cost. In a storm a second thread does
@@ -15,7 +17,10 @@ export function createPreparer({ log }) {
 
   async function start() {
     try {
-      thread = await startThread(new URL('preparerThread.js', import.meta.url));
+      thread = await startThread(new URL('preparerThread.js', import.meta.url), {
+        sendWhen: setImmediate,
+        callsAtOnce: CALLS_AT_ONCE,
+      });
     } catch (err) {
       log.warn({ err }, 'events will be prepared on the main thread');
     }
@@ -29,8 +34,9 @@ export function createPreparer({ log }) {
     prepare(sent, isBusy) {
       if (isBusy) starting ??= start();
       if (!thread || thread.backlog() >= MAX_BACKLOG) return prepareSent(sent);
-      // A copy, since the bytes may be a slice of a large buffer, all of which would be sent.
-      sent.bytes = new Uint8Array(sent.bytes);
+      // The whole of a buffer is sent, however small a slice of it the bytes are.
+      const { bytes } = sent;
+      if (bytes.buffer.byteLength > 2 * bytes.length) sent.bytes = new Uint8Array(bytes);
       return thread.call(sent).catch(rethrow);
     },
     async stop() {

@@ -2,6 +2,7 @@ import { INGEST } from '../../../rules/limits.js';
 import { unavailable } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { isOutage } from '../../db/failures.js';
+import { writeReusing } from '../../db/reuse.js';
 import { storeHealth } from '../health/storeHealth.js';
 import { lockProject } from '../projects/projects.js';
 import { transact } from '../transact.js';
@@ -14,7 +15,9 @@ import { readStored, storeEvents } from './storeEvents.js';
 const eventsOf = (entries) => entries.map(({ event }) => event).filter(Boolean);
 
 async function noteLastEvent(tx, project, lastEventAt) {
-  await tx.db.updateTable('projects').set({ lastEventAt }).where('id', '=', project.id).execute();
+  await writeReusing(tx.db, 'last event', [lastEventAt, project.id], () =>
+    tx.db.updateTable('projects').set({ lastEventAt }).where('id', '=', project.id),
+  );
   if (project.lastEventAt === null) {
     tx.publish(rooms.workspace(project.workspaceId), 'project:changed', { id: project.id });
   }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import { addToTotals, insertRows } from '../../db/insertRows.js';
-import { runReusing } from '../../db/reuse.js';
+import { runReusing, writeReusing } from '../../db/reuse.js';
 import { addHistory, searchEntryOf } from '../alerts/records.js';
 import { queuePushes } from '../push/causes.js';
 import { addToSearch } from '../search/entries.js';
@@ -66,7 +66,7 @@ function saveTallies({ db }, joined) {
       "lastRelease" = tally.column5
     from (values ${sql.join(rows.map((row) => sql`(${sql.join(row)})`))}) as tally
     where alerts.id = tally.column1`;
-  return runReusing(db, 'tallies', rows.flat(), build);
+  return writeReusing(db, 'tallies', [].concat(...rows), build);
 }
 
 async function saveAlerts(tx, touched) {

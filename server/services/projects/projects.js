@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { notFound } from '../../core/errors.js';
 import { newIngestKey, sha256 } from '../../core/tokens.js';
+import { runReusing } from '../../db/reuse.js';
 import { flag, publishRecord, time } from '../views.js';
 
 export const projectView = z.object({
@@ -49,13 +50,16 @@ export async function projectIdsInScope(ctx, workspaceId, projectId) {
  * update is the portable way. Take it before reading anything that the write depends on, and for
  * several projects take them in the order of their ids.
  */
-export const lockProject = ({ db }, id) =>
-  db
-    .updateTable('projects')
-    .set((eb) => ({ lastEventAt: eb.ref('lastEventAt') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+export async function lockProject({ db }, id) {
+  const [project] = await runReusing(db, 'lock project', [id], () =>
+    db
+      .updateTable('projects')
+      .set((eb) => ({ lastEventAt: eb.ref('lastEventAt') }))
+      .where('id', '=', id)
+      .returningAll(),
+  );
+  return project;
+}
 
 export function issueKey({ settings }) {
   const ingestKey = newIngestKey();
