@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { MINUTE } from '../../rules/time.js';
@@ -16,12 +17,12 @@ const TOKEN = `tk_${'a1'.repeat(14)}z`;
 // ntfy wants a user's password as a bcrypt hash. Only the token is used, so any well-formed one does.
 const PASSWORD_HASH = `$2a$10$${'a'.repeat(53)}`;
 
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
+/** A port that is picked first and bound later can be taken in between, so this one stays ours. */
+async function publish(t, socketFile) {
+  const front = createServer((near) => pipeline(near, connect(socketFile), near, () => {}));
+  await once(front.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => front.close());
+  return `http://127.0.0.1:${front.address().port}`;
 }
 
 /** A real ntfy server that is closed to all but one token. `read(topic)` lists its messages. */
@@ -29,9 +30,10 @@ async function startNtfy(t) {
   const program = findProgram('ntfy');
   assert.ok(program, 'ntfy is not on the PATH; conda-forge has it');
   const folder = await mkdtemp(join(tmpdir(), 'watchpost-ntfy-'));
-  const address = `127.0.0.1:${await freePort()}`;
+  const socketFile = join(folder, 'socket');
   const config = {
-    'listen-http': address,
+    'listen-http': '',
+    'listen-unix': socketFile,
     'auth-file': join(folder, 'users.db'),
     'auth-default-access': 'deny-all',
     'auth-users': [`olive:${PASSWORD_HASH}:admin`],
@@ -48,15 +50,11 @@ async function startNtfy(t) {
     await exited;
     await rm(folder, { recursive: true });
   });
-  const url = `http://${address}`;
+  const url = await publish(t, socketFile);
   const hasEnded = () => child.exitCode !== null;
   const health = async () => (await fetch(`${url}/v1/health`)).json();
-  await eventually(async () => hasEnded() || assert.equal((await health()).healthy, true));
-  if (hasEnded()) {
-    // Another program can take the port between the probe and ntfy's start.
-    assert.match(await errors, /address already in use/);
-    return startNtfy(t);
-  }
+  await eventually(async () => hasEnded() || assert.equal((await health()).healthy, true), 60_000);
+  if (hasEnded()) assert.fail(await errors);
   async function read(topic) {
     const headers = { authorization: `Bearer ${TOKEN}` };
     const lines = await (await fetch(`${url}/${topic}/json?poll=1`, { headers })).text();

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { HOUR } from '../../rules/time.js';
+import { HOUR, MINUTE } from '../../rules/time.js';
 import { answering, startSite, startWatching } from '../test/monitors/support.js';
-import { LOOPBACK_ALLOWED } from '../test/push/support.js';
+import { LOOPBACK_ALLOWED, startPagedTeam } from '../test/push/support.js';
 import { assertNothingLost, sendUntilRefused, UNLIMITED } from '../test/support/load.js';
 import { createFirstTeam, scratchSettings, serveProcess } from '../test/support/process.js';
 import { startServer, startTeam } from '../test/support/server.js';
@@ -67,6 +67,23 @@ test('events that race through both make one alert, one push and one step of reg
   const alert = await member.get(`/alerts/${alertId}`);
   assert.deepEqual([alert.eventCount, alert.severity], [80, 'error']);
   assert.equal(pushes.filter(({ alertIds }) => alertIds.includes(alertId)).length, 1);
+});
+
+test('a retry that both servers find due at once is made by one', async (t) => {
+  const { server, hook, ingest } = await startPagedTeam(t);
+  const other = await startServer(t, { env: server.env });
+  const onBoth = (act) => Promise.all([server, other].map(act));
+  await other.runJob('push');
+  hook.status = 500;
+  await ingest({ message: 'Disk full' });
+
+  for (let calls = 2; calls <= 5; calls += 1) {
+    await onBoth(({ clock }) => clock.advance(10 * MINUTE));
+    await onBoth((one) => one.runJob('push'));
+    await onBoth((one) => one.runJob('push-outcomes'));
+    assert.equal(hook.calls.length, calls);
+  }
+  await other.stop();
 });
 
 test('a rotation, a removal and a sign-out on one server hold on the other', async (t) => {
