@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -48,7 +49,7 @@ export async function whenChanged(stampFile, inputs, make) {
   writeFileSync(stampFile, stamp);
 }
 
-export const runNodeTests = (files, { env, concurrency } = {}) =>
+export const runNodeTests = (files, { env, concurrency = availableParallelism() } = {}) =>
   run(
     process.execPath,
     [
@@ -57,7 +58,8 @@ export const runNodeTests = (files, { env, concurrency } = {}) =>
       // A test that fails half way may leave a server open, and must not hang the run.
       '--test-force-exit',
       '--test-timeout=900000',
-      ...(concurrency ? [`--test-concurrency=${concurrency}`] : []),
+      // Node's own default leaves a core idle, which is half of a small machine.
+      `--test-concurrency=${concurrency}`,
       ...files,
     ],
     { env },
