@@ -1,3 +1,5 @@
+import { DAY } from '../../../rules/time.js';
+
 // A histogram is `{bucket: count}`. Each bucket is 2% wider than the one before, so a percentile
 // is right to about 1% at any scale, and histograms of several days or projects add up exactly.
 
@@ -20,16 +22,48 @@ export function mergeHistograms(histograms) {
   return merged;
 }
 
-/** The duration that `percent` of all stay within, to three digits. Null if there are none. */
-export function percentileOf(histogram, percent) {
-  const buckets = Object.keys(histogram)
-    .map(Number)
-    .sort((a, b) => a - b);
-  const total = buckets.reduce((sum, bucket) => sum + histogram[bucket], 0);
-  let seen = 0;
-  for (const bucket of buckets) {
-    seen += histogram[bucket];
-    if (seen * 100 >= total * percent) return Number(middleOf(bucket).toPrecision(3));
+// No source reports a duration of over a day.
+const [LOWEST, HIGHEST] = [bucketOf(0), bucketOf(DAY)];
+const [ZERO, MINUS] = Buffer.from('0-');
+
+/**
+ * Adds a histogram, as JSON.stringify writes it, to an array of all buckets. A chart reads a
+ * thousand, and walking the keys of as many parsed objects takes several times as long.
+ */
+function addStored(counts, text) {
+  let at = '{"'.length;
+  function readNumber() {
+    const sign = text.charCodeAt(at) === MINUS ? -1 : 1;
+    if (sign < 0) at += 1;
+    let size = 0;
+    for (let digit; (digit = text.charCodeAt(at) - ZERO) >= 0 && digit <= 9; at += 1) {
+      size = size * 10 + digit;
+    }
+    // Past the `":` or `,"` that follows.
+    at += 2;
+    return sign * size;
   }
-  return null;
+  while (at < text.length) counts[readNumber() - LOWEST] += readNumber();
+}
+
+/** The duration that `percent` of all stay within, to three digits. Null if there are none. */
+function percentileOf(counts, percent) {
+  let total = 0;
+  for (let index = 0; index < counts.length; index += 1) total += counts[index];
+  if (total === 0) return null;
+  let index = 0;
+  for (let seen = counts[0]; seen * 100 < total * percent; seen += counts[index]) index += 1;
+  return Number(middleOf(index + LOWEST).toPrecision(3));
+}
+
+/** A percentile of each group of histograms, given as JSON, in `points`, and of all in `overall`. */
+export function percentilesOf(groups, percent) {
+  const [ofGroup, ofAll] = [0, 1].map(() => new Float64Array(HIGHEST - LOWEST + 1));
+  const points = groups.map((texts) => {
+    ofGroup.fill(0);
+    for (const text of texts) addStored(ofGroup, text);
+    for (let index = 0; index < ofAll.length; index += 1) ofAll[index] += ofGroup[index];
+    return percentileOf(ofGroup, percent);
+  });
+  return { points, overall: percentileOf(ofAll, percent) };
 }

@@ -1,4 +1,4 @@
-import { mergeHistograms, percentileOf } from './histogram.js';
+import { percentilesOf } from './histogram.js';
 
 async function readDays({ db }, projectIds, days, columns) {
   if (projectIds.length === 0) return [];
@@ -11,12 +11,13 @@ async function readDays({ db }, projectIds, days, columns) {
     .execute();
 }
 
-/** `measure` is given all the rows that a figure covers, so that no figure is an average. */
-function seriesOf(rows, days, measure) {
+function groupByDay(rows, days) {
   const byDay = new Map(days.map(({ day }) => [day, []]));
   for (const row of rows) byDay.get(row.day).push(row);
-  return { points: [...byDay.values()].map(measure), overall: measure(rows) };
+  return [...byDay.values()];
 }
+
+// Each figure is worked out from all the rows that it covers, so that none is an average.
 
 function crashFreePercent(rows) {
   let sessions = 0;
@@ -32,15 +33,12 @@ function crashFreePercent(rows) {
 /** The percentage of sessions that did not crash, as `{points, overall}`. */
 export async function crashFreeByDay(ctx, projectIds, days) {
   const rows = await readDays(ctx, projectIds, days, ['sessions', 'crashes']);
-  return seriesOf(rows, days, crashFreePercent);
+  return { points: groupByDay(rows, days).map(crashFreePercent), overall: crashFreePercent(rows) };
 }
 
 /** The 95th percentile of response times in milliseconds, as `{points, overall}`. */
 export async function p95ByDay(ctx, projectIds, days) {
   const rows = await readDays(ctx, projectIds, days, ['durations']);
-  return seriesOf(
-    rows.map(({ day, durations }) => ({ day, histogram: JSON.parse(durations) })),
-    days,
-    (covered) => percentileOf(mergeHistograms(covered.map((row) => row.histogram)), 95),
-  );
+  const histograms = groupByDay(rows, days).map((day) => day.map(({ durations }) => durations));
+  return percentilesOf(histograms, 95);
 }

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { INGEST, LENGTHS } from '../../../rules/limits.js';
 import { countCodePoints } from '../../../rules/text.js';
+import { DAY } from '../../../rules/time.js';
 import { Refusal } from '../../core/errors.js';
-import { addDuration, percentileOf } from '../../services/health/histogram.js';
+import { addDuration, percentilesOf } from '../../services/health/histogram.js';
 import { readJsonEvent } from '../../sources/json.js';
 import { readMetricPoints } from '../../sources/metrics.js';
 import { unpackEvent } from '../../sources/packing.js';
@@ -159,11 +160,21 @@ test('an event that repeats any few characters up to the size limit does not han
   check(unit, repeatUnit, 15);
 });
 
-test("a histogram's p95 is within 1.5% of the true one", () => {
-  check(fc.array(fc.integer({ min: 1, max: 1e7 }), { minLength: 1, size: 'medium' }), (times) => {
-    const histogram = {};
-    for (const time of times) addDuration(histogram, time);
+test("histograms' p95 is within 1.5% of the true one, from a fraction of a millisecond to a day", () => {
+  const duration = fc.double({ min: 0.01, max: DAY, noNaN: true });
+  const group = fc.array(duration, { minLength: 1, size: 'medium' });
+  function assertNear(found, times) {
     const exact = times.toSorted((a, b) => a - b)[Math.ceil((times.length * 95) / 100) - 1];
-    assert.ok(Math.abs(percentileOf(histogram, 95) / exact - 1) <= 0.015);
+    assert.ok(Math.abs(found / exact - 1) <= 0.015);
+  }
+  check(fc.tuple(group, group), (groups) => {
+    const texts = groups.map((times) => {
+      const histogram = {};
+      for (const time of times) addDuration(histogram, time);
+      return [JSON.stringify(histogram), '{}'];
+    });
+    const { points, overall } = percentilesOf(texts, 95);
+    groups.forEach((times, index) => assertNear(points[index], times));
+    assertNear(overall, groups.flat());
   });
 });
