@@ -24,18 +24,30 @@ function after(eb, [[column, direction], ...laterKeys], [value, ...laterValues])
 }
 
 /**
- * One page of a query as `{data, nextCursor}`. `order` is `[[column, 'asc' | 'desc'], …]`; its
- * columns must be selected, never null, and unique together.
+ * The first `limit` rows of a query after `cursor`, as a query. `order` is
+ * `[[column, 'asc' | 'desc'], …]`; its columns must be never null, and unique together.
  */
-export async function readPage(query, order, { limit, cursor }) {
+export function nextInOrder(query, order, { limit, cursor }) {
   const remaining = cursor
     ? query.where((eb) => after(eb, order, decodeCursor(cursor, order)))
     : query;
-  const rows = await order
+  return order
     .reduce((sorted, [column, direction]) => sorted.orderBy(column, direction), remaining)
-    .limit(limit + 1)
-    .execute();
+    .limit(limit);
+}
+
+export const keysOf = (order) => order.map(([column]) => column);
+
+/** One page of a query as `{data, nextCursor}`. It must select the columns of `order`. */
+export async function readPage(query, order, { limit, cursor }) {
+  const rows = await nextInOrder(query, order, { limit: limit + 1, cursor }).execute();
   const data = rows.slice(0, limit);
   const keyOf = (row) => order.map(([column]) => row[column.split('.').at(-1)]);
   return { data, nextCursor: rows.length > limit ? encodeCursor(keyOf(data.at(-1))) : null };
+}
+
+/** Those of `rows` that are in a page of keys, in its order. */
+export function inOrderOf(ids, rows) {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ids.map((id) => byId.get(id)).filter(Boolean);
 }

@@ -59,10 +59,12 @@ export async function openPostgres(url, log) {
     },
     types: { bytes: 'bytea', serial: 'bigserial' },
     exclusively: (name, work) => runExclusively(db, name, work),
-    matchesWordStarts: (words) => {
+    withWordStarts(handle, entries, words) {
       const query = words.map((word) => `'${word}':*`).join(' & ');
       // As a subquery, or under a limit the planner may scan every entry in place of the index.
-      return sql`array_to_tsvector(string_to_array(search_entries.words, ' ')) @@ (select ${query}::tsquery)`;
+      return handle
+        .selectFrom(entries)
+        .where(sql`array_to_tsvector(string_to_array(words, ' ')) @@ (select ${query}::tsquery)`);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-// The full-text index follows its entries by itself, and attachments are messages in transit.
-const DERIVED = /^(search_index|socket_io_attachments)/;
+// Search indexes and tallies follow their tables by themselves. Attachments are messages in transit.
+const DERIVED = /^(search_index|socket_io_attachments)|_tallies$/;
 
 /** The tables that hold data, as `{name, columns}`, read from the live database. */
 export async function listTables({ name: engineName, db }) {

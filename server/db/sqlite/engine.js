@@ -1,9 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, sql } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { OperatorError } from '../../core/errors.js';
 import { connect, createDriver } from './driver.js';
 import { wipeFreedSpace } from './wipe.js';
+import { withWordStarts } from './wordStarts.js';
 
 export const IN_MEMORY = ':memory:';
 
@@ -87,9 +88,6 @@ export async function openSqlite(file) {
     },
     types: { bytes: 'blob', serial: 'integer' },
     exclusively: (_name, work) => work(),
-    matchesWordStarts: (words) => {
-      const query = words.map((word) => `"${word}"*`).join(' ');
-      return sql`search_entries.seq in (select rowid from search_index(${query}))`;
-    },
+    withWordStarts,
   };
 }

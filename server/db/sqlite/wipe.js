@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { insertRows } from '../insertRows.js';
 import { listTables } from '../schema.js';
+import { rebuildSearchIndexes } from './wordStarts.js';
 
 // Rewriting this much keeps writers waiting for about a second.
 const REWRITE_UP_TO_BYTES = 64 * 2 ** 20;
@@ -38,7 +39,7 @@ export async function wipeFreedSpace(engine, { whole = false } = {}) {
   if (whole || (await bytesInUse(db)) <= REWRITE_UP_TO_BYTES) {
     // The copy that VACUUM makes of a large database would not fit in memory.
     if (whole) await pragma(db, 'temp_store = file');
-    await sql`insert into search_index (search_index) values ('rebuild')`.execute(db);
+    await rebuildSearchIndexes(db);
     await sql`vacuum`.execute(db);
   } else {
     await rewritePersonalTables(engine);

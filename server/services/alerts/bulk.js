@@ -2,7 +2,7 @@ import { isOffered } from '../../../rules/alerts.js';
 import { archived } from '../../core/errors.js';
 import { lockProject, projectIdsInScope } from '../projects/projects.js';
 import { transact } from '../transact.js';
-import { matchingAlerts } from './list.js';
+import { alertsPassing, entriesPassing } from './filters.js';
 import { addHistory } from './records.js';
 import { effectOf } from './triage.js';
 
@@ -11,7 +11,8 @@ export const ALERTS_PER_TRANSACTION = 500;
 
 async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, except }) {
   if (projectIds.length === 0 || ids?.length === 0) return [];
-  const rows = await matchingAlerts(ctx, workspaceId, projectIds, filter)
+  const matching = filter.q ? entriesPassing : alertsPassing;
+  const rows = await matching(ctx, { ...filter, workspaceId, projectIds })
     .select('id')
     .$if(Boolean(ids), (alerts) => alerts.where('id', 'in', ids))
     .execute();

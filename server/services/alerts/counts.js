@@ -1,24 +1,23 @@
+import { sql } from 'kysely';
 import { TREND_HOURS } from '../../../rules/alerts.js';
-import { recentDays } from '../../../rules/days.js';
 import { floorTo, HOUR } from '../../../rules/time.js';
+import { totalsByDay } from '../insights/daily.js';
+import { workspaceDays } from '../metrics/calendar.js';
 
 const DAYS_OF_PERIOD = { '7d': 7, '30d': 30 };
 
 const firstTrendHour = ({ clock }) => floorTo(clock.now(), HOUR) - (TREND_HOURS - 1) * HOUR;
 
-const hourlyTotals = ({ db }, alertIds, from, until) =>
-  db
+/** By alert id, the events of each of the last 24 hours, the current one last. */
+export async function readTrends(ctx, alertIds, from = firstTrendHour(ctx)) {
+  const trends = new Map(alertIds.map((id) => [id, Array(TREND_HOURS).fill(0)]));
+  const totals = await ctx.db
     .selectFrom('alert_counts')
     .select(['alertId', 'hour', 'count'])
     .where('alertId', 'in', alertIds)
     .where('hour', '>=', from)
-    .where('hour', '<', until)
+    .where('hour', '<', from + TREND_HOURS * HOUR)
     .execute();
-
-/** By alert id, the events of each of the last 24 hours, the current one last. */
-export async function readTrends(ctx, alertIds, from = firstTrendHour(ctx)) {
-  const trends = new Map(alertIds.map((id) => [id, Array(TREND_HOURS).fill(0)]));
-  const totals = await hourlyTotals(ctx, alertIds, from, from + TREND_HOURS * HOUR);
   for (const { alertId, hour, count } of totals) trends.get(alertId)[(hour - from) / HOUR] = count;
   return trends;
 }
@@ -30,21 +29,15 @@ async function countsByHour(ctx, id) {
 }
 
 async function countsByDay(ctx, id, workspaceId, dayCount) {
-  const { timeZone } = await ctx.db
-    .selectFrom('workspaces')
-    .select('timeZone')
-    .where('id', '=', workspaceId)
-    .executeTakeFirstOrThrow();
-  const days = recentDays(ctx.clock.now(), timeZone, dayCount);
-  const totals = await hourlyTotals(ctx, [id], floorTo(days[0].start, HOUR), days.at(-1).end);
+  const days = await workspaceDays(ctx, workspaceId, dayCount);
   // Where midnight splits an hour, that hour goes to the new day, so today never lacks an event.
-  return days.map(({ day, start, end }) => ({
-    day,
-    start,
-    count: totals
-      .filter(({ hour }) => hour >= floorTo(start, HOUR) && hour < floorTo(end, HOUR))
-      .reduce((sum, { count }) => sum + count, 0),
+  const spans = days.map(({ start, end }) => ({
+    start: floorTo(start, HOUR),
+    end: floorTo(end, HOUR),
   }));
+  const hours = ctx.db.selectFrom('alert_counts').where('alertId', '=', id);
+  const totals = await totalsByDay(ctx.db, spans, hours, 'hour', sql`sum(count)`);
+  return days.map(({ day, start }, position) => ({ day, start, count: totals[position] }));
 }
 
 /** An alert's events per hour for 24h, or per day of its workspace for 7d and 30d. */

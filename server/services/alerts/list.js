@@ -1,102 +1,119 @@
-import { ALERT_ORDERS, ALERT_STATUSES, UNASSIGNED } from '../../../rules/alerts.js';
-import { severityRank } from '../../../rules/severity.js';
-import { readPage } from '../../db/paging.js';
+import { ALERT_ORDERS } from '../../../rules/alerts.js';
+import { sum } from '../../../rules/numbers.js';
+import { SEVERITIES } from '../../../rules/severity.js';
+import { inOrderOf, keysOf, nextInOrder, readPage } from '../../db/paging.js';
+import { unindexed } from '../../db/unindexed.js';
 import { projectIdsInScope } from '../projects/projects.js';
-import { entryInIndex, entryMatching, idsMatching } from '../search/entries.js';
+import { PAGES_SAMPLED, searchFor, searchNextRecords } from '../search/matching.js';
 import { readTrends } from './counts.js';
+import { alertsPassing, entriesPassing, talliesPassing } from './filters.js';
 import { readAlerts } from './records.js';
 
-// A word is common if this many pages of alerts hold one page of matches.
-const PAGES_SAMPLED = 12;
+// Every event rewrites the one index that has lastSeen, so no sort has its own. It is in order of
+// status, severity and lastSeen, and a sort merges the runs that are in its order: those within
+// which these columns are the same. None is in order of count, so that sort reads all that pass.
+const RUNS = { severity: ['status'], lastSeen: ['status', 'severityRank'], eventCount: [] };
 
-/** The alerts of some projects that pass the filters. It needs only the index `alerts_listed`. */
-export function matchingAlerts(ctx, workspaceId, projectIds, filters) {
-  const { status = ALERT_STATUSES, severity, environment, assigneeId, q } = filters;
-  return ctx.db
-    .selectFrom('alerts')
-    .where('workspaceId', '=', workspaceId)
-    .where('status', 'in', status)
-    .where('projectId', 'in', projectIds)
-    .$if(Boolean(severity), (rows) => rows.where('severityRank', 'in', severity.map(severityRank)))
-    .$if(Boolean(environment), (rows) => rows.where('environment', '=', environment))
-    .$if(Boolean(assigneeId), (rows) =>
-      assigneeId === UNASSIGNED
-        ? rows.where('assigneeId', 'is', null)
-        : rows.where('assigneeId', '=', assigneeId),
+// Looking up this many matches is as quick as picking them out of the index.
+const FEW = 300;
+
+const totalOf = (runs) => sum(runs.map(({ count }) => count));
+
+/** The runs that have alerts which pass all but the search, each with their `count`. */
+async function findRuns(ctx, query) {
+  const columns = RUNS[query.sort];
+  const runs = await talliesPassing(ctx, query)
+    .select(({ fn }) => [...columns, fn.sum('count').as('count')])
+    .$if(columns.length > 0, (tallies) => tallies.groupBy(columns))
+    .execute();
+  return runs.filter(({ count }) => count > 0);
+}
+
+/** Selects the keys of the first `limit` alerts of each run after the cursor. */
+function headsOf(ctx, runs, query, limit) {
+  const order = ALERT_ORDERS[query.sort];
+  const heads = runs.map(({ status, severityRank }) => {
+    const run = alertsPassing(ctx, {
+      ...query,
+      ...(status && { status: [status] }),
+      ...(severityRank !== undefined && { severity: [SEVERITIES[severityRank]] }),
+    });
+    const head = nextInOrder(run.select(keysOf(order)), order, { ...query, limit });
+    return ctx.db.selectFrom(head.as('head')).selectAll();
+  });
+  return ctx.db.selectFrom(heads.reduce((all, head) => all.unionAll(head)).as('heads')).selectAll();
+}
+
+/** The `total` of a search, and the `severity` list of its matches, beyond which none need look. */
+async function countMatches(ctx, query) {
+  const counts = await entriesPassing(ctx, query)
+    .select(({ fn }) =>
+      SEVERITIES.map((name, rank) => fn.countAll().filterWhere('severityRank', '=', rank).as(name)),
     )
-    .$if(Boolean(q), (rows) => rows.where('id', 'in', idsMatching(ctx, 'alert', q)));
+    .executeTakeFirst();
+  const severity = SEVERITIES.filter((name) => counts[name] > 0);
+  return { total: sum(Object.values(counts)), severity };
+}
+
+/** The keys of a page of matches, by the way that suits their `total`, which a later page lacks. */
+async function findMatches(ctx, runs, query, total) {
+  const order = ALERT_ORDERS[query.sort];
+  const ids = entriesPassing(ctx, query).select('id');
+  const readKeys = (alerts) => readPage(alerts.select(keysOf(order)), order, query);
+  if (total <= FEW) return readKeys(ctx.db.selectFrom('alerts').where('id', 'in', ids));
+  if (total === undefined || total * PAGES_SAMPLED >= totalOf(runs)) {
+    const nextKeys = (limit) => nextInOrder(headsOf(ctx, runs, query, limit), order, { limit });
+    const search = searchFor(ctx, 'alert', query.q);
+    const near = await searchNextRecords(ctx, search, nextKeys, order, query);
+    if (near) return near;
+  }
+  return readKeys(alertsPassing(ctx, query).where(unindexed('id'), 'in', ids));
+}
+
+const NOTHING = { data: [], nextCursor: null, total: 0 };
+
+async function searchPage(ctx, runs, query) {
+  if (query.cursor) return findMatches(ctx, runs, query);
+  const { total, severity } = await countMatches(ctx, query);
+  if (total === 0) return NOTHING;
+  return { ...(await findMatches(ctx, runs, { ...query, severity }, total)), total };
+}
+
+/** The keys of a page. That of the first has the `total`. */
+async function findPage(ctx, query) {
+  const runs = query.projectIds.length > 0 ? await findRuns(ctx, query) : [];
+  if (runs.length === 0) return NOTHING;
+  if (query.q) return searchPage(ctx, runs, query);
+  const { limit, sort } = query;
+  const page = await readPage(headsOf(ctx, runs, query, limit + 1), ALERT_ORDERS[sort], { limit });
+  return { ...page, total: totalOf(runs) };
 }
 
 async function withTrends(ctx, ids) {
   if (ids.length === 0) return [];
   const [alerts, trends] = await Promise.all([readAlerts(ctx, ids), readTrends(ctx, ids)]);
-  return alerts
-    .map((alert) => ({ ...alert, trend: trends.get(alert.id) }))
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-}
-
-async function countOf(matching) {
-  const { total } = await matching.select((eb) => eb.fn.countAll().as('total')).executeTakeFirst();
-  return total;
-}
-
-const readKeys = (rows, order, paging) =>
-  readPage(rows.select(order.map(([column]) => column)), order, paging);
-
-/** A common word is slow to look up, but fills a page from the next few alerts in order. */
-async function searchNextAlerts(ctx, rows, order, { q, limit, cursor }) {
-  const next = await readKeys(rows, order, { cursor, limit: limit * PAGES_SAMPLED });
-  if (next.data.length === 0) return next;
-  const found = ctx.db
-    .selectFrom('alerts')
-    .where(
-      'id',
-      'in',
-      next.data.map(({ id }) => id),
-    )
-    .where(({ exists }) => exists(entryMatching(ctx, 'alerts.id', q)));
-  const page = await readKeys(found, order, { limit });
-  const counted = rows.where(({ exists }) => exists(entryInIndex(ctx, 'alerts.id', q)));
-  return page.nextCursor || !next.nextCursor
-    ? { ...page, count: () => countOf(counted) }
-    : undefined;
-}
-
-/** The keys of a page, with the quickest way to `count` the whole list. */
-async function findPage(ctx, workspaceId, projectIds, query) {
-  const order = ALERT_ORDERS[query.sort ?? 'severity'];
-  const passing = (filters) => matchingAlerts(ctx, workspaceId, projectIds, filters);
-  const { q, ...otherFilters } = query;
-  const matching = passing(query);
-  if (!q) return { ...(await readKeys(matching, order, query)), count: () => countOf(matching) };
-  const near = await searchNextAlerts(ctx, passing(otherFilters), order, query);
-  if (near) return near;
-  // Sorting reads every match anyway, so they are counted in the same look-up.
-  const withTotal = matching.select((eb) => eb.fn.countAll().over().as('total'));
-  const page = await readKeys(withTotal, order, query);
-  return { ...page, count: () => page.data[0].total };
+  return inOrderOf(ids, alerts).map((alert) => ({ ...alert, trend: trends.get(alert.id) }));
 }
 
 /** A page of alerts. The first also has the `total`, and in `asOf` the time that it was read. */
-export async function listAlerts(ctx, workspaceId, query) {
+export async function listAlerts(ctx, workspaceId, { sort = 'severity', ...query }) {
   const asOf = ctx.clock.now();
   const projectIds = await projectIdsInScope(ctx, workspaceId, query.projectId);
-  if (projectIds.length === 0) return { data: [], nextCursor: null, total: 0, asOf };
-  const { data, nextCursor, count } = await findPage(ctx, workspaceId, projectIds, query);
-  const ids = data.map(({ id }) => id);
-  const page = { data: await withTrends(ctx, ids), nextCursor };
+  const found = await findPage(ctx, { ...query, sort, workspaceId, projectIds });
+  const ids = found.data.map(({ id }) => id);
+  const page = { data: await withTrends(ctx, ids), nextCursor: found.nextCursor };
   if (query.cursor) return page;
-  return { ...page, total: nextCursor ? await count() : ids.length, asOf };
+  return { ...page, total: page.nextCursor ? found.total : ids.length, asOf };
 }
 
 /** The names of the environments that a workspace has alerts in, busiest first. */
 export async function listEnvironments(ctx, workspaceId, { projectId, limit }) {
   const projectIds = await projectIdsInScope(ctx, workspaceId, projectId);
   if (projectIds.length === 0) return [];
-  const rows = await matchingAlerts(ctx, workspaceId, projectIds, {})
+  const rows = await talliesPassing(ctx, { projectIds })
     .select('environment')
     .groupBy('environment')
-    .orderBy((eb) => eb.fn.countAll(), 'desc')
+    .orderBy(({ fn }) => fn.sum('count'), 'desc')
     .orderBy('environment')
     .limit(limit)
     .execute();

@@ -16,19 +16,19 @@ export async function readAlert(ctx, id) {
 
 /** An alert's row, which ingest and other members cannot change until the transaction ends. */
 export async function lockAlert(tx, { projectId, id }) {
-  await lockProject(tx, projectId);
-  return tx.db
-    .selectFrom('alerts')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('That alert'));
+  const [, alert] = await Promise.all([lockProject(tx, projectId), readAlert(tx, id)]);
+  return alert;
 }
 
 export const severityColumns = (severity) => ({ severity, severityRank: severityRank(severity) });
 
 export const searchEntryOf = (alert) => ({
-  recordId: alert.id,
+  id: alert.id,
   projectId: alert.projectId,
+  status: alert.status,
+  severityRank: alert.severityRank,
+  environment: alert.environment,
+  assigneeId: alert.assigneeId,
   text: `${alert.title} ${alert.message}`,
 });
 
@@ -63,7 +63,10 @@ export async function reviseAlert(tx, alert, changes) {
 
 /** The same, and writes `{kind, actorId, details}` to its history. */
 export async function changeAlert(tx, alert, changes, historyEntry) {
-  const changed = await reviseAlert(tx, alert, changes);
-  await addHistory(tx, [{ ...historyEntry, alert: changed, at: tx.clock.now() }]);
+  const after = { ...alert, version: alert.version + 1 };
+  const [changed] = await Promise.all([
+    reviseAlert(tx, alert, changes),
+    addHistory(tx, [{ ...historyEntry, alert: after, at: tx.clock.now() }]),
+  ]);
   return changed;
 }

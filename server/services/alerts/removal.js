@@ -21,7 +21,7 @@ export async function deleteAlert(tx, { id, projectId, workspaceId }) {
       .where((eb) => eb.and({ projectId, alertId: id }))
       .execute();
   }
-  await removeFromSearch(tx, id);
+  await removeFromSearch(tx, 'alert', id);
   await tx.db.deleteFrom('alerts').where('id', '=', id).execute();
   if (alert.linkedItemId) await unlinkBug(tx, id);
   tx.publish(rooms.workspace(workspaceId), 'alert:delete', { id, workspaceId });

@@ -32,16 +32,20 @@ async function announceComment(tx, { workspaceId, projectId, userId: actorId }, 
 
 /** `call.id` is the item. */
 export async function addComment(tx, call, { id = randomUUID(), ...text }) {
-  const item = await lockItem(tx, call);
+  const [item, position, body] = await Promise.all([
+    lockItem(tx, call),
+    nextPosition(tx, 'comments', call.id),
+    storedBodyOf(tx, call.workspaceId, text),
+  ]);
   await tx.db
     .insertInto('comments')
     .values({
       id,
       itemId: item.id,
       projectId: item.projectId,
-      position: await nextPosition(tx, 'comments', item.id),
+      position,
       authorId: call.userId,
-      body: await storedBodyOf(tx, call.workspaceId, text),
+      body,
       createdAt: tx.clock.now(),
       version: 1,
     })

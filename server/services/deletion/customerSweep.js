@@ -1,8 +1,8 @@
 import { differences } from '../../../rules/edits.js';
 import { eachPage } from '../../db/eachPage.js';
 import { packEvent, unpackEvent } from '../../sources/packing.js';
-import { searchEntryOf as alertEntryOf } from '../alerts/records.js';
-import { searchEntryOf as itemEntryOf } from '../items/changes.js';
+import { searchEntryOf } from '../alerts/records.js';
+import { reindexItem } from '../items/search.js';
 import { listProjects, lockProject } from '../projects/projects.js';
 import { replaceInSearch } from '../search/entries.js';
 import { transact } from '../transact.js';
@@ -11,9 +11,9 @@ import { transact } from '../transact.js';
 const TEXTS = {
   alerts: {
     columns: ['title', 'message', 'fingerprint', 'component'],
-    search: ['alert', alertEntryOf],
+    reindex: (tx, alert) => replaceInSearch(tx, 'alert', searchEntryOf(alert)),
   },
-  items: { columns: ['title', 'description', 'stepsToReproduce'], search: ['item', itemEntryOf] },
+  items: { columns: ['title', 'description', 'stepsToReproduce'], reindex: reindexItem },
   comments: { columns: ['body'] },
   item_history: { columns: ['oldValue', 'newValue'] },
   alert_history: { columns: ['details'], isJson: true },
@@ -36,14 +36,14 @@ function mapRow(table, row, change) {
 
 /** Reads the rows under the project's lock, so that a member's edit meanwhile is not lost. */
 async function eraseFromRows(tx, table, [column, value], erase) {
-  const { search } = TEXTS[table];
+  const { reindex } = TEXTS[table];
   const rows = await tx.db.selectFrom(table).selectAll().where(column, '=', value).execute();
   for (const row of rows) {
     const changes = differences(row, mapRow(table, row, erase));
     if (Object.keys(changes).length === 0) continue;
-    if (search) changes.version = row.version + 1;
+    if (reindex) changes.version = row.version + 1;
     await tx.db.updateTable(table).set(changes).where('id', '=', row.id).execute();
-    if (search) await replaceInSearch(tx, search[0], search[1]({ ...row, ...changes }));
+    await reindex?.(tx, { ...row, ...changes });
   }
 }
 

@@ -1,15 +1,14 @@
 import { sql } from 'kysely';
+import { floorTo, HOUR } from '../../../rules/time.js';
 
 // Totals by day are one small index range for each day, so no row ever leaves the database.
 
-/** A table of `{position, dayStart, dayEnd}`. Both engines name the columns of `values` alike. */
+/** A table of `{dayStart, dayEnd}`. Both engines name the columns of `values` alike. */
 function daysTable(days) {
-  const rows = days.map(({ start, end }, position) => sql`(${position}, ${start}, ${end})`);
+  const rows = days.map(({ start, end }) => `(${Number(start)}, ${Number(end)})`);
   return sql`(
-    select cast(column1 as integer) as position,
-      cast(column2 as bigint) as "dayStart",
-      cast(column3 as bigint) as "dayEnd"
-    from (values ${sql.join(rows)}) as given
+    select cast(column1 as bigint) as "dayStart", cast(column2 as bigint) as "dayEnd"
+    from (values ${sql.raw(rows.join())}) as given
   )`.as('days');
 }
 
@@ -22,20 +21,49 @@ export async function totalsByDay(db, days, rows, column, aggregate) {
   const totals = await db
     .selectFrom(daysTable(days))
     .select(ofOneDay.as('total'))
-    .orderBy('days.position')
+    .orderBy('days.dayStart')
     .execute();
   return totals.map(({ total }) => total);
 }
 
-/** The earliest `column` of `rowsOf(projectIds)`, or Infinity. By project, it is one index step. */
-export async function earliest(rowsOf, projectIds, column) {
-  const firsts = await Promise.all(
-    projectIds.map((id) =>
-      rowsOf([id])
-        .select(({ fn }) => fn.min(column).as('time'))
-        .executeTakeFirst(),
-    ),
-  );
+// The length of the blocks in which the database also adds up quarter hours.
+const BLOCK = 4 * HOUR;
+
+const nearestBlock = (time) => floorTo(time + BLOCK / 2, BLOCK);
+
+/**
+ * For each of some consecutive days, the sum of a `column` of the projects' quarter hours. That is
+ * its `blocks`, corrected by the `quarters` between each midnight and the nearest start of a block.
+ */
+export async function quartersByDay({ db }, { quarters, blocks, column }, projectIds, days) {
+  const sumsOf = (table, time, spans) => {
+    const rows = db.selectFrom(table).where('projectId', 'in', projectIds);
+    return totalsByDay(db, spans, rows, time, sql`sum(${sql.ref(column)})`);
+  };
+  const inBlocks = ({ start, end }) => ({ start: nearestBlock(start), end: nearestBlock(end) });
+  const gaps = [days[0].start, ...days.map(({ end }) => end)].map((midnight) => {
+    const block = nearestBlock(midnight);
+    const [start, end] = [Math.min(block, midnight), Math.max(block, midnight)];
+    return { start, end, sign: Math.sign(midnight - block) };
+  });
+  const [whole, inGaps] = await Promise.all([
+    sumsOf(blocks, 'block', days.map(inBlocks)),
+    sumsOf(quarters, 'quarter', gaps),
+  ]);
+  const upToMidnight = (day) => gaps[day].sign * inGaps[day];
+  return whole.map((total, day) => total - upToMidnight(day) + upToMidnight(day + 1));
+}
+
+/** The earliest `column` of the projects' `rows`, or Infinity. By project, it is one index step. */
+export async function earliest(db, projectIds, rows, column) {
+  const ofOneProject = rows
+    .select(({ fn }) => fn.min(column).as('time'))
+    .whereRef('projectId', '=', 'projects.id');
+  const firsts = await db
+    .selectFrom('projects')
+    .select(ofOneProject.as('time'))
+    .where('id', 'in', projectIds)
+    .execute();
   return Math.min(...firsts.map(({ time }) => time ?? Infinity));
 }
 
@@ -43,12 +71,13 @@ export async function earliest(rowsOf, projectIds, column) {
 export const withGapsBefore = (first, days, totals) =>
   totals.map((total, position) => (days[position].end > first ? total : null));
 
+const EVENTS = { quarters: 'project_counts', blocks: 'event_tallies', column: 'count' };
+
 /** Events by day, from the totals that ingest keeps. */
-export async function eventsByDay({ db }, projectIds, days) {
-  const countsOf = (ids) => db.selectFrom('project_counts').where('projectId', 'in', ids);
+export async function eventsByDay(ctx, projectIds, days) {
   const [first, totals] = await Promise.all([
-    earliest(countsOf, projectIds, 'quarter'),
-    totalsByDay(db, days, countsOf(projectIds), 'quarter', sql`sum(count)`),
+    earliest(ctx.db, projectIds, ctx.db.selectFrom(EVENTS.quarters), 'quarter'),
+    quartersByDay(ctx, EVENTS, projectIds, days),
   ]);
   return withGapsBefore(first, days, totals);
 }

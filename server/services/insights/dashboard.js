@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import * as z from 'zod';
 import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
 import { addSeries } from '../../../rules/insights.js';
@@ -11,6 +10,7 @@ import {
   worstProjectFirst,
 } from '../../../rules/projectHealth.js';
 import { SEVERITIES } from '../../../rules/severity.js';
+import { talliesPassing } from '../alerts/filters.js';
 import { workspaceDays } from '../metrics/calendar.js';
 import { monitorHealth } from '../monitors/series.js';
 import { nextRelease, releaseView } from '../releases/reads.js';
@@ -40,9 +40,9 @@ export const dashboardView = z.object({
   ),
 });
 
-const countGroups = (rows, columns) =>
-  rows
-    .select((eb) => [...columns, eb.fn.countAll().as('count')])
+const countGroups = (tallies, columns) =>
+  tallies
+    .select(({ fn }) => [...columns, fn.sum('count').as('count')])
     .groupBy(columns)
     .execute();
 
@@ -53,25 +53,21 @@ const totalsBy = (groups, column, values) =>
     values.map((value) => [value, total(groups.filter((group) => group[column] === value))]),
   );
 
-// Spelt with literals, since neither engine would otherwise use the partial index.
-const IS_ACTIVE = sql`status in (${sql.join(ACTIVE_STATUSES.map((status) => sql.lit(status)))})`;
-
-async function countOpenAlerts({ db }, projectIds) {
-  const alerts = db.selectFrom('alerts').where(IS_ACTIVE).where('projectId', 'in', projectIds);
+async function countOpenAlerts(ctx, projectIds) {
+  const alerts = talliesPassing(ctx, { projectIds, status: ACTIVE_STATUSES });
   const groups = await countGroups(alerts, ['projectId', 'severityRank']);
   return groups.map((group) => ({ ...group, severity: SEVERITIES[group.severityRank] }));
 }
 
-/** Grouped in the order of the index, so that nothing is sorted. */
 const countItems = ({ db }, projectIds, type, statuses) =>
   countGroups(
     db
-      .selectFrom('items')
+      .selectFrom('item_tallies')
       .where('projectId', 'in', projectIds)
       .where('type', '=', type)
       .where('status', 'in', statuses)
       .where('cancelled', '=', 0),
-    ['projectId', 'type', 'status', 'cancelled', 'priority'],
+    ['priority'],
   );
 
 async function projectsWithEvents(ctx, projectIds, days) {

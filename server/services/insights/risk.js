@@ -1,33 +1,39 @@
+import { sql } from 'kysely';
 import { topRiskAreas } from '../../../rules/insights.js';
 import { foldCase } from '../../../rules/text.js';
+import { spellingOf } from '../items/labels.js';
 
-/** Grouped by project too, which is the order of the index, so that nothing is sorted. */
-const bugsByLabel = ({ db }, projectIds, since) =>
-  db
+/** For each label of each project, its open bugs and those created since then. */
+function bugsByLabel({ db }, projectIds, since) {
+  const newBugs = db
     .selectFrom('item_labels')
-    .select(({ fn }) => [
-      'folded',
-      fn.sum('openBug').as('openBugs'),
-      fn.countAll().filterWhere('bugCreatedAt', '>=', since).as('newBugs'),
-    ])
+    .select(({ fn }) => fn.countAll().as('count'))
+    .whereRef('projectId', '=', 'label_tallies.projectId')
+    .whereRef('folded', '=', 'label_tallies.folded')
+    .where('bugCreatedAt', '>=', since);
+  return db
+    .selectFrom('label_tallies')
+    .select(['folded', sql`sum(count * "openBug")`.as('openBugs'), newBugs.as('newBugs')])
     .where('projectId', 'in', projectIds)
-    .where('bugCreatedAt', 'is not', null)
     .groupBy(['projectId', 'folded'])
     .execute();
+}
 
 /** `[{label, count}]` of the alerts that regressed since then, by component and by their bug's labels. */
 async function reopenedByLabel({ db }, projectIds, since) {
+  // Grouped by project too, which is the order of the index, so that nothing is sorted.
   const reopened = db
     .selectFrom('alerts')
     .select((eb) => ['component', eb.fn.countAll().as('count')])
     .where('alerts.projectId', 'in', projectIds)
     .where('regressedAt', '>=', since)
-    .groupBy('component');
+    .groupBy(['alerts.projectId', 'component']);
   const [components, labels] = await Promise.all([
     reopened.where('component', 'is not', null).execute(),
     reopened
       .innerJoin('item_labels', 'item_labels.itemId', 'alerts.linkedItemId')
       .select('folded')
+      .where('linkedItemId', 'is not', null)
       .groupBy('folded')
       .execute(),
   ]);
@@ -38,17 +44,6 @@ async function reopenedByLabel({ db }, projectIds, since) {
       .filter(({ component, folded }) => foldCase(component ?? '') !== folded)
       .map(({ folded, count }) => ({ label: folded, count })),
   ];
-}
-
-async function spellingOf({ db }, projectIds, folded) {
-  const row = await db
-    .selectFrom('item_labels')
-    .select('label')
-    .where('projectId', 'in', projectIds)
-    .where('folded', '=', folded)
-    .limit(1)
-    .executeTakeFirst();
-  return row?.label;
 }
 
 /** The labels and components with the highest risk scores. Letter case makes no new area. */
@@ -72,7 +67,7 @@ export async function riskAreas(ctx, projectIds, since) {
   return Promise.all(
     topRiskAreas([...areas.values()]).map(async (area) => ({
       ...area,
-      label: (await spellingOf(ctx, projectIds, foldCase(area.label))) ?? area.label,
+      ...(await spellingOf(ctx, projectIds, foldCase(area.label)).executeTakeFirst()),
     })),
   );
 }

@@ -39,5 +39,5 @@ export async function unlinkBug(tx, alertId) {
     .where('alertId', '=', alertId)
     .returning('id')
     .execute();
-  for (const { id } of bugs) await announceItem(tx, id);
+  for (const { id } of bugs) announceItem(tx, await readItem(tx, id));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf } from '../../../rules/days.js';
-import { isSameValue } from '../../../rules/edits.js';
+import { differences, isSameValue } from '../../../rules/edits.js';
 import {
   BLANK_ITEM,
   canDeleteItem,
@@ -19,24 +19,20 @@ import { addToSearch, removeFromSearch, replaceInSearch } from '../search/entrie
 import { timeZoneOf } from '../workspaces/workspaces.js';
 import { linkAlert, unlinkAlert } from './alertLink.js';
 import { addItemHistory, entriesFor } from './history.js';
-import { labelRowsOf, replaceLabels } from './labels.js';
-import { announceItem, lockItem } from './records.js';
+import { addLabels, labelRowsOf, replaceLabels } from './labels.js';
+import { announceItem, lockItem, nextPosition } from './records.js';
 import { checkReferences } from './references.js';
-import { scopeWord } from './search.js';
+import { searchEntryOf } from './search.js';
 import { itemView } from './views.js';
 
-/** `item` is a row of `items`. */
-export const searchEntryOf = (item) => ({
-  recordId: item.id,
-  projectId: item.projectId,
-  text: `${item.title} ${item.description} ${scopeWord(item)}`,
-});
-
-const columnsOf = ({ labels: _labels, ...item }) => ({
+/** An item as it is stored, and as `readItem` gives it. */
+const stored = (item) => ({
   ...item,
   cancelled: Number(item.cancelled),
   aiDrafted: Number(item.aiDrafted),
 });
+
+const columnsOf = ({ labels: _labels, ...columns }) => columns;
 
 const resolvedAtOf = ({ status, resolvedAt }, now) =>
   isFinished(status) ? (resolvedAt ?? now) : null;
@@ -59,12 +55,12 @@ export async function createItem(tx, call, { id = randomUUID(), savedOn, ...fiel
   if (fields.dueDate && isPastDue(fields, savedOn ?? (await todayIn(tx, workspaceId)))) {
     throw invalid(PAST_DUE_DATE);
   }
-  await lockProject(tx, projectId);
-  await checkReferences(tx, call, fields);
+  await Promise.all([lockProject(tx, projectId), checkReferences(tx, call, fields)]);
   const now = tx.clock.now();
   const values = fitToType({ ...BLANK_ITEM, ...fields });
-  const item = {
+  const item = stored({
     ...values,
+    alertId: values.alertId ?? null,
     id,
     workspaceId,
     projectId,
@@ -73,22 +69,27 @@ export async function createItem(tx, call, { id = randomUUID(), savedOn, ...fiel
     updatedAt: now,
     resolvedAt: resolvedAtOf(values, now),
     version: 1,
-  };
-  await tx.db.insertInto('items').values(columnsOf(item)).execute();
-  if (item.alertId) await linkAlert(tx, item, userId);
-  await replaceLabels(tx, item);
-  await addToSearch(tx, 'item', [searchEntryOf(item)]);
-  await addItemHistory(tx, item, userId, [
-    { field: 'created', newValue: item.type },
-    ...entriesFor(BLANK_ITEM, { status: item.status }),
+  });
+  await Promise.all([
+    tx.db.insertInto('items').values(columnsOf(item)).execute(),
+    addLabels(tx, item),
+    addToSearch(tx, 'item', [searchEntryOf(item)]),
+    addItemHistory(tx, item, { actorId: userId, first: 1 }, [
+      { field: 'created', newValue: item.type },
+      ...entriesFor(BLANK_ITEM, { status: item.status }),
+    ]),
   ]);
+  if (item.alertId) await linkAlert(tx, item, userId);
   if (item.assigneeId) await notifyAssignee(tx, item, userId);
-  await announceItem(tx, id);
+  announceItem(tx, item);
   return { id };
 }
 
 export async function editItem(tx, call, edit) {
-  const before = await lockItem(tx, call);
+  const [before, first] = await Promise.all([
+    lockItem(tx, call),
+    nextPosition(tx, 'item_history', call.id),
+  ]);
   const wanted = fitToType(edit.changes, edit.changes.type ?? before.type);
   const changes = acceptedChanges(itemView, before, { ...edit, changes: wanted });
   if (Object.keys(changes).length === 0) return;
@@ -99,20 +100,23 @@ export async function editItem(tx, call, edit) {
   await checkReferences(tx, call, changes);
 
   const now = tx.clock.now();
-  const item = { ...before, ...changes, updatedAt: now, version: before.version + 1 };
-  await tx.db
-    .updateTable('items')
-    .set({ ...columnsOf(item), resolvedAt: resolvedAtOf(item, now) })
-    .where('id', '=', item.id)
-    .execute();
-  if (!isSameValue(labelRowsOf(item), labelRowsOf(before))) await replaceLabels(tx, item);
-  if (searchEntryOf(item).text !== searchEntryOf(before).text) {
-    await replaceInSearch(tx, 'item', searchEntryOf(item));
-  }
+  const changed = { ...before, ...changes, updatedAt: now, version: before.version + 1 };
+  const item = stored({ ...changed, resolvedAt: resolvedAtOf(changed, now) });
+  const differsIn = (partOf) => !isSameValue(partOf(item), partOf(before));
   const { aiDrafted: _aiDrafted, ...recorded } = changes;
-  await addItemHistory(tx, item, call.userId, entriesFor(before, recorded));
+  await Promise.all([
+    tx.db
+      .updateTable('items')
+      // Only what differs, since an index is rewritten for each of its columns that is named.
+      .set(differences(before, columnsOf(item)))
+      .where('id', '=', item.id)
+      .execute(),
+    differsIn(labelRowsOf) && replaceLabels(tx, item),
+    differsIn(searchEntryOf) && replaceInSearch(tx, 'item', searchEntryOf(item)),
+    addItemHistory(tx, item, { actorId: call.userId, first }, entriesFor(before, recorded)),
+  ]);
   if (changes.assigneeId) await notifyAssignee(tx, item, call.userId);
-  await announceItem(tx, item.id);
+  announceItem(tx, item);
 }
 
 export async function deleteItem(tx, call) {
@@ -124,7 +128,7 @@ export async function deleteItem(tx, call) {
   for (const table of ['comments', 'item_history', 'item_labels']) {
     await tx.db.deleteFrom(table).where('itemId', '=', item.id).execute();
   }
-  await removeFromSearch(tx, item.id);
+  await removeFromSearch(tx, 'item', item.id);
   await tx.db.deleteFrom('items').where('id', '=', item.id).execute();
   tx.publish(rooms.workspace(item.workspaceId), 'item:delete', { id: item.id });
 }

@@ -4,7 +4,6 @@ import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { cut } from '../../../rules/text.js';
 import { insertRows } from '../../db/insertRows.js';
 import { readPage } from '../../db/paging.js';
-import { nextPosition } from './records.js';
 
 // Room for any title or set of labels, without keeping every draft of a long description.
 const MAX_VALUE_LENGTH = 400;
@@ -23,8 +22,8 @@ export const entriesFor = (before, changes) =>
     }));
   });
 
-export async function addItemHistory(tx, item, actorId, entries) {
-  const first = await nextPosition(tx, 'item_history', item.id);
+/** `first` is the position of the first entry. */
+export async function addItemHistory(tx, item, { actorId, first }, entries) {
   await insertRows(
     tx.db,
     'item_history',

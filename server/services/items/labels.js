@@ -1,21 +1,21 @@
+import { sql } from 'kysely';
 import { isFinished } from '../../../rules/items.js';
 import { foldCase } from '../../../rules/text.js';
 import { insertRows } from '../../db/insertRows.js';
 
 const MAX_LISTED = 200;
 
-/** Rows of `items`, each with its `labels`. */
-export async function withLabels({ db }, items) {
-  if (items.length === 0) return [];
-  const labelsOf = new Map(items.map(({ id }) => [id, []]));
+/** By item id, its labels in order. */
+export async function readLabels({ db }, itemIds) {
+  const labelsOf = new Map(itemIds.map((id) => [id, []]));
   const rows = await db
     .selectFrom('item_labels')
     .select(['itemId', 'label'])
-    .where('itemId', 'in', [...labelsOf.keys()])
+    .where('itemId', 'in', itemIds)
     .orderBy('position')
     .execute();
   for (const { itemId, label } of rows) labelsOf.get(itemId).push(label);
-  return items.map((item) => ({ ...item, labels: labelsOf.get(item.id) }));
+  return labelsOf;
 }
 
 /** The rows of `item_labels` for an item with its `labels`. */
@@ -32,31 +32,32 @@ export function labelRowsOf(item) {
   }));
 }
 
-export async function replaceLabels({ db }, item) {
-  await db.deleteFrom('item_labels').where('itemId', '=', item.id).execute();
-  await insertRows(db, 'item_labels', labelRowsOf(item));
+export const addLabels = ({ db }, item) => insertRows(db, 'item_labels', labelRowsOf(item));
+
+export async function replaceLabels(tx, item) {
+  await tx.db.deleteFrom('item_labels').where('itemId', '=', item.id).execute();
+  await addLabels(tx, item);
 }
 
+/** Selects one spelling of the label `folded`, which is a value or a reference to a column. */
+export const spellingOf = ({ db }, projectIds, folded) =>
+  db
+    .selectFrom('item_labels')
+    .select('label')
+    .where('projectId', 'in', projectIds)
+    .where('folded', '=', folded)
+    .limit(1);
+
 /** The labels in use in some projects, most used first, each in one of its spellings. */
-export async function listLabels({ db }, projectIds) {
+export async function listLabels(ctx, projectIds) {
   if (projectIds.length === 0) return [];
-  const inScope = db.selectFrom('item_labels').where('projectId', 'in', projectIds);
-  // Counted by project first, which is the order of the index.
-  const byProject = inScope
-    .select(({ fn }) => ['folded', fn.countAll().as('count')])
-    .groupBy(['projectId', 'folded'])
-    .as('byProject');
-  const uses = db
-    .selectFrom(byProject)
+  const mostUsed = (rows) => rows.orderBy('itemCount', 'desc').orderBy('folded');
+  const uses = ctx.db
+    .selectFrom('label_tallies')
     .select(({ fn }) => ['folded', fn.sum('count').as('itemCount')])
-    .groupBy('folded')
-    .as('uses');
-  const spelling = inScope.select('label').whereRef('folded', '=', 'uses.folded').limit(1);
-  return db
-    .selectFrom(uses)
-    .select([spelling.as('label'), 'itemCount'])
-    .orderBy('itemCount', 'desc')
-    .orderBy('folded')
-    .limit(MAX_LISTED)
+    .where('projectId', 'in', projectIds)
+    .groupBy('folded');
+  return mostUsed(ctx.db.selectFrom(mostUsed(uses).limit(MAX_LISTED).as('uses')))
+    .select([spellingOf(ctx, projectIds, sql.ref('uses.folded')).as('label'), 'itemCount'])
     .execute();
 }

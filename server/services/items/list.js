@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
-import { readPage } from '../../db/paging.js';
+import { inOrderOf, keysOf, nextInOrder, readPage } from '../../db/paging.js';
+import { unindexed } from '../../db/unindexed.js';
 import { projectIdsInScope } from '../projects/projects.js';
-import { bySearch, filtersOf } from './filters.js';
-import { withLabels } from './labels.js';
+import { searchNextRecords } from '../search/matching.js';
+import { filtersOf } from './filters.js';
+import { readItems } from './records.js';
+import { searchOfItems } from './search.js';
 
 // Each order has an index, whose expression for undated items this must repeat exactly.
 const DUE_ORDER = sql`coalesce("dueDate", '9999-12-31')`;
@@ -25,85 +28,65 @@ const ORDERS = {
 
 // Sorting this many is as quick as walking an index until a page of them has turned up.
 const FEW = 1000;
-const NEXT_ITEMS = 600;
 
-async function countOf({ db }, rows) {
-  const { total } = await db
-    .selectFrom(
-      rows
-        .clearSelect()
-        .select(sql`1`.as('one'))
-        .as('counted'),
-    )
-    .select(({ fn }) => fn.countAll().as('total'))
-    .executeTakeFirst();
-  return total;
+const orderOf = ({ sort = 'priority' }) => ORDERS[sort];
+
+/** The keys of those of `rows` that pass every test. */
+function keysPassing({ db }, rows, tests, query) {
+  const passing = tests.reduce((kept, test) => kept.where(test), rows);
+  return db
+    .selectFrom(passing.selectAll().select(DUE_ORDER.as('dueOrder')).as('items'))
+    .select(keysOf(orderOf(query)));
 }
 
-async function firstWithFewItems(ctx, filters) {
-  for (const filter of filters) {
-    if ((await countOf(ctx, filter.ids.limit(FEW + 1))) <= FEW) return filter;
-  }
-  return undefined;
+/** Looks up some items and sorts them. That reads every match, so it counts them too. */
+async function sortAll(ctx, ids, tests, query) {
+  const rows = ctx.db.selectFrom('items').where('id', 'in', ids);
+  const keys = keysPassing(ctx, rows, tests, query).$if(!query.cursor, (first) =>
+    first.select(({ fn }) => fn.countAll().over().as('total')),
+  );
+  const page = await readPage(keys, orderOf(query), query);
+  return { ...page, total: page.data[0]?.total };
 }
 
-const passing = (rows, filters) => filters.reduce((kept, { test }) => kept.where(test), rows);
-
-const among = ({ db }, ids) => db.selectFrom('items').where('id', 'in', ids);
-
-const inWorkspace = ({ db }, { workspaceId }) =>
-  db.selectFrom('items').where('workspaceId', '=', workspaceId);
-
-function readSorted({ db }, rows, query, { keysOnly = false } = {}) {
-  const order = ORDERS[query.sort ?? 'priority'];
-  const sortable = db.selectFrom(rows.selectAll().select(DUE_ORDER.as('dueOrder')).as('items'));
-  const keys = order.map(([column]) => column);
-  return readPage(keysOnly ? sortable.select(keys) : sortable.selectAll(), order, query);
-}
-
-/** Looks up the items of a filter that has few, and sorts them. */
-async function startFrom(ctx, start, filters, query) {
-  const others = filters.filter((filter) => filter !== start);
-  const matching = passing(among(ctx, start.ids), others);
-  return { ...(await readSorted(ctx, matching, query)), counted: matching };
-}
-
-/** A common word is slow to look up, but fills a page from the next few items in order. */
-async function searchNextItems(ctx, search, filters, query) {
-  const rows = passing(inWorkspace(ctx, query), filters);
-  const next = await readSorted(ctx, rows, { ...query, limit: NEXT_ITEMS }, { keysOnly: true });
-  if (next.data.length === 0) return next;
-  const ids = next.data.map(({ id }) => id);
-  const page = await readSorted(ctx, among(ctx, ids).where(search.test), query);
-  return page.nextCursor || !next.nextCursor ? page : undefined;
-}
-
-/** A page by the quickest way to it, with the rows to be `counted` where that is quick too. */
-async function findPage(ctx, query) {
+/** The keys of a page by the quickest way to them, with the `total` where that is quick too. */
+async function findPage(ctx, workspaceId, query) {
   const filters = filtersOf(ctx, query);
-  const search = query.q && bySearch(ctx, query);
-  const all = search ? [...filters, search] : filters;
-  const start = await firstWithFewItems(ctx, filters);
-  if (start) return startFrom(ctx, start, all, query);
-  if (search) {
-    const page = await searchNextItems(ctx, search, filters, query);
-    if (page) return page;
-    // Read once, since each look in the search index costs as much as the rest of the list.
-    const ids = (await search.ids.limit(FEW + 1).execute()).map(({ recordId }) => recordId);
-    if (ids.length === 0) return { data: [], nextCursor: null };
-    if (ids.length <= FEW) return startFrom(ctx, { ids }, filters, query);
+  const tests = filters.map(({ test }) => test);
+  const search = query.q && searchOfItems(ctx, query);
+  const counts = await Promise.all(filters.map(({ count }) => count(FEW + 1)));
+  const fewest = Math.min(...counts);
+  if (fewest <= FEW) {
+    const start = filters[counts.indexOf(fewest)];
+    const others = tests.filter((test) => test !== start.test);
+    return sortAll(ctx, start.ids, search ? [...others, search.test('items.id')] : others, query);
   }
+
   // Every filter has many items, so walking the sort order's index soon fills a page.
-  const page = await readSorted(ctx, passing(inWorkspace(ctx, query), all), query);
-  return { ...page, counted: all.length === 1 ? all[0].ids : undefined };
+  const order = orderOf(query);
+  const inWorkspace = ctx.db.selectFrom('items').where('workspaceId', '=', workspaceId);
+  const keys = keysPassing(ctx, inWorkspace, tests, query);
+  if (!search) {
+    const page = await readPage(keys, order, query);
+    return { ...page, total: filters.length === 1 ? fewest : undefined };
+  }
+  const nextKeys = (limit) => nextInOrder(keys, order, { ...query, limit });
+  const near = await searchNextRecords(ctx, search, nextKeys, order, query);
+  if (near) return near;
+  const matches = search.entries.select('id');
+  const ids = (await matches.limit(FEW + 1).execute()).map(({ id }) => id);
+  if (ids.length === 0) return { data: [], nextCursor: null };
+  if (ids.length <= FEW) return sortAll(ctx, ids, tests, query);
+  return readPage(keys.where(unindexed('id'), 'in', matches), order, query);
 }
 
 /** The first page has the `total` that match, unless that means testing thousands one by one. */
 export async function listItems(ctx, workspaceId, query) {
   const projectIds = await projectIdsInScope(ctx, workspaceId, query.projectId);
   if (projectIds.length === 0) return { data: [], nextCursor: null, total: 0 };
-  const { data, nextCursor, counted } = await findPage(ctx, { ...query, workspaceId, projectIds });
-  const page = { data: await withLabels(ctx, data), nextCursor };
+  const found = await findPage(ctx, workspaceId, { ...query, workspaceId, projectIds });
+  const ids = found.data.map(({ id }) => id);
+  const page = { data: inOrderOf(ids, await readItems(ctx, ids)), nextCursor: found.nextCursor };
   if (query.cursor) return page;
-  return { ...page, total: nextCursor ? counted && (await countOf(ctx, counted)) : data.length };
+  return { ...page, total: page.nextCursor ? found.total : ids.length };
 }

@@ -11,10 +11,10 @@ const findRelease = ({ db }, projectId, id) =>
 
 /** Refuses an assignee from outside the workspace, and a release from outside the project. */
 export async function checkReferences(tx, { workspaceId, projectId }, { assigneeId, releaseId }) {
-  if (assigneeId && !(await findMembership(tx, assigneeId, workspaceId))) {
-    throw invalid('The assignee is not a member of this workspace');
-  }
-  if (releaseId && !(await findRelease(tx, projectId, releaseId))) {
-    throw invalid('That release is not in this project');
-  }
+  const [hasAssignee, hasRelease] = await Promise.all([
+    !assigneeId || findMembership(tx, assigneeId, workspaceId),
+    !releaseId || findRelease(tx, projectId, releaseId),
+  ]);
+  if (!hasAssignee) throw invalid('The assignee is not a member of this workspace');
+  if (!hasRelease) throw invalid('That release is not in this project');
 }

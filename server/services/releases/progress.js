@@ -13,7 +13,7 @@ function figuresOf(groups) {
   const finished = groups.filter(({ status }) => isFinished(status));
   const openBugs = groups
     .filter(({ type, status }) => type === 'bug' && !isFinished(status))
-    .map((group) => ({ ...group, severity: group.severity ?? 'none' }));
+    .map((group) => ({ ...group, severity: group.severity || 'none' }));
   const counts = { itemCount: sum(groups), doneCount: sum(finished) };
   return {
     ...counts,
@@ -27,14 +27,11 @@ function figuresOf(groups) {
 export async function withProgress({ db }, releases) {
   if (releases.length === 0) return [];
   const groupsOf = new Map(releases.map(({ id }) => [id, []]));
-  // In the order of the index, so that nothing is sorted.
-  const columns = ['releaseId', 'cancelled', 'status', 'type', 'severity'];
   const groups = await db
-    .selectFrom('items')
-    .select(({ fn }) => [...columns, fn.countAll().as('count')])
+    .selectFrom('release_tallies')
+    .select(['releaseId', 'status', 'type', 'severity', 'count'])
     .where('releaseId', 'in', [...groupsOf.keys()])
     .where('cancelled', '=', 0)
-    .groupBy(columns)
     .execute();
   for (const group of groups) groupsOf.get(group.releaseId).push(group);
   return releases.map((release) => ({ ...release, ...figuresOf(groupsOf.get(release.id)) }));

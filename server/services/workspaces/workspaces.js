@@ -23,19 +23,21 @@ export const workspaceView = z.object({
   version: z.number(),
 });
 
-const countOf = (query) => query.select((eb) => eb.fn.countAll().as('count'));
-
 const memberCount = (eb) =>
-  countOf(eb.selectFrom('memberships as all')).whereRef('all.workspaceId', '=', 'workspaces.id');
+  eb
+    .selectFrom('memberships as all')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .whereRef('all.workspaceId', '=', 'workspaces.id');
 
 /** As the Dashboard counts them, so acknowledged ones too. */
 const openCriticals = (eb) =>
-  countOf(eb.selectFrom('alerts'))
-    .innerJoin('projects', 'projects.id', 'alerts.projectId')
-    .whereRef('alerts.workspaceId', '=', 'workspaces.id')
+  eb
+    .selectFrom('projects')
+    .innerJoin('alert_tallies', 'alert_tallies.projectId', 'projects.id')
+    .select(({ fn, lit }) => fn.coalesce(fn.sum('count'), lit(0)).as('count'))
     .whereRef('projects.workspaceId', '=', 'workspaces.id')
-    .where('alerts.status', 'in', ACTIVE_STATUSES)
-    .where('alerts.severityRank', '=', severityRank('critical'))
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where('severityRank', '=', severityRank('critical'))
     .where('projects.archived', '=', 0)
     .where('projects.deletedAt', 'is', null);
 

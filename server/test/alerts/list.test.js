@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { ALERT_ORDERS } from '../../../rules/alerts.js';
+import { SEVERITIES, severityRank } from '../../../rules/severity.js';
 import { HOUR, MINUTE } from '../../../rules/time.js';
+import { storeEvents } from '../../services/ingest/storeEvents.js';
+import { transact } from '../../services/transact.js';
+import { prepareEvent } from '../../sources/event.js';
 import { startTeam } from '../support/server.js';
 
 async function startWithAlerts(t) {
@@ -82,6 +87,61 @@ test('a common word and a rare one are both paged and counted in full', async (t
       pages.flatMap(({ data }) => data.map(({ title }) => title)),
       expected,
     );
+  }
+});
+
+async function readWhole(read, query, cursor = '') {
+  const page = await read({ ...query, cursor });
+  const rest = page.nextCursor ? (await readWhole(read, query, page.nextCursor)).data : [];
+  return { total: page.total, data: [...page.data, ...rest] };
+}
+
+const byOrder = (order) => (a, b) => {
+  const [column, direction] = order.find(([name]) => a[name] !== b[name]);
+  return a[column] < b[column] === (direction === 'asc') ? -1 : 1;
+};
+
+test('every sort of a long list is whole and in order, however common the words', async (t) => {
+  const { server, clock, owner, project, path } = await startTeam(t);
+  // "early" is common but last in most orders, and "node" begins more words than are tried singly.
+  const events = Array.from({ length: 1500 }, (_, n) => {
+    const number = n % 1100;
+    const message = `Shard ${number < 330 ? 'early' : 'late'} node${number % 40} x${number}`;
+    const severity = SEVERITIES[number < 330 ? 0 : number % 4];
+    const environment = number % 3 === 0 ? 'staging' : 'production';
+    const receivedAt = clock.now() - (1100 - number) * MINUTE - (number % 2) * MINUTE;
+    const draft = { message, fingerprint: message, severity, environment };
+    return prepareEvent(draft, { source: 'api', receivedAt });
+  });
+  await transact({ ...server.ctx, wake() {} }, (tx) => storeEvents(tx, project, events));
+  await owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter: { q: 'node7' } });
+  await owner.post(`${path}/alerts/bulk`, { action: 'acknowledge', filter: { q: 'node3' } });
+  const stored = await server.ctx.db.selectFrom('alerts').selectAll().execute();
+  assert.equal(stored.filter(({ status }) => status === 'resolved').length, 28);
+
+  const read = (query) => owner.get(`${path}/alerts?${new URLSearchParams(query)}`);
+  const cases = [
+    [{ limit: 200 }, () => true],
+    [{ q: 'node', limit: 200 }, () => true],
+    [{ q: 'early', limit: 40 }, ({ title }) => title.includes('early')],
+    [{ q: 'node1 l', limit: 40 }, ({ title }) => title.includes('late node1')],
+    [
+      { q: 's', status: 'open,resolved', severity: 'info,error', environment: 'staging' },
+      (alert) =>
+        alert.status !== 'acknowledged' &&
+        severityRank(alert.severity) % 2 === 0 &&
+        alert.environment === 'staging',
+    ],
+  ];
+  for (const [sort, order] of Object.entries(ALERT_ORDERS)) {
+    for (const [query, passes] of cases) {
+      const ids = stored
+        .filter(passes)
+        .sort(byOrder(order))
+        .map(({ id }) => id);
+      const { total, data } = await readWhole(read, { ...query, sort });
+      assert.deepEqual([total, data.map(({ id }) => id)], [ids.length, ids], JSON.stringify(query));
+    }
   }
 });
 

@@ -31,7 +31,8 @@ test('a deleted workspace ends all access at once, and leaves none of its bytes'
   assertEveryTableUsed(before);
   for (const table of [
     'events',
-    'search_entries',
+    'alert_entries',
+    'item_entries',
     'alerts',
     'items',
     'comments',

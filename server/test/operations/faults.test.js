@@ -53,6 +53,8 @@ test('a full disk gives 503 and a failing health check, then recovers with no re
     payload: Array.from({ length: 900 }, () => crypto.randomUUID()),
   };
 
+  // Or the pages that migrations have freed would be room enough.
+  await sql`pragma incremental_vacuum`.execute(server.ctx.db);
   await limitPages(1);
   const refused = await source.send('POST', '/ingest', bulky);
   assert.equal(refused.status, 503);

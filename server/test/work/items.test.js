@@ -136,8 +136,22 @@ test('only the creator or the owner deletes an item, and nothing of it stays', a
   await qa.delete(`/items/${items[0].id}`);
   await owner.delete(`/items/${items[1].id}`);
 
-  for (const table of ['items', 'item_labels', 'item_history', 'comments', 'search_entries']) {
+  for (const table of ['items', 'item_labels', 'item_history', 'comments', 'item_entries']) {
     assert.deepEqual(await server.ctx.db.selectFrom(table).selectAll().execute(), [], table);
+  }
+});
+
+test('what open screens are sent is what a read gives', async (t) => {
+  const { server, owner, workspace, add, edit } = await startWork(t);
+  const phone = await server.socket(owner);
+  await phone.join(workspace.id);
+  const made = await add({ labels: ['ui', 'api'], aiDrafted: true });
+  const edited = await edit(made, { status: 'done', cancelled: true, type: 'task', labels: [] });
+  for (const item of [made, edited]) {
+    assert.deepEqual(
+      await phone.heard('item:update', (sent) => sent.version === item.version),
+      item,
+    );
   }
 });
 

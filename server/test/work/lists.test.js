@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE } from '../../../rules/time.js';
 import { insertRows } from '../../db/insertRows.js';
-import { searchEntryOf } from '../../services/items/changes.js';
+import { searchEntryOf } from '../../services/items/search.js';
 import { addToSearch } from '../../services/search/entries.js';
 import { startWork } from './support.js';
 
@@ -83,7 +83,7 @@ test('labels are listed once each, most used first', async (t) => {
 });
 
 test('filters that each match thousands give the same answers as those that match few', async (t) => {
-  const { server, owner, add, list } = await startWork(t);
+  const { server, owner, add, edit, list } = await startWork(t);
   const model = await add({ title: 'Crash', labels: ['ui'], assigneeId: owner.id });
   await add({ title: 'Unlabelled crash', priority: 'P0', assigneeId: owner.id });
   await add({ title: 'No recrash', priority: 'P0', labels: ['ui'], assigneeId: owner.id });
@@ -106,7 +106,11 @@ test('filters that each match thousands give the same answers as those that matc
     'item_labels',
     copies.map(({ id }) => ({ ...label, itemId: id })),
   );
-  await addToSearch(server.ctx, 'item', copies.map(searchEntryOf));
+  await addToSearch(
+    server.ctx,
+    'item',
+    copies.map((copy) => searchEntryOf({ ...copy, labels: ['ui'] })),
+  );
 
   assert.deepEqual(titlesOf(await list(query)), ['Top crashes', 'Crash']);
   assert.equal((await list({ type: 'bug' })).total, 1105);
@@ -114,4 +118,18 @@ test('filters that each match thousands give the same answers as those that matc
   assert.equal((await list({ q: 'crash', type: 'task' })).total, 0);
   await add({ title: 'Last of all', priority: 'P3' });
   assert.deepEqual(titlesOf(await list({ q: 'last' })), ['Last of all']);
+
+  const late = await add({ title: 'Late crash', priority: 'P3', labels: ['Überweisung'] });
+  const inLabel = async (name) => titlesOf(await list({ q: 'la c', label: name }));
+  assert.deepEqual([await inLabel('üBERWEISUNG'), await inLabel('über')], [['Late crash'], []]);
+  await edit(late, { labels: ['ui'] });
+  assert.deepEqual([await inLabel('überweisung'), await inLabel('ui')], [[], ['Late crash']]);
+
+  // A word that thousands hold, but none of the first in order.
+  for (let made = 0; made < 12; made += 1)
+    await add({ title: 'Urgent', priority: 'P0', assigneeId: owner.id });
+  const first = await list({ q: 'crash', label: 'ui', assigneeId: owner.id, limit: 1 });
+  assert.deepEqual(titlesOf(first), ['Top crashes']);
+  const rest = await list({ q: 'crash', label: 'ui', limit: 1, cursor: first.nextCursor });
+  assert.deepEqual(titlesOf(rest), ['Crash']);
 });

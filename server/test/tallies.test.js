@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { recentDays } from '../../rules/days.js';
+import { sum } from '../../rules/numbers.js';
+import { DAY, floorTo, HOUR, QUARTER_HOUR } from '../../rules/time.js';
+import { copyDatabase } from '../db/copy.js';
+import { insertRows } from '../db/insertRows.js';
+import { searchOfItems } from '../services/items/search.js';
+import { useEverything } from './deletion/support.js';
+import { loadRelease, releases, settingOf } from './operations/releases.js';
+import { LOOPBACK_ALLOWED } from './push/support.js';
+import { startServer, startTeam } from './support/server.js';
+
+const counted = (table, ...by) => ({ table, by, sums: { count: () => 1 } });
+const inBlocks = (table, ...columns) => ({
+  table,
+  by: ['projectId', 'block'],
+  sums: Object.fromEntries(columns.map((column) => [column, (row) => row[column]])),
+});
+const FACETS = ['projectId', 'status', 'severityRank', 'environment', 'assigneeId'];
+const TALLIES = {
+  alert_tallies: counted('alerts', ...FACETS),
+  item_tallies: counted('items', 'projectId', 'type', 'status', 'cancelled', 'priority'),
+  release_tallies: counted('items', 'releaseId', 'cancelled', 'status', 'type', 'severity'),
+  label_tallies: counted('item_labels', 'projectId', 'folded', 'openBug'),
+  event_tallies: inBlocks('project_counts', 'count'),
+  uptime_tallies: inBlocks('project_uptime', 'up', 'watched'),
+};
+
+const rowsOf = ({ ctx }, table) => ctx.db.selectFrom(table).selectAll().execute();
+const keyOf = (row, columns) => columns.map((column) => row[column] || '').join();
+
+/** Works out every tally afresh and compares. Resolves to the names of those that are empty. */
+async function assertTalliesTrue(server) {
+  const empty = [];
+  for (const [name, { table, by, sums }] of Object.entries(TALLIES)) {
+    const [kept, rows] = [await rowsOf(server, name), await rowsOf(server, table)];
+    for (const [column, amountOf] of Object.entries(sums)) {
+      const expected = new Map();
+      for (const row of rows) {
+        const key = keyOf({ ...row, block: floorTo(row.quarter, 4 * HOUR) }, by);
+        expected.set(key, (expected.get(key) ?? 0) + amountOf(row));
+      }
+      assert.deepEqual(new Map(kept.map((row) => [keyOf(row, by), row[column]])), expected, name);
+    }
+    if (kept.length === 0) empty.push(name);
+  }
+  const facetsIn = async (table) =>
+    (await rowsOf(server, table)).map((row) => keyOf(row, ['id', ...FACETS])).sort();
+  assert.deepEqual(await facetsIn('alert_entries'), await facetsIn('alerts'));
+  return empty;
+}
+
+async function startUsedTeam(t) {
+  const team = await startTeam(t, { env: LOOPBACK_ALLOWED });
+  const teammate = await team.addMember();
+  const used = await useEverything(t, team, { user: team.owner, teammate, word: 'walnut' });
+  return { ...team, ...used, teammate };
+}
+
+test('tallies follow every kind of change, and go with their workspace', async (t) => {
+  const { server, owner, teammate, path, ingest, alertId, item } = await startUsedTeam(t);
+  const changes = [
+    () => owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter: {} }),
+    () => ingest({ message: 'Last walnut' }),
+    () => owner.post(`/alerts/${alertId}`, { changes: { assigneeId: teammate.id } }),
+    () => owner.post(`/alerts/${alertId}`, { changes: { severity: 'info' } }),
+    () => owner.post(`/items/${item.id}`, { changes: { status: 'todo', labels: ['a', 'b'] } }),
+    () => owner.post(`/items/${item.id}`, { changes: { cancelled: true, releaseId: null } }),
+    () => teammate.post('/me/deletion').then(() => server.runJob('purge')),
+    () => owner.delete(`/alerts/${alertId}`),
+  ];
+  for (const change of changes) {
+    await change();
+    assert.deepEqual(await assertTalliesTrue(server), []);
+  }
+
+  await owner.delete(path);
+  await server.runJob('purge');
+  assert.deepEqual(await assertTalliesTrue(server), Object.keys(TALLIES));
+});
+
+test('a copy over other data counts each row once', async (t) => {
+  const [source, target] = [await startUsedTeam(t), await startUsedTeam(t)];
+  await copyDatabase(source.server.ctx.engine, target.server.ctx.engine);
+  assert.deepEqual(await assertTalliesTrue(target.server), []);
+  const found = await target.server.client(source.owner.token).get(`${source.path}/alerts?q=waln`);
+  assert.equal(found.total, 4);
+});
+
+for (const release of releases) {
+  test(`an upgrade from ${release.version} fills the tallies, and finds words within labels`, async (t) => {
+    const server = await startServer(t, {
+      ...settingOf(release),
+      prepare: (env) => loadRelease(release, env),
+    });
+    assert.deepEqual(await assertTalliesTrue(server), []);
+
+    const [{ itemId, label }] = await rowsOf(server, 'item_labels');
+    const owner = server.client(release.token);
+    const { workspaceId, title, type } = await owner.get(`/items/${itemId}`);
+    const found = (within) =>
+      searchOfItems(server.ctx, { workspaceId, type, q: title, label: within })
+        .entries.select('id')
+        .execute();
+    assert.deepEqual(await found(label), [{ id: itemId }]);
+    assert.deepEqual(await found(label.slice(0, -1)), []);
+  });
+}
+
+test('days add up exactly in any time zone, also after a change of zone or of the clocks', async (t) => {
+  const { server, clock, owner, project, path } = await startTeam(t, { now: '2027-04-06T10:00Z' });
+  const quarters = Array.from({ length: (61 * DAY) / QUARTER_HOUR }, (_, back) => ({
+    projectId: project.id,
+    quarter: clock.now() - back * QUARTER_HOUR,
+    count: 1 + ((back * back) % 97),
+  }));
+  await insertRows(server.ctx.db, 'project_counts', quarters);
+  const within = ({ start, end }) =>
+    sum(quarters.filter(({ quarter }) => quarter >= start && quarter < end).map((q) => q.count));
+
+  const zones = ['UTC', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'America/New_York', 'Europe/Oslo'];
+  for (const timeZone of zones) {
+    await owner.post(path, { changes: { timeZone } });
+    const totals = recentDays(clock.now(), timeZone, 60).map(within);
+    const { errors } = await owner.get(`${path}/insights?periodDays=30`);
+    assert.deepEqual(errors.points, totals.slice(30), timeZone);
+    assert.equal(errors.previous, sum(totals.slice(0, 30)), timeZone);
+  }
+});
