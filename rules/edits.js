@@ -1,9 +1,19 @@
 import * as z from 'zod';
+import { cut } from './text.js';
+
+/** Ignoring a misspelt field would report success and lose the edit. */
+const changesTo = (fields) =>
+  z.strictObject(fields, {
+    error: ({ keys }) =>
+      keys
+        ? `${cut(keys[0], 40)} cannot be changed here. changes takes ${Object.keys(fields).join(', ')}`
+        : 'changes must be an object of new values',
+  });
 
 /** The body of an edit: `changes` to some of `fields`, and in `base` the values that the editor saw. */
 export const editOf = (fields) =>
   z.object({
-    changes: z.object(fields, 'changes must be an object of new values').partial(),
+    changes: changesTo(fields).partial(),
     base: z
       .record(z.string(), z.unknown(), 'base must be an object of the values you saw')
       .default({}),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { startServer } from './support/server.js';
+import { startServer, startTeam } from './support/server.js';
 
 const acme = { name: 'Acme', projectName: 'Web' };
 
@@ -61,4 +61,22 @@ test('a channel with its own id is added once', async (t) => {
 
   assert.equal((await user.post('/me/channels', body)).secret, undefined);
   assert.equal((await stranger.send('POST', '/me/channels', body)).status, 409);
+});
+
+test('an edit with a misspelt or read-only field is refused whole', async (t) => {
+  const { owner, project, ingest } = await startTeam(t);
+  const item = await owner.post(`/projects/${project.id}/items`, { title: 'As it was' });
+  const release = await owner.post(`/projects/${project.id}/releases`, { version: '1.0.0' });
+  const edits = [
+    [`/items/${item.id}`, { title: 'Changed', priorty: 'P0' }, /^priorty cannot .* priority/],
+    [`/alerts/${await ingest({ message: 'Boom' })}`, { status: 'resolved' }, /^status cannot/],
+    [`/releases/${release.id}`, { state: 'released', progress: 100 }, /^progress cannot/],
+  ];
+  for (const [url, changes, message] of edits) {
+    const before = await owner.get(url);
+    const { status, body } = await owner.send('POST', url, { changes });
+    assert.equal(status, 400);
+    assert.match(body.error.message, message);
+    assert.deepEqual(await owner.get(url), before);
+  }
 });
