@@ -24,10 +24,17 @@ export const releaseView = z.object({
   openBugsBySeverity: counts,
 });
 
+/** In a fixed order, so that the same release is next when several projects share a version. */
 const releasesIn = ({ db }, projectIds) =>
   projectIds.length === 0
     ? []
-    : db.selectFrom('releases').selectAll().where('projectId', 'in', projectIds).execute();
+    : db
+        .selectFrom('releases')
+        .selectAll()
+        .where('projectId', 'in', projectIds)
+        .orderBy('createdAt', 'desc')
+        .orderBy('id')
+        .execute();
 
 export async function readRelease(ctx, id) {
   const row = await ctx.db
