@@ -21,8 +21,6 @@ const projectFor = (platform) => ({
   moduleNameMapper: {
     // The presets stub out the phone's network, so calls go through Node's.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
 });
 

@@ -1,4 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { navigate, renderApp, startTeam } from './support/renderApp';
 
 const press = async (name, role = 'button') =>
@@ -25,6 +27,28 @@ test('a screen reader triages from the list, and an alert opens down to its raw 
   await press('Events', 'radio');
   fireEvent.press(await screen.findByTestId('event-row'));
   expect(await screen.findByText('Event 1 of 1')).toBeOnTheScreen();
+});
+
+test('a swipe acts only if it is released far enough', async () => {
+  const team = await startTeam();
+  await team.ingest({ message: 'No basket' });
+  await renderApp(team);
+  await navigate('Tabs', { screen: 'Alerts' });
+  const row = await screen.findByTestId('alert-row');
+  const swipe = (translationX, state = State.END) =>
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX },
+      { state, translationX, velocityX: 0 },
+    ]);
+
+  swipe(-60);
+  swipe(-200, State.CANCELLED);
+  swipe(200);
+  expect(await within(row).findByLabelText('Acknowledged by Olive Owner')).toBeOnTheScreen();
+
+  swipe(-200);
+  expect(await screen.findByText('All clear')).toBeOnTheScreen();
 });
 
 test('an alert is raised by hand and renamed', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAlerts } from '../../hooks/alerts';
 import { useHandling } from '../../hooks/useHandling';
 import { useSelection } from '../../hooks/useSelection';
@@ -63,7 +64,7 @@ export function AlertList({ filters, empty, onSort }) {
           <ListLinks sort={filters.sort} onSort={onSort} onSelect={!isReadOnly && startSelecting} />
         )}
       </ListHeading>
-      <View style={styles.fill} {...inputs}>
+      <GestureHandlerRootView style={styles.fill} {...inputs}>
         <PagedList
           ref={scroller}
           list={{ ...list, data: steady.rows, refetch }}
@@ -80,7 +81,7 @@ export function AlertList({ filters, empty, onSort }) {
             />
           )}
         />
-      </View>
+      </GestureHandlerRootView>
       {selected && steady.rows.length > 0 && <BulkBar {...selected} onDone={selection.end} />}
     </>
   );

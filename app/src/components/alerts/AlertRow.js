@@ -1,8 +1,9 @@
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOffered } from '../../../../rules/alerts';
 import { ALERT_ACTION_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { triageWithUndo } from '../../hooks/alerts';
+import { useSwipe } from '../../hooks/useSwipe';
 import { ListCard } from '../common/Card';
 import { AlertSummaryLines } from './AlertSummaryLines';
 import { SwipeActions } from './SwipeActions';
@@ -21,7 +22,6 @@ export const AlertRow = memo(function Row({
   onOpen,
   onToggle,
 }) {
-  const isSwiped = useRef(false);
   const isSelecting = isSelected !== undefined;
   const isAvailable = (action) =>
     action === 'select' || (!isSelecting && !hasLeft && isOffered(action, alert));
@@ -38,23 +38,23 @@ export const AlertRow = memo(function Row({
     perform(key === ' ' && isSelecting ? 'select' : actions.find((name) => KEYS[name] === key));
   }
 
+  const swipe = useSwipe({
+    id: alert.id,
+    right: actions.find((action) => action === 'acknowledge'),
+    left: actions.find((action) => action === 'resolve'),
+    onAction: perform,
+  });
+
   return (
-    <SwipeActions
-      // The list recycles rows, and another alert must not inherit this one's drag.
-      key={alert.id}
-      right={actions.find((action) => action === 'acknowledge')}
-      left={actions.find((action) => action === 'resolve')}
-      onSwiping={(isOn) => (isSwiped.current = isOn)}
-      onAction={perform}
-    >
+    <SwipeActions swipe={swipe}>
       <ListCard
         testID="alert-row"
         tone={hasLeft ? 'grey' : SEVERITY_LOOKS[alert.severity].tone}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         selected={isSelected}
-        onPress={() => isSwiped.current || (isSelecting ? onToggle : onOpen)(alert.id)}
-        onLongPress={() => isSwiped.current || perform('select')}
+        onPress={() => swipe.isSwiping() || (isSelecting ? onToggle : onOpen)(alert.id)}
+        onLongPress={() => swipe.isSwiping() || perform('select')}
         onKeyDown={onKeyDown}
         aria-keyshortcuts={actions.map((action) => KEYS[action]).join(' ')}
         accessibilityActions={actions.map((name) => ({ name, label: labelOf(name) }))}

@@ -1,14 +1,15 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
-export function Icon({ name, size = 20, color = 'secondary', tone }) {
+export const Icon = memo(function Glyph({ name, size = 20, color = 'secondary', tone }) {
   const { colors, tones } = useTheme();
   return (
     <Ionicons name={name} size={size} color={tone ? tones[tone].text : colors[color]} aria-hidden />
   );
-}
+});
 
 export function IconSquare({ name, tone = 'grey', size = 36, style }) {
   const { tones } = useTheme();

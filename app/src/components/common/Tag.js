@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -6,7 +7,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 /** A small status label. Spread a look from config/ into it. `spoken` says what only its icon shows. */
-export function Tag({ label, icon, tone = 'grey', spoken }) {
+export const Tag = memo(function Label({ label, icon, tone = 'grey', spoken }) {
   const { tones } = useTheme();
   return (
     <Row
@@ -23,7 +24,7 @@ export function Tag({ label, icon, tone = 'grey', spoken }) {
       )}
     </Row>
   );
-}
+});
 
 /** Marks a record whose changes are still in the write queue. */
 export const NotSentTag = ({ record }) =>

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { MAX_SCALE, TYPE } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';
 
@@ -8,8 +8,10 @@ export function Text({ variant = 'body', color = 'text', tone, style, ...props }
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant]}
-      style={[TYPE[variant], { color: tone ? tones[tone].text : colors[color] }, style]}
+      style={[styles[variant], { color: tone ? tones[tone].text : colors[color] }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create(TYPE);
