@@ -21,6 +21,8 @@ export function useDestination(isInWorkspace) {
 
   const open = useCallback(() => {
     if (!isInWorkspace || !destination || !navigationRef.isReady()) return;
+    // The session may have run out between this render and its effects.
+    if (useSession.getState().lapsed) return;
     forgetIncoming('destination');
     const state = getStateFromPath(`/${config.path}${destination}`, config);
     if (state) navigationRef.dispatch(getActionFromState(state, config));
