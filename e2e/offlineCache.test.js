@@ -49,6 +49,8 @@ test('with the server down the app starts again and again on what it last knew',
 
   await server.stop();
   await see(page, BANNER);
+  await page.reload();
+  await see(page, 'Open alerts');
   for (let starts = 0; starts < 2; starts += 1) {
     await page.goto(`${server.url}/app/alerts`);
     await see(page, 'Disk full');
@@ -109,12 +111,13 @@ async function startDeployer(t, server) {
     '/app/index.html': (text) => text.replace('<html', '<html data-version="newer"'),
   };
   const proxy = createServer((incoming, outgoing) => {
+    const fail = () => outgoing.writeHead(502).end();
     const change = isDeployed && NEWER[incoming.url.split('?')[0]];
     if (change) {
       const type = incoming.url.includes('sw.js') ? 'text/javascript' : 'text/html';
       return fetch(server.url + incoming.url)
         .then((response) => response.text())
-        .then((text) => outgoing.writeHead(200, { 'content-type': type }).end(change(text)));
+        .then((text) => outgoing.writeHead(200, { 'content-type': type }).end(change(text)), fail);
     }
     const { method, headers } = incoming;
     const onward = request(
@@ -122,7 +125,7 @@ async function startDeployer(t, server) {
       { method, headers: { ...headers, connection: 'close' } },
       (response) => response.pipe(outgoing.writeHead(response.statusCode, response.headers)),
     );
-    return incoming.pipe(onward).on('error', () => outgoing.writeHead(502).end());
+    return incoming.pipe(onward).on('error', fail);
   });
   // With no WebSocket through it, the app has to fall back to polling.
   proxy.on('upgrade', (_request, socket) => socket.destroy());

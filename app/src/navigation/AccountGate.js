@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { AlertsOnHand } from '../components/sync/AlertsOnHand';
 import { ConflictSheet } from '../components/sync/ConflictSheet';
 import { startAccount } from '../services/account';
@@ -15,6 +15,8 @@ export function AccountGate({ children }) {
   const token = useSession((session) => account && session.token);
   const hasWorkspace = useSession((session) => Boolean(session.workspaceId));
   const [startedWith, setStartedWith] = useState(null);
+  // What is only kept on hand waits for the first screen.
+  const isDrawn = useDeferredValue(startedWith) === startedWith;
 
   useEffect(() => {
     if (!account) return undefined;
@@ -29,7 +31,7 @@ export function AccountGate({ children }) {
   return (
     <>
       {children}
-      {account && hasWorkspace && <AlertsOnHand />}
+      {account && hasWorkspace && isDrawn && <AlertsOnHand />}
       {account && <ConflictSheet navigate={navigationRef.navigate} />}
     </>
   );

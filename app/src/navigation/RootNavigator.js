@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NotLoaded } from '../components/common/States';
-import { navigationTheme } from '../theme/libraryThemes';
+import { navigationTheme } from '../theme/navigationTheme';
 import { COLUMN, SPACE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { linking } from './linking';
@@ -46,8 +46,8 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === 'inWorkspace' && <Stack.Screen name="Tabs" component={Tabs} />}
-        {ROUTES.filter(({ stages }) => stages.includes(stage)).map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {ROUTES.filter(({ stages }) => stages.includes(stage)).map(({ name, screen }) => (
+          <Stack.Screen key={name} name={name} getComponent={screen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

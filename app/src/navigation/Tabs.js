@@ -14,11 +14,12 @@ import { useTheme } from '../theme/useTheme';
 const Tab = createBottomTabNavigator();
 
 export const TABS = [
-  { name: 'Dashboard', path: '', icon: 'grid', component: DashboardScreen },
-  { name: 'Alerts', path: 'alerts', icon: 'notifications', component: AlertsScreen },
-  { name: 'Work', path: 'work', icon: 'checkbox', component: WorkScreen },
-  { name: 'Releases', path: 'releases', icon: 'rocket', component: ReleasesScreen },
-  { name: 'Insights', path: 'insights', icon: 'stats-chart', component: InsightsScreen },
+  // With no path its address would be /app, outside the service worker's and the manifest's scope.
+  { name: 'Dashboard', path: 'dashboard', icon: 'grid', screen: () => DashboardScreen },
+  { name: 'Alerts', path: 'alerts', icon: 'notifications', screen: () => AlertsScreen },
+  { name: 'Work', path: 'work', icon: 'checkbox', screen: () => WorkScreen },
+  { name: 'Releases', path: 'releases', icon: 'rocket', screen: () => ReleasesScreen },
+  { name: 'Insights', path: 'insights', icon: 'stats-chart', screen: () => InsightsScreen },
 ];
 
 const tabOptions = ({ name, icon }) => ({
@@ -61,7 +62,7 @@ export function Tabs() {
         <Tab.Screen
           key={tab.name}
           name={tab.name}
-          component={tab.component}
+          getComponent={tab.screen}
           options={tabOptions(tab)}
         />
       ))}

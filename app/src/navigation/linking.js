@@ -6,7 +6,10 @@ const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [n
 /** The same path opens a screen under the server's /app/ and under watchpost://app/. */
 export const linking = {
   prefixes: [],
-  config: { path: 'app', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(ROUTES) } },
+  config: {
+    path: 'app',
+    screens: { Tabs: { path: '', screens: pathsOf(TABS) }, ...pathsOf(ROUTES) },
+  },
   // On a phone, links come by way of useDestination, which holds them until they can be opened.
   getInitialURL: () => null,
   subscribe: () => () => {},

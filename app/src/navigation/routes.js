@@ -9,8 +9,9 @@ import { syncRoutes } from './routes/sync';
 import { workRoutes } from './routes/work';
 
 /**
- * Every screen outside the tabs, as `{name, path, component, stages}`. A stage is signedOut,
+ * Every screen outside the tabs, as `{name, path, screen, stages}`. A stage is signedOut,
  * noWorkspace or, unless the route says otherwise, inWorkspace. A stage opens on its first route.
+ * `screen` is a function, so that a browser runs a screen's modules only when it is opened.
  */
 export const ROUTES = [
   accountRoutes,

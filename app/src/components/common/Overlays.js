@@ -1,40 +1,20 @@
 import { Modal, StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { UNDO_WINDOW } from '../../../../rules/limits';
 import { useQuestion } from '../../services/confirm';
 import { useIsTopLayer } from '../../services/layers';
-import { hideToast, useToast } from '../../services/toast';
+import { useToast } from '../../services/toast';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { Toast } from './Toast';
 
-// A little less than the window, so that Undo is never offered for a write that has gone.
-const TOAST_MS = UNDO_WINDOW - 400;
-
-/** Shows what `showToast` was given, clear of the tab bar and of pinned buttons. */
+/** Shows what `showToast` was given. */
 export function ToastHost({ layer }) {
   const isOnTop = useIsTopLayer(layer);
   const toast = useToast((state) => state.toast);
-  return (
-    isOnTop &&
-    toast && (
-      <Snackbar
-        key={toast.id}
-        visible
-        elevation={0}
-        duration={TOAST_MS}
-        onDismiss={hideToast}
-        action={toast.action}
-        wrapperStyle={styles.toastFrame}
-        style={styles.toast}
-      >
-        {toast.message}
-      </Snackbar>
-    )
-  );
+  return isOnTop && toast && <Toast key={toast.id} {...toast} />;
 }
 
 /** Asks what `confirm` was given. */
@@ -73,8 +53,6 @@ export function QuestionHost({ layer }) {
 }
 
 const styles = StyleSheet.create({
-  toastFrame: { bottom: 72, maxWidth: 480, alignSelf: 'center' },
-  toast: { borderRadius: RADIUS.row },
   scrim: { flex: 1, justifyContent: 'center', padding: 24 },
   dialog: { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: RADIUS.sheet },
   answer: { flexGrow: 1 },

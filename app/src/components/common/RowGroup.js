@@ -1,6 +1,5 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { useTheme } from '../../theme/useTheme';
 import { Card, SectionLabel } from './Card';
 import { Icon, IconSquare } from './Icon';
@@ -62,14 +61,6 @@ export function GroupRow({
       {trailing ?? (onPress && <Icon name="chevron-forward" size={16} />)}
     </Container>
   );
-}
-
-export function SwitchRow({ value, onChange, ...row }) {
-  const { colors } = useTheme();
-  const toggle = (
-    <Switch aria-label={row.label} value={value} onValueChange={onChange} color={colors.primary} />
-  );
-  return <GroupRow {...row} trailing={toggle} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import { foldCase } from '../../../../rules/text';
 import { useEnvironmentNames, useOptOuts } from '../../hooks/push';
 import { useActiveProjects, useWorkspace } from '../../hooks/workspaces';
-import { RowGroup, SwitchRow } from '../common/RowGroup';
+import { RowGroup } from '../common/RowGroup';
+import { SwitchRow } from '../common/SwitchRow';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 /** A switch for each of `options`, which is off while its value is among `skipped`. */

@@ -1,5 +1,5 @@
 import { ConnectScreen } from '../../screens/connect/ConnectScreen';
 
 export const connectRoutes = [
-  { name: 'Connect', path: 'projects/:projectId/connect', component: ConnectScreen },
+  { name: 'Connect', path: 'projects/:projectId/connect', screen: () => ConnectScreen },
 ];

@@ -11,11 +11,15 @@ export const deletionRoutes = [
   {
     name: 'DeleteAccount',
     path: 'settings/delete-my-data',
-    component: DeleteAccountScreen,
+    screen: () => DeleteAccountScreen,
     stages,
   },
-  { name: 'ExportData', path: 'settings/export', component: ExportDataScreen, stages },
-  { name: 'DeleteWorkspace', path: 'settings/delete-workspace', component: DeleteWorkspaceScreen },
-  { name: 'DeleteProject', path: 'projects/:projectId/delete', component: DeleteProjectScreen },
-  { name: 'EraseCustomer', path: 'settings/erase-customer', component: EraseCustomerScreen },
+  { name: 'ExportData', path: 'settings/export', screen: () => ExportDataScreen, stages },
+  {
+    name: 'DeleteWorkspace',
+    path: 'settings/delete-workspace',
+    screen: () => DeleteWorkspaceScreen,
+  },
+  { name: 'DeleteProject', path: 'projects/:projectId/delete', screen: () => DeleteProjectScreen },
+  { name: 'EraseCustomer', path: 'settings/erase-customer', screen: () => EraseCustomerScreen },
 ];

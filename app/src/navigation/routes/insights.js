@@ -4,8 +4,8 @@ import { ReportScreen } from '../../screens/insights/ReportScreen';
 import { ReportsScreen } from '../../screens/insights/ReportsScreen';
 
 export const insightRoutes = [
-  { name: 'Reports', path: 'reports', component: ReportsScreen },
-  { name: 'Report', path: 'reports/:id', component: ReportScreen },
-  { name: 'Metrics', path: 'metrics', component: MetricsScreen },
-  { name: 'MetricEntry', path: 'edit-metric', component: MetricEntryScreen },
+  { name: 'Reports', path: 'reports', screen: () => ReportsScreen },
+  { name: 'Report', path: 'reports/:id', screen: () => ReportScreen },
+  { name: 'Metrics', path: 'metrics', screen: () => MetricsScreen },
+  { name: 'MetricEntry', path: 'edit-metric', screen: () => MetricEntryScreen },
 ];

@@ -3,7 +3,7 @@ import { MonitorEditScreen } from '../../screens/monitors/MonitorEditScreen';
 import { MonitorsScreen } from '../../screens/monitors/MonitorsScreen';
 
 export const monitorRoutes = [
-  { name: 'Monitors', path: 'projects/:projectId/monitors', component: MonitorsScreen },
-  { name: 'MonitorDetail', path: 'monitors/:id', component: MonitorDetailScreen },
-  { name: 'MonitorEdit', path: 'edit-monitor', component: MonitorEditScreen },
+  { name: 'Monitors', path: 'projects/:projectId/monitors', screen: () => MonitorsScreen },
+  { name: 'MonitorDetail', path: 'monitors/:id', screen: () => MonitorDetailScreen },
+  { name: 'MonitorEdit', path: 'edit-monitor', screen: () => MonitorEditScreen },
 ];

@@ -4,7 +4,7 @@ export const syncRoutes = [
   {
     name: 'NotSent',
     path: 'not-sent',
-    component: NotSentScreen,
+    screen: () => NotSentScreen,
     stages: ['inWorkspace', 'noWorkspace'],
   },
 ];

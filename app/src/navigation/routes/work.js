@@ -4,8 +4,8 @@ import { ItemDetailScreen } from '../../screens/work/ItemDetailScreen';
 import { ItemEditScreen } from '../../screens/work/ItemEditScreen';
 
 export const workRoutes = [
-  { name: 'ItemDetail', path: 'items/:id', component: ItemDetailScreen },
-  { name: 'ItemEdit', path: 'edit-item', component: ItemEditScreen },
-  { name: 'ReleaseDetail', path: 'releases/:id', component: ReleaseDetailScreen },
-  { name: 'ReleaseEdit', path: 'edit-release', component: ReleaseEditScreen },
+  { name: 'ItemDetail', path: 'items/:id', screen: () => ItemDetailScreen },
+  { name: 'ItemEdit', path: 'edit-item', screen: () => ItemEditScreen },
+  { name: 'ReleaseDetail', path: 'releases/:id', screen: () => ReleaseDetailScreen },
+  { name: 'ReleaseEdit', path: 'edit-release', screen: () => ReleaseEditScreen },
 ];

@@ -1,10 +1,11 @@
+import { useMemo } from 'react';
 import { configureFonts } from 'react-native-paper';
 // By path, since Paper's Babel plugin does not know these two and would bundle every component.
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { fontFamily } from './type';
+import { useTheme } from './useTheme';
 
-/** Paper's theme in our colours, with its elevation tints turned off. */
-export function paperTheme({ dark, colors, tones }) {
+function paperTheme({ dark, colors, tones }) {
   const base = dark ? MD3DarkTheme : MD3LightTheme;
   const flat = Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, colors.card]));
   return {
@@ -33,18 +34,11 @@ export function paperTheme({ dark, colors, tones }) {
   };
 }
 
-export function navigationTheme({ dark, colors }) {
-  const font = (weight) => ({ fontFamily: fontFamily(weight), fontWeight: 'normal' });
-  return {
-    dark,
-    colors: {
-      primary: colors.text,
-      background: colors.page,
-      card: colors.card,
-      text: colors.text,
-      border: colors.border,
-      notification: colors.danger,
-    },
-    fonts: { regular: font(400), medium: font(600), bold: font(700), heavy: font(800) },
-  };
+/**
+ * Paper's theme in our colours, with its elevation tints turned off. Each of Paper's components is
+ * given it where it is used, since a provider at the root would run Paper before the first screen.
+ */
+export function usePaperTheme() {
+  const theme = useTheme();
+  return useMemo(() => paperTheme(theme), [theme]);
 }
