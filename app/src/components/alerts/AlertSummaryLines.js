@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { useMemberName, useProject } from '../../hooks/workspaces';
 import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
@@ -10,10 +11,7 @@ import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Trend } from './Trend';
 
-// Below this, three tags leave no room for a name, so "New" and "Regressed" keep only their icons.
-const ROOMY_WIDTH = 375;
-
-/** Who has the alert, or else its status unless it is simply open. */
+/** Who has an alert that someone has, or else its status. */
 function StandingTag({ alert: { status, acknowledgedBy, assigneeId } }) {
   const nameOf = useMemberName();
   const look = ALERT_STATUS_LOOKS[status];
@@ -22,7 +20,6 @@ function StandingTag({ alert: { status, acknowledgedBy, assigneeId } }) {
     return <Tag {...look} label={name} spoken={`Acknowledged by ${name}`} />;
   }
   if (status !== 'open') return <Tag {...look} />;
-  if (!assigneeId) return null;
   const name = nameOf(assigneeId);
   return <Tag icon="person" label={name} spoken={`Assigned to ${name}`} />;
 }
@@ -45,36 +42,38 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const now = useNow();
   const severity = SEVERITY_LOOKS[alert.severity];
   const novelty = NOVELTY_LOOKS[noveltyOf(alert, now)];
-  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
-  const isCrowded = isNarrow && (alert.status !== 'open' || Boolean(alert.assigneeId));
+  const hasStanding = alert.status !== 'open' || Boolean(alert.assigneeId);
+  // Three tags would leave no room for a name, so "New" and "Regressed" keep only their icons.
+  const isCrowded = useIsNarrow() && hasStanding;
+  const isLargeText = useWindowDimensions().fontScale > 1.2;
   const release = releaseOfOnset(alert);
   const origin = [project?.name, alert.environment !== 'production' && alert.environment];
   return (
     <Column gap={5}>
-      <Row gap={6}>
-        <Row gap={6}>
-          {/* In this line, so that no title wraps anew and no row moves when selection begins. */}
-          {isSelected !== undefined && <Tick isOn={isSelected} />}
-          <Tag {...severity} />
-          {novelty && (
-            <Tag {...novelty} {...(isCrowded && { label: null, spoken: novelty.label })} />
-          )}
-        </Row>
-        <Row style={styles.fill}>
-          <StandingTag alert={alert} />
-        </Row>
-        {alert.notSent && (
-          <Row role="img" aria-label="Not sent yet">
-            <Icon name="cloud-upload-outline" size={15} />
+      <Row wrap gap={6}>
+        {/* In this line, so that no title wraps anew and no row moves when selection begins. */}
+        {isSelected !== undefined && <Tick isOn={isSelected} />}
+        <Tag {...severity} />
+        {novelty && <Tag {...novelty} {...(isCrowded && { label: null, spoken: novelty.label })} />}
+        {hasStanding && (
+          <Row style={[styles.standing, isLargeText && styles.standingInLargeText]}>
+            <StandingTag alert={alert} />
           </Row>
         )}
-        <Quiet style={styles.whole}>{formatAgo(alert.lastSeen, now)}</Quiet>
+        <Row gap={6} style={styles.last}>
+          {alert.notSent && (
+            <Row role="img" aria-label="Not sent yet">
+              <Icon name="cloud-upload-outline" size={15} />
+            </Row>
+          )}
+          <Quiet>{formatAgo(alert.lastSeen, now)}</Quiet>
+        </Row>
       </Row>
       <Text variant="rowTitle" color={hasLeft ? 'secondary' : 'text'} numberOfLines={2}>
         {alert.title}
       </Text>
-      <Row>
-        <Row gap={4} style={styles.fill}>
+      <Row wrap>
+        <Row gap={4} style={styles.source}>
           <Quiet style={styles.origin}>{origin.filter(Boolean).join(' · ')}</Quiet>
           {Boolean(release) && (
             <Quiet style={styles.release}>{`· since ${shortRelease(release)}`}</Quiet>
@@ -90,7 +89,11 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, minWidth: 0, overflow: 'hidden' },
+  // The standing and the source are cut to fit, and what follows them wraps once they would say too little.
+  standing: { flex: 1, minWidth: 26 },
+  standingInLargeText: { minWidth: '30%' },
+  source: { flex: 1, minWidth: '40%', overflow: 'hidden' },
+  last: { marginLeft: 'auto' },
   tick: { height: 20 },
   origin: { flexShrink: 0, maxWidth: '100%' },
   release: { flexShrink: 1 },

@@ -1,27 +1,35 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { copyText } from '../../services/clipboard';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from './IconButton';
-import { Row } from './Layout';
 import { Text } from './Text';
 
 /**
  * Code, a key or a link, with a button that copies it. `what` names it, such as "DSN". One line
- * wraps. Several scroll sideways, since wrapping would spoil their indentation.
+ * wraps. Several scroll sideways, since wrapping would spoil their indentation. Where a column
+ * for the button would take too much of the width, the button goes beneath.
  */
 export function CopyBlock({ what, text }) {
   const { colors } = useTheme();
   const isCode = text.includes('\n');
+  const isStacked = useIsNarrow();
+  const fill = !isStacked && styles.fill;
   const content = (
-    <Text variant="code" selectable testID={what} style={[styles.text, !isCode && styles.fill]}>
+    <Text
+      variant="code"
+      selectable
+      testID={what}
+      style={[styles.text, isStacked && styles.textAbove, !isCode && fill]}
+    >
       {text}
     </Text>
   );
   return (
-    <Row gap={0} style={[styles.block, { backgroundColor: colors.inset }]}>
+    <View style={[styles.block, !isStacked && styles.beside, { backgroundColor: colors.inset }]}>
       {isCode ? (
-        <ScrollView horizontal tabIndex={0} style={styles.fill}>
+        <ScrollView horizontal tabIndex={0} style={fill}>
           {content}
         </ScrollView>
       ) : (
@@ -32,13 +40,17 @@ export function CopyBlock({ what, text }) {
         color="secondary"
         label={`Copy ${what}`}
         onPress={() => copyText(text, what)}
+        style={isStacked && styles.buttonBeneath}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { alignItems: 'flex-start', borderRadius: RADIUS.field },
+  block: { borderRadius: RADIUS.field },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
   fill: { flex: 1, minWidth: 0 },
   text: { paddingLeft: 12, paddingVertical: 13 },
+  textAbove: { paddingRight: 12, paddingBottom: 0 },
+  buttonBeneath: { alignSelf: 'flex-end' },
 });

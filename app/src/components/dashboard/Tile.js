@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
   parts: { padding: 6, paddingTop: 0 },
   part: {
     flexGrow: 1,
-    flexBasis: '40%',
+    // Two to a line, or one whose large text needs more.
+    minWidth: '47%',
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

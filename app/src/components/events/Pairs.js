@@ -10,7 +10,7 @@ const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(va
 export const pairsOf = (values) =>
   Object.entries(values ?? {}).filter(([, value]) => (value ?? '') !== '');
 
-/** Names beside their values. One that is a structure gets the whole width. */
+/** Names beside their values. A structure, or the value of a long name, gets the whole width. */
 export function Pairs({ pairs }) {
   return (
     <Column gap={8}>
@@ -23,11 +23,11 @@ export function Pairs({ pairs }) {
             <FoldedText variant="code" text={asText(value)} />
           </Column>
         ) : (
-          <Row key={name} gap={12} style={styles.pair}>
+          <Row key={name} wrap gap={0} style={styles.pair}>
             <Text variant="meta" color="secondary" style={styles.name}>
               {name}
             </Text>
-            <Column grow>
+            <Column style={styles.value}>
               <FoldedText variant="code" text={asText(value)} />
             </Column>
           </Row>
@@ -50,5 +50,6 @@ export function PairsCard({ title, values }) {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  name: { width: '32%', paddingTop: 1 },
+  name: { minWidth: '36%', maxWidth: '100%', paddingTop: 1, paddingRight: 8 },
+  value: { flexGrow: 1, flexBasis: '63%', minWidth: 0 },
 });
