@@ -21,8 +21,8 @@ test('from waiting for the first event to a test event, a new key and refusals',
   await see(page, 'Waiting for the first event');
   await auditScreen(page, 'connect-waiting');
 
-  await tap(page, 'Rotate');
-  await tap(page, 'Rotate key');
+  await tap(page, 'Rotate ingest key');
+  await tap(page.getByRole('dialog'), 'Rotate ingest key');
   const key = await page.getByTestId('Ingest key').last().textContent();
   await seeNo(page, 'YOUR_INGEST_KEY');
   assert.equal((await source.send('POST', '/ingest', { message: 'Old key' })).status, 401);

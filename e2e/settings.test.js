@@ -139,7 +139,7 @@ test('an owner names things, and creates, rotates, archives and restores a proje
   await tapRow(page, 'API');
   await auditScreen(page, 'project');
   await tapRow(page, 'Rotate ingest key');
-  await tap(page, 'Rotate key');
+  await tap(page.getByRole('dialog'), 'Rotate ingest key');
   const secondKey = await shownKey();
   assert.deepEqual([await ingestWith(firstKey), await ingestWith(secondKey)], [401, 200]);
 

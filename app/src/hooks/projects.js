@@ -58,11 +58,11 @@ export const useRotateKey = (projectId, onRotated) =>
       title: 'Rotate the ingest key?',
       message:
         'The old key stops working at once. Events are refused until you give your apps the new one.',
-      action: 'Rotate key',
+      action: 'Rotate ingest key',
       danger: true,
     });
     if (!agreed) return;
     rememberKey(projectId, await api.post(`/projects/${projectId}/rotate-key`));
-    showToast('Key rotated. Copy the new one now');
+    showToast('Ingest key rotated. Copy the new one now');
     onRotated?.();
   });

@@ -24,7 +24,7 @@ export function KeyCard({ projectId }) {
         <Button
           kind="secondary"
           small
-          label="Rotate"
+          label="Rotate ingest key"
           icon="refresh"
           busy={rotate.busy}
           onPress={rotate.run}
