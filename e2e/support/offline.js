@@ -11,6 +11,14 @@ export const storedText = (page) =>
 export const untilStored = (page, words) =>
   eventually(async () => assert.ok((await storedText(page)).includes(words), `no ${words}`));
 
+export const onPost = (page, pattern, handle) =>
+  page.route(pattern, (route) =>
+    route.request().method() === 'POST' ? handle(route) : route.continue(),
+  );
+
+export const untilQueueIsEmpty = (page) =>
+  eventually(async () => assert.doesNotMatch(await storedText(page), /:write:/));
+
 export async function goOffline(page) {
   await page.context().setOffline(true);
   await see(page, BANNER);

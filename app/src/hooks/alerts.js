@@ -42,9 +42,11 @@ export const useEnvironments = () =>
 
 const isoTime = (fromNow = 0) => new Date(Date.now() + fromNow).toISOString();
 
+const idsOf = (alerts) => alerts.map(({ id }) => id);
+
 /** How alerts look until the server answers. */
 const triagePatch = (alerts, action, hours) => ({
-  ids: alerts.map(({ id }) => id),
+  ids: idsOf(alerts),
   values: {
     status: ALERT_ACTIONS[action].to,
     ...(action === 'acknowledge' && {
@@ -59,9 +61,11 @@ const triagePatch = (alerts, action, hours) => ({
 const doneText = (action, hours) =>
   ALERT_ACTION_LOOKS[action].done + (hours ? ` for ${hours} h` : '');
 
-async function enqueueWithUndo(write, message) {
-  const writeId = await enqueueWrite({ ...write, holdFor: UNDO_WINDOW });
-  showToast(message, { label: 'Undo', onPress: () => cancelWrite(writeId) });
+async function enqueueWithUndo(writes, message) {
+  const ids = await Promise.all(
+    writes.map((write) => enqueueWrite({ ...write, holdFor: UNDO_WINDOW })),
+  );
+  showToast(message, { label: 'Undo', onPress: () => ids.forEach(cancelWrite) });
 }
 
 const triageWrite = (alert, action, hours) => ({
@@ -78,7 +82,7 @@ export const triageAlert = (alert, action, hours) =>
   enqueueWrite(triageWrite(alert, action, hours));
 
 export const triageWithUndo = (alert, action) =>
-  enqueueWithUndo(triageWrite(alert, action), doneText(action));
+  enqueueWithUndo([triageWrite(alert, action)], doneText(action));
 
 const bulkWrite = (alerts, what, body) => ({
   label: `${ALERT_ACTION_LOOKS[body.action].label} ${what}`,
@@ -88,23 +92,43 @@ const bulkWrite = (alerts, what, body) => ({
   patch: triagePatch(alerts, body.action, body.hours),
 });
 
+const idsRaisedBy = ({ create, patch }) =>
+  create ? [create.id] : (patch?.values.severity && patch.ids) || [];
+
+/**
+ * Those of some alerts that an action applies to. The `own` are those that this device's queue has
+ * yet to open or to give a severity. A bulk call would leave them out, as worse than when they were
+ * seen, so they go by the call for one alert, which holds no member's own change against them.
+ */
+function splitForBulk(chosen, action) {
+  const raisedIds = useWriteQueue.getState().writes.filter(isWaiting).flatMap(idsRaisedBy);
+  const alerts = chosen.filter((alert) => isOffered(action, alert));
+  const isOwn = ({ id }) => raisedIds.includes(id);
+  return { own: alerts.filter(isOwn), others: alerts.filter((alert) => !isOwn(alert)) };
+}
+
 /** Acts on those of some alerts that the action applies to, with Undo. */
 export function triageSeveral(chosen, action, hours) {
-  const alerts = chosen.filter((alert) => isOffered(action, alert));
-  const ids = alerts.map(({ id }) => id);
-  const asOf = alerts
-    .map(({ escalatedAt }) => escalatedAt)
-    .sort()
-    .at(-1);
-  const what = plural(alerts.length, 'alert');
-  const write = bulkWrite(alerts, what, { action, hours, ids, asOf });
-  return enqueueWithUndo(write, `${what} ${doneText(action, hours).toLowerCase()}`);
+  const { own, others } = splitForBulk(chosen, action);
+  const writes = own.map((alert) => triageWrite(alert, action, hours));
+  if (others.length > 0) {
+    const asOf = others
+      .map(({ escalatedAt }) => escalatedAt)
+      .sort()
+      .at(-1);
+    const body = { action, hours, ids: idsOf(others), asOf };
+    writes.push(bulkWrite(others, plural(others.length, 'alert'), body));
+  }
+  const what = plural(own.length + others.length, 'alert');
+  return enqueueWithUndo(writes, `${what} ${doneText(action, hours).toLowerCase()}`);
 }
 
 /** Acts on all that passed `filter` at `asOf`, of which this device has only the `loaded`. */
 export async function triageMatching({ loaded, ...choice }, action, hours) {
-  const alerts = loaded.filter((alert) => isOffered(action, alert));
-  await enqueueWrite(bulkWrite(alerts, 'all matching alerts', { action, hours, ...choice }));
+  const { own, others } = splitForBulk(loaded, action);
+  for (const alert of own) await triageAlert(alert, action, hours);
+  const body = { action, hours, ...choice, except: [...choice.except, ...idsOf(own)] };
+  await enqueueWrite(bulkWrite(others, 'all matching alerts', body));
   showToast(doneText(action, hours));
 }
 
