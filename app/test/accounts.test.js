@@ -19,7 +19,7 @@ jest.mock('expo-web-browser', () => ({
 }));
 
 const press = async (words) => fireEvent.press((await screen.findAllByText(words)).at(-1));
-const openLink = (url) => act(() => receiveLink(url));
+const openLink = (url) => act(async () => receiveLink(url));
 
 let child;
 afterEach(() => {

@@ -11,11 +11,11 @@ import { beginSession, loseSession, useSession } from '../../src/services/sessio
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// A real server answers when it likes, so no test can wrap every update in `act`.
-const logError = console.error;
-console.error = (message, ...rest) => {
-  if (!/not wrapped in act|not configured to support act/.test(message)) logError(message, ...rest);
-};
+// A real server answers when it likes, so React schedules updates as it does on a phone. The
+// library still turns this on around each of its own renders and events.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 let child;
 afterEach(async () => {
@@ -53,4 +53,4 @@ export async function renderApp(team, { signedIn = true } = {}) {
   if (signedIn) await screen.findByLabelText('Settings');
 }
 
-export const navigate = (name, params) => act(() => navigationRef.navigate(name, params));
+export const navigate = (name, params) => act(async () => navigationRef.navigate(name, params));
