@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../theme/tokens';
 import { NotLoaded, Skeleton } from './States';
 
+// The list's default on a phone. In a browser it is twice this, and a third of the rows go unseen.
+const DRAW_DISTANCE = 250;
+
 const Gap = () => <View style={styles.gap} />;
 
 /** A list from `useRecordList`, with its loading, error and `empty` states, for a still Screen. */
@@ -31,6 +34,7 @@ export function PagedList({ list, renderRecord, empty, ...props }) {
         ListEmptyComponent={list.data && !isDrained ? empty : <NotLoaded query={list} />}
         ListFooterComponent={list.hasMore && !error ? <Skeleton rows={1} /> : null}
         ListFooterComponentStyle={styles.footer}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}
         refreshing={isRefreshing}
