@@ -67,8 +67,11 @@ export const cleanBreadcrumbs = (breadcrumbs) =>
       data: isRecord(data) ? cleanData(data) : undefined,
     }));
 
-const withDefaults = (defaults, record) =>
-  Object.fromEntries(Object.entries(defaults).map(([key, value]) => [key, record[key] ?? value]));
+function withDefaults(defaults, record) {
+  const full = { ...defaults };
+  for (const key in defaults) full[key] = record[key] ?? defaults[key];
+  return full;
+}
 
 /** A stored exception or breadcrumb, with every field that the app may read. */
 export const fullException = (exception) => ({

@@ -1,5 +1,6 @@
 import { eachPage } from '../../db/eachPage.js';
 import { unpackEvent } from '../../sources/packing.js';
+import { remembering } from '../../sources/remembering.js';
 import { mentionedIds, toReadableBody } from '../comments/storedBody.js';
 
 const TIME = /(At|Seen|Until|Since)$|^(at|hour|quarter)$/;
@@ -8,29 +9,30 @@ const JSON_TEXTS = ['details', 'snapshot', 'durations'];
 const INTERNAL =
   /Hash$|^(secret|sessionId|groupKey|severityRank|folded|series|position|revision|firedInMuteUntil|bugCreatedAt|openBug|asleep|deletedAt)$/;
 
-function readable(column, value) {
-  if (value === null) return null;
-  if (TIME.test(column)) return new Date(value).toISOString();
-  if (FLAGS.includes(column)) return Boolean(value);
-  return JSON_TEXTS.includes(column) ? JSON.parse(value) : value;
-}
+/** How a column's values are shown, or null if they are not. */
+const presenterOf = remembering((column) => {
+  if (INTERNAL.test(column)) return null;
+  if (TIME.test(column)) return (value) => new Date(value).toISOString();
+  if (FLAGS.includes(column)) return Boolean;
+  return JSON_TEXTS.includes(column) ? JSON.parse : (value) => value;
+});
 
 /** A row with ISO times, real booleans, and no hash, secret or column that is only machinery. */
-export const exportedRow = (row) =>
-  Object.fromEntries(
-    Object.entries(row)
-      .filter(([column]) => !INTERNAL.test(column))
-      .map(([column, value]) => [column, readable(column, value)]),
-  );
+export function exportedRow(row) {
+  const exported = {};
+  for (const column in row) {
+    const present = presenterOf(column);
+    if (present) exported[column] = row[column] === null ? null : present(row[column]);
+  }
+  return exported;
+}
 
 const asRows = (_ctx, rows) => rows.map(exportedRow);
 
 const asEvents = (_ctx, rows) =>
-  rows.map(({ seq, body, ...row }) => ({
-    ...unpackEvent(body),
-    ...exportedRow(row),
-    id: String(seq),
-  }));
+  rows.map(({ seq, body, ...row }) =>
+    Object.assign(unpackEvent(body), exportedRow(row), { id: String(seq) }),
+  );
 
 async function asComments({ db }, rows) {
   const ids = rows.flatMap(({ body }) => mentionedIds(body));
