@@ -139,4 +139,4 @@ async function up(db, engine) {
   await indexRisks(db);
 }
 
-export default { name: '013-quick-reads', up };
+export default { name: '012-quick-reads', up };
