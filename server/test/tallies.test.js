@@ -21,7 +21,15 @@ const FACETS = ['projectId', 'status', 'severityRank', 'environment', 'assigneeI
 const TALLIES = {
   alert_tallies: counted('alerts', ...FACETS),
   item_tallies: counted('items', 'projectId', 'type', 'status', 'cancelled', 'priority'),
-  release_tallies: counted('items', 'releaseId', 'cancelled', 'status', 'type', 'severity'),
+  release_tallies: counted(
+    'items',
+    'releaseId',
+    'projectId',
+    'cancelled',
+    'status',
+    'type',
+    'severity',
+  ),
   label_tallies: counted('item_labels', 'projectId', 'folded', 'openBug'),
   event_tallies: inBlocks('project_counts', 'count'),
   uptime_tallies: inBlocks('project_uptime', 'up', 'watched'),
@@ -127,4 +135,21 @@ test('days add up exactly in any time zone, also after a change of zone or of th
     assert.deepEqual(errors.points, totals.slice(30), timeZone);
     assert.equal(errors.previous, sum(totals.slice(0, 30)), timeZone);
   }
+});
+
+test('items of two workspaces change at once, in opposite directions', async (t) => {
+  const server = await startServer(t);
+  const statuses = ['todo', 'in_progress'];
+  async function moveToAndFro({ owner, project }, first) {
+    const { id } = await owner.post(`/projects/${project.id}/items`, {
+      type: 'task',
+      title: 'Ship it',
+    });
+    for (let step = first; step < first + 40; step += 1)
+      await owner.post(`/items/${id}`, { changes: { status: statuses[step % 2] } });
+  }
+
+  await Promise.all([await server.createTeam(), await server.createTeam()].map(moveToAndFro));
+
+  await assertTalliesTrue(server);
 });

@@ -23,7 +23,15 @@ const COUNTS = [
   {
     name: 'release_tallies',
     of: 'items',
-    by: { releaseId: 'text', cancelled: 'integer', status: 'text', type: 'text', severity: 'text' },
+    // By project too, whose lock orders the writes: items with no release would all share rows.
+    by: {
+      releaseId: 'text',
+      projectId: 'text',
+      cancelled: 'integer',
+      status: 'text',
+      type: 'text',
+      severity: 'text',
+    },
   },
   {
     name: 'label_tallies',
