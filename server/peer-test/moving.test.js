@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { migrate, shippedMigrations } from '../db/migrate.js';
-import { runOnFile } from '../services/operations/sqliteFiles.js';
+import { runOnFile } from '../db/sqlite/files.js';
 import { assertWhole, loadRelease, releases, settingOf } from '../test/operations/releases.js';
 import { asAdmin, inspect } from '../test/support/database.js';
 import { assertRefused, scratchSettings, serveProcess, succeed } from '../test/support/process.js';

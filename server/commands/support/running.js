@@ -1,8 +1,7 @@
 import { systemClock } from '../../core/clock.js';
 import { createLog } from '../../core/log.js';
 import { readSettings } from '../../core/settings.js';
-import { migrate } from '../../db/migrate.js';
-import { withEngine } from '../../db/open.js';
+import { withMigratedEngine } from '../../db/open.js';
 
 export const operatorContext = () => ({
   settings: readSettings(process.env),
@@ -12,8 +11,7 @@ export const operatorContext = () => ({
 /** Runs `work(ctx)` on the server's database, whether or not the server is running. */
 export function withDatabase(work) {
   const { settings, log } = operatorContext();
-  return withEngine(settings, log, async (engine) => {
-    await migrate(engine);
+  return withMigratedEngine(settings, log, (engine) => {
     const { db } = engine;
     return work({ settings, log, engine, db, clock: systemClock, outages: {}, publish() {} });
   });

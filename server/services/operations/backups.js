@@ -3,8 +3,9 @@ import { OperatorError } from '../../core/errors.js';
 import { copyDatabase } from '../../db/copy.js';
 import { appliedMigrations, migrate } from '../../db/migrate.js';
 import { withEngine } from '../../db/open.js';
+import { runOnFile } from '../../db/sqlite/files.js';
 import { putInPlace, withPartialFile } from './partialFile.js';
-import { existingSqliteFile, runOnFile } from './sqliteFiles.js';
+import { existingSqliteFile } from './sqliteFiles.js';
 
 const copySqlite = ({ settings }, file) =>
   runOnFile(existingSqliteFile(settings), { sql: 'vacuum into ?', parameters: [file] });

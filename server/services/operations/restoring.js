@@ -9,8 +9,9 @@ import { hasListeners } from '../../db/listeners.js';
 import { appliedMigrations, migrate } from '../../db/migrate.js';
 import { sqliteFileIn, withEngine } from '../../db/open.js';
 import { countRows } from '../../db/schema.js';
+import { inspectFile, runOnFile } from '../../db/sqlite/files.js';
 import { putInPlace, withPartialFile } from './partialFile.js';
-import { existingSqliteFile, inspectFile, runOnFile } from './sqliteFiles.js';
+import { existingSqliteFile } from './sqliteFiles.js';
 
 const inUse = () => new OperatorError('The database is in use. Stop every server first');
 
