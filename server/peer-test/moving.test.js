@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { migrate, shippedMigrations } from '../db/migrate.js';
+import { appliedMigrations, migrate, shippedMigrations } from '../db/migrate.js';
 import { runOnFile } from '../db/sqlite/files.js';
 import { assertWhole, loadRelease, releases, settingOf } from '../test/operations/releases.js';
 import { asAdmin, inspect } from '../test/support/database.js';
-import { assertRefused, scratchSettings, serveProcess, succeed } from '../test/support/process.js';
+import {
+  assertRefused,
+  runCommand,
+  scratchSettings,
+  serveProcess,
+  succeed,
+} from '../test/support/process.js';
 import { startServer, startTeam } from '../test/support/server.js';
 import { eventually } from '../test/support/waiting.js';
 
@@ -61,6 +67,20 @@ test('a restore that fails half way leaves the rows, and the counters that numbe
   await server.start();
   await ingest({ message: 'Disk full' });
   assert.equal((await owner.get(`/alerts/${alertId}/events`)).data.length, 3);
+});
+
+test('a restore does not upgrade the database of an older version', async (t) => {
+  const env = await scratchSettings(t);
+  const [release] = releases;
+  await loadRelease(release, env);
+  const file = join(env.WATCHPOST_DATA_DIR, 'backup.db');
+  await succeed(['backup', file], env);
+  await runOnFile(file, { sql: `update workspaces set "createdAt" = 'not a time'` });
+
+  const { stderr } = await runCommand(['restore', file, '--replace'], env);
+
+  assert.equal((await inspect(env, appliedMigrations)).length, release.migrations.length);
+  assert.match(stderr, /is from an older Watchpost/);
 });
 
 test('a new database that could not hold every character is refused', async (t) => {

@@ -6,7 +6,7 @@ import { OperatorError } from '../../core/errors.js';
 import { sha256 } from '../../core/tokens.js';
 import { copyDatabase } from '../../db/copy.js';
 import { hasListeners } from '../../db/listeners.js';
-import { appliedMigrations, migrate } from '../../db/migrate.js';
+import { appliedMigrations, migrate, shippedMigrations } from '../../db/migrate.js';
 import { sqliteFileIn, withEngine } from '../../db/open.js';
 import { countRows } from '../../db/schema.js';
 import { inspectFile, runOnFile } from '../../db/sqlite/files.js';
@@ -26,9 +26,16 @@ function assertMayOverwrite(state, { replace }) {
 
 async function inspectPostgres(engine) {
   if (await hasListeners(engine.db)) return 'in use';
-  if ((await appliedMigrations(engine)).length === 0) return 'empty';
+  const applied = await appliedMigrations(engine);
+  if (applied.length === 0) return 'empty';
   const users = await engine.db.selectFrom('users').select('id').limit(1).execute();
-  return users.length > 0 ? 'has accounts' : 'empty';
+  if (users.length === 0) return 'empty';
+  // Migrations commit by themselves, so a copy that then failed would leave it upgraded.
+  if (applied.length < (await shippedMigrations()).length)
+    throw new OperatorError(
+      'The destination is from an older Watchpost. Use an empty database, or upgrade it first with watchpost serve',
+    );
+  return 'has accounts';
 }
 
 /** Runs `work(source)` on a SQLite file, once that is up to date. `name` is what errors call it. */
@@ -81,7 +88,7 @@ async function restoreSqlite(ctx, backup, options) {
   });
 }
 
-/** Resolves to the number of rows. Nothing changes unless all of them arrive. */
+/** Resolves to the number of rows. No data changes unless all of them arrive. */
 export async function restore(ctx, backup, options) {
   if (!existsSync(backup)) throw new OperatorError(`${backup} does not exist`);
   if (!ctx.settings.databaseUrl) return restoreSqlite(ctx, backup, options);
