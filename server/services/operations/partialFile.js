@@ -40,11 +40,12 @@ async function sync(path, flags) {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Gives a partial file its name, once it is on the disk. */
-export async function putInPlace(partial, file) {
+/** Gives a partial file its name, once it is on the disk. Only then does `makeWay()` run. */
+export async function putInPlace(partial, file, makeWay) {
   // On closing, SQLite moves its log into the file, and says nothing if there was no room.
   if (existsSync(`${partial}-wal`)) throw new OperatorError(`The disk has no room for ${file}`);
   await sync(partial, 'r+');
+  await makeWay?.();
   await rename(partial, file);
   // Windows, and some network file systems, cannot sync a folder.
   await sync(dirname(file), 'r').catch(() => {});

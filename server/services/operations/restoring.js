@@ -80,10 +80,11 @@ async function restoreSqlite(ctx, backup, options) {
     // Root restores for the account that runs the server.
     const { uid, gid } = await stat(existsSync(file) ? file : ctx.settings.dataDir);
     if (process.getuid?.() === 0) await chown(partial, uid, gid);
-    // Again, since a supervisor may have started the server meanwhile.
-    assertMayOverwrite(await inspectFile(file), options);
-    for (const ending of ['-wal', '-shm']) await rm(file + ending, { force: true });
-    await putInPlace(partial, file);
+    await putInPlace(partial, file, async () => {
+      // Again, since a supervisor may have started the server meanwhile.
+      assertMayOverwrite(await inspectFile(file), options);
+      for (const ending of ['-wal', '-shm']) await rm(file + ending, { force: true });
+    });
     return rows;
   });
 }

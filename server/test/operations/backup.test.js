@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { restore } from '../../services/operations/restoring.js';
 import { dumpTables, useEverything } from '../deletion/support.js';
 import { LOOPBACK_ALLOWED } from '../push/support.js';
 import { assertNothingLost, sendUntilRefused, UNLIMITED } from '../support/load.js';
@@ -125,6 +127,28 @@ test('a backup replaces a SQLite file that a newer version upgraded, or that is 
   writeFileSync(server.ctx.engine.file, 'Noise'.repeat(1000));
   await assertRefused(['restore', file], server.env, /is damaged. Add --replace/);
   await assertRestores();
+});
+
+test('a restore that finds no room leaves the log of the destination', async (t) => {
+  const { server } = await startTeam(t, { env: ON_SQLITE });
+  const backup = await backUp(server);
+  await server.stop();
+  // SQLite would fold the log into a sound file when that is inspected, given the room.
+  const { file } = server.ctx.engine;
+  writeFileSync(file, '');
+  writeFileSync(`${file}-wal`, 'The latest commits');
+  const handle = await open(backup);
+  await handle.close();
+  const sync = t.mock.method(Object.getPrototypeOf(handle), 'sync', async () => {
+    throw new Error('ENOSPC');
+  });
+
+  await assert.rejects(restore(server.ctx, backup, { replace: true }), /ENOSPC/);
+  assert.equal(readFileSync(`${file}-wal`, 'utf8'), 'The latest commits');
+
+  sync.mock.restore();
+  await restore(server.ctx, backup, { replace: true });
+  assert.ok(!existsSync(`${file}-wal`));
 });
 
 test('an interrupted restore leaves no copy, and the next run removes a killed one’s', async (t) => {
