@@ -19,7 +19,7 @@ async function startPair(t) {
     ...UNLIMITED,
   };
   const pair = await Promise.all([serveProcess(t, env), serveProcess(t, env)]);
-  return { pair, team: await createFirstTeam(pair[0]) };
+  return { env, pair, team: await createFirstTeam(pair[0]) };
 }
 
 test('an event into one server shows on a phone connected to the other, however large', async (t) => {
@@ -139,7 +139,7 @@ test('a job that one server is running is skipped by the other', async (t) => {
 });
 
 test('killing either server loses nothing that it acknowledged', async (t) => {
-  const { pair, team } = await startPair(t);
+  const { env, pair, team } = await startPair(t);
   const acknowledged = [];
   const load = new AbortController();
   const sending = pair.map((server) =>
@@ -154,5 +154,5 @@ test('killing either server loses nothing that it acknowledged', async (t) => {
   load.abort();
   await sending[1];
 
-  await assertNothingLost(pair[1].client(team.token), team.path, acknowledged);
+  await assertNothingLost(env, pair[1].client(team.token), team.path, acknowledged);
 });

@@ -39,7 +39,7 @@ test('a backup taken under load is of one moment, and the restored copy goes on 
   const eventId = crypto.randomUUID().replaceAll('-', '');
   await copy.client(ingestKey).post('/ingest', { message: 'Payment failed', eventId });
   const member = copy.client(owner.token);
-  await assertNothingLost(member, path, [...beforeBackup, eventId]);
+  await assertNothingLost(copy.env, member, path, [...beforeBackup, eventId]);
   assert.equal((await member.get(`${path}/alerts?q=load`)).data.length, 24);
 });
 

@@ -39,7 +39,7 @@ test('kill -9 under load, again and again, loses no acknowledged event', async (
     server = await serveProcess(t, env);
   }
 
-  await assertNothingLost(server.client(team.token), team.path, acknowledged);
+  await assertNothingLost(env, server.client(team.token), team.path, acknowledged);
 });
 
 test('a full disk gives 503 and a failing health check, then recovers with no restart', async (t) => {

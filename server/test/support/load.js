@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { sum } from '../../../rules/numbers.js';
+import { inspect } from './database.js';
+import { assertTalliesTrue, rowsOf } from './tallies.js';
 
 const SENDERS = 16;
 
@@ -36,10 +39,28 @@ async function readAllPages(client, path) {
   return records;
 }
 
-/** Every acknowledged event is stored once, and each alert's count equals its events. */
-export async function assertNothingLost(member, workspacePath, acknowledged) {
+/** The counts by hour and by quarter hour, and all tallies, add up to these alerts. */
+async function assertCountsAgree(db, alerts) {
+  const totalOf = (rows) => sum(rows.map((row) => row.count));
+  const hours = await rowsOf(db, 'alert_counts');
+  for (const { id, eventCount } of alerts)
+    assert.equal(totalOf(hours.filter(({ alertId }) => alertId === id)), eventCount);
+  const events = sum(alerts.map((alert) => alert.eventCount));
+  assert.equal(totalOf(hours), events);
+  assert.equal(totalOf(await rowsOf(db, 'project_counts')), events);
+  await assertTalliesTrue(db);
+}
+
+/**
+ * Every acknowledged event is stored once, and every count agrees with what is stored. The
+ * workspace is the only one in the database that `env` names.
+ */
+export async function assertNothingLost(env, member, workspacePath, acknowledged) {
+  const alerts = await readAllPages(member, `${workspacePath}/alerts`);
+  assert.equal((await member.get(`${workspacePath}/alerts`)).total, alerts.length);
+  await inspect(env, ({ db }) => assertCountsAgree(db, alerts));
   const stored = [];
-  for (const alert of await readAllPages(member, `${workspacePath}/alerts`)) {
+  for (const alert of alerts) {
     const events = await readAllPages(member, `/alerts/${alert.id}/events`);
     assert.equal(alert.eventCount, events.length);
     stored.push(...events.map((event) => event.eventId));
