@@ -13,12 +13,16 @@ import { eventually } from '../test/support/waiting.js';
 
 const QUIET = { WATCHPOST_LOG_LEVEL: 'silent' };
 
-/** A real process with a team. `statuses()` are those of an event and of the health check. */
+/**
+ * A real process with a team. `statuses()` are those of an event and of the health check, and an
+ * event that gets 503 must be told when to try again.
+ */
 async function startWatched(t, env) {
   const server = await serveProcess(t, env);
   const team = await createFirstTeam(server);
   async function statuses() {
     const ingest = await server.client(team.ingestKey).send('POST', '/ingest', { message: 'Hi' });
+    if (ingest.status === 503) assert.match(ingest.headers.get('retry-after'), /^[1-9]\d*$/);
     return [ingest.status, (await server.client().send('GET', '/health')).status];
   }
   const assertRecovers = () =>
