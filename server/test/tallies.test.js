@@ -93,16 +93,19 @@ test('days add up exactly in any time zone, also after a change of zone or of th
 test('items of two workspaces change at once, in opposite directions', async (t) => {
   const server = await startServer(t);
   const statuses = ['todo', 'in_progress'];
-  async function moveToAndFro({ owner, project }, first) {
-    const { id } = await owner.post(`/projects/${project.id}/items`, {
-      type: 'task',
-      title: 'Ship it',
-    });
-    for (let step = first; step < first + 40; step += 1)
-      await owner.post(`/items/${id}`, { changes: { status: statuses[step % 2] } });
+  async function createMover(first) {
+    const { owner, project } = await server.createTeam();
+    const create = (status) =>
+      owner.post(`/projects/${project.id}/items`, { type: 'task', title: 'Ship it', status });
+    // These stay, so that both of the tally's rows are always there to be locked.
+    for (const status of statuses) await create(status);
+    const { id } = await create(statuses[first]);
+    return (step) =>
+      owner.post(`/items/${id}`, { changes: { status: statuses[(first + step) % 2] } });
   }
+  const movers = [await createMover(0), await createMover(1)];
 
-  await Promise.all([await server.createTeam(), await server.createTeam()].map(moveToAndFro));
+  for (let step = 1; step <= 150; step += 1) await Promise.all(movers.map((move) => move(step)));
 
   await assertTalliesTrue(server.ctx.db);
 });
