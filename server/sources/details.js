@@ -1,5 +1,6 @@
 import { INGEST } from '../../rules/limits.js';
 import { cut } from '../../rules/text.js';
+import { remembering } from './remembering.js';
 import { asText, cleanData, cleanLine, cleanText, makeStorable } from './repair.js';
 import { scrubCode } from './scrub/text.js';
 import { isRecord, readTime, recordsIn } from './values.js';
@@ -20,6 +21,9 @@ const NO_FRAME = {
 const NO_BREADCRUMB = { category: null, level: null, message: null, data: null };
 
 const shortLine = (value) => cleanLine(value, INGEST.lineLength);
+const rememberedLine = remembering(shortLine);
+/** For what comes again in event after event, such as a frame's file. */
+const usualLine = (value) => (typeof value === 'string' ? rememberedLine(value) : shortLine(value));
 const codeLine = (value) => makeStorable(cut(scrubCode(asText(value)), INGEST.lineLength));
 const codeLines = (lines, start, end) =>
   Array.isArray(lines) ? lines.slice(start, end).map(codeLine) : undefined;
@@ -30,8 +34,8 @@ function position(value) {
 }
 
 const cleanFrame = (frame) => ({
-  function: shortLine(frame.function),
-  file: shortLine(frame.file),
+  function: usualLine(frame.function),
+  file: usualLine(frame.file),
   line: position(frame.line),
   column: position(frame.column),
   inApp: frame.inApp === true || undefined,
@@ -61,8 +65,8 @@ export const cleanBreadcrumbs = (breadcrumbs) =>
     .slice(-INGEST.breadcrumbs)
     .map(({ timestamp, category, level, message, data }) => ({
       timestamp: readTime(timestamp),
-      category: shortLine(category) ?? undefined,
-      level: shortLine(level) ?? undefined,
+      category: usualLine(category) ?? undefined,
+      level: usualLine(level) ?? undefined,
       message: cleanText(message, INGEST.messageLength) ?? undefined,
       data: isRecord(data) ? cleanData(data) : undefined,
     }));
