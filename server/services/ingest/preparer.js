@@ -2,10 +2,10 @@ import { Refusal } from '../../core/errors.js';
 import { startThread } from '../../core/threads.js';
 import { prepareSent } from '../../sources/sent.js';
 
-// Past this the thread is the slower of the two, and the main one takes a share.
-const MAX_BACKLOG = 32;
+// Past this the main thread takes a share. Any sooner, and every commit waits for it.
+const MAX_BACKLOG = 64;
 // Few enough that the first of them does not wait long for the last.
-const CALLS_AT_ONCE = 8;
+const CALLS_AT_ONCE = 4;
 
 /**
  * Parsing, scrubbing and compressing are most of an event's cost. In a storm a second thread does
