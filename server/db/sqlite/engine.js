@@ -8,6 +8,9 @@ import { withWordStarts } from './wordStarts.js';
 
 export const IN_MEMORY = ':memory:';
 
+// A larger cache saves little that the system's own does not, and a commit empties a reader's.
+const SMALL_CACHE = 'cache_size = -4000';
+
 const WRITER_PRAGMAS = [
   'auto_vacuum = incremental',
   'journal_mode = wal',
@@ -18,10 +21,9 @@ const WRITER_PRAGMAS = [
   // A storm rewrites the same pages, which a longer log then copies only once.
   'wal_autocheckpoint = 8000',
   'journal_size_limit = 67108864',
-  // A larger cache saves a writer nothing that the system's own does not.
-  'cache_size = -4000',
+  SMALL_CACHE,
 ];
-const READER_PRAGMAS = ['query_only = on'];
+const READER_PRAGMAS = ['query_only = on', SMALL_CACHE];
 
 /** Without this, Kysely leaves a failed migration half applied. */
 class TransactionalAdapter extends SqliteAdapter {
