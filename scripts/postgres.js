@@ -57,12 +57,13 @@ export async function startPostgres({ durable = false } = {}) {
       if (isRunning) call('pg_ctl', 'stop', '-m', 'immediate');
       isRunning = false;
     },
+    remove() {
+      postgres.stop();
+      rmSync(folder, { recursive: true, force: true });
+    },
   };
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
-  process.on('exit', () => {
-    postgres.stop();
-    rmSync(folder, { recursive: true, force: true });
-  });
+  process.on('exit', postgres.remove);
   call('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   postgres.start();
   return postgres;
