@@ -19,8 +19,8 @@ const WRITER_PRAGMAS = [
   // Or each statement of many rows spills its undo journal to a temporary file.
   'temp_store = memory',
   // A storm rewrites the same pages, which a longer log then copies only once.
-  'wal_autocheckpoint = 8000',
-  'journal_size_limit = 67108864',
+  'wal_autocheckpoint = 30000',
+  'journal_size_limit = 134217728',
   SMALL_CACHE,
 ];
 const READER_PRAGMAS = ['query_only = on', SMALL_CACHE];
