@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { createSharing } from '../../core/sharing.js';
 import { isDuplicateKey } from '../../db/failures.js';
 import { alreadyCreated, writeOnce } from '../../services/appliedWrites.js';
 import { transact } from '../../services/transact.js';
@@ -33,6 +34,17 @@ function runWrite(ctx, { write, creates }, call, { method, url, headers, body })
   });
 }
 
+/** In a storm every open screen asks for the same thing each second, and one reading serves many. */
+function sharingReplies(ctx, { read }) {
+  const share = createSharing();
+  return async ({ url, caller: { workspaceId }, query }, reply) => {
+    const bytes = await share(url, async () =>
+      Buffer.from(reply.serialize(await read(ctx, { workspaceId, query }))),
+    );
+    return reply.type('application/json; charset=utf-8').send(bytes);
+  };
+}
+
 async function answer(ctx, definition, request, reply) {
   const { params, query, body, caller } = request;
   const call = { ...caller, id: params.id?.toLowerCase(), params, query, body };
@@ -54,6 +66,7 @@ async function answer(ctx, definition, request, reply) {
  *   to read, and secrets that only this first reply shows;
  * - `creates`, the table in which a body's own `id` marks a repeat;
  * - `read(ctx, call)`, which makes the reply. Without it, the reply is 204;
+ * - `sameForAllMembers`, if `read` needs only `workspaceId` and `query`, so that calls can share it;
  * - or `handle(ctx, call, request, reply)` in place of `write` and `read`;
  * - `rawBody`, to be handed the request's stream unparsed, with `body` only describing it;
  * - `options`, for Fastify.
@@ -84,7 +97,9 @@ export function addRoute(http, ctx, definition) {
           request.body ??= {};
         },
       }),
-    handler: (request, response) => answer(ctx, definition, request, response),
+    handler: definition.sameForAllMembers
+      ? sharingReplies(ctx, definition)
+      : (request, response) => answer(ctx, definition, request, response),
     ...options,
     config: { ...options?.config, access },
   });

@@ -29,6 +29,7 @@ export default [
     access: inWorkspace('read'),
     query: pagedQuery({ ...alertFilters, sort: alertSort }),
     reply: pageOf(listedAlertView, { total: z.number().optional(), asOf: time.optional() }),
+    sameForAllMembers: true,
     read: (ctx, { workspaceId, query }) => listAlerts(ctx, workspaceId, query),
   },
   {

@@ -24,6 +24,7 @@ export default [
     access: inWorkspace('read'),
     query: z.object({ projectId }),
     reply: dashboardView,
+    sameForAllMembers: true,
     read: (ctx, { workspaceId, query }) => readDashboard(ctx, workspaceId, query),
   },
   {
