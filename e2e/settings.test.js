@@ -57,8 +57,8 @@ test('a solo owner invites a teammate, changes their role and removes them', asy
   await tapRow(page, 'Sam Okafor');
   await tap(page, 'Remove from workspace');
   await tap(page, 'Remove');
-  await see(page, 'Work with a team');
   await see(sam, 'You are no longer in that workspace');
+  await see(page, 'Work with a team');
   await see(sam, 'Create a workspace');
 });
 

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { useFreshProfile } from '../hooks/profile';
 import { useWorkspaceId, useWorkspaces } from '../hooks/workspaces';
+import { announceDeparture } from '../services/departures';
 import { useIncomingLink } from '../services/incomingLink';
 import { accountOf, openWorkspace, useSession } from '../services/session';
-import { showToast, useToast } from '../services/toast';
 
 /** What a link has brought comes before everything else, in this order. */
 function useLinkStage() {
@@ -22,9 +22,7 @@ function useDepartureNotice(workspaces, open) {
     const last = lastOpen.current;
     lastOpen.current = open;
     const isGone = last && workspaces?.every(({ id }) => id !== last.id);
-    if (isGone && last.role !== 'owner' && !useToast.getState().toast) {
-      showToast('You are no longer in that workspace');
-    }
+    if (isGone && last.role !== 'owner') announceDeparture();
   }, [workspaces, open]);
 }
 

@@ -4,13 +4,14 @@ import { dropChoicesOf } from './choices';
 import { findQueries, queryClient } from './queryClient';
 import { openWorkspace, useSession } from './session';
 import { onSocketEvent } from './socket';
-import { showToast } from './toast';
+import { showToast, useToast } from './toast';
 import { dropWritesOf, useWriteQueue } from './writeQueue';
 
 // When a workspace, a project or a person goes, its data must leave the device. Replies mention
 // them in too many ways to search for, so all that is off screen is dropped and the rest refetched.
 
 const WORKSPACES = ['/workspaces', undefined];
+const WENT_WITH_IT = 'went with a workspace that you are no longer in';
 
 const isWorkspaceList = ({ queryKey }) => queryKey[0] === WORKSPACES[0];
 
@@ -31,7 +32,7 @@ function forgetWorkspace(id) {
   const lost = useWriteQueue.getState().writes.filter(({ workspaceId }) => workspaceId === id);
   if (lost.length > 0) {
     const changes = lost.length === 1 ? 'One unsent change' : `${lost.length} unsent changes`;
-    showToast(`${changes} went with a workspace that you are no longer in`);
+    showToast(`${changes} ${WENT_WITH_IT}`);
   }
   dropWritesOf(id);
   dropChoicesOf(id);
@@ -43,6 +44,12 @@ function forgetWorkspace(id) {
     openWorkspace(null);
   }
   forgetAndRefetch();
+}
+
+/** Replaces any toast but that of lost changes, which says as much and more. */
+export function announceDeparture() {
+  if (useToast.getState().toast?.message.endsWith(WENT_WITH_IT)) return;
+  showToast('You are no longer in that workspace');
 }
 
 const ROSTERS = [
