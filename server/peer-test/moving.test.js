@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { appliedMigrations, migrate, shippedMigrations } from '../db/migrate.js';
 import { runOnFile } from '../db/sqlite/files.js';
 import { assertWhole, loadRelease, releases, settingOf } from '../test/operations/releases.js';
-import { asAdmin, inspect } from '../test/support/database.js';
+import { asAdmin, inspect, ON_SQLITE } from '../test/support/database.js';
 import {
   assertRefused,
   runCommand,
@@ -14,8 +14,6 @@ import {
 } from '../test/support/process.js';
 import { startServer, startTeam } from '../test/support/server.js';
 import { eventually } from '../test/support/waiting.js';
-
-const ON_SQLITE = { WATCHPOST_DATABASE_URL: '' };
 
 for (const release of releases) {
   test(`move-to-postgres carries over all that ${release.version} stored in SQLite`, async (t) => {

@@ -7,12 +7,11 @@ import { test } from 'node:test';
 import { restore } from '../../services/operations/restoring.js';
 import { dumpTables, useEverything } from '../deletion/support.js';
 import { LOOPBACK_ALLOWED } from '../push/support.js';
+import { ON_SQLITE } from '../support/database.js';
 import { assertNothingLost, sendUntilRefused, UNLIMITED } from '../support/load.js';
 import { assertRefused, scratchSettings, startCommand, succeed } from '../support/process.js';
 import { startServer, startTeam } from '../support/server.js';
 import { eventually } from '../support/waiting.js';
-
-const ON_SQLITE = { WATCHPOST_DATABASE_URL: '' };
 
 async function backUp({ env }) {
   const file = join(env.WATCHPOST_DATA_DIR, 'backup.db');

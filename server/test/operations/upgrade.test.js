@@ -4,12 +4,11 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { importFolder } from '../../core/importFolder.js';
 import { appliedMigrations, shippedMigrations } from '../../db/migrate.js';
-import { inspect } from '../support/database.js';
+import { inspect, ON_SQLITE } from '../support/database.js';
 import { assertRefused, scratchSettings, succeed } from '../support/process.js';
 import { startServer } from '../support/server.js';
 import { assertWhole, loadRelease, releases, settingOf } from './releases.js';
 
-const ON_SQLITE = { WATCHPOST_DATABASE_URL: '' };
 const jobs = await importFolder(new URL('../../workers/jobs/', import.meta.url));
 
 for (const release of releases) {

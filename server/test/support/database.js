@@ -10,6 +10,9 @@ import { withEngine } from '../../db/open.js';
 /** Set by `npm run test:peers`, which runs the same suites on PostgreSQL. */
 const postgresUrl = process.env.WATCHPOST_TEST_POSTGRES_URL;
 
+/** Settings for a test that needs SQLite, whichever engine is under test. */
+export const ON_SQLITE = { WATCHPOST_DATABASE_URL: '' };
+
 export async function asAdmin(statement) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
