@@ -1,5 +1,5 @@
-// At each release: `node server/test/operations/recordRelease.js`. It uses every feature, and keeps
-// the rows and the API's answers in releases/, for later versions to be held against.
+// Uses every feature, and keeps the rows and the API's answers in releases/, for later versions to
+// be held against. scripts/recordRelease.js runs it on each engine.
 import { writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { HOUR } from '../../../rules/time.js';
@@ -16,12 +16,33 @@ const SAMPLE_EVENT = {
     'Error: declined\n    at charge (/srv/shop/pay.js:12:9)\n    at main (/srv/shop/app.js:3:1)',
   environment: 'staging',
   tags: { region: 'eu' },
+  user: { id: 'cus_5821', email: 'betty@example.test' },
 };
+
+const SDK_EVENTS = [
+  { logentry: { message: 'Cart of %s expired', params: ['ana'] }, release: 'web@2.4.0' },
+  {
+    transaction: 'POST /checkout',
+    release: 'web@2.4.0',
+    user: { id: '77', email: 'omar@example.test' },
+    exception: {
+      values: [
+        {
+          type: 'AxiosError',
+          value: 'Request failed with status code 401',
+          stacktrace: {
+            frames: [{ function: 'pay', filename: '/srv/shop/pay.js', lineno: 8, in_app: true }],
+          },
+        },
+      ],
+    },
+  },
+];
 
 function pathsToRead(routeTable, dump, workspacePath) {
   const idsIn = (table) => dump.find(({ name }) => name === table)?.rows.map(({ id }) => id) ?? [];
   const reads = routeTable
-    .filter(({ method, url }) => method.includes('GET') && !url.endsWith('/export'))
+    .filter(({ method, url }) => method.includes('GET'))
     .flatMap(({ url }) => {
       const [, kind] = url.split('/');
       if (kind === 'me') return url;
@@ -49,7 +70,10 @@ test(`record ${version}`, async (t) => {
   const alertId = await ingest(event);
   clock.advance(26 * HOUR);
   await ingest(SAMPLE_EVENT);
+  for (const sdkEvent of SDK_EVENTS)
+    await server.client().post(`/api/1/store/?sentry_key=${ingestKey}`, sdkEvent);
   await owner.post(`/alerts/${await ingest({ message: 'Mended' })}/resolve`);
+  await owner.post(`/alerts/${await ingest({ message: 'Noisy' })}/mute`, { hours: 8 });
   await useEverything(t, team, { user: owner, teammate: await team.addMember(), word: 'walnut' });
   await server.runJob('push-outcomes');
 
@@ -70,7 +94,8 @@ test(`record ${version}`, async (t) => {
   for (const read of pathsToRead(server.routeTable, dump, path))
     lines.push({ read, answer: await owner.get(read) });
   writeFileSync(
-    new URL(`releases/${version}.jsonl`, import.meta.url),
+    new URL(`releases/${version}-${server.ctx.engine.name}.jsonl`, import.meta.url),
     lines.map((line) => `${JSON.stringify(line)}\n`).join(''),
+    { flag: 'wx' },
   );
 });
