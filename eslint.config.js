@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
@@ -12,6 +13,29 @@ const SERVER_LAYERS = [
   ['services'],
   ['channels', 'sources', 'db'],
   ['core'],
+];
+// Each subject in server/services/ may import only from those before it.
+const SUBJECTS = [
+  'scope',
+  'search',
+  'delivery',
+  'paging',
+  'alerts',
+  'items',
+  'comments',
+  'releases',
+  'metrics',
+  'health',
+  'monitors',
+  'ingest',
+  'insights',
+  'ai',
+  'projects',
+  'workspaces',
+  'accounts',
+  'access',
+  'privacy',
+  'operations',
 ];
 const APP_LAYERS = [
   ['navigation'],
@@ -29,7 +53,17 @@ const oneWay = (root, layers) =>
     message: 'Imports run one way: see docs/architecture.md.',
   }));
 
+const inServices = readdirSync(new URL('server/services', import.meta.url));
+const isSharedFile = (name) => name.endsWith('.js');
+const unordered = inServices.filter((name) => !isSharedFile(name) && !SUBJECTS.includes(name));
+if (unordered.length > 0) throw new Error(`Give ${unordered} a place in SUBJECTS`);
+const subjectLayers = [
+  ...SUBJECTS.toReversed().map((name) => [name]),
+  inServices.filter(isSharedFile),
+];
+
 const zones = [
+  ...oneWay('./server/services', subjectLayers),
   ...oneWay('./server', SERVER_LAYERS),
   ...oneWay('./app/src', APP_LAYERS),
   { target: './rules', from: ['./server', './app'] },

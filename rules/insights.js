@@ -1,6 +1,7 @@
+import { sum } from 'es-toolkit/math';
 import * as z from 'zod';
 import { clearable, id } from './fields.js';
-import { mean, median, sum } from './numbers.js';
+import { mean, median } from './numbers.js';
 
 export const PERIODS = [7, 30, 90];
 export const MIN_CHART_DAYS = 3;

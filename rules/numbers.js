@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import * as z from 'zod';
 
 /** Spellings of a number, each with the marks to drop from it. A comma that is left is decimal. */
@@ -38,8 +39,6 @@ export const typedNumber = (label) =>
     },
     z.number(`${label} must be a number, such as 99.5`),
   );
-
-export const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /** Null when there are no values. */
 export const mean = (values) => (values.length > 0 ? sum(values) / values.length : null);

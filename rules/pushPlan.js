@@ -49,14 +49,14 @@ function obstacleTo(member, page, now, quietEnd) {
     const isOver = skip || !deservesReminder(member, page, page.remindersSent);
     return isOver ? { reason: null, dueAt: null } : null;
   }
-  // Whether the window has begun depends on how the send that is under way ends.
-  const awaitOutcome = { state: 'waiting', reason: 'in_flight', dueAt: now + SECOND };
-  if (skip) return page.isInFlight ? awaitOutcome : { state: 'skipped', reason: skip, dueAt: null };
+  // Whether the window has begun depends on how the attempt that is under way ends.
+  const awaitAttempt = { state: 'waiting', reason: 'in_flight', dueAt: now + SECOND };
+  if (skip) return page.isInFlight ? awaitAttempt : { state: 'skipped', reason: skip, dueAt: null };
   if (quietEnd && !isCritical(page)) return { state: 'held', reason: 'quiet', dueAt: quietEnd };
   if (page.sentAt !== null && now < page.sentAt + PUSH.window) {
     return { state: 'waiting', reason: 'window', dueAt: page.sentAt + PUSH.window };
   }
-  return page.isInFlight ? awaitOutcome : null;
+  return page.isInFlight ? awaitAttempt : null;
 }
 
 function byWorkspace(pages) {

@@ -55,8 +55,6 @@ export const runNodeTests = (files, { env, concurrency = availableParallelism() 
     [
       '--test',
       '--test-reporter=spec',
-      // A test that fails half way may leave a server open, and must not hang the run.
-      '--test-force-exit',
       '--test-timeout=900000',
       // Node's own default leaves a core idle, which is half of a small machine.
       `--test-concurrency=${concurrency}`,

@@ -1,9 +1,9 @@
 import { Server } from 'socket.io';
 import { Refusal } from '../core/errors.js';
 import { rooms } from '../core/rooms.js';
-import { findMembership } from '../services/access/membership.js';
-import { findLapsedAccess } from '../services/operations/lapsedAccess.js';
 import { authenticate } from '../services/accounts/sessions.js';
+import { findLapsedAccess } from '../services/operations/lapsedAccess.js';
+import { findMembership } from '../services/scope/membership.js';
 
 /** Events that also end access, so that no service can announce the one and forget the other. */
 const EVICTIONS = {

@@ -1,2 +1,2 @@
-/** A failed send whose message is fit to show. */
+/** A failed attempt whose message is fit to show. */
 export class ChannelFailure extends Error {}

@@ -1,4 +1,5 @@
 import { PUSH } from '../../rules/push.js';
+import { withDeadline } from '../core/deadline.js';
 import { BlockedAddress } from '../core/outbound.js';
 import { sendEmail } from './email.js';
 import { ChannelFailure } from './failure.js';
@@ -7,21 +8,15 @@ import { sendToWebhook } from './webhook.js';
 
 const SENDERS = { ntfy: sendToNtfy, webhook: sendToWebhook, email: sendEmail };
 
-/** Resolves once the channel has taken `send.message`, and rejects if it has not in time. */
-export async function sendToChannel(ctx, send, cutOff) {
-  const attempt = new AbortController();
-  const stop = () => attempt.abort();
-  const timer = setTimeout(stop, PUSH.sendTimeout);
-  cutOff.addEventListener('abort', stop);
-  try {
-    await SENDERS[send.destination.kind](ctx, send, attempt.signal);
-  } catch (error) {
-    throw attempt.signal.aborted ? new ChannelFailure('No answer in time') : error;
-  } finally {
-    clearTimeout(timer);
-    cutOff.removeEventListener('abort', stop);
-  }
-}
+/** Resolves once the channel has taken `attempt.message`, and rejects if it has not in time. */
+export const sendToChannel = (ctx, attempt, cutOff) =>
+  withDeadline(PUSH.sendTimeout, cutOff, async (signal) => {
+    try {
+      await SENDERS[attempt.destination.kind](ctx, attempt, signal);
+    } catch (error) {
+      throw signal.aborted ? new ChannelFailure('No answer in time') : error;
+    }
+  });
 
 const FAILURES = {
   ABORT_ERR: 'No answer in time',
@@ -35,7 +30,7 @@ const FAILURES = {
   ESOCKET: 'The mail server cannot be reached',
 };
 
-/** Why a send failed. Teammates read it, so libraries' messages, which quote addresses, stay out. */
+/** Why an attempt failed. Teammates read it, so libraries' messages, which quote addresses, stay out. */
 export function describeFailure(error) {
   if (error instanceof ChannelFailure || error instanceof BlockedAddress) return error.message;
   return FAILURES[error.code] ?? `The send failed (${error.code ?? error.name})`;

@@ -5,6 +5,7 @@ import https from 'node:https';
 import { isIP, isIPv6 } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import { SECOND } from '../../rules/time.js';
+import { withDeadline } from './deadline.js';
 import { invalid } from './errors.js';
 import { version } from './product.js';
 
@@ -94,21 +95,10 @@ export function createOutbound(allowedHosts) {
 
   return {
     /** Resolves to `{status, ok}`; the body is never read. Only a GET follows redirects. */
-    async request(address, { method = 'GET', timeout = 10 * SECOND, signal, ...options } = {}) {
-      const limit = new AbortController();
-      const timer = setTimeout(
-        () => limit.abort(new DOMException('Timed out', 'TimeoutError')),
-        timeout,
-      );
-      const stop = () => limit.abort();
-      signal?.addEventListener('abort', stop);
-      try {
-        return await follow(new URL(address), { ...options, method, signal: limit.signal });
-      } finally {
-        clearTimeout(timer);
-        signal?.removeEventListener('abort', stop);
-      }
-    },
+    request: (address, { method = 'GET', timeout = 10 * SECOND, signal, ...options } = {}) =>
+      withDeadline(timeout, signal, (limit) =>
+        follow(new URL(address), { ...options, method, signal: limit }),
+      ),
 
     /** Lets a form refuse a blocked address early. A name that does not resolve yet passes. */
     async assertCallable(address) {

@@ -1,19 +1,7 @@
+import { tableNamed } from './catalog.js';
 import { readPage } from './paging.js';
 
 const PAGE_ROWS = 200;
-
-/** Tables that are not read in the order of `id`. An index has each of these after `projectId`. */
-const KEYS = {
-  alerts: ['groupKey', 'id'],
-  alert_history: ['alertId', 'id'],
-  events: ['receivedAt', 'seq'],
-  alert_counts: ['hour', 'alertId'],
-  project_counts: ['quarter'],
-  project_uptime: ['quarter'],
-  health_days: ['day'],
-  item_labels: ['folded', 'itemId'],
-  push_preferences: ['userId'],
-};
 
 /** A table's rows that equal `match`, a page at a time. No read stays open in between. */
 export async function* eachPage({ db }, table, match) {
@@ -21,7 +9,7 @@ export async function* eachPage({ db }, table, match) {
     .selectFrom(table)
     .selectAll()
     .where((eb) => eb.and(match));
-  const order = (KEYS[table] ?? ['id']).map((column) => [column, 'asc']);
+  const order = tableNamed(table).order.map((column) => [column, 'asc']);
   let cursor;
   do {
     const page = await readPage(query, order, { limit: PAGE_ROWS, cursor });

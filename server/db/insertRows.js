@@ -1,4 +1,4 @@
-import { writeReusing } from './reuse.js';
+import { runReusing, sendWithoutWaiting } from './reuse.js';
 
 // Both engines take at most 32,766 parameters in a statement.
 const MAX_PARAMETERS = 30_000;
@@ -16,7 +16,7 @@ function parametersOf(rows, columns) {
   return parameters;
 }
 
-async function insertInParts(db, table, rows, { shape, finish = (insert) => insert }) {
+async function insertInParts(db, table, rows, { shape, finish = (insert) => insert, run }) {
   if (rows.length === 0) return;
   const columns = columnsOf(rows);
   const filled = (row) =>
@@ -25,31 +25,41 @@ async function insertInParts(db, table, rows, { shape, finish = (insert) => inse
   for (let start = 0; start < rows.length; start += perStatement) {
     const part = rows.slice(start, start + perStatement);
     const build = () => finish(db.insertInto(table).values(part.map(filled)));
-    if (shape)
-      await writeReusing(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), build);
+    if (shape) await run(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), build);
     else await build().execute();
   }
 }
 
 /** Inserts any number of rows, none included. What a row lacks is null. `finish` may add `onConflict`. */
 export const insertRows = (db, table, rows, finish) =>
-  insertInParts(db, table, rows, finish ? { finish } : { shape: 'insert' });
+  insertInParts(db, table, rows, finish ? { finish } : { shape: 'insert', run: runReusing });
+
+/** For ingest's batches, which cannot afford a round trip: see `sendWithoutWaiting`. */
+export const insertRowsWithoutWaiting = (db, table, rows) =>
+  insertInParts(db, table, rows, { shape: 'insert', run: sendWithoutWaiting });
+
+const totalsAdder =
+  (run) =>
+  (db, table, rows, { key, amounts }) =>
+    insertInParts(db, table, rows, {
+      run,
+      shape: `add ${amounts} by ${key}`,
+      finish: (insert) =>
+        insert.onConflict((clash) =>
+          clash
+            .columns(key)
+            .doUpdateSet((eb) =>
+              Object.fromEntries(
+                amounts.map((name) => [
+                  name,
+                  eb(`${table}.${name}`, '+', eb.ref(`excluded.${name}`)),
+                ]),
+              ),
+            ),
+        ),
+    });
 
 /** Inserts rows of totals, adding `amounts` to those of a row that has the same `key` already. */
-export const addToTotals = (db, table, rows, { key, amounts }) =>
-  insertInParts(db, table, rows, {
-    shape: `add ${amounts} by ${key}`,
-    finish: (insert) =>
-      insert.onConflict((clash) =>
-        clash
-          .columns(key)
-          .doUpdateSet((eb) =>
-            Object.fromEntries(
-              amounts.map((name) => [
-                name,
-                eb(`${table}.${name}`, '+', eb.ref(`excluded.${name}`)),
-              ]),
-            ),
-          ),
-      ),
-  });
+export const addToTotals = totalsAdder(runReusing);
+
+export const addToTotalsWithoutWaiting = totalsAdder(sendWithoutWaiting);

@@ -25,9 +25,9 @@ export const runReusing = async (db, shape, parameters, build) =>
   (await run(db, shape, parameters, build, false)).rows;
 
 /**
- * The same for a write. Inside `transact` it resolves once it is sent, and a failure comes from the
- * next statement or from the commit.
+ * The same for a write, which inside `transact` resolves once it is sent and before it has run. Its
+ * failure comes from the next statement or from the commit.
  */
-export async function writeReusing(db, shape, parameters, build) {
+export async function sendWithoutWaiting(db, shape, parameters, build) {
   await run(db, shape, parameters, build, true);
 }

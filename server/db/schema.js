@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
-
-// Search indexes and tallies follow their tables by themselves. Attachments are messages in transit.
-const DERIVED = /^(search_index|socket_io_attachments)|_tallies$/;
+import { isDerived } from './catalog.js';
 
 /** The tables that hold data, as `{name, columns}`, read from the live database. */
 export async function listTables({ name: engineName, db }) {
@@ -10,7 +8,7 @@ export async function listTables({ name: engineName, db }) {
       ? (await sql`select current_schema() as name`.execute(db)).rows[0].name
       : undefined;
   return (await db.introspection.getTables())
-    .filter((table) => table.schema === schema && !DERIVED.test(table.name))
+    .filter((table) => table.schema === schema && !isDerived(table.name))
     .map(({ name, columns }) => ({
       name,
       columns: columns.map((column) => column.name),

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { onChangeOf, quoted, runAll, trigger } from './triggers.js';
 
 // A tally is a small table that sums up a large one. Triggers keep it right whoever writes, and
@@ -60,9 +61,6 @@ async function defineTally(db, engine, { name, of: table, keys, amounts, watched
     ...trigger(engine, `${name}_changed`, ...changed),
   ]);
 }
-
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
 
 const columnOf = (column) => (row) => `${row}."${column}"`;
 

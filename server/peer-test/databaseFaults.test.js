@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { describe, test } from 'node:test';
 import { startPostgres } from '../../scripts/postgres.js';
 import { isOutage } from '../db/failures.js';
-import { lockProject } from '../services/projects/projects.js';
+import { lockProject } from '../services/scope/locks.js';
 import { transact } from '../services/transact.js';
 import { asAdmin } from '../test/support/database.js';
 import { createFirstTeam, scratchSettings, serveProcess } from '../test/support/process.js';

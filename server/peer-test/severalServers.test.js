@@ -80,7 +80,7 @@ test('a retry that both servers find due at once is made by one', async (t) => {
   for (let calls = 2; calls <= 5; calls += 1) {
     await onBoth(({ clock }) => clock.advance(10 * MINUTE));
     await onBoth((one) => one.runJob('push'));
-    await onBoth((one) => one.runJob('push-outcomes'));
+    await onBoth((one) => one.runJob('push-attempts'));
     assert.equal(hook.calls.length, calls);
   }
   await other.stop();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sum } from 'es-toolkit/math';
 import { recentDays } from '../../rules/days.js';
-import { sum } from '../../rules/numbers.js';
 import { DAY, QUARTER_HOUR } from '../../rules/time.js';
 import { copyDatabase } from '../db/copy.js';
 import { insertRows } from '../db/insertRows.js';

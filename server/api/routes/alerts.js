@@ -14,9 +14,9 @@ import { editAlert } from '../../services/alerts/edit.js';
 import { listAlerts, listEnvironments } from '../../services/alerts/list.js';
 import { raiseAlert } from '../../services/alerts/raise.js';
 import { readAlert } from '../../services/alerts/records.js';
-import { deleteAlert } from '../../services/alerts/removal.js';
 import { triageAlert } from '../../services/alerts/triage.js';
 import { alertView, listedAlertView } from '../../services/alerts/views.js';
+import { deleteAlert } from '../../services/privacy/deleteAlert.js';
 import { pageOf, time, wholeList } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
 

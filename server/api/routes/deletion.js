@@ -11,8 +11,8 @@ import {
   erasureView,
   readErasure,
   startErasure,
-} from '../../services/deletion/erasures.js';
-import { deleteAccount, deleteProject, deleteWorkspace } from '../../services/deletion/requests.js';
+} from '../../services/privacy/erasures.js';
+import { deleteAccount, deleteProject, deleteWorkspace } from '../../services/privacy/requests.js';
 import { transact } from '../../services/transact.js';
 import { time } from '../../services/views.js';
 

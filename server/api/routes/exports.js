@@ -1,5 +1,5 @@
 import { inWorkspace, signedIn } from '../../services/access/rules.js';
-import { exportAccount, exportWorkspace } from '../../services/exports/exports.js';
+import { exportAccount, exportWorkspace } from '../../services/privacy/exports.js';
 
 const download = (reply, name, stream) =>
   reply

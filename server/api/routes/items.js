@@ -16,7 +16,7 @@ import { listLabels } from '../../services/items/labels.js';
 import { listItems } from '../../services/items/list.js';
 import { readItem } from '../../services/items/records.js';
 import { itemEventView, itemView } from '../../services/items/views.js';
-import { projectIdsInScope } from '../../services/projects/projects.js';
+import { projectIdsInScope } from '../../services/scope/projects.js';
 import { pageOf, wholeList } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
 

@@ -1,12 +1,11 @@
 import { grantedRole, newOwner } from '../../../rules/workspaces.js';
 import { inWorkspace } from '../../services/access/rules.js';
+import { lockAsOwner } from '../../services/scope/locks.js';
+import { listMembers, readMember } from '../../services/scope/members.js';
 import { pageOf, wholeList } from '../../services/views.js';
-import { lockAsOwner } from '../../services/workspaces/locks.js';
 import {
   changeRole,
-  listMembers,
   memberView,
-  readMember,
   removeMember,
   transferOwnership,
 } from '../../services/workspaces/members.js';

@@ -1,12 +1,8 @@
 import { newProject, projectEdit } from '../../../rules/workspaces.js';
 import { inProject, inWorkspace } from '../../services/access/rules.js';
 import { addProject, editProject, rotateKey, setArchived } from '../../services/projects/manage.js';
-import {
-  listProjects,
-  projectView,
-  readProject,
-  shownOnceKey,
-} from '../../services/projects/projects.js';
+import { projectView, shownOnceKey } from '../../services/projects/projects.js';
+import { listProjects, readProject } from '../../services/scope/projects.js';
 import { pageOf, wholeList } from '../../services/views.js';
 
 const theProject = { reply: projectView, read: (ctx, { id }) => readProject(ctx, id) };

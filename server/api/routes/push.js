@@ -7,14 +7,14 @@ import {
   preferenceChanges,
 } from '../../../rules/push.js';
 import { anyone, inWorkspace, onProjectRecord, signedIn } from '../../services/access/rules.js';
-import { acknowledgeByButton } from '../../services/push/buttons.js';
-import * as channels from '../../services/push/channels.js';
-import { readCoverage } from '../../services/push/coverage.js';
-import { readDeliveryLog } from '../../services/push/deliveryLog.js';
-import * as devices from '../../services/push/devices.js';
-import { sendTestPush } from '../../services/push/notices.js';
-import * as preferences from '../../services/push/preferences.js';
-import * as views from '../../services/push/views.js';
+import { acknowledgeByButton } from '../../services/alerts/triage.js';
+import * as channels from '../../services/delivery/channels.js';
+import * as devices from '../../services/delivery/devices.js';
+import { sendTestPush } from '../../services/delivery/requestedPushes.js';
+import * as views from '../../services/delivery/views.js';
+import { readCoverage } from '../../services/paging/coverage.js';
+import { readDeliveryLog } from '../../services/paging/deliveryLog.js';
+import * as preferences from '../../services/paging/preferences.js';
 import { transact } from '../../services/transact.js';
 import { pageOf, wholeList } from '../../services/views.js';
 

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { newWorkspace, workspaceEdit } from '../../../rules/workspaces.js';
 import { inWorkspace, signedIn } from '../../services/access/rules.js';
-import { listProjects, projectView, shownOnceKey } from '../../services/projects/projects.js';
+import { projectView, shownOnceKey } from '../../services/projects/projects.js';
+import { listProjects } from '../../services/scope/projects.js';
 import { pageOf, wholeList } from '../../services/views.js';
 import {
   createWorkspace,

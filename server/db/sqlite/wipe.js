@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { TABLES } from '../catalog.js';
 import { insertRows } from '../insertRows.js';
-import { listTables } from '../schema.js';
 import { rebuildSearchIndexes } from './wordStarts.js';
 
 // Rewriting this much keeps writers waiting for about a second.
@@ -17,9 +17,8 @@ async function bytesInUse(db) {
 
 /** Emptying a table zeroes all its pages. These are small, and hold every name and address. */
 async function rewritePersonalTables(engine) {
-  const isPersonal = ({ name, columns }) =>
-    name === 'users' || (columns.includes('userId') && !columns.includes('workspaceId'));
-  for (const { name } of (await listTables(engine)).filter(isPersonal)) {
+  const isPersonal = ({ name, ownedBy }) => name === 'users' || ownedBy[0] === 'userId';
+  for (const { name } of TABLES.filter(isPersonal)) {
     await engine.db.transaction().execute(async (db) => {
       const rows = await db.selectFrom(name).selectAll().execute();
       await db.deleteFrom(name).execute();

@@ -2,7 +2,11 @@ import { can } from '../../../rules/permissions.js';
 import { archived, forbidden, notFound } from '../../core/errors.js';
 import { bearerToken } from '../../core/tokens.js';
 import { authenticate } from '../accounts/sessions.js';
-import { findMembership, findMembershipByProject, findMembershipByRecord } from './membership.js';
+import {
+  findMembership,
+  findMembershipByProject,
+  findMembershipByRecord,
+} from '../scope/membership.js';
 
 // Every route declares one of these rules. Its `check(ctx, request)` refuses the call, or
 // resolves to the caller: `{userId, sessionId}` and, for members, `{workspaceId, role}` and

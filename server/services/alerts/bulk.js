@@ -1,10 +1,10 @@
 import { isOffered } from '../../../rules/alerts.js';
 import { archived } from '../../core/errors.js';
-import { lockProject, projectIdsInScope } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
+import { projectIdsInScope } from '../scope/projects.js';
 import { transact } from '../transact.js';
 import { alertsPassing, entriesPassing } from './filters.js';
-import { addHistory } from './records.js';
-import { effectOf } from './triage.js';
+import { stepAlerts } from './steps.js';
 
 // Incoming events wait for each transaction.
 export const ALERTS_PER_TRANSACTION = 500;
@@ -25,7 +25,7 @@ async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, e
 }
 
 /** Skips those that the action does not apply to, and those that opened or got worse after `asOf`. */
-async function triageBatch(tx, { workspaceId, userId, body }, projectIds, ids) {
+async function triageBatch(tx, { userId, body }, projectIds, ids) {
   if (ids.length === 0) return 0;
   const { action, hours, asOf } = body;
   for (const projectId of projectIds.toSorted()) {
@@ -33,35 +33,14 @@ async function triageBatch(tx, { workspaceId, userId, body }, projectIds, ids) {
   }
   const chosen = await tx.db
     .selectFrom('alerts')
-    .select(['id', 'projectId', 'status', 'escalatedAt', 'actedAt', 'version'])
+    .select(['id', 'workspaceId', 'projectId', 'status', 'escalatedAt', 'actedAt', 'version'])
     .where('id', 'in', ids)
     .execute();
   const seenUntil = asOf ? Date.parse(asOf) : Infinity;
   const alerts = chosen.filter(
     (alert) => isOffered(action, alert) && alert.escalatedAt <= seenUntil,
   );
-  if (alerts.length === 0) return 0;
-
-  const { changes, entry } = effectOf(tx, action, { userId, hours });
-  await tx.db
-    .updateTable('alerts')
-    .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
-    .where(
-      'id',
-      'in',
-      alerts.map(({ id }) => id),
-    )
-    .execute();
-  const at = tx.clock.now();
-  await addHistory(
-    tx,
-    alerts.map((alert) => ({ ...entry, at, alert: { ...alert, version: alert.version + 1 } })),
-  );
-  tx.announceAlerts(
-    workspaceId,
-    alerts.map(({ id }) => ({ id, urgent: true })),
-  );
-  if (action === 'unmute') tx.wake('mute-expiry');
+  await stepAlerts(tx, alerts, { type: action, actorId: userId, hours });
   return alerts.length;
 }
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { TREND_HOURS } from '../../../rules/alerts.js';
 import { floorTo, HOUR } from '../../../rules/time.js';
-import { totalsByDay } from '../insights/daily.js';
-import { workspaceDays } from '../metrics/calendar.js';
+import { totalsByDay } from '../../db/totalsByDay.js';
+import { workspaceDays } from '../scope/calendar.js';
 
 const DAYS_OF_PERIOD = { '7d': 7, '30d': 30 };
 

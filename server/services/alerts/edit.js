@@ -1,12 +1,10 @@
-import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
-import { isWorse } from '../../../rules/severity.js';
 import { invalid } from '../../core/errors.js';
-import { findMembership } from '../access/membership.js';
 import { acceptedChanges } from '../edits.js';
-import { queuePushes } from '../push/causes.js';
-import { notifyMembers } from '../push/notices.js';
+import { notifyMembers } from '../paging/notices.js';
+import { findMembership } from '../scope/membership.js';
 import { replaceInSearch } from '../search/entries.js';
-import { changeAlert, lockAlert, searchEntryOf, severityColumns } from './records.js';
+import { changeAlert, lockAlert, searchEntryOf } from './records.js';
+import { stepAlerts } from './steps.js';
 import { alertView } from './views.js';
 
 // History names no title: text from events stays where erasing a customer's data can find it.
@@ -17,17 +15,7 @@ async function retitle(tx, alert, title, actorId) {
 }
 
 async function setSeverity(tx, alert, severity, actorId) {
-  const at = tx.clock.now();
-  const isRise = isWorse(severity, alert.severity);
-  const changed = await changeAlert(
-    tx,
-    alert,
-    { ...severityColumns(severity), ...(isRise && { escalatedAt: at }) },
-    { kind: isRise ? 'rise' : 'lowered', actorId, details: { from: alert.severity, severity } },
-  );
-  if (isRise && ACTIVE_STATUSES.includes(alert.status)) {
-    await queuePushes(tx, [{ alert: changed, cause: 'rise' }]);
-  }
+  const [changed] = await stepAlerts(tx, [alert], { type: 'setSeverity', actorId, severity });
   return changed;
 }
 

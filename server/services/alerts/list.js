@@ -1,9 +1,10 @@
+import { sum } from 'es-toolkit/math';
 import { ALERT_ORDERS } from '../../../rules/alerts.js';
-import { sum } from '../../../rules/numbers.js';
 import { SEVERITIES } from '../../../rules/severity.js';
+import { countOfGroups } from '../../db/counting.js';
 import { inOrderOf, keysOf, nextInOrder, readPage } from '../../db/paging.js';
 import { unindexed } from '../../db/unindexed.js';
-import { projectIdsInScope } from '../projects/projects.js';
+import { projectIdsInScope } from '../scope/projects.js';
 import { PAGES_SAMPLED, searchFor, searchNextRecords } from '../search/matching.js';
 import { readTrends } from './counts.js';
 import { alertsPassing, entriesPassing, talliesPassing } from './filters.js';
@@ -16,8 +17,6 @@ const RUNS = { severity: ['status'], lastSeen: ['status', 'severityRank'], event
 
 // Looking up this many matches is as quick as picking them out of the index.
 const FEW = 300;
-
-const totalOf = (runs) => sum(runs.map(({ count }) => count));
 
 /** The runs that have alerts which pass all but the search, each with their `count`. */
 async function findRuns(ctx, query) {
@@ -61,7 +60,7 @@ async function findMatches(ctx, runs, query, total) {
   const ids = entriesPassing(ctx, query).select('id');
   const readKeys = (alerts) => readPage(alerts.select(keysOf(order)), order, query);
   if (total <= FEW) return readKeys(ctx.db.selectFrom('alerts').where('id', 'in', ids));
-  if (total === undefined || total * PAGES_SAMPLED >= totalOf(runs)) {
+  if (total === undefined || total * PAGES_SAMPLED >= countOfGroups(runs)) {
     const nextKeys = (limit) => nextInOrder(headsOf(ctx, runs, query, limit), order, { limit });
     const search = searchFor(ctx, 'alert', query.q);
     const near = await searchNextRecords(ctx, search, nextKeys, order, query);
@@ -86,7 +85,7 @@ async function findPage(ctx, query) {
   if (query.q) return searchPage(ctx, runs, query);
   const { limit, sort } = query;
   const page = await readPage(headsOf(ctx, runs, query, limit + 1), ALERT_ORDERS[sort], { limit });
-  return { ...page, total: totalOf(runs) };
+  return { ...page, total: countOfGroups(runs) };
 }
 
 async function withTrends(ctx, ids) {

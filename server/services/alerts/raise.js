@@ -2,8 +2,8 @@ import { foldCase } from '../../../rules/text.js';
 import { archived } from '../../core/errors.js';
 import { sha256 } from '../../core/tokens.js';
 import { prepareEvent } from '../../sources/event.js';
-import { storeEvents } from '../ingest/storeEvents.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
+import { storeEvents } from './storeEvents.js';
 
 /**
  * Raises an alert by hand, as an event whose fingerprint is its title. It may join or reopen an

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { severityRank } from '../../../rules/severity.js';
 import { notFound } from '../../core/errors.js';
 import { insertRows } from '../../db/insertRows.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 
 /** Alerts as `alertView` needs them. */
 export const readAlerts = ({ db }, ids) =>
@@ -20,7 +20,9 @@ export async function lockAlert(tx, { projectId, id }) {
   return alert;
 }
 
-export const severityColumns = (severity) => ({ severity, severityRank: severityRank(severity) });
+/** A step's changes as columns: lists sort and filter by the severity's rank. */
+export const withRank = (changes) =>
+  changes.severity ? { ...changes, severityRank: severityRank(changes.severity) } : changes;
 
 export const searchEntryOf = (alert) => ({
   id: alert.id,

@@ -1,31 +1,12 @@
 import * as z from 'zod';
+import { ESCALATIONS } from '../../../rules/alertLifecycle.js';
 import { ALERT_ACTIONS, isOffered } from '../../../rules/alerts.js';
-import { HOUR } from '../../../rules/time.js';
-import { conflict } from '../../core/errors.js';
-import { changeAlert, lockAlert } from './records.js';
+import { archived, conflict, notFound } from '../../core/errors.js';
+import { readButtonToken } from '../delivery/buttons.js';
+import { findMembershipByProject } from '../scope/membership.js';
+import { lockAlert } from './records.js';
+import { stepAlerts } from './steps.js';
 import { alertView } from './views.js';
-
-const EFFECTS = {
-  acknowledge: ({ now, userId }) => ({ actedAt: now, acknowledgedBy: userId }),
-  mute: ({ now, hours }) => ({ actedAt: now, mutedUntil: now + hours * HOUR }),
-  unmute: () => ({ mutedUntil: null }),
-  resolve: ({ now }) => ({ actedAt: now, resolvedAt: now, mutedUntil: null }),
-};
-
-const ESCALATIONS = ['regression', 'rise', 'still_failing'];
-
-/** What an action writes to an alert, and the entry for its history. */
-export function effectOf({ clock }, action, { userId, hours }) {
-  const status = ALERT_ACTIONS[action].to;
-  return {
-    changes: { status, ...EFFECTS[action]({ now: clock.now(), userId, hours }) },
-    entry: {
-      kind: action === 'unmute' ? 'unmuted' : status,
-      actorId: userId,
-      details: action === 'mute' ? { hours } : {},
-    },
-  };
-}
 
 /** A member's own rise does not count, as their queue may hold it just before their resolve. */
 const findUnseenEscalation = ({ db }, alert, userId, seenAt) =>
@@ -56,8 +37,17 @@ export async function triageAlert(tx, call, action, { hours, seenEscalatedAt } =
     const what = unseen.kind === 'rise' ? `risen to ${alert.severity}` : 'come back';
     throw refusal(alert, `This alert has ${what} since you saw it`, { conflicts: ['status'] });
   }
-  const { changes, entry } = effectOf(tx, action, { userId: call.userId, hours });
-  await changeAlert(tx, alert, changes, entry);
-  // That job also resolves an alert whose source recovered while it was muted.
-  if (action === 'unmute') tx.wake('mute-expiry');
+  await stepAlerts(tx, [alert], { type: action, actorId: call.userId, hours });
+}
+
+export async function acknowledgeByButton(tx, token) {
+  const { id, userId } = await readButtonToken(tx, token);
+  const membership = await findMembershipByProject(tx, userId, 'alerts', id);
+  if (!membership) throw notFound('That alert');
+  if (membership.archived) throw archived();
+  const target = { id, userId, projectId: membership.projectId };
+  const { status } = await lockAlert(tx, target);
+  // Someone got there first, which is no error to show on a lock screen.
+  if (['muted', 'resolved'].includes(status)) return;
+  await triageAlert(tx, target, 'acknowledge');
 }

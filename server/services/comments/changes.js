@@ -3,10 +3,10 @@ import { forbidden, invalid } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
 import { lockItem, nextPosition } from '../items/records.js';
-import { lockProject } from '../projects/projects.js';
-import { notifyMembers } from '../push/notices.js';
+import { notifyMembers } from '../paging/notices.js';
+import { lockProject } from '../scope/locks.js';
+import { listMembers } from '../scope/members.js';
 import { publishRecord } from '../views.js';
-import { listMembers } from '../workspaces/members.js';
 import { commentView, readComment } from './reads.js';
 import { toStoredBody } from './storedBody.js';
 

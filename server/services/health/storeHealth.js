@@ -1,7 +1,7 @@
 import { dayOf } from '../../../rules/days.js';
 import { floorTo, QUARTER_HOUR } from '../../../rules/time.js';
 import { insertRows } from '../../db/insertRows.js';
-import { timeZoneOf } from '../workspaces/workspaces.js';
+import { timeZoneOf } from '../scope/calendar.js';
 import { addDuration, mergeHistograms } from './histogram.js';
 
 async function isFirstReportOfCrash({ db, clock }, projectId, sessionHash) {

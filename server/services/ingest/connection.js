@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { prepareEvent } from '../../sources/event.js';
-import { readProject } from '../projects/projects.js';
+import { readProject } from '../scope/projects.js';
 import { time } from '../views.js';
 import { senderOf } from './keys.js';
 import { listRefusals } from './refusals.js';

@@ -1,8 +1,10 @@
 import { Refusal } from '../../core/errors.js';
+import { readCheckIn } from '../../sources/checkIn.js';
 import { readItem } from '../../sources/sentry/envelope.js';
 import { HEALTH_READERS } from '../../sources/sentry/health.js';
 import { firstText } from '../../sources/values.js';
-import { acceptCheckIn } from '../monitors/checkIns.js';
+import { applyCheckIn } from '../monitors/checkIns.js';
+import { transactAsSender } from './keys.js';
 
 async function acceptEvent(ctx, sender, item, header) {
   ctx.ingest.admit(sender);
@@ -23,6 +25,14 @@ async function acceptHealth(ctx, sender, item) {
   await ctx.ingest.submitHealth(sender, samples);
 }
 
+/** One that cannot be used is skipped. */
+async function acceptCheckIn(ctx, sender, item) {
+  ctx.ingest.admit(sender, 1, 'check-in');
+  const checkIn = readCheckIn(readItem(item));
+  if (!checkIn) return;
+  await transactAsSender(ctx, sender, (tx, project) => applyCheckIn(tx, project, checkIn));
+}
+
 /** Starts on every item that Watchpost has a use for. Check-ins take turns, as their order matters. */
 function startItems(ctx, sender, { header, items }) {
   const started = [];
@@ -32,10 +42,7 @@ function startItems(ctx, sender, { header, items }) {
     if (item.type === 'event') start(acceptEvent(ctx, sender, item, header));
     else if (HEALTH_READERS.has(item.type)) start(acceptHealth(ctx, sender, item));
     else if (item.type === 'check_in') {
-      lastCheckIn = Promise.allSettled([lastCheckIn]).then(() => {
-        ctx.ingest.admit(sender, 1, 'check-in');
-        return acceptCheckIn(ctx, sender, readItem(item));
-      });
+      lastCheckIn = Promise.allSettled([lastCheckIn]).then(() => acceptCheckIn(ctx, sender, item));
       start(lastCheckIn);
     }
   }

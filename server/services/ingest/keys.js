@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { SECOND } from '../../../rules/time.js';
 import { archived, unauthorized } from '../../core/errors.js';
 import { sha256 } from '../../core/tokens.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 
 const badKey = () => unauthorized('That ingest key is wrong, or has been rotated');

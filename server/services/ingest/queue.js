@@ -2,20 +2,20 @@ import { INGEST } from '../../../rules/limits.js';
 import { unavailable } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { isOutage } from '../../db/failures.js';
-import { writeReusing } from '../../db/reuse.js';
+import { sendWithoutWaiting } from '../../db/reuse.js';
+import { readStored, storeEvents } from '../alerts/storeEvents.js';
 import { storeHealth } from '../health/storeHealth.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 import { refusalOf } from './keys.js';
 import { createPreparer } from './preparer.js';
 import { createRateLimit } from './rateLimit.js';
 import { createRefusalCounter } from './refusals.js';
-import { readStored, storeEvents } from './storeEvents.js';
 
 const eventsOf = (entries) => entries.map(({ event }) => event).filter(Boolean);
 
 async function noteLastEvent(tx, project, lastEventAt) {
-  await writeReusing(tx.db, 'last event', [lastEventAt, project.id], () =>
+  await sendWithoutWaiting(tx.db, 'last event', [lastEventAt, project.id], () =>
     tx.db.updateTable('projects').set({ lastEventAt }).where('id', '=', project.id),
   );
   if (project.lastEventAt === null) {

@@ -2,7 +2,7 @@ import { REFUSAL_RETENTION } from '../../../rules/limits.js';
 import { floorTo, HOUR, SECOND } from '../../../rules/time.js';
 import { rooms } from '../../core/rooms.js';
 import { addToTotals } from '../../db/insertRows.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 
 // A wrong key is left out: it belongs to no project.

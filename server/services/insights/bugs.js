@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { earliest, totalsByDay, withGapsBefore } from './daily.js';
+import { totalsByDay } from '../../db/totalsByDay.js';
+import { earliest, withGapsBefore } from './daily.js';
 
 /** Bugs that are not cancelled, spelt as their partial indexes spell it. */
 const keptBugs = (db) => db.selectFrom('items').where(sql`cancelled = 0 and type = 'bug'`);

@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
 import { addSeries } from '../../../rules/insights.js';
 import { OPEN_ITEM_STATUSES, PRIORITIES } from '../../../rules/items.js';
-import { sum } from '../../../rules/numbers.js';
 import {
   SPARKLINE_DAYS,
   USUAL_DAYS,
@@ -10,10 +9,11 @@ import {
   worstProjectFirst,
 } from '../../../rules/projectHealth.js';
 import { SEVERITIES } from '../../../rules/severity.js';
+import { countOfGroups, countsBy } from '../../db/counting.js';
 import { talliesPassing } from '../alerts/filters.js';
-import { workspaceDays } from '../metrics/calendar.js';
 import { monitorHealth } from '../monitors/series.js';
 import { nextRelease, releaseView } from '../releases/reads.js';
+import { workspaceDays } from '../scope/calendar.js';
 import { time } from '../views.js';
 import { eventsByDay } from './daily.js';
 import { countedProjectIds } from './scope.js';
@@ -45,13 +45,6 @@ const countGroups = (tallies, columns) =>
     .select(({ fn }) => [...columns, fn.sum('count').as('count')])
     .groupBy(columns)
     .execute();
-
-const total = (groups) => sum(groups.map(({ count }) => count));
-
-const totalsBy = (groups, column, values) =>
-  Object.fromEntries(
-    values.map((value) => [value, total(groups.filter((group) => group[column] === value))]),
-  );
 
 async function countOpenAlerts(ctx, projectIds) {
   const alerts = talliesPassing(ctx, { projectIds, status: ACTIVE_STATUSES });
@@ -91,7 +84,7 @@ function healthOf({ events, ...project }, alertGroups, monitors) {
   const alerts = alertGroups.filter(isOwn);
   return {
     ...project,
-    openAlerts: total(alerts),
+    openAlerts: countOfGroups(alerts),
     worstSeverity: SEVERITIES.findLast((worst) => alerts.some((a) => a.severity === worst)) ?? null,
     monitorsDown: monitors.find(isOwn).down,
     errorsToday: events.at(-1) ?? 0,
@@ -115,9 +108,12 @@ export async function readDashboard(ctx, workspaceId, { projectId }) {
     days.length,
   );
   return {
-    openAlerts: { total: total(alerts), bySeverity: totalsBy(alerts, 'severity', SEVERITIES) },
-    openBugs: { total: total(bugs), byPriority: totalsBy(bugs, 'priority', PRIORITIES) },
-    tasksInProgress: total(tasks),
+    openAlerts: {
+      total: countOfGroups(alerts),
+      bySeverity: countsBy(alerts, 'severity', SEVERITIES),
+    },
+    openBugs: { total: countOfGroups(bugs), byPriority: countsBy(bugs, 'priority', PRIORITIES) },
+    tasksInProgress: countOfGroups(tasks),
     nextRelease: release,
     errorsByDay: days
       .map(({ day }, position) => ({ day, count: errors[position] ?? 0 }))

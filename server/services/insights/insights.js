@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { meanTimeToResolve, totalOf, trendOf } from '../../../rules/insights.js';
-import { workspaceDays } from '../metrics/calendar.js';
+import { workspaceDays } from '../scope/calendar.js';
 import { bugsByDay } from './bugs.js';
 import { eventsByDay } from './daily.js';
 import { metricByDay } from './measures.js';

@@ -1,5 +1,5 @@
 import { notFound } from '../../core/errors.js';
-import { projectIdsInScope } from '../projects/projects.js';
+import { projectIdsInScope } from '../scope/projects.js';
 
 // No project has this id. It stands for an empty scope, since PostgreSQL refuses `in ()`.
 const NO_PROJECT = '';

@@ -12,11 +12,12 @@ import {
 } from '../../../rules/items.js';
 import { forbidden, invalid } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
+import { deleteRecord } from '../../db/deleteRecord.js';
 import { acceptedChanges } from '../edits.js';
-import { lockProject } from '../projects/projects.js';
-import { notifyMembers } from '../push/notices.js';
-import { addToSearch, removeFromSearch, replaceInSearch } from '../search/entries.js';
-import { timeZoneOf } from '../workspaces/workspaces.js';
+import { notifyMembers } from '../paging/notices.js';
+import { timeZoneOf } from '../scope/calendar.js';
+import { lockProject } from '../scope/locks.js';
+import { addToSearch, replaceInSearch } from '../search/entries.js';
 import { linkAlert, unlinkAlert } from './alertLink.js';
 import { addItemHistory, entriesFor } from './history.js';
 import { addLabels, labelRowsOf, replaceLabels } from './labels.js';
@@ -125,10 +126,6 @@ export async function deleteItem(tx, call) {
     throw forbidden('Only its creator or the workspace’s owner can delete an item');
   }
   await unlinkAlert(tx, item, call.userId);
-  for (const table of ['comments', 'item_history', 'item_labels']) {
-    await tx.db.deleteFrom(table).where('itemId', '=', item.id).execute();
-  }
-  await removeFromSearch(tx, 'item', item.id);
-  await tx.db.deleteFrom('items').where('id', '=', item.id).execute();
+  await deleteRecord(tx, 'items', item);
   tx.publish(rooms.workspace(item.workspaceId), 'item:delete', { id: item.id });
 }

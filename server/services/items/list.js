@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { inOrderOf, keysOf, nextInOrder, readPage } from '../../db/paging.js';
 import { unindexed } from '../../db/unindexed.js';
-import { projectIdsInScope } from '../projects/projects.js';
+import { projectIdsInScope } from '../scope/projects.js';
 import { searchNextRecords } from '../search/matching.js';
 import { filtersOf } from './filters.js';
 import { readItems } from './records.js';

@@ -1,5 +1,5 @@
 import { notFound } from '../../core/errors.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { publishRecord } from '../views.js';
 import { readLabels } from './labels.js';
 import { itemView } from './views.js';

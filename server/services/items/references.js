@@ -1,5 +1,5 @@
 import { invalid } from '../../core/errors.js';
-import { findMembership } from '../access/membership.js';
+import { findMembership } from '../scope/membership.js';
 
 const findRelease = ({ db }, projectId, id) =>
   db

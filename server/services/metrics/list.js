@@ -1,6 +1,6 @@
 import { metricLabel } from '../../../rules/metrics.js';
 import { readPage } from '../../db/paging.js';
-import { projectIdsInScope } from '../projects/projects.js';
+import { projectIdsInScope } from '../scope/projects.js';
 import { wordsOf } from '../search/words.js';
 import { wholeList } from '../views.js';
 

@@ -5,9 +5,9 @@ import { manualPoint, seriesOf, settledPoint } from '../../../rules/metrics.js';
 import { invalid, notFound } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
-import { lockProject } from '../projects/projects.js';
+import { timeZoneOf } from '../scope/calendar.js';
+import { lockProject } from '../scope/locks.js';
 import { publishRecord } from '../views.js';
-import { timeZoneOf } from '../workspaces/workspaces.js';
 
 // The zone in which a new day begins first, so that a member's own today is always accepted.
 const EARLIEST_ZONE = 'Pacific/Kiritimati';

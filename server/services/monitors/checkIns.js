@@ -1,7 +1,6 @@
 import { differences } from '../../../rules/edits.js';
 import { MONITOR_DEFAULTS, slugOf } from '../../../rules/monitors.js';
-import { CHECK_IN_DEFAULTS, readCheckIn } from '../../sources/checkIn.js';
-import { transactAsSender } from '../ingest/keys.js';
+import { CHECK_IN_DEFAULTS } from '../../sources/checkIn.js';
 import { applyPing } from './heartbeats.js';
 import { changeMonitor, findMonitor, insertMonitor } from './records.js';
 import { freshStart, hasSchedule } from './schedule.js';
@@ -23,11 +22,7 @@ async function heartbeatFor(tx, project, { name, environment, config }) {
   return changeMonitor(tx, known, { ...changes, ...freshStart({ ...known, ...changes }, now) });
 }
 
-/** Takes the parsed payload of a Sentry `check_in` item. One that cannot be used is skipped. */
-export async function acceptCheckIn(ctx, sender, payload) {
-  const checkIn = readCheckIn(payload);
-  if (!checkIn) return;
-  await transactAsSender(ctx, sender, async (tx, project) => {
-    await applyPing(tx, await heartbeatFor(tx, project, checkIn), checkIn.ping);
-  });
+/** Takes what `readCheckIn` made of a Sentry `check_in` item. The project must be locked. */
+export async function applyCheckIn(tx, project, checkIn) {
+  await applyPing(tx, await heartbeatFor(tx, project, checkIn), checkIn.ping);
 }

@@ -1,6 +1,6 @@
 import { archived, unauthorized } from '../../core/errors.js';
 import { sha256 } from '../../core/tokens.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 import { changeMonitor, findMonitor, lockIfWatched, watchedMonitors } from './records.js';
 import { recordResult } from './results.js';

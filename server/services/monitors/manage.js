@@ -2,8 +2,9 @@ import { CRON_HELP, MONITOR_FIELDS, slugOf } from '../../../rules/monitors.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { newToken, sha256 } from '../../core/tokens.js';
+import { deleteRecord } from '../../db/deleteRecord.js';
 import { acceptedChanges } from '../edits.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { changeMonitor, findMonitor, insertMonitor, monitorView, readMonitor } from './records.js';
 import { endOutage } from './results.js';
 import { freshStart, hasSchedule } from './schedule.js';
@@ -86,8 +87,6 @@ export async function deleteMonitor(tx, call) {
   const monitor = await lockMonitor(tx, call);
   const { id, workspaceId } = monitor;
   await endOutage(tx, monitor, call.userId);
-  await tx.db.deleteFrom('monitor_results').where('monitorId', '=', id).execute();
-  await tx.db.deleteFrom('monitor_uptime').where('monitorId', '=', id).execute();
-  await tx.db.deleteFrom('monitors').where('id', '=', id).execute();
+  await deleteRecord(tx, 'monitors', monitor);
   tx.publish(rooms.workspace(workspaceId), 'monitor:delete', { id, workspaceId });
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { MAX_MONITORS, MONITOR_KINDS, MONITOR_STATES } from '../../../rules/monitors.js';
 import { SEVERITIES } from '../../../rules/severity.js';
 import { conflict, notFound } from '../../core/errors.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { flag, publishRecord, time } from '../views.js';
 
 const optionalText = z.string().nullable();

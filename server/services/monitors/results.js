@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { KEPT_RESULTS } from '../../../rules/monitors.js';
 import { prepareEvent } from '../../sources/event.js';
-import { storeEvents } from '../ingest/storeEvents.js';
+import { storeEvents } from '../alerts/storeEvents.js';
 import { flag, time } from '../views.js';
 import { changeMonitor } from './records.js';
 

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../../../rules/time.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 import { markMissedHeartbeats } from './heartbeats.js';
 import { changeMonitor, findMonitor, lockIfWatched, watchedMonitors } from './records.js';

@@ -1,10 +1,12 @@
+import { sumBy } from 'es-toolkit/math';
+
 /** Rounded down, so that any downtime keeps it under 100. Null when nothing was watched. */
 export const uptimePercent = ({ up, watched }) =>
   watched > 0 ? Math.floor((up / watched) * 100_000) / 1000 : null;
 
 export const total = (totals) => ({
-  up: totals.reduce((sum, { up }) => sum + Number(up), 0),
-  watched: totals.reduce((sum, { watched }) => sum + Number(watched), 0),
+  up: sumBy(totals, ({ up }) => Number(up)),
+  watched: sumBy(totals, ({ watched }) => Number(watched)),
 });
 
 /** `{projectId, total, down}` for each project, counting monitors that are not paused. */

@@ -1,6 +1,6 @@
 import { SESSION_LIFETIME } from '../../../rules/limits.js';
 import { rooms } from '../../core/rooms.js';
-import { liveMemberships } from '../access/membership.js';
+import { liveMemberships } from '../scope/membership.js';
 
 /** The sessions of those sockets, `{sessionId, userId, rooms}`, that could not join their rooms now. */
 export async function findLapsedAccess({ db, clock }, sockets) {

@@ -2,9 +2,10 @@ import { foldCase } from '../../../rules/text.js';
 import { invalid } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
+import { lockAsOwner } from '../scope/locks.js';
+import { listProjects, readProject } from '../scope/projects.js';
 import { publishRecord } from '../views.js';
-import { lockAsOwner } from '../workspaces/locks.js';
-import { createProject, issueKey, listProjects, projectView, readProject } from './projects.js';
+import { createProject, issueKey, projectView } from './projects.js';
 
 /** Lists and counts of these leave archived projects out. */
 const SCOPED_KINDS = ['alert', 'item', 'release'];

@@ -3,7 +3,7 @@ import { versionTaken } from '../../../rules/releases.js';
 import { conflict } from '../../core/errors.js';
 import { isDuplicateKey } from '../../db/failures.js';
 import { acceptedChanges } from '../edits.js';
-import { lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
 import { publishRecord } from '../views.js';
 import { readRelease, releaseView } from './reads.js';
 

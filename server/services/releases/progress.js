@@ -1,25 +1,19 @@
 import { isFinished, ITEM_STATUSES } from '../../../rules/items.js';
 import { releaseProgress } from '../../../rules/releases.js';
 import { SEVERITIES } from '../../../rules/severity.js';
-
-const sum = (groups) => groups.reduce((total, { count }) => total + count, 0);
-
-const countBy = (groups, column, values) =>
-  Object.fromEntries(
-    values.map((value) => [value, sum(groups.filter((group) => group[column] === value))]),
-  );
+import { countOfGroups, countsBy } from '../../db/counting.js';
 
 function figuresOf(groups) {
   const finished = groups.filter(({ status }) => isFinished(status));
   const openBugs = groups
     .filter(({ type, status }) => type === 'bug' && !isFinished(status))
     .map((group) => ({ ...group, severity: group.severity || 'none' }));
-  const counts = { itemCount: sum(groups), doneCount: sum(finished) };
+  const counts = { itemCount: countOfGroups(groups), doneCount: countOfGroups(finished) };
   return {
     ...counts,
     progress: releaseProgress(counts),
-    itemsByStatus: countBy(groups, 'status', ITEM_STATUSES),
-    openBugsBySeverity: countBy(openBugs, 'severity', [...SEVERITIES, 'none']),
+    itemsByStatus: countsBy(groups, 'status', ITEM_STATUSES),
+    openBugsBySeverity: countsBy(openBugs, 'severity', [...SEVERITIES, 'none']),
   };
 }
 

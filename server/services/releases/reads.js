@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { highestVersionFirst, nextOf, RELEASE_STATES } from '../../../rules/releases.js';
 import { invalid, notFound } from '../../core/errors.js';
-import { projectIdsInScope } from '../projects/projects.js';
+import { projectIdsInScope } from '../scope/projects.js';
 import { time } from '../views.js';
 import { withProgress } from './progress.js';
 

@@ -16,9 +16,6 @@ export const addToSearch = ({ db }, kind, records) =>
     records.map(({ text, marks, ...columns }) => ({ ...columns, words: storedWords(text, marks) })),
   );
 
-export const removeFromSearch = ({ db }, kind, id) =>
-  db.deleteFrom(ENTRY_TABLES[kind]).where('id', '=', id).execute();
-
 /** Replaces only the words. The database itself keeps an entry's other columns current. */
 export const replaceInSearch = ({ db }, kind, { id, text, marks }) =>
   db

@@ -1,7 +1,8 @@
 import { OPEN_ITEM_STATUSES } from '../../../rules/items.js';
 import { editAlert } from '../alerts/edit.js';
 import { editItem } from '../items/changes.js';
-import { listProjects, lockProject } from '../projects/projects.js';
+import { lockProject } from '../scope/locks.js';
+import { listProjects } from '../scope/projects.js';
 
 const UNASSIGN = { changes: { assigneeId: null }, base: {} };
 

@@ -6,9 +6,9 @@ import { inviteStatus, WHY_INVITE_IS_CLOSED } from '../../../rules/workspaces.js
 import { conflict, notFound } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { newToken, sha256 } from '../../core/tokens.js';
-import { findMembership } from '../access/membership.js';
+import { lockAsOwner, lockWorkspace } from '../scope/locks.js';
+import { findMembership } from '../scope/membership.js';
 import { time } from '../views.js';
-import { lockAsOwner, lockWorkspace } from './locks.js';
 import { addMember } from './members.js';
 
 export const inviteView = z.object({

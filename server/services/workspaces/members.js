@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { ROLES } from '../../../rules/permissions.js';
-import { storable } from '../../../rules/text.js';
-import { conflict, notFound } from '../../core/errors.js';
+import { conflict } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
-import { forgetMemberPushes } from '../push/cleanUp.js';
+import { forgetMemberPushes } from '../paging/cleanUp.js';
+import { lockWorkspace } from '../scope/locks.js';
+import { listMembers, readMember } from '../scope/members.js';
 import { time } from '../views.js';
 import { clearAssignments } from './assignments.js';
-import { lockWorkspace } from './locks.js';
 
 export const memberView = z.object({
   workspaceId: z.string(),
@@ -16,22 +16,6 @@ export const memberView = z.object({
   role: z.enum(ROLES),
   joinedAt: time,
 });
-
-const membersOf = (db, workspaceId) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .selectAll('memberships')
-    .select(['users.displayName', 'users.email'])
-    .where('workspaceId', '=', workspaceId);
-
-export const listMembers = ({ db }, workspaceId) =>
-  membersOf(db, workspaceId).orderBy('joinedAt').orderBy('userId').execute();
-
-export const readMember = ({ db }, { workspaceId, userId }) =>
-  membersOf(db, workspaceId)
-    .where('userId', '=', storable(userId))
-    .executeTakeFirstOrThrow(() => notFound('That member'));
 
 /** Tells every member, whichever workspace they have open, since their switcher shows this one. */
 export async function announceWorkspace(tx, workspaceId) {

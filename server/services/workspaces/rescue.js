@@ -1,4 +1,4 @@
-import { findMembership } from '../access/membership.js';
+import { findMembership } from '../scope/membership.js';
 import { addMember, transferOwnership } from './members.js';
 
 // What the operator needs when a workspace's owner has vanished.

@@ -4,11 +4,11 @@ import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
 import { ROLES } from '../../../rules/permissions.js';
 import { severityRank } from '../../../rules/severity.js';
 import { notFound } from '../../core/errors.js';
-import { liveMemberships } from '../access/membership.js';
 import { acceptedChanges } from '../edits.js';
 import { createProject } from '../projects/projects.js';
+import { lockAsOwner } from '../scope/locks.js';
+import { liveMemberships } from '../scope/membership.js';
 import { time } from '../views.js';
-import { lockAsOwner } from './locks.js';
 import { addMember, announceWorkspace } from './members.js';
 
 export const workspaceView = z.object({
@@ -55,15 +55,6 @@ export const readWorkspace = ({ db }, userId, id) =>
   workspacesOf(db, userId)
     .where('workspaces.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('That workspace'));
-
-export async function timeZoneOf({ db }, workspaceId) {
-  const { timeZone } = await db
-    .selectFrom('workspaces')
-    .select('timeZone')
-    .where('id', '=', workspaceId)
-    .executeTakeFirstOrThrow();
-  return timeZone;
-}
 
 export async function createWorkspace(
   tx,

@@ -1,4 +1,4 @@
-import { generateKeyPairSync, sign } from 'node:crypto';
+import { createPrivateKey, createPublicKey, generateKeyPairSync, sign } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
@@ -6,7 +6,15 @@ export const CLIENT_ID = 'watchpost.apps.example';
 
 const encode = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
 
-export const newKeyPair = () => generateKeyPairSync('rsa', { modulusLength: 2048 });
+/** By way of PEM: on Node 20, exporting a generated key object as a JWK can deadlock. */
+export function newKeyPair() {
+  const { publicKey, privateKey } = generateKeyPairSync('rsa', {
+    modulusLength: 2048,
+    publicKeyEncoding: { type: 'spki', format: 'pem' },
+    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
+  });
+  return { publicKey: createPublicKey(publicKey), privateKey: createPrivateKey(privateKey) };
+}
 
 /**
  * An OpenID issuer on loopback, with discovery, keys and a sign-in page. It signs with Node's own

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { ALERT_ORDERS } from '../../../rules/alerts.js';
 import { SEVERITIES, severityRank } from '../../../rules/severity.js';
 import { HOUR, MINUTE } from '../../../rules/time.js';
-import { storeEvents } from '../../services/ingest/storeEvents.js';
+import { storeEvents } from '../../services/alerts/storeEvents.js';
 import { transact } from '../../services/transact.js';
 import { prepareEvent } from '../../sources/event.js';
 import { startTeam } from '../support/server.js';

@@ -3,21 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MINUTE } from '../../../rules/time.js';
+import { tableNamed } from '../../db/catalog.js';
 import { listTables } from '../../db/schema.js';
 import { unpackEvent } from '../../sources/packing.js';
 import { addWebhook } from '../push/support.js';
 import { eventually } from '../support/waiting.js';
-
-/** Tables that belong to the server and to nobody in particular. A new one must be named here. */
-const UNOWNED = [
-  'secrets',
-  'ended_sessions',
-  'spent_nonces',
-  'failed_tries',
-  'due_wipes',
-  'push_turn',
-  'monitor_rounds',
-];
 
 const readable = (_key, value) =>
   value?.type === 'Buffer' ? unpackEvent(Buffer.from(value.data)) : value;
@@ -63,7 +53,9 @@ export async function assertGone(server, markers) {
 
 /** Fails for a table that the test did not fill, so that new features must join `useEverything`. */
 export function assertEveryTableUsed(dump) {
-  const unused = dump.filter(({ name, rows }) => rows.length === 0 && !UNOWNED.includes(name));
+  const unused = dump.filter(
+    ({ name, rows }) => rows.length === 0 && tableNamed(name).ownedBy.length > 0,
+  );
   assert.deepEqual(
     unused.map(({ name }) => name),
     [],
@@ -156,7 +148,7 @@ export async function useEverything(t, team, { user, teammate, word }) {
     server.clock.advance(MINUTE / 2);
   }
   await user.post(`${path}/erasures`, { identifier: `${word}@example.com` });
-  for (const job of ['erasures', 'push', 'push-outcomes']) await server.runJob(job);
+  for (const job of ['erasures', 'push', 'push-attempts']) await server.runJob(job);
 
   // With nothing woken, this alert's push is still owed when the deletion comes.
   const { wake } = server.ctx;

@@ -58,7 +58,7 @@ test('a deleted workspace ends all access at once, and leaves none of its bytes'
   assert.equal((await source.send('POST', '/ingest', { message: 'Too late' })).status, 401);
   assert.equal((await stranger.send('POST', `/invites/${invite}/accept`)).status, 404);
   server.ctx.wake = wake;
-  for (const job of ['push', 'push-outcomes']) await server.runJob(job);
+  for (const job of ['push', 'push-attempts']) await server.runJob(job);
   assert.equal(hook.calls.length, pushesBefore);
 
   await server.runJob('purge');

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { sumBy } from 'es-toolkit/math';
 import { createClient } from '../support/client.js';
 import { eventually } from '../support/waiting.js';
 
@@ -57,7 +58,7 @@ test('the demo shows a full product, goes on live, and leaves no trace', async (
     'released',
   ]);
 
-  const eventsIn = (records) => records.reduce((sum, { eventCount }) => sum + eventCount, 0);
+  const eventsIn = (records) => sumBy(records, ({ eventCount }) => eventCount);
   await eventually(async () => assert.ok(eventsIn(await list('alerts')) > eventsIn(alerts)));
 
   child.kill('SIGHUP');

@@ -8,7 +8,7 @@ import { INGEST } from '../../../rules/limits.js';
 import { freePort } from '../../../scripts/postgres.js';
 import { migrate, shippedMigrations } from '../../db/migrate.js';
 import { listTables } from '../../db/schema.js';
-import { lockProject } from '../../services/projects/projects.js';
+import { lockProject } from '../../services/scope/locks.js';
 import { transact } from '../../services/transact.js';
 import { prepareEvent } from '../../sources/event.js';
 import { createClient } from '../support/client.js';

@@ -42,7 +42,7 @@ const SDK_EVENTS = [
 function pathsToRead(routeTable, dump, workspacePath) {
   const idsIn = (table) => dump.find(({ name }) => name === table)?.rows.map(({ id }) => id) ?? [];
   const reads = routeTable
-    .filter(({ method, url }) => method.includes('GET'))
+    .filter(({ method }) => method.includes('GET'))
     .flatMap(({ url }) => {
       const [, kind] = url.split('/');
       if (kind === 'me') return url;
@@ -75,7 +75,7 @@ test(`record ${version}`, async (t) => {
   await owner.post(`/alerts/${await ingest({ message: 'Mended' })}/resolve`);
   await owner.post(`/alerts/${await ingest({ message: 'Noisy' })}/mute`, { hours: 8 });
   await useEverything(t, team, { user: owner, teammate: await team.addMember(), word: 'walnut' });
-  await server.runJob('push-outcomes');
+  await server.runJob('push-attempts');
 
   const dump = await dumpTables(server);
   assertEveryTableUsed(dump);

@@ -37,7 +37,7 @@ export async function startPushTeam(t, { env, ...options } = {}) {
   const { server, clock, owner } = team;
   async function settle() {
     await server.runJob('push');
-    await server.runJob('push-outcomes');
+    await server.runJob('push-attempts');
   }
   const thenSettle =
     (act) =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { sum } from '../../../rules/numbers.js';
+import { sum } from 'es-toolkit/math';
 import { inspect } from './database.js';
 import { assertTalliesTrue, rowsOf } from './tallies.js';
 

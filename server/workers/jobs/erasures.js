@@ -1,4 +1,4 @@
 import { SECOND } from '../../../rules/time.js';
-import { runErasures } from '../../services/deletion/erasures.js';
+import { runErasures } from '../../services/privacy/erasures.js';
 
 export default { name: 'erasures', every: 10 * SECOND, run: runErasures };

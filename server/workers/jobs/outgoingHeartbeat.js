@@ -1,5 +1,6 @@
 import { CALL_TIMEOUT } from '../../../rules/limits.js';
 import { MINUTE } from '../../../rules/time.js';
+import { withDeadline } from '../../core/deadline.js';
 import { sendHeartbeat } from '../../services/operations/health.js';
 
 export default {
@@ -7,5 +8,5 @@ export default {
   every: MINUTE,
   onEveryServer: true,
   run: (ctx, shutdown) =>
-    sendHeartbeat(ctx, AbortSignal.any([shutdown, AbortSignal.timeout(CALL_TIMEOUT)])),
+    withDeadline(CALL_TIMEOUT, shutdown, (signal) => sendHeartbeat(ctx, signal)),
 };

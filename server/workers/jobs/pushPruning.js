@@ -1,4 +1,4 @@
 import { HOUR } from '../../../rules/time.js';
-import { prunePushes } from '../../services/push/cleanUp.js';
+import { prunePushes } from '../../services/paging/cleanUp.js';
 
 export default { name: 'push-pruning', every: HOUR, run: prunePushes };

@@ -1,0 +1,119 @@
+import { ACTIVE_STATUSES } from './alerts.js';
+import { REGRESSION_WINDOW } from './limits.js';
+import { isWorse, oneStepWorse } from './severity.js';
+import { HOUR } from './time.js';
+
+// Every way in which an alert's state changes. What happened is `{type, at, actorId, ...}`, and its
+// step is `{changes, kind, details, cause}`: the alert's new fields, the `kind` and `details` of its
+// entry in the history if it has one, and its cause for a push if it is one. Times are milliseconds.
+
+/** The fields of a step that hold a time. */
+export const LIFECYCLE_TIMES = [
+  'escalatedAt',
+  'regressedAt',
+  'actedAt',
+  'resolvedAt',
+  'mutedUntil',
+];
+
+/** The history's kinds that make an alert worse than a member last saw it. */
+export const ESCALATIONS = ['regression', 'rise', 'still_failing'];
+
+const REOPENED = { status: 'open', resolvedAt: null, acknowledgedBy: null };
+const UNMUTED = { status: 'open', mutedUntil: null };
+
+const resolved = (at) => ({ status: 'resolved', resolvedAt: at, mutedUntil: null });
+
+const escalation = (cause, alert, { at, release }, changes, details) => ({
+  changes: { ...changes, escalatedAt: at },
+  kind: cause,
+  details: { release, severity: changes.severity ?? alert.severity, ...details },
+  cause,
+});
+
+const BY_MEMBERS = {
+  acknowledge: (_alert, { at, actorId }) => ({
+    changes: { status: 'acknowledged', actedAt: at, acknowledgedBy: actorId },
+    kind: 'acknowledged',
+  }),
+  mute: (_alert, { at, hours }) => ({
+    changes: { status: 'muted', actedAt: at, mutedUntil: at + hours * HOUR },
+    kind: 'muted',
+    details: { hours },
+  }),
+  unmute: () => ({ changes: UNMUTED, kind: 'unmuted' }),
+  resolve: (_alert, { at }) => ({ changes: { ...resolved(at), actedAt: at }, kind: 'resolved' }),
+  setSeverity(alert, { at, severity }) {
+    const details = { from: alert.severity, severity };
+    if (!isWorse(severity, alert.severity))
+      return { changes: { severity }, kind: 'lowered', details };
+    const cause = ACTIVE_STATUSES.includes(alert.status) ? 'rise' : undefined;
+    return { changes: { severity, escalatedAt: at }, kind: 'rise', details, cause };
+  },
+};
+
+const BY_EVENTS = {
+  open: (alert, event) =>
+    escalation('new', alert, event, { status: 'open', severity: event.severity }),
+  regress(alert, event) {
+    const changes = {
+      ...REOPENED,
+      severity: oneStepWorse(alert.severity),
+      regressedAt: event.at,
+      regressedRelease: event.release,
+    };
+    const predatesResolve = event.timestamp !== null && event.timestamp < alert.resolvedAt;
+    return escalation('regression', alert, event, changes, {
+      from: alert.severity,
+      predatesResolve,
+    });
+  },
+  rise: (alert, event) =>
+    escalation('rise', alert, event, { severity: event.severity }, { from: alert.severity }),
+  fireWhileMuted: (alert) => ({ changes: { firedInMuteUntil: alert.mutedUntil } }),
+};
+
+/** For sources that report a state, such as monitors and Alertmanager. */
+const BY_REPORTS = {
+  stillFailing: (alert, report) => escalation('still_failing', alert, report, REOPENED),
+  /** With an `actorId`, a member has stopped the source, and nothing else would end its alert. */
+  recover(alert, { at, actorId }) {
+    if (alert.status === 'muted' && !actorId)
+      return { changes: { status: 'muted' }, kind: 'recovered', details: { stillMuted: true } };
+    return { changes: resolved(at), kind: actorId ? 'resolved' : 'recovered' };
+  },
+};
+
+const BY_THE_CLOCK = {
+  endMute(alert) {
+    const hadEvents = alert.firedInMuteUntil === alert.mutedUntil;
+    const cause = hadEvents ? 'unmute' : undefined;
+    return { changes: UNMUTED, kind: 'mute_expired', details: { hadEvents }, cause };
+  },
+  recoverAfterMute: (_alert, { at }) => ({
+    changes: resolved(at),
+    kind: 'recovered',
+    details: { afterMute: true },
+  }),
+};
+
+const STEPS = { ...BY_MEMBERS, ...BY_EVENTS, ...BY_REPORTS, ...BY_THE_CLOCK };
+
+export const stepOf = (alert, happened) => STEPS[happened.type](alert, happened);
+
+/** Whether an event at this time joins an alert of its group, or is too late and opens another. */
+export const takesEventAt = (alert, at) =>
+  alert.status !== 'resolved' || at - alert.lastSeen <= REGRESSION_WINDOW;
+
+/** What an event may do to the alert that it joins, in order. Each test sees the steps before it. */
+export const EFFECTS_OF_AN_EVENT = [
+  { type: 'regress', applies: (alert) => alert.status === 'resolved' },
+  {
+    type: 'rise',
+    applies: (alert, event) => event.statesSeverity && isWorse(event.severity, alert.severity),
+  },
+  {
+    type: 'fireWhileMuted',
+    applies: (alert) => alert.status === 'muted' && alert.firedInMuteUntil !== alert.mutedUntil,
+  },
+];

@@ -1,0 +1,28 @@
+export default {
+  events: {
+    ownedBy: ['projectId'],
+    parent: { table: 'alerts', by: 'alertId' },
+    order: ['receivedAt', 'seq'],
+    inWorkspaceExport: 'events',
+    plain: ['alertId', 'projectId'],
+    times: ['receivedAt'],
+    packed: ['body'],
+    internal: ['seq'],
+  },
+  event_ids: {
+    ownedBy: ['projectId'],
+    parent: { table: 'alerts', by: 'alertId', within: 'projectId' },
+    internal: ['projectId', 'eventId', 'alertId', 'receivedAt'],
+  },
+  project_counts: {
+    ownedBy: ['projectId'],
+    order: ['quarter'],
+    inWorkspaceExport: 'projectCounts',
+    plain: ['projectId', 'count'],
+    times: ['quarter'],
+  },
+  refusal_counts: {
+    ownedBy: ['projectId'],
+    internal: ['projectId', 'hour', 'reason', 'count'],
+  },
+};

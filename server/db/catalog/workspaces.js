@@ -1,0 +1,38 @@
+export default {
+  workspaces: {
+    ownedBy: [],
+    plain: ['id', 'name', 'ownerId', 'timeZone', 'version'],
+    times: ['createdAt'],
+    internal: ['deletedAt'],
+    actors: ['ownerId'],
+  },
+  memberships: {
+    ownedBy: ['workspaceId', 'userId'],
+    plain: ['workspaceId', 'userId', 'role'],
+    times: ['joinedAt'],
+  },
+  invites: {
+    ownedBy: ['workspaceId'],
+    internal: [
+      'id',
+      'workspaceId',
+      'role',
+      'createdBy',
+      'createdAt',
+      'expiresAt',
+      'usedAt',
+      'usedBy',
+      'revokedAt',
+    ],
+    secret: ['tokenHash'],
+    people: ['createdBy', 'usedBy'],
+  },
+  projects: {
+    ownedBy: ['workspaceId'],
+    plain: ['id', 'workspaceId', 'name', 'version'],
+    times: ['createdAt', 'lastEventAt'],
+    flags: ['archived'],
+    internal: ['deletedAt'],
+    secret: ['ingestKeyHash'],
+  },
+};

@@ -1,0 +1,14 @@
+import { childrenOf } from './catalog.js';
+
+/** Deletes a row of `table`, and the rows that the catalog says go with it. */
+export async function deleteRecord({ db }, table, record) {
+  for (const { name, parent } of childrenOf(table)) {
+    // Given its project needlessly, SQLite would read all of the project's rows for the record's.
+    const within = parent.within && { [parent.within]: record[parent.within] };
+    await db
+      .deleteFrom(name)
+      .where((eb) => eb.and({ [parent.by]: record.id, ...within }))
+      .execute();
+  }
+  await db.deleteFrom(table).where('id', '=', record.id).execute();
+}

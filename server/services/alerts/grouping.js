@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { EFFECTS_OF_AN_EVENT, stepOf, takesEventAt } from '../../../rules/alertLifecycle.js';
+import { withRank } from './records.js';
+
+/**
+ * Applies one project's events to its alerts, in memory and in order of arrival. `candidates` are
+ * the stored alerts that share a group key with an event. What there is to write collects in
+ * `touched` (by alert id: `{alert, isNew, changes}`), `history` and `causes`.
+ *
+ * An event that a member caused has their `actorId`, and may name the `alertId` of a new alert.
+ */
+export function createGrouping(project, candidates) {
+  const touched = new Map();
+  const history = [];
+  const causes = [];
+  const matches = new Map();
+  for (const alert of candidates.toSorted(bestMatchLast)) matches.set(alert.groupKey, alert);
+
+  function touch(alert, isNew = false) {
+    if (!touched.has(alert.id)) touched.set(alert.id, { alert, isNew, changes: null });
+    return touched.get(alert.id);
+  }
+
+  function change(alert, changes) {
+    const entry = touch(alert);
+    entry.changes = { ...entry.changes, ...changes };
+    Object.assign(alert, changes);
+  }
+
+  /** Takes an alert through the step of its lifecycle that an event or a report stands for. */
+  function step(alert, type, event) {
+    const { actorId, receivedAt: at } = event;
+    const { changes, kind, details, cause } = stepOf(alert, { ...event, type, at });
+    change(alert, withRank(changes));
+    if (kind) {
+      alert.version += 1;
+      history.push({ alert: { ...alert }, kind, actorId, at, details });
+    }
+    if (cause) causes.push({ alert, cause });
+  }
+
+  function open(event) {
+    const alert = {
+      id: event.alertId ?? randomUUID(),
+      workspaceId: project.workspaceId,
+      projectId: project.id,
+      groupKey: event.groupKey,
+      fingerprint: event.fingerprint,
+      fingerprintVersion: event.fingerprintVersion,
+      environment: event.environment,
+      title: event.title,
+      message: event.message,
+      source: event.source,
+      component: event.component,
+      firstRelease: event.release,
+      lastRelease: event.release,
+      firstSeen: event.receivedAt,
+      lastSeen: event.receivedAt,
+      eventCount: 0,
+      version: 0,
+    };
+    matches.set(alert.groupKey, alert);
+    touch(alert, true);
+    step(alert, 'open', event);
+    return alert;
+  }
+
+  /** Returns the alert that the event now belongs to. */
+  function add(event) {
+    const match = matches.get(event.groupKey);
+    const alert = match && takesEventAt(match, event.receivedAt) ? match : open(event);
+    for (const { type, applies } of EFFECTS_OF_AN_EVENT) {
+      if (applies(alert, event)) step(alert, type, event);
+    }
+    touch(alert);
+    alert.eventCount += 1;
+    alert.version += 1;
+    alert.lastSeen = Math.max(alert.lastSeen, event.receivedAt);
+    alert.lastRelease = event.release ?? alert.lastRelease;
+    return alert;
+  }
+
+  return {
+    add,
+    matchOf: (event) => matches.get(event.groupKey),
+    change,
+    step,
+    touched,
+    history,
+    causes,
+  };
+}
+
+const bestMatchLast = (a, b) =>
+  (a.status !== 'resolved') - (b.status !== 'resolved') || a.lastSeen - b.lastSeen;

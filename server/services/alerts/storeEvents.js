@@ -1,0 +1,159 @@
+import { sql } from 'kysely';
+import { floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
+import { addToTotalsWithoutWaiting, insertRowsWithoutWaiting } from '../../db/insertRows.js';
+import { runReusing, sendWithoutWaiting } from '../../db/reuse.js';
+import { recordCauses } from '../paging/causes.js';
+import { addToSearch } from '../search/entries.js';
+import { createGrouping } from './grouping.js';
+import { trackOccurrences } from './occurrences.js';
+import { addHistory, searchEntryOf } from './records.js';
+
+const GROUPING_COLUMNS = [
+  'id',
+  'workspaceId',
+  'projectId',
+  'groupKey',
+  'status',
+  'severity',
+  'eventCount',
+  'lastSeen',
+  'lastRelease',
+  'resolvedAt',
+  'mutedUntil',
+  'firedInMuteUntil',
+  'source',
+  'version',
+];
+
+function findCandidates({ db }, projectId, events) {
+  const keys = [...new Set(events.map((event) => event.groupKey))];
+  return runReusing(db, 'candidates', [projectId, ...keys], () =>
+    db
+      .selectFrom('alerts')
+      .select(GROUPING_COLUMNS)
+      .where('projectId', '=', projectId)
+      .where('groupKey', 'in', keys),
+  );
+}
+
+async function findKnownIds({ db }, projectId, events) {
+  const ids = events.map((event) => event.eventId).filter(Boolean);
+  if (ids.length === 0) return new Map();
+  const rows = await runReusing(db, 'known ids', [projectId, ...ids], () =>
+    db
+      .selectFrom('event_ids')
+      .select(['eventId', 'alertId'])
+      .where('projectId', '=', projectId)
+      .where('eventId', 'in', ids),
+  );
+  return new Map(rows.map(({ eventId, alertId }) => [eventId, alertId]));
+}
+
+/** One statement for every alert that events joined. Both engines name these columns alike. */
+function saveTallies({ db }, joined) {
+  const rows = joined.map(({ alert }) => [
+    alert.id,
+    alert.eventCount,
+    alert.lastSeen,
+    alert.version,
+    alert.lastRelease,
+  ]);
+  const build = () => sql`
+    update alerts set
+      "eventCount" = cast(tally.column2 as bigint),
+      "lastSeen" = cast(tally.column3 as bigint),
+      version = cast(tally.column4 as bigint),
+      "lastRelease" = tally.column5
+    from (values ${sql.join(rows.map((row) => sql`(${sql.join(row)})`))}) as tally
+    where alerts.id = tally.column1`;
+  return sendWithoutWaiting(db, 'tallies', [].concat(...rows), build);
+}
+
+async function saveAlerts(tx, touched) {
+  const opened = touched.filter(({ isNew }) => isNew).map(({ alert }) => alert);
+  const joined = touched.filter(({ isNew }) => !isNew);
+  const changed = joined.filter(({ changes }) => changes);
+  // Changes first: a recovery may have made way for a new alert of the same group.
+  await Promise.all(
+    changed.map(({ alert, changes }) =>
+      tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute(),
+    ),
+  );
+  await Promise.all([
+    insertRowsWithoutWaiting(tx.db, 'alerts', opened),
+    addToSearch(tx, 'alert', opened.map(searchEntryOf)),
+    joined.length > 0 && saveTallies(tx, joined),
+  ]);
+}
+
+async function saveCounts({ db }, projectId, rows) {
+  const byAlertHour = new Map();
+  const byQuarter = new Map();
+  for (const { alertId, receivedAt } of rows) {
+    const hour = floorTo(receivedAt, HOUR);
+    const quarter = floorTo(receivedAt, QUARTER_HOUR);
+    const key = alertId + hour;
+    if (!byAlertHour.has(key)) byAlertHour.set(key, { alertId, projectId, hour, count: 0 });
+    if (!byQuarter.has(quarter)) byQuarter.set(quarter, { projectId, quarter, count: 0 });
+    byAlertHour.get(key).count += 1;
+    byQuarter.get(quarter).count += 1;
+  }
+  const amounts = ['count'];
+  await Promise.all([
+    addToTotalsWithoutWaiting(db, 'alert_counts', [...byAlertHour.values()], {
+      key: ['alertId', 'hour'],
+      amounts,
+    }),
+    addToTotalsWithoutWaiting(db, 'project_counts', [...byQuarter.values()], {
+      key: ['projectId', 'quarter'],
+      amounts,
+    }),
+  ]);
+}
+
+/** What `storeEvents` needs to know, for a caller that asks in the same round trip as its lock. */
+export const readStored = (tx, projectId, events) =>
+  Promise.all([findKnownIds(tx, projectId, events), findCandidates(tx, projectId, events)]);
+
+/**
+ * The one path by which events become alerts, whatever their source. The project must be locked.
+ * Resolves to each event's alert id, or null for a recovery of something never heard of.
+ */
+export async function storeEvents(tx, project, events, stored) {
+  const projectId = project.id;
+  const [knownIds, candidates] = stored ?? (await readStored(tx, projectId, events));
+  const grouping = createGrouping(project, candidates);
+  const occurrences = await trackOccurrences(tx, projectId, events, grouping);
+  const eventRows = [];
+  const idRows = [];
+
+  const alertIds = events.map((event) => {
+    const { eventId, receivedAt, body } = event;
+    if (knownIds.has(eventId)) return knownIds.get(eventId);
+    if (event.occurrence && !occurrences.isNew(event)) return occurrences.follow(event);
+    const alertId = grouping.add(event).id;
+    if (event.occurrence) occurrences.begin(event, alertId);
+    eventRows.push({ alertId, projectId, receivedAt, body });
+    if (eventId) {
+      knownIds.set(eventId, alertId);
+      idRows.push({ projectId, eventId, alertId, receivedAt });
+    }
+    return alertId;
+  });
+
+  const touched = [...grouping.touched.values()];
+  await Promise.all([
+    saveAlerts(tx, touched),
+    occurrences?.save(),
+    insertRowsWithoutWaiting(tx.db, 'events', eventRows),
+    insertRowsWithoutWaiting(tx.db, 'event_ids', idRows),
+    saveCounts(tx, projectId, eventRows),
+    addHistory(tx, grouping.history),
+    recordCauses(tx, grouping.causes),
+  ]);
+  tx.announceAlerts(
+    project.workspaceId,
+    touched.map(({ alert, isNew, changes }) => ({ id: alert.id, isNew, urgent: Boolean(changes) })),
+  );
+  return alertIds;
+}

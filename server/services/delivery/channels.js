@@ -1,0 +1,96 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { PUSH } from '../../../rules/push.js';
+import { newWebhookSecret } from '../../channels/webhook.js';
+import { conflict, invalid, notFound } from '../../core/errors.js';
+import { announceDestinations, readDestinations } from './recipients.js';
+import { sendConfirmation } from './requestedPushes.js';
+
+const newCode = () => String(randomInt(1e8)).padStart(8, '0');
+
+const COLUMNS = {
+  ntfy: ({ url, accessToken }) => ({ address: url.replace(/\/$/, ''), secret: accessToken }),
+  webhook: ({ url }) => ({ address: url, secret: newWebhookSecret() }),
+  email: ({ address }) => ({ address, secret: newCode(), confirmedAt: null }),
+};
+
+/** Leaves out a password and a query, where secrets usually are. */
+function nameOf({ kind, address, deviceName }) {
+  if (kind === 'device') return deviceName;
+  if (kind === 'email') return address;
+  const { origin, pathname } = new URL(address);
+  return origin + pathname;
+}
+
+/** A member's devices and channels, as `destinationView` needs them. */
+export async function listDestinations(ctx, { userId, sessionId }) {
+  return (await readDestinations(ctx, [userId])).map(({ secret: _secret, ...destination }) => ({
+    ...destination,
+    name: nameOf(destination),
+    isThisDevice: destination.sessionId === sessionId,
+  }));
+}
+
+async function findChannel(tx, { userId, id }) {
+  const channel = (await readDestinations(tx, [userId])).find((own) => own.id === id);
+  if (!channel) throw notFound('That channel');
+  return channel;
+}
+
+export async function readChannel(ctx, call) {
+  const channel = (await listDestinations(ctx, call)).find(({ id }) => id === call.id);
+  if (!channel) throw notFound('That channel');
+  return channel;
+}
+
+/** Refuses a channel that this server would never call. One that is merely down passes. */
+export async function assertUsable({ settings, outbound }, { kind, url }) {
+  if (kind === 'email' && !settings.smtpUrl) {
+    throw invalid('This server sends no e-mail. The operator can set WATCHPOST_SMTP_URL');
+  }
+  if (url) await outbound.assertCallable(url);
+}
+
+export async function addChannel(tx, userId, fields) {
+  const now = tx.clock.now();
+  const { id = randomUUID(), kind } = fields;
+  const channel = { id, userId, kind, confirmedAt: now, ...COLUMNS[kind](fields) };
+  const channels = (await readDestinations(tx, [userId])).filter((own) => own.kind !== 'device');
+  if (channels.some((own) => own.kind === kind && own.address === channel.address)) {
+    throw conflict('You have that channel already');
+  }
+  if (channels.length >= PUSH.channelsPerMember) {
+    throw conflict(`You can have at most ${PUSH.channelsPerMember} channels. Remove one first`);
+  }
+  await tx.db
+    .insertInto('push_destinations')
+    .values({ ...channel, createdAt: now })
+    .execute();
+  if (kind === 'email') await sendConfirmation(tx, channel);
+  announceDestinations(tx, { userId });
+  return { id: channel.id, ...(kind === 'webhook' && { secret: channel.secret }) };
+}
+
+export async function confirmChannel(tx, call, code) {
+  const { id, secret, status } = await findChannel(tx, call);
+  if (status !== 'unconfirmed') return;
+  if (code !== secret) throw invalid('That is not the code in the e-mail');
+  await tx.db
+    .updateTable('push_destinations')
+    .set({ confirmedAt: tx.clock.now(), secret: null })
+    .where('id', '=', id)
+    .execute();
+  await tx.db.deleteFrom('push_deliveries').where('destinationId', '=', id).execute();
+  announceDestinations(tx, call);
+}
+
+export async function resendConfirmation(tx, call) {
+  const channel = await findChannel(tx, call);
+  if (channel.status !== 'unconfirmed') throw conflict('That channel needs no confirmation');
+  await sendConfirmation(tx, channel);
+}
+
+export async function removeChannel(tx, call) {
+  const { id } = await findChannel(tx, call);
+  await tx.db.deleteFrom('push_destinations').where('id', '=', id).execute();
+  announceDestinations(tx, call);
+}

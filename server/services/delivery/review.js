@@ -1,0 +1,128 @@
+import { groupBy, keyBy, uniq } from 'es-toolkit/array';
+import { reasonToSkip } from '../../../rules/pushPlan.js';
+import { quietUntil } from '../../../rules/quietHours.js';
+import { sha256 } from '../../core/tokens.js';
+import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { changeDeliveries, distinct, readPushesInFlight } from './outbox.js';
+import { readRecipients, recipientIdOf } from './recipients.js';
+import { readAlertSubjects, readItemSubjects } from './subjects.js';
+import { ALERT_KINDS, wordPush } from './wording.js';
+
+/** Sent because the member asked just now, so quiet hours do not hold them. */
+const REQUESTED_KINDS = ['test', 'confirmation'];
+
+const byId = (rows) => keyBy(rows, ({ id }) => id);
+
+/** Marks pages that no destination has taken, and that are no longer worth telling, as skipped. */
+async function skipPages(tx, pages) {
+  if (pages.length === 0) return;
+  // Another destination may yet take these, and the member has then been told.
+  const inFlight = await readPushesInFlight(tx, tx.clock.now());
+  const queued = pages.filter(({ state, pushId }) => state === 'queued' && !inFlight.has(pushId));
+  for (const alike of Object.values(groupBy(queued, ({ pushId, skip }) => pushId + skip))) {
+    await tx.db
+      .updateTable('push_pages')
+      .set({ state: 'skipped', reason: alike[0].skip })
+      .where('pushId', '=', alike[0].pushId)
+      .where('alertId', 'in', distinct(alike, 'alertId'))
+      .execute();
+  }
+}
+
+/** By push id, what each would say now. One with nothing left to say is absent. */
+async function readContents(tx, pushIds, recipients) {
+  const { db } = tx;
+  const pushes = await rowsWhereIn(db.selectFrom('pushes').selectAll(), 'id', pushIds);
+  const stored = await rowsWhereIn(db.selectFrom('push_pages').selectAll(), 'pushId', pushIds);
+  const alerts = await readAlertSubjects(tx, distinct([...stored, ...pushes], 'alertId'));
+  const items = await readItemSubjects(tx, distinct(pushes, 'itemId'));
+  const names = db.selectFrom('users').select(['id', 'displayName']);
+  const actors = byId(await rowsWhereIn(names, 'id', distinct(pushes, 'actorId')));
+
+  const pages = stored.map((row) => {
+    const page = { ...row, alert: alerts[row.alertId] };
+    return { ...page, skip: reasonToSkip(recipients[page.userId], page) };
+  });
+  await skipPages(
+    tx,
+    pages.filter(({ skip }) => skip),
+  );
+  const worthTelling = groupBy(
+    pages.filter(({ skip }) => !skip),
+    ({ pushId }) => pushId,
+  );
+
+  const contents = pushes.map((push) => ({
+    ...push,
+    pages: worthTelling[push.id],
+    subject: items[push.itemId] ?? alerts[push.alertId],
+    actorName: actors[push.actorId]?.displayName,
+  }));
+  const hasNews = ({ kind, subject, ...content }) =>
+    REQUESTED_KINDS.includes(kind) ||
+    (recipients[recipientIdOf(content)].workspaceIds.includes(content.workspaceId) &&
+      Boolean(content.pages ?? (subject && !subject.isRetired)));
+  return byId(contents.filter(hasNews));
+}
+
+const breaksQuiet = ({ kind, pages = [] }) =>
+  REQUESTED_KINDS.includes(kind) || pages.some(({ alert }) => alert.severity === 'critical');
+
+/**
+ * Looks again at deliveries just before they go, with the outbox locked. Drops those with nothing
+ * left to say, holds those that quiet hours have overtaken, and resolves to the rest, each with its
+ * `content` and `destination`.
+ */
+export async function reviewDeliveries(tx, deliveries) {
+  const recipients = await readRecipients(tx, uniq(deliveries.map(recipientIdOf)));
+  const contents = await readContents(tx, distinct(deliveries, 'pushId'), recipients);
+  const stopped = [];
+  const ready = [];
+  for (const delivery of deliveries) {
+    const { preferences, allDestinations } = recipients[recipientIdOf(delivery)];
+    const destination = allDestinations.find(({ id }) => id === delivery.destinationId);
+    const content = contents[delivery.pushId];
+    const quietEnd = quietUntil(preferences, tx.clock.now());
+    if (!destination || !content) {
+      stopped.push([delivery, { state: 'dropped', dueAt: null }]);
+    } else if (quietEnd && !breaksQuiet(content)) {
+      stopped.push([delivery, { state: 'held', dueAt: quietEnd, attempts: 0 }]);
+    } else {
+      ready.push({ ...delivery, content, destination });
+    }
+  }
+  await changeDeliveries(tx, stopped);
+  return ready;
+}
+
+function attemptOf({ settings }, deliveries) {
+  const [{ destination, content, id }] = deliveries;
+  const pages = deliveries.flatMap((delivery) => delivery.content.pages ?? []);
+  const merged = {
+    id: sha256(distinct(deliveries, 'id').sort().join()).slice(0, 32),
+    content: { ...content, kind: 'summary', bundle: 'missed', pages },
+  };
+  const message = wordPush({
+    ...(deliveries.length === 1 ? { id, content } : merged),
+    destination,
+    publicUrl: settings.publicUrl,
+  });
+  return { destination, deliveries, message };
+}
+
+/**
+ * Words reviewed deliveries as attempts, `{destination, deliveries, message}`, critical ones first.
+ * A destination's late alerts of one workspace become one catch-up if `isCatchUp` says so of them.
+ */
+export function wordAttempts(ctx, deliveries, { isLate, isCatchUp }) {
+  const groups = groupBy(deliveries, (delivery) =>
+    isLate(delivery) && ALERT_KINDS.includes(delivery.content.kind)
+      ? delivery.destinationId + delivery.workspaceId
+      : delivery.id,
+  );
+  const isCritical = ({ message }) => Number(message.severity === 'critical');
+  return Object.values(groups)
+    .flatMap((group) => (isCatchUp(group) ? [group] : group.map((one) => [one])))
+    .map((group) => attemptOf(ctx, group))
+    .sort((a, b) => isCritical(b) - isCritical(a));
+}
