@@ -14,7 +14,12 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModules.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    // Its own clean-up first waits a turn outside `act`, in which a live event may arrive.
+    '@testing-library/react-native/dont-cleanup-after-each',
+    '<rootDir>/test/support/nativeModules.js',
+  ],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   // The shared rules are outside this folder, and take their packages from it.
   modulePaths: ['<rootDir>/node_modules'],

@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { AccountGate } from './navigation/AccountGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import { Providers } from './Providers';
-import { loadFonts } from './services/fonts';
-import { watchIncomingLinks } from './services/incomingLink';
-import { usePreferences } from './services/preferences';
-import { restoreSession } from './services/session';
-import { keepWebAppCurrent } from './services/webUpdates';
+import { loadFonts } from './services/platform/fonts';
+import { keepWebAppCurrent } from './services/platform/webUpdates';
+import { watchIncomingLinks } from './services/session/incomingLink';
+import { usePreferences } from './services/session/preferences';
+import { restoreSession } from './services/session/session';
 
 // A font that fails to load must not keep anyone from their alerts.
 const prepare = () =>

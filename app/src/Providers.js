@@ -4,8 +4,8 @@ import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QuestionHost, ToastHost } from './components/common/Overlays';
 import { ReceiptHost } from './components/deletion/ReceiptHost';
-import { usePreferences } from './services/preferences';
-import { queryClient } from './services/queryClient';
+import { usePreferences } from './services/session/preferences';
+import { queryClient } from './services/sync/queryClient';
 import { THEMES } from './theme/tokens';
 import { ThemeContext } from './theme/useTheme';
 

@@ -2,12 +2,12 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { forgetAllIncoming, receiveLink } from '../src/services/incomingLink';
-import { useSession } from '../src/services/session';
-import { tokenStore } from '../src/services/tokenStore';
-import { navigate, renderApp, startTeam } from './support/renderApp';
+import { forgetAllIncoming, receiveLink } from '../src/services/session/incomingLink';
+import { useSession } from '../src/services/session/session';
+import { tokenStore } from '../src/services/platform/tokenStore';
+import { navigate, outside, renderApp, startTeam } from './support/renderApp';
 
 // The system's browser: it visits the issuer, and does what the server's return page does.
 jest.mock('expo-web-browser', () => ({
@@ -18,7 +18,7 @@ jest.mock('expo-web-browser', () => ({
   },
 }));
 
-const press = async (words) => fireEvent.press((await screen.findAllByText(words)).at(-1));
+const press = async (words) => fireEventAsync.press((await screen.findAllByText(words)).at(-1));
 const openLink = (url) => act(async () => receiveLink(url));
 
 let child;
@@ -46,9 +46,11 @@ test('an invite to another server asks first, then leads through Google to an al
   await press('Continue with Google');
 
   await screen.findByText('First seen');
-  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const stored = JSON.stringify(
+    await outside(async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
+  );
   expect(stored).not.toContain(team.profile.id);
-  expect(await tokenStore.read()).toBe(useSession.getState().token);
+  expect(await outside(tokenStore.read)).toBe(useSession.getState().token);
   expect(stored).not.toContain(useSession.getState().token);
 });
 
@@ -57,15 +59,15 @@ test('the server’s address is checked, and a pasted link signs in', async () =
   await renderApp({ serverUrl: '' }, { signedIn: false });
   await press('Choose your server');
   const address = await screen.findByLabelText('Server address');
-  fireEvent.changeText(address, 'not an address');
+  await fireEventAsync.changeText(address, 'not an address');
   await press('Connect');
   await screen.findByText(/Enter an address such as/);
-  fireEvent.changeText(address, ` ${team.serverUrl.replace('http://', '')}/app/ `);
+  await fireEventAsync.changeText(address, ` ${team.serverUrl.replace('http://', '')}/app/ `);
   await press('Connect');
   await screen.findByText('Continue with Google');
 
   await press('Use a link');
-  fireEvent.changeText(
+  await fireEventAsync.changeText(
     await screen.findByLabelText('Link'),
     (await team.post('/me/sign-in-links')).url,
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { navigate, renderApp, startTeam } from './support/renderApp';
 
 test('the deletion screens render, and deleting ends in a receipt', async () => {
@@ -14,8 +14,9 @@ test('the deletion screens render, and deleting ends in a receipt', async () => 
   await navigate('DeleteWorkspace');
   await screen.findByLabelText('Name of the workspace');
   await navigate('DeleteAccount');
+  // Not awaited to its end, which comes only with the answer to its question.
   fireEvent.press(await screen.findByRole('button', { name: 'Delete my data' }));
-  fireEvent.press(await screen.findByText('Delete everything'));
+  await fireEventAsync.press(await screen.findByText('Delete everything'));
 
   expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { navigate, renderApp, startTeam } from './support/renderApp';
 
 test('an alert arrives live and opens', async () => {
@@ -8,7 +8,7 @@ test('an alert arrives live and opens', async () => {
   await screen.findByText('All clear');
 
   await team.ingest({ message: 'Payment failed' });
-  fireEvent.press(await screen.findByText('Payment failed'));
+  await fireEventAsync.press(await screen.findByText('Payment failed'));
 
   expect(await screen.findByText('First seen')).toBeOnTheScreen();
 });

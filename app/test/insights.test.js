@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { navigate, renderApp, startTeam } from './support/renderApp';
 
@@ -14,7 +14,7 @@ test('the Dashboard counts live, and draws its sparkline', async () => {
   expect(await screen.findByLabelText('Open alerts, Critical: 1')).toBeOnTheScreen();
 
   const sparkline = screen.getByLabelText(/ 0 errors, \w+ 1 error$/);
-  fireEvent(sparkline, 'layout', { nativeEvent: { layout: { width: 340 } } });
+  await fireEventAsync(sparkline, 'layout', { nativeEvent: { layout: { width: 340 } } });
   expect(sparkline).not.toBeEmptyElement();
 });
 
@@ -23,14 +23,14 @@ test('a typed value reaches Insights, and its report goes to the share sheet', a
   await navigate('Metrics');
   await screen.findByText('No values yet');
   await navigate('MetricEntry');
-  fireEvent.changeText(await screen.findByLabelText('Value (%)'), '99,5');
-  fireEvent.press(screen.getByText('Save value'));
+  await fireEventAsync.changeText(await screen.findByLabelText('Value (%)'), '99,5');
+  await fireEventAsync.press(screen.getByText('Save value'));
   await screen.findByText('99.5%');
 
   await navigate('Tabs', { screen: 'Insights' });
   await screen.findByText('Risk areas');
-  fireEvent.press(screen.getByText('Share report'));
-  fireEvent.press(await screen.findByText('Share as image'));
+  await fireEventAsync.press(screen.getByText('Share report'));
+  await fireEventAsync.press(await screen.findByText('Share as image'));
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
       'file:///tmp/report.png',

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { HOUR } from '../../rules/time';
-import { editItem } from '../src/hooks/items';
-import { enqueueWrite, useWriteQueue } from '../src/services/writeQueue';
+import { editItem } from '../src/hooks/data/items';
+import { enqueueWrite, useWriteQueue } from '../src/services/sync/writeQueue';
 import { navigate, renderApp, startTeam } from './support/renderApp';
 
 const moveAppTo = (state) =>
@@ -21,11 +21,11 @@ test('a conflict opens its sheet, and waits in Not sent until it is reapplied', 
   await act(() => editItem(item, { stepsToReproduce: 'Pay twice' }));
   expect(await screen.findByText('Steps to reproduce now')).toBeOnTheScreen();
   expect(screen.getByText('Pay by card')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('Decide later'));
+  await fireEventAsync.press(screen.getByText('Decide later'));
   await waitFor(() => expect(screen.queryByText('Decide later')).toBeNull());
 
   await navigate('NotSent');
-  fireEvent.press(await screen.findByText('Reapply'));
+  await fireEventAsync.press(await screen.findByText('Reapply'));
   await screen.findByText('Everything is sent');
   await navigate('ItemDetail', { id: item.id });
   expect(await screen.findByText('Pay twice')).toBeOnTheScreen();

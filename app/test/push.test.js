@@ -1,15 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { api } from '../src/services/http';
+import { api } from '../src/services/sync/http';
 import { PushGateway } from '../src/services/push/gateway';
-import { useSession, wipeSession } from '../src/services/session';
+import { useSession, wipeSession } from '../src/services/session/session';
 import { runBackgroundTasks } from './support/backgroundTasks';
 import { createLocalPushGateway } from './support/localPushGateway';
 import { centre } from './support/notificationCentre';
-import { navigate, renderApp, startTeam } from './support/renderApp';
+import { navigate, outside, renderApp, startTeam } from './support/renderApp';
 
 beforeEach(() => centre.reset());
-afterEach(() => jest.restoreAllMocks());
 
 const titles = () => centre.shown.map(({ content }) => content.title);
 const untilRegistered = () =>
@@ -18,12 +17,10 @@ const untilRegistered = () =>
 test('a push is allowed, rings, is acknowledged from its button, and ends at sign-out', async () => {
   const team = await startTeam();
   await renderApp(team);
-  fireEvent.press(await screen.findByText('Allow notifications'));
+  await fireEventAsync.press(await screen.findByText('Allow notifications'));
   await screen.findByText('Get paged on a locked phone');
 
-  const { alertId } = await act(() =>
-    team.ingest({ message: 'Database down', severity: 'critical' }),
-  );
+  const { alertId } = await team.ingest({ message: 'Database down', severity: 'critical' });
   await waitFor(() => expect(titles()).toEqual(['[Critical] Database down']));
   const [{ content, trigger }] = centre.shown;
   expect(content).toMatchObject({ interruptionLevel: 'timeSensitive', badge: 1 });
@@ -35,17 +32,17 @@ test('a push is allowed, rings, is acknowledged from its button, and ends at sig
     Platform.select({ android: 'Critical alerts' }),
   );
 
-  act(() => centre.tap(centre.shown[0], 'acknowledge'));
+  await act(async () => centre.tap(centre.shown[0], 'acknowledge'));
   await screen.findByText('First seen');
   await waitFor(async () =>
     expect((await api.get(`/alerts/${alertId}`)).status).toBe('acknowledged'),
   );
 
-  await act(() => team.ingest({ message: 'Disk full' }));
+  await team.ingest({ message: 'Disk full' });
   await waitFor(() => expect(titles()).toEqual(['[Error] Disk full']));
   await act(wipeSession);
   await waitFor(() => expect([titles(), centre.badge]).toEqual([[], 0]));
-  expect(await runBackgroundTasks()).toEqual([]);
+  expect(await outside(runBackgroundTasks)).toEqual([]);
 });
 
 test('a closed app fetches what it missed, and a tap starts it in that workspace', async () => {
@@ -55,7 +52,7 @@ test('a closed app fetches what it missed, and a tap starts it in that workspace
   await renderApp(team);
   await untilRegistered();
   expect(useSession.getState().workspaceId).toBe(team.workspace.id);
-  screen.unmount();
+  await screen.unmountAsync();
 
   const headers = { Authorization: `Bearer ${other.ingestKey}` };
   await api.post('/ingest', { message: 'Invoices fail' }, { headers });
@@ -95,7 +92,7 @@ test('a repeated push rings once, and one from a workspace that is gone says so'
   };
   await act(() => Promise.all([fire(push), fire(push)]));
   expect(titles()).toEqual(['[Error] Disk full']);
-  act(() => centre.tap(centre.shown[0]));
+  await act(async () => centre.tap(centre.shown[0]));
   expect(await screen.findByText(/no longer in its workspace/)).toBeOnTheScreen();
 });
 
@@ -104,14 +101,14 @@ test('when notifications are denied, Settings links to the system’s and the sc
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderApp(await startTeam());
   await navigate('Settings');
-  fireEvent.press(await screen.findByText('Open system settings'));
+  await fireEventAsync.press(await screen.findByText('Open system settings'));
   expect(openSettings).toHaveBeenCalled();
 
   await navigate('Notifications');
   await screen.findByText(/Nothing can reach you now/);
-  fireEvent.press(screen.getByText('Quiet hours'));
-  fireEvent.press(await screen.findByText('Turn on quiet hours'));
+  await fireEventAsync.press(screen.getByText('Quiet hours'));
+  await fireEventAsync.press(await screen.findByText('Turn on quiet hours'));
   await screen.findByText(/22:00 to 07:00/);
-  fireEvent.press(screen.getByText('Add a channel'));
+  await fireEventAsync.press(screen.getByText('Add a channel'));
   expect(await screen.findByLabelText('Topic address')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { navigate, renderApp, startTeam } from './support/renderApp';
 
 const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 
 test('a screen reader triages from the list, and an alert opens down to its raw event', async () => {
   const team = await startTeam();
@@ -16,16 +16,16 @@ test('a screen reader triages from the list, and an alert opens down to its raw 
   const row = await screen.findByTestId('alert-row');
   const labels = row.props.accessibilityActions.map(({ label }) => label);
   expect(labels).toEqual(['Acknowledge', 'Resolve', 'Select']);
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'acknowledge' } });
+  await fireEventAsync(row, 'accessibilityAction', { nativeEvent: { actionName: 'acknowledge' } });
   expect(await within(row).findByLabelText('Acknowledged by Olive Owner')).toBeOnTheScreen();
 
-  fireEvent.press(row);
+  await fireEventAsync.press(row);
   expect(await screen.findByText('Acknowledged by you')).toBeOnTheScreen();
   expect(await screen.findByText('…/srv/shop/checkout.js:27')).toBeOnTheScreen();
   await press('History', 'radio');
   expect(await screen.findByText('Opened as error in 2.4.1')).toBeOnTheScreen();
   await press('Events', 'radio');
-  fireEvent.press(await screen.findByTestId('event-row'));
+  await fireEventAsync.press(await screen.findByTestId('event-row'));
   expect(await screen.findByText('Event 1 of 1')).toBeOnTheScreen();
 });
 
@@ -55,13 +55,13 @@ test('an alert is raised by hand and renamed', async () => {
   await renderApp(await startTeam());
   await navigate('Tabs', { screen: 'Alerts' });
   await press('Raise an alert');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Invoices are late');
+  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Invoices are late');
   await press('Raise alert');
 
-  fireEvent.press(await screen.findByTestId('alert-row'));
+  await fireEventAsync.press(await screen.findByTestId('alert-row'));
   await press('More');
-  fireEvent.press(await screen.findByText('Edit title and severity'));
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Invoices are not sent');
+  await fireEventAsync.press(await screen.findByText('Edit title and severity'));
+  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Invoices are not sent');
   await press('Save');
 
   await press('History', 'radio');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { canOvertake } from '../../app/src/services/queue/plans.js';
+import { canOvertake } from '../../app/src/services/sync/queue/plans.js';
 import { UNDO_WINDOW } from '../../rules/limits.js';
 import { startTeam } from '../../server/test/support/server.js';
 import { createDevice } from '../support/device.js';

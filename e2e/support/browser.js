@@ -59,9 +59,8 @@ export async function openPhone(
   });
   t.after(async () => {
     await context.close();
-    // A diagnostic and an exit code, since a hook that throws would keep later hooks from running.
-    for (const fault of faults) t.diagnostic(`BROWSER FAULT: ${fault}`);
-    if (faults.length > 0) process.exitCode = 1;
+    // A hook that throws keeps later ones from running, so this one goes behind them all.
+    t.after(() => assert.deepEqual(faults, [], 'browser faults'));
   });
   const page = await context.newPage();
   await page.goto(url ?? `${server.url}/app/${path}`);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createQueue } from '../../app/src/services/queue/createQueue.js';
-import { ApiError } from '../../app/src/services/queue/failures.js';
-import { afterWrite, withOverlay } from '../../app/src/services/queue/overlay.js';
-import { editOfRecord } from '../../app/src/services/queue/plans.js';
+import { createQueue } from '../../app/src/services/sync/queue/createQueue.js';
+import { ApiError } from '../../app/src/services/sync/queue/failures.js';
+import { afterWrite, withOverlay } from '../../app/src/services/sync/queue/overlay.js';
+import { editOfRecord } from '../../app/src/services/sync/queue/plans.js';
 import { BLANK_ITEM } from '../../rules/items.js';
 
 /** What can happen to a call. A late one reaches the server again after those that follow it. */

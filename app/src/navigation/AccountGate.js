@@ -1,8 +1,8 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { AlertsOnHand } from '../components/sync/AlertsOnHand';
 import { ConflictSheet } from '../components/sync/ConflictSheet';
-import { startAccount } from '../services/account';
-import { accountOf, useSession } from '../services/session';
+import { startAccount } from '../services/session/account';
+import { accountOf, useSession } from '../services/session/session';
 import { navigationRef } from './navigationRef';
 
 // Accounts share the one cache and queue, so each starts only once the one before has stopped.

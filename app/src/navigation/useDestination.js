@@ -1,7 +1,7 @@
 import { getActionFromState, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { forgetIncoming, useIncomingLink } from '../services/incomingLink';
-import { useSession } from '../services/session';
+import { forgetIncoming, useIncomingLink } from '../services/session/incomingLink';
+import { useSession } from '../services/session/session';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 

@@ -1,10 +1,10 @@
 import { getActionFromState, getStateFromPath } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { triageAlert } from '../hooks/alerts';
-import { useWorkspaceId, useWorkspaces } from '../hooks/workspaces';
-import { useTappedPush } from '../services/push';
-import { openWorkspace } from '../services/session';
-import { showToast } from '../services/toast';
+import { triageAlert } from '../hooks/data/alerts';
+import { useWorkspaceId, useWorkspaces } from '../hooks/data/workspaces';
+import { useTappedPush } from '../services/push/startPush';
+import { openWorkspace } from '../services/session/session';
+import { showToast } from '../services/ui/toast';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 

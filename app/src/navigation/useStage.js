@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { useFreshProfile } from '../hooks/profile';
-import { useWorkspaceId, useWorkspaces } from '../hooks/workspaces';
-import { announceDeparture } from '../services/departures';
-import { useIncomingLink } from '../services/incomingLink';
-import { accountOf, openWorkspace, useSession } from '../services/session';
+import { useFreshProfile } from '../hooks/data/profile';
+import { useWorkspaceId, useWorkspaces } from '../hooks/data/workspaces';
+import { useIncomingLink } from '../services/session/incomingLink';
+import { accountOf, openWorkspace, useSession } from '../services/session/session';
+import { announceDeparture } from '../services/sync/departures';
 
 /** What a link has brought comes before everything else, in this order. */
 function useLinkStage() {

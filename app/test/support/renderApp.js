@@ -1,24 +1,19 @@
-import './leftTimers';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, renderAsync, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { beginSession, loseSession, useSession } from '../../src/services/session';
+import { beginSession, loseSession, useSession } from '../../src/services/session/session';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// A real server answers when it likes, so React schedules updates as it does on a phone. The
-// library still turns this on around each of its own renders and events.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 let child;
+beforeEach(() => jest.spyOn(console, 'error'));
 afterEach(async () => {
+  await cleanupAsync();
   if (child) {
     child.disconnect();
     await once(child, 'exit');
@@ -26,18 +21,27 @@ afterEach(async () => {
   child = null;
   await loseSession();
   await AsyncStorage.clear();
+  // React reports an update outside `act` in this way.
+  const errors = console.error.mock.calls;
+  jest.restoreAllMocks();
+  expect(errors).toEqual([]);
 });
+
+/** Waits for something outside the app, whose live events may meanwhile change the screen. */
+export async function outside(work) {
+  let result;
+  await act(async () => void (result = await work()));
+  return result;
+}
 
 /** The real server in a process of its own: its team, with `post` as the owner and `ingest`. */
 export async function startTeam() {
   child = fork(join(__dirname, 'realServer.mjs'));
   const [team] = await once(child, 'message');
-  const poster = (token) => async (url, data) =>
-    (
-      await axios.post(team.serverUrl + url, data ?? {}, {
-        headers: { Authorization: `Bearer ${token}` },
-      })
-    ).data;
+  const poster = (token) => async (url, data) => {
+    const headers = { Authorization: `Bearer ${token}` };
+    return (await outside(() => axios.post(team.serverUrl + url, data ?? {}, { headers }))).data;
+  };
   return {
     ...team,
     post: poster(team.token),
@@ -49,7 +53,7 @@ export async function startTeam() {
 export async function renderApp(team, { signedIn = true } = {}) {
   useSession.setState({ serverUrl: team.serverUrl });
   if (signedIn) await beginSession(team);
-  render(<App />);
+  await renderAsync(<App />);
   if (signedIn) await screen.findByLabelText('Settings');
 }
 

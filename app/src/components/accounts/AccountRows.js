@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSignOut } from '../../hooks/profile';
-import { useOpenGoogle, useServerUrl, useSignInOptions } from '../../hooks/signIn';
-import { useProfile } from '../../hooks/workspaces';
+import { useSignOut } from '../../hooks/data/profile';
+import { useOpenGoogle, useServerUrl, useSignInOptions } from '../../hooks/data/signIn';
+import { useProfile } from '../../hooks/data/workspaces';
 import { GroupRow, RowGroup } from '../common/RowGroup';
 import { hostOf } from './ServerButton';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { useRulesForm } from '../../hooks/useRulesForm';
-import { confirm } from '../../services/confirm';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
+import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
 import { ErrorText, FormField } from '../common/Fields';
 import { Sheet } from '../common/Sheet';

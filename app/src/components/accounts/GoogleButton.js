@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useOpenGoogle, useSignInOptions } from '../../hooks/signIn';
+import { useOpenGoogle, useSignInOptions } from '../../hooks/data/signIn';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/Fields';
 import { Notice } from '../common/Notice';

@@ -1,5 +1,5 @@
 import { isLoopback } from '../../../../rules/accounts';
-import { useSignInOptions } from '../../hooks/signIn';
+import { useSignInOptions } from '../../hooks/data/signIn';
 import { Notice } from '../common/Notice';
 
 /** Warns that `what`, such as "this link", leads to an address that other devices cannot reach. */

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { phoneAppLink } from '../../services/incomingLink';
+import { phoneAppLink } from '../../services/session/incomingLink';
 import { Button } from '../common/Button';
 
 /** Hands a link from a phone's browser to the installed app, which cannot claim every server's address. */

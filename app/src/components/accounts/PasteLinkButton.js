@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import * as z from 'zod';
-import { useAction } from '../../hooks/useAction';
-import { receiveLink } from '../../services/incomingLink';
+import { useAction } from '../../hooks/data/useAction';
+import { receiveLink } from '../../services/session/incomingLink';
 import { Button } from '../common/Button';
 import { FieldSheet } from './FieldSheet';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { displayName } from '../../../../rules/accounts';
-import { useRename } from '../../hooks/profile';
-import { useProfile } from '../../hooks/workspaces';
+import { useRename } from '../../hooks/data/profile';
+import { useProfile } from '../../hooks/data/workspaces';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { serverAddress } from '../../../../rules/accounts';
-import { useChangeServer, useServerUrl } from '../../hooks/signIn';
+import { useChangeServer, useServerUrl } from '../../hooks/data/signIn';
 import { Button } from '../common/Button';
 import { FieldSheet } from './FieldSheet';
 

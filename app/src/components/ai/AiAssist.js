@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AI_UNAVAILABLE, draftRequest } from '../../../../rules/ai';
-import { useDraft } from '../../hooks/ai';
+import { useDraft } from '../../hooks/data/ai';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ErrorText, TextField } from '../common/Fields';

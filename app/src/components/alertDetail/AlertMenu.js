@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { deleteAlert } from '../../hooks/alerts';
-import { useServerUrl, useSignInOptions } from '../../hooks/signIn';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useCan } from '../../hooks/workspaces';
-import { copyText } from '../../services/clipboard';
-import { confirm } from '../../services/confirm';
-import { canShareLinks, shareLink } from '../../services/shareLink';
+import { deleteAlert } from '../../hooks/data/alerts';
+import { useServerUrl, useSignInOptions } from '../../hooks/data/signIn';
+import { useCan } from '../../hooks/data/workspaces';
+import { useGoBack } from '../../hooks/ui/useGoBack';
+import { copyText } from '../../services/platform/clipboard';
+import { canShareLinks, shareLink } from '../../services/platform/shareLink';
+import { confirm } from '../../services/ui/confirm';
 import { IconButton } from '../common/IconButton';
 import { OptionSheet } from '../common/Sheet';
 

@@ -1,15 +1,16 @@
+import { sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
-import { DAY } from '../../../../rules/time';
 import { plural } from '../../../../rules/text';
+import { DAY } from '../../../../rules/time';
 import { CHART_PERIOD_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useAlertCounts } from '../../hooks/alertDetails';
+import { useAlertCounts } from '../../hooks/data/alertDetails';
 import { formatShortDay, formatTime } from '../../utils/format';
 import { optionsOf } from '../../utils/options';
 import { Card } from '../common/Card';
 import { Chart } from '../common/Chart';
 import { Segmented } from '../common/Chips';
-import { Skeleton } from '../common/States';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
+import { Skeleton } from '../common/States';
 
 const HEIGHT = 160;
 
@@ -24,7 +25,7 @@ export function CountChart({ alert }) {
   const [period, setPeriod] = useState(() => periodFor(alert));
   const counts = useAlertCounts(alert.id, period);
   const { span } = CHART_PERIOD_LOOKS[period];
-  const total = counts.data?.reduce((sum, { count }) => sum + count, 0);
+  const total = counts.data && sumBy(counts.data, ({ count }) => count);
   const title = `${counts.data ? plural(total, 'event') : 'Events'} in ${span}`;
   const missing = counts.error ? (
     <SectionNotLoaded query={counts} />

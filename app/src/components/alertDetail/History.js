@@ -1,11 +1,11 @@
-import { deleteNote, useAlertHistory } from '../../hooks/alertDetails';
-import { useMemberName, useProfile } from '../../hooks/workspaces';
-import { confirm } from '../../services/confirm';
+import { deleteNote, useAlertHistory } from '../../hooks/data/alertDetails';
+import { useMemberName, useProfile } from '../../hooks/data/workspaces';
+import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
-import { Timeline } from '../common/Timeline';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
+import { Timeline } from '../common/Timeline';
 import { describeEntry } from './describeEntry';
 
 function DeleteNoteButton({ note }) {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLatestEvent } from '../../hooks/alertDetails';
+import { useLatestEvent } from '../../hooks/data/alertDetails';
 import { SPACE } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Column } from '../common/Layout';
 import { GroupRow, RowGroup } from '../common/RowGroup';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { EventContext, SourceLinks } from '../events/EventContext';
 import { FoldedText } from '../events/FoldedText';
 import { StackCard } from '../events/StackCard';
-import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { CountChart } from './CountChart';
 import { NoRawEvents } from './NoRawEvents';
 import { TagShares } from './TagShares';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { cut, oneLine } from '../../../../rules/text';
-import { useAlertEvents } from '../../hooks/alertDetails';
+import { useAlertEvents } from '../../hooks/data/alertDetails';
 import { formatExactMoment, shortRelease } from '../../utils/alertFacts';
 import { GroupRow, RowGroup } from '../common/RowGroup';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';

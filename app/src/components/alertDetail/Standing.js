@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { hasOutgrownAcknowledgement } from '../../../../rules/alerts';
 import { FORMER_MEMBER } from '../../../../rules/permissions';
 import { ALERT_STATUS_LOOKS } from '../../config/alertLooks';
-import { useIsSolo, useMemberName, useProfile } from '../../hooks/workspaces';
+import { useIsSolo, useMemberName, useProfile } from '../../hooks/data/workspaces';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { formatMoment } from '../../utils/format';

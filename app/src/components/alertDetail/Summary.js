@@ -5,8 +5,9 @@ import {
   SEVERITY_LOOKS,
   SOURCE_LABELS,
 } from '../../config/alertLooks';
-import { useNow } from '../../hooks/useNow';
-import { useProject } from '../../hooks/workspaces';
+import { useProject } from '../../hooks/data/workspaces';
+import { useNow } from '../../hooks/ui/useNow';
+import { titleVariant } from '../../theme/titles';
 import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
 import { formatAgo, formatCount, formatMoment } from '../../utils/format';
 import { Card } from '../common/Card';
@@ -16,7 +17,6 @@ import { NotSentTag, Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { FoldedText } from '../events/FoldedText';
 import { Standing } from './Standing';
-import { titleVariant } from '../../theme/titles';
 
 function Figure({ label, value, note }) {
   return (

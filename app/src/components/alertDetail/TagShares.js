@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTagSummary } from '../../hooks/alertDetails';
+import { useTagSummary } from '../../hooks/data/alertDetails';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../common/Button';

@@ -1,14 +1,14 @@
 import { ACTIVE_STATUSES, ALERT_STATUSES, UNASSIGNED } from '../../../../rules/alerts';
 import { ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useEnvironments } from '../../hooks/alerts';
-import { USUAL_FILTERS } from '../../hooks/useAlertFilters';
+import { useEnvironments } from '../../hooks/data/alerts';
 import {
   useActiveProjects,
   useIsSolo,
   useMemberName,
   useMembers,
   useProject,
-} from '../../hooks/workspaces';
+} from '../../hooks/data/workspaces';
+import { USUAL_FILTERS } from '../../hooks/ui/useAlertFilters';
 import { optionsOf } from '../../utils/options';
 import { Pills, RemovableChips } from '../common/Chips';
 import { FilterSheet } from '../common/FilterSheet';

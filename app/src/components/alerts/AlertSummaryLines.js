@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useNow } from '../../hooks/useNow';
-import { useMemberName, useProject } from '../../hooks/workspaces';
+import { useMemberName, useProject } from '../../hooks/data/workspaces';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { useNow } from '../../hooks/ui/useNow';
 import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
 import { formatAgo, formatCount } from '../../utils/format';
 import { Icon } from '../common/Icon';

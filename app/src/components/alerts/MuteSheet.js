@@ -1,7 +1,7 @@
 import { MUTE_HOURS } from '../../../../rules/alerts';
 import { plural } from '../../../../rules/text';
 import { HOUR } from '../../../../rules/time';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { formatMoment } from '../../utils/format';
 import { OptionSheet } from '../common/Sheet';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { commentBody } from '../../../../rules/comments';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { CHROME_SCALE } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { copyText } from '../../services/clipboard';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { copyText } from '../../services/platform/clipboard';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from './IconButton';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { showToast } from '../../services/toast';
+import { showToast } from '../../services/ui/toast';
 import { formatDay } from '../../utils/format';
 import { Labelled, useFieldStyle } from './Fields';
 import { Icon } from './Icon';

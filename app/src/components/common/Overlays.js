@@ -1,7 +1,7 @@
 import { Modal, StyleSheet, View } from 'react-native';
-import { useQuestion } from '../../services/confirm';
-import { useIsTopLayer } from '../../services/layers';
-import { useToast } from '../../services/toast';
+import { useQuestion } from '../../services/ui/confirm';
+import { useIsTopLayer } from '../../services/ui/layers';
+import { useToast } from '../../services/ui/toast';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';

@@ -1,4 +1,4 @@
-import { useActiveProjects } from '../../hooks/workspaces';
+import { useActiveProjects } from '../../hooks/data/workspaces';
 import { SelectField } from './ChoiceFields';
 
 /** Asks only when there is a choice. */

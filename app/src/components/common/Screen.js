@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useProfile } from '../../hooks/workspaces';
+import { useProfile } from '../../hooks/data/workspaces';
+import { useGoBack } from '../../hooks/ui/useGoBack';
 import { COLUMN, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { ConnectionBanner } from '../sync/ConnectionBanner';

@@ -9,14 +9,14 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayer } from '../../services/layers';
+import { useLayer } from '../../services/ui/layers';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { QuestionHost, ToastHost } from './Overlays';
 import { GroupRow, RowGroup } from './RowGroup';
-import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A bottom sheet that is open for as long as it is rendered. `footer` stays pinned. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { isGone } from '../../services/queue/failures';
+import { isGone } from '../../services/sync/queue/failures';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar, ThemeProvider } from 'react-native-paper';
 import { UNDO_WINDOW } from '../../../../rules/limits';
-import { hideToast } from '../../services/toast';
+import { hideToast } from '../../services/ui/toast';
 import { usePaperTheme } from '../../theme/paperTheme';
 import { RADIUS } from '../../theme/tokens';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useActiveProjects, useCan } from '../../hooks/workspaces';
+import { useActiveProjects, useCan } from '../../hooks/data/workspaces';
 import { StackScreen } from './Screen';
 import { EmptyState, Loaded } from './States';
 

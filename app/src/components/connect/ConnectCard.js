@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFreshKey } from '../../hooks/connect';
-import { rememberKey } from '../../services/shownOnceKeys';
+import { useFreshKey } from '../../hooks/data/connect';
+import { rememberKey } from '../../services/session/shownOnceKeys';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { GroupRow, RowGroup } from '../common/RowGroup';

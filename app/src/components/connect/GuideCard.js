@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { connectionGuides } from '../../../../rules/snippets';
-import { useFreshKey } from '../../hooks/connect';
+import { useFreshKey } from '../../hooks/data/connect';
 import { LoopbackNotice } from '../accounts/LoopbackNotice';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chips';

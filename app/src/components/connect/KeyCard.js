@@ -1,6 +1,6 @@
-import { useFreshKey } from '../../hooks/connect';
-import { useRotateKey } from '../../hooks/projects';
-import { useCan } from '../../hooks/workspaces';
+import { useFreshKey } from '../../hooks/data/connect';
+import { useRotateKey } from '../../hooks/data/projects';
+import { useCan } from '../../hooks/data/workspaces';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';

@@ -1,5 +1,5 @@
-import { useSendTestEvent } from '../../hooks/connect';
-import { useNow } from '../../hooks/useNow';
+import { useSendTestEvent } from '../../hooks/data/connect';
+import { useNow } from '../../hooks/ui/useNow';
 import { formatAgo } from '../../utils/format';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,5 +1,5 @@
+import { sum } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
-import { sum } from '../../../../rules/numbers';
 import { plural } from '../../../../rules/text';
 import { formatCount, formatWeekday } from '../../utils/format';
 import { Card } from '../common/Card';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCan } from '../../hooks/workspaces';
+import { useCan } from '../../hooks/data/workspaces';
 import { EmptyState } from '../common/States';
 
 export function NoProjects() {

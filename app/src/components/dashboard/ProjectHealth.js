@@ -1,7 +1,7 @@
 import { isSurging } from '../../../../rules/projectHealth';
 import { plural } from '../../../../rules/text';
 import { SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { SPACE } from '../../theme/tokens';
 import { formatAgo, formatCount } from '../../utils/format';
 import { ListCard, SectionLabel } from '../common/Card';

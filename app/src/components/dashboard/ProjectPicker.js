@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useShownProject } from '../../hooks/insights';
-import { useActiveProjects } from '../../hooks/workspaces';
+import { useShownProject } from '../../hooks/data/insights';
+import { useActiveProjects } from '../../hooks/data/workspaces';
 import { SPACE } from '../../theme/tokens';
 import { Pills } from '../common/Chips';
 

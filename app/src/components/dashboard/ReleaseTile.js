@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useProject } from '../../hooks/workspaces';
+import { useProject } from '../../hooks/data/workspaces';
 import { formatDay } from '../../utils/format';
 import { Row } from '../common/Layout';
 import { Progress } from '../common/Progress';

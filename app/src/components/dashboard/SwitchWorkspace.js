@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWorkspaces } from '../../hooks/workspaces';
+import { useWorkspaces } from '../../hooks/data/workspaces';
 import { IconButton } from '../common/IconButton';
 import { WorkspaceSwitcher } from '../workspaces/WorkspaceSwitcher';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { foldCase, oneLine } from '../../../../rules/text';
-import { useDeleteByName } from '../../hooks/deletion';
+import { useDeleteByName } from '../../hooks/data/deletion';
 import { Button } from '../common/Button';
 import { ErrorText, TextField } from '../common/Fields';
 

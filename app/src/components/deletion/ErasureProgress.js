@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { plural } from '../../../../rules/text';
-import { isErasureBusy, useConfirmErasure, useErasure } from '../../hooks/deletion';
-import { confirm } from '../../services/confirm';
+import { isErasureBusy, useConfirmErasure, useErasure } from '../../hooks/data/deletion';
+import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';

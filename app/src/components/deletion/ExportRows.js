@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useExport } from '../../hooks/deletion';
+import { useExport } from '../../hooks/data/deletion';
 import { Icon } from '../common/Icon';
 import { GroupRow } from '../common/RowGroup';
 

@@ -1,5 +1,5 @@
 import { Modal } from 'react-native';
-import { useReceipt } from '../../services/receipt';
+import { useReceipt } from '../../services/ui/receipt';
 import { formatDay, formatMoment } from '../../utils/format';
 import { Button } from '../common/Button';
 import { FactRow } from '../common/Facts';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { plural } from '../../../../rules/text';
-import { copyText } from '../../services/clipboard';
+import { copyText } from '../../services/platform/clipboard';
 import { useTheme } from '../../theme/useTheme';
 import { headingOf, stackText } from '../../utils/stacks';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { metricLabel } from '../../../../rules/metrics';
-import { useProject } from '../../hooks/workspaces';
+import { useProject } from '../../hooks/data/workspaces';
 import { formatDay, formatMeasure } from '../../utils/format';
 import { ListCard } from '../common/Card';
 import { Meta } from '../common/Facts';

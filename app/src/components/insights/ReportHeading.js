@@ -1,4 +1,4 @@
-import { useProject } from '../../hooks/workspaces';
+import { useProject } from '../../hooks/data/workspaces';
 import { formatDayRange, formatMoment } from '../../utils/format';
 import { Meta } from '../common/Facts';
 import { Row } from '../common/Layout';

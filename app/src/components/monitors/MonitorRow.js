@@ -1,5 +1,5 @@
 import { MONITOR_KIND_LOOKS, MONITOR_STATUS_LOOKS } from '../../config/monitorLooks';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { describeSchedule, describeStatus, formatUptime } from '../../utils/monitorWords';
 import { ListCard } from '../common/Card';
 import { Meta } from '../common/Facts';

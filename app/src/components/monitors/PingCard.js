@@ -1,4 +1,4 @@
-import { usePingUrl, useRotatePingUrl } from '../../hooks/monitors';
+import { usePingUrl, useRotatePingUrl } from '../../hooks/data/monitors';
 import { LoopbackNotice } from '../accounts/LoopbackNotice';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,6 +1,6 @@
 import { confirmationCode } from '../../../../rules/push';
-import { useConfirmChannel, useResendCode } from '../../hooks/push';
-import { useRulesForm } from '../../hooks/useRulesForm';
+import { useConfirmChannel, useResendCode } from '../../hooks/data/push';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { Button } from '../common/Button';
 import { ErrorText, FormField } from '../common/Fields';
 import { Column } from '../common/Layout';

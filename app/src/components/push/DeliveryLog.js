@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { DESTINATION_LOOKS, PAGE_STATE_LOOKS } from '../../config/pushLooks';
-import { useDeliveryLog } from '../../hooks/push';
-import { useProfile } from '../../hooks/workspaces';
+import { useDeliveryLog } from '../../hooks/data/push';
+import { useProfile } from '../../hooks/data/workspaces';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { describeDelivery, describeEntry } from './describeDelivery';
 
 const SHOWN_AT_FIRST = 5;

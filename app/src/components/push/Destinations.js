@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DESTINATION_LOOKS, DESTINATION_TONES } from '../../config/pushLooks';
-import { usePermission, useRemoveChannel } from '../../hooks/push';
-import { useNow } from '../../hooks/useNow';
-import { confirm } from '../../services/confirm';
+import { usePermission, useRemoveChannel } from '../../hooks/data/push';
+import { useNow } from '../../hooks/ui/useNow';
+import { confirm } from '../../services/ui/confirm';
 import { formatAgo } from '../../utils/format';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';

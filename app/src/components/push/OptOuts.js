@@ -1,9 +1,9 @@
 import { foldCase } from '../../../../rules/text';
-import { useEnvironmentNames, useOptOuts } from '../../hooks/push';
-import { useActiveProjects, useWorkspace } from '../../hooks/workspaces';
+import { useEnvironmentNames, useOptOuts } from '../../hooks/data/push';
+import { useActiveProjects, useWorkspace } from '../../hooks/data/workspaces';
 import { RowGroup } from '../common/RowGroup';
-import { SwitchRow } from '../common/SwitchRow';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
+import { SwitchRow } from '../common/SwitchRow';
 
 /** A switch for each of `options`, which is off while its value is among `skipped`. */
 function Switches({ title, note, icon, options, skipped, onChange }) {

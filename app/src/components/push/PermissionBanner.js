@@ -1,4 +1,4 @@
-import { usePermission } from '../../hooks/push';
+import { usePermission } from '../../hooks/data/push';
 import { Notice } from '../common/Notice';
 
 const STILL_LISTED = 'Alerts still appear in the Alerts tab.';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useCoverage, usePermission } from '../../hooks/push';
-import { useChoice } from '../../hooks/useChoice';
-import { useCan } from '../../hooks/workspaces';
+import { useCoverage, usePermission } from '../../hooks/data/push';
+import { useCan } from '../../hooks/data/workspaces';
+import { useChoice } from '../../hooks/ui/useChoice';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconSquare } from '../common/Icon';

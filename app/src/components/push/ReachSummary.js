@@ -1,7 +1,7 @@
 import { reachOf } from '../../../../rules/push';
 import { quietUntil } from '../../../../rules/quietHours';
 import { DESTINATION_LOOKS, REACH_LOOKS } from '../../config/pushLooks';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { formatTime } from '../../utils/format';
 import { Notice } from '../common/Notice';
 

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { id } from '../../../../rules/fields';
 import { newRelease, versionTaken } from '../../../../rules/releases';
 import { RELEASE_STATE_LOOKS } from '../../config/workLooks';
-import { useAllReleases } from '../../hooks/releases';
-import { useRulesForm } from '../../hooks/useRulesForm';
-import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
+import { useAllReleases } from '../../hooks/data/releases';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
+import { useSaveAndLeave } from '../../hooks/ui/useSaveAndLeave';
 import { optionsOf } from '../../utils/options';
 import { Button } from '../common/Button';
 import { ChipField } from '../common/ChoiceFields';
 import { DateField } from '../common/DateField';
 import { FormField } from '../common/Fields';
-import { StackScreen } from '../common/Screen';
 import { ProjectField } from '../common/ProjectField';
+import { StackScreen } from '../common/Screen';
 
 const withNewVersion = (others) =>
   newRelease

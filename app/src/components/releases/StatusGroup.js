@@ -1,11 +1,11 @@
 import { ITEM_STATUS_LOOKS } from '../../config/workLooks';
-import { useItems } from '../../hooks/items';
+import { useItems } from '../../hooks/data/items';
 import { SPACE } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { SectionLabel } from '../common/Card';
 import { Column } from '../common/Layout';
-import { ItemRow } from '../work/ItemRow';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
+import { ItemRow } from '../work/ItemRow';
 
 const PAGE = 10;
 

@@ -1,5 +1,5 @@
-import { isRefused } from '../../services/queue/plans';
-import { markWritesSeen, useWriteQueue } from '../../services/writeQueue';
+import { isRefused } from '../../services/sync/queue/plans';
+import { markWritesSeen, useWriteQueue } from '../../services/sync/writeQueue';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';

@@ -1,7 +1,7 @@
 import { ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { ITEM_STATUS_LOOKS, PRIORITY_LOOKS } from '../../config/workLooks';
-import { useRelease } from '../../hooks/releases';
-import { useMemberName } from '../../hooks/workspaces';
+import { useRelease } from '../../hooks/data/releases';
+import { useMemberName } from '../../hooks/data/workspaces';
 import { formatDay } from '../../utils/format';
 import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';

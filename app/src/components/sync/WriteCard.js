@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { copyText } from '../../services/clipboard';
-import { confirm } from '../../services/confirm';
-import { isRefused } from '../../services/queue/plans';
-import { cancelWrite, resendWrite } from '../../services/writeQueue';
+import { copyText } from '../../services/platform/clipboard';
+import { isRefused } from '../../services/sync/queue/plans';
+import { cancelWrite, resendWrite } from '../../services/sync/writeQueue';
+import { confirm } from '../../services/ui/confirm';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { formatMoment } from '../../utils/format';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { addComment, editComment, useTeammates } from '../../hooks/comments';
+import { addComment, editComment, useTeammates } from '../../hooks/data/comments';
 import { Button } from '../common/Button';
 import { SectionLabel } from '../common/Card';
 import { Composer } from '../common/Composer';

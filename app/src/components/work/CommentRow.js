@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { splitMentions } from '../../../../rules/mentions';
-import { useMembers } from '../../hooks/workspaces';
+import { useMembers } from '../../hooks/data/workspaces';
 import { formatMoment } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';

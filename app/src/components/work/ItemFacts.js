@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useRelease } from '../../hooks/releases';
-import { useIsSolo, useMemberName, useProject } from '../../hooks/workspaces';
+import { useRelease } from '../../hooks/data/releases';
+import { useIsSolo, useMemberName, useProject } from '../../hooks/data/workspaces';
 import { formatDay, formatMoment } from '../../utils/format';
 import { Card } from '../common/Card';
 import { FactRow } from '../common/Facts';

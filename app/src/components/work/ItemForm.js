@@ -3,18 +3,18 @@ import { useWatch } from 'react-hook-form';
 import { id } from '../../../../rules/fields';
 import { fitToType, isPastDue, PAST_DUE_DATE, wholeItem } from '../../../../rules/items';
 import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
-import { useLabels } from '../../hooks/items';
-import { useRulesForm } from '../../hooks/useRulesForm';
-import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
+import { useLabels } from '../../hooks/data/items';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
+import { useSaveAndLeave } from '../../hooks/ui/useSaveAndLeave';
 import { localDay } from '../../utils/localDay';
 import { optionsOf } from '../../utils/options';
 import { AiAssist } from '../ai/AiAssist';
 import { Button } from '../common/Button';
 import { SegmentedField } from '../common/ChoiceFields';
 import { FormField } from '../common/Fields';
+import { ProjectField } from '../common/ProjectField';
 import { StackScreen } from '../common/Screen';
 import { ItemFields } from './ItemFields';
-import { ProjectField } from '../common/ProjectField';
 
 const existingItem = wholeItem.extend({ projectId: id() });
 const unsavedItem = existingItem.refine((item) => !isPastDue(item, localDay()), {

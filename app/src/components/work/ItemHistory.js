@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useItemHistory } from '../../hooks/items';
-import { useAllReleases } from '../../hooks/releases';
-import { useMemberName } from '../../hooks/workspaces';
+import { useItemHistory } from '../../hooks/data/items';
+import { useAllReleases } from '../../hooks/data/releases';
+import { useMemberName } from '../../hooks/data/workspaces';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { Timeline } from '../common/Timeline';
 import { describeChange } from './describeChange';
-import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 const SHOWN_AT_FIRST = 4;
 

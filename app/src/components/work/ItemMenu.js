@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { canDeleteItem } from '../../../../rules/items';
-import { deleteItem, editItem } from '../../hooks/items';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useProfile, useWorkspace } from '../../hooks/workspaces';
-import { confirm } from '../../services/confirm';
+import { deleteItem, editItem } from '../../hooks/data/items';
+import { useProfile, useWorkspace } from '../../hooks/data/workspaces';
+import { useGoBack } from '../../hooks/ui/useGoBack';
+import { confirm } from '../../services/ui/confirm';
 import { IconButton } from '../common/IconButton';
 import { OptionSheet } from '../common/Sheet';
 

@@ -6,7 +6,7 @@ import {
   ITEM_TYPE_LOOKS,
   PRIORITY_LOOKS,
 } from '../../config/workLooks';
-import { useIsSolo, useMemberName, useProject } from '../../hooks/workspaces';
+import { useIsSolo, useMemberName, useProject } from '../../hooks/data/workspaces';
 import { formatDay } from '../../utils/format';
 import { localDay } from '../../utils/localDay';
 import { ListCard } from '../common/Card';

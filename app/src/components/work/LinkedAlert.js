@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { canApply } from '../../../../rules/alerts';
 import { isFinished } from '../../../../rules/items';
 import { ALERT_STATUS_LOOKS } from '../../config/alertLooks';
-import { triageWithUndo, useAlert } from '../../hooks/alerts';
+import { triageWithUndo, useAlert } from '../../hooks/data/alerts';
 import { FactRow } from '../common/Facts';
 import { Notice } from '../common/Notice';
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { deleteComment, useComments } from '../../hooks/comments';
-import { useProfile } from '../../hooks/workspaces';
-import { confirm } from '../../services/confirm';
+import { deleteComment, useComments } from '../../hooks/data/comments';
+import { useProfile } from '../../hooks/data/workspaces';
+import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { OptionSheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { CommentRow } from './CommentRow';
-import { SectionNotLoaded } from '../common/SectionNotLoaded';
 
 const OPTIONS = [
   { value: 'edit', label: 'Edit comment', icon: 'create-outline' },

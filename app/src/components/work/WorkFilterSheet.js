@@ -1,9 +1,9 @@
 import { NONE } from '../../../../rules/items';
 import { ITEM_STATUS_LOOKS, PRIORITY_LOOKS } from '../../config/workLooks';
-import { useLabels } from '../../hooks/items';
-import { useAllReleases } from '../../hooks/releases';
-import { USUAL_WORK_FILTERS } from '../../hooks/workFilters';
-import { useIsSolo, useMembers, useProfile, useProjects } from '../../hooks/workspaces';
+import { useLabels } from '../../hooks/data/items';
+import { useAllReleases } from '../../hooks/data/releases';
+import { useIsSolo, useMembers, useProfile, useProjects } from '../../hooks/data/workspaces';
+import { USUAL_WORK_FILTERS } from '../../hooks/ui/workFilters';
 import { optionsOf } from '../../utils/options';
 import { FilterSheet } from '../common/FilterSheet';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { INVITABLE_ROLES } from '../../../../rules/permissions';
 import { ROLE_LOOKS } from '../../config/roleLooks';
-import { useCreateInvite } from '../../hooks/invites';
-import { copyText } from '../../services/clipboard';
-import { canShareLinks, shareLink } from '../../services/shareLink';
+import { useCreateInvite } from '../../hooks/data/invites';
+import { copyText } from '../../services/platform/clipboard';
+import { canShareLinks, shareLink } from '../../services/platform/shareLink';
 import { optionsOf } from '../../utils/options';
 import { SharedLink } from '../accounts/SharedLink';
 import { Button } from '../common/Button';

@@ -1,5 +1,5 @@
 import { ROLE_LOOKS } from '../../config/roleLooks';
-import { useOpenInvites, useRevokeInvite } from '../../hooks/invites';
+import { useOpenInvites, useRevokeInvite } from '../../hooks/data/invites';
 import { formatMoment } from '../../utils/format';
 import { Button } from '../common/Button';
 import { GroupRow, RowGroup } from '../common/RowGroup';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { foldCase } from '../../../../rules/text';
 import { isTimeZone } from '../../../../rules/time';
-import { useTimeZones } from '../../hooks/workspaces';
+import { useTimeZones } from '../../hooks/data/workspaces';
 import { deviceTimeZone } from '../../utils/format';
 import { SearchField } from '../common/SearchField';
 import { OptionRows, Sheet } from '../common/Sheet';

@@ -1,5 +1,5 @@
 import { newWorkspace } from '../../../../rules/workspaces';
-import { useRulesForm } from '../../hooks/useRulesForm';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { Button } from '../common/Button';
 import { ErrorText, FormField } from '../common/Fields';
 

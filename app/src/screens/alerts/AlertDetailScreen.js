@@ -7,17 +7,17 @@ import { Overview } from '../../components/alertDetail/Overview';
 import { LesserActions, MainActions } from '../../components/alertDetail/PinnedActions';
 import { RecentEvents } from '../../components/alertDetail/RecentEvents';
 import { Summary } from '../../components/alertDetail/Summary';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { Segmented } from '../../components/common/Chips';
 import { Composer } from '../../components/common/Composer';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { DeliveryLog } from '../../components/push/DeliveryLog';
-import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { ItemRow } from '../../components/work/ItemRow';
-import { addNote, useFollowAlert } from '../../hooks/alertDetails';
-import { useAlert } from '../../hooks/alerts';
-import { useLinkedBug } from '../../hooks/items';
-import { useFollowWorkspace, useIsSolo, useProject } from '../../hooks/workspaces';
+import { addNote, useFollowAlert } from '../../hooks/data/alertDetails';
+import { useAlert } from '../../hooks/data/alerts';
+import { useLinkedBug } from '../../hooks/data/items';
+import { useFollowWorkspace, useIsSolo, useProject } from '../../hooks/data/workspaces';
 
 const TITLE = 'Alert';
 

@@ -10,8 +10,8 @@ import { EventContext, SourceLinks } from '../../components/events/EventContext'
 import { FoldedText } from '../../components/events/FoldedText';
 import { Pairs, pairsOf } from '../../components/events/Pairs';
 import { StackCard } from '../../components/events/StackCard';
-import { useAlertEvents } from '../../hooks/alertDetails';
-import { copyText } from '../../services/clipboard';
+import { useAlertEvents } from '../../hooks/data/alertDetails';
+import { copyText } from '../../services/platform/clipboard';
 import { formatExactMoment } from '../../utils/alertFacts';
 
 const factsOf = (event) =>

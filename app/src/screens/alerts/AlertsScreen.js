@@ -11,8 +11,8 @@ import { IconButton } from '../../components/common/IconButton';
 import { TabScreen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { EmptyState } from '../../components/common/States';
-import { useAlertFilters } from '../../hooks/useAlertFilters';
-import { useActiveProjects, useWorkspaceId } from '../../hooks/workspaces';
+import { useActiveProjects, useWorkspaceId } from '../../hooks/data/workspaces';
+import { useAlertFilters } from '../../hooks/ui/useAlertFilters';
 import { SPACE } from '../../theme/tokens';
 
 function NoAlerts({ status, isNarrowed, onClear }) {

@@ -4,9 +4,9 @@ import { TitleAndSeverity } from '../../components/alerts/TitleAndSeverity';
 import { Button } from '../../components/common/Button';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
-import { editAlert, useAlert } from '../../hooks/alerts';
-import { useRulesForm } from '../../hooks/useRulesForm';
-import { useSaveAndLeave } from '../../hooks/useSaveAndLeave';
+import { editAlert, useAlert } from '../../hooks/data/alerts';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
+import { useSaveAndLeave } from '../../hooks/ui/useSaveAndLeave';
 
 const TITLE = 'Edit alert';
 

@@ -5,9 +5,9 @@ import { GuideCard } from '../../components/connect/GuideCard';
 import { KeyCard } from '../../components/connect/KeyCard';
 import { Refusals } from '../../components/connect/Refusals';
 import { StatusCard } from '../../components/connect/StatusCard';
-import { useConnection } from '../../hooks/connect';
-import { useProjectById } from '../../hooks/projects';
-import { useFollowWorkspace } from '../../hooks/workspaces';
+import { useConnection } from '../../hooks/data/connect';
+import { useProjectById } from '../../hooks/data/projects';
+import { useFollowWorkspace } from '../../hooks/data/workspaces';
 
 function Connection({ project, connection: { publicUrl, lastEventAt, refusals }, onMonitors }) {
   const hasRefusals = refusals.length > 0;

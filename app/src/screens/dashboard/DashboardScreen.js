@@ -8,9 +8,9 @@ import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { SwitchWorkspace } from '../../components/dashboard/SwitchWorkspace';
 import { Tiles } from '../../components/dashboard/Tiles';
 import { PushNotices } from '../../components/push/PushNotices';
-import { useDashboard, useShownProject } from '../../hooks/insights';
-import { useCountedLists } from '../../hooks/useCountedLists';
-import { useActiveProjects, useWorkspace } from '../../hooks/workspaces';
+import { useDashboard, useShownProject } from '../../hooks/data/insights';
+import { useActiveProjects, useWorkspace } from '../../hooks/data/workspaces';
+import { useCountedLists } from '../../hooks/ui/useCountedLists';
 
 function Overview({ projects }) {
   const [projectId] = useShownProject();

@@ -7,9 +7,9 @@ import { Text } from '../../components/common/Text';
 import { Consequences } from '../../components/deletion/Consequences';
 import { AccountExportRow, WorkspaceExportRow } from '../../components/deletion/ExportRows';
 import { OwnedWorkspace } from '../../components/deletion/OwnedWorkspace';
-import { useDeleteAccount } from '../../hooks/deletion';
-import { useWorkspaces } from '../../hooks/workspaces';
-import { confirm } from '../../services/confirm';
+import { useDeleteAccount } from '../../hooks/data/deletion';
+import { useWorkspaces } from '../../hooks/data/workspaces';
+import { confirm } from '../../services/ui/confirm';
 
 const GOES = [
   'Your name, e-mail address and Google link',

@@ -4,7 +4,7 @@ import { Text } from '../../components/common/Text';
 import { Consequences } from '../../components/deletion/Consequences';
 import { DeleteByName } from '../../components/deletion/DeleteByName';
 import { OwnersOnly } from '../../components/deletion/OwnersOnly';
-import { useCan, useProjects } from '../../hooks/workspaces';
+import { useCan, useProjects } from '../../hooks/data/workspaces';
 
 const GOES = [
   'Its alerts, events, items, comments, releases and metrics',

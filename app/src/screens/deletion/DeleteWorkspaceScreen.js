@@ -5,7 +5,7 @@ import { Consequences } from '../../components/deletion/Consequences';
 import { DeleteByName } from '../../components/deletion/DeleteByName';
 import { WorkspaceExportRow } from '../../components/deletion/ExportRows';
 import { OwnersOnly } from '../../components/deletion/OwnersOnly';
-import { useWorkspaceId, useWorkspaces } from '../../hooks/workspaces';
+import { useWorkspaceId, useWorkspaces } from '../../hooks/data/workspaces';
 
 const GOES = [
   'Every project, with its alerts, events, items, releases and metrics',

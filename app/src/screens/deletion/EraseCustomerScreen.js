@@ -5,8 +5,8 @@ import { ErrorText, FormField } from '../../components/common/Fields';
 import { StackScreen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { ErasureProgress } from '../../components/deletion/ErasureProgress';
-import { useStartErasure } from '../../hooks/deletion';
-import { useRulesForm } from '../../hooks/useRulesForm';
+import { useStartErasure } from '../../hooks/data/deletion';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
 
 export function EraseCustomerScreen() {
   const [search, setSearch] = useState(null);

@@ -1,7 +1,7 @@
 import { RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
 import { AccountExportRow, WorkspaceExportRow } from '../../components/deletion/ExportRows';
-import { useWorkspaces } from '../../hooks/workspaces';
+import { useWorkspaces } from '../../hooks/data/workspaces';
 
 export function ExportDataScreen() {
   const owned = useWorkspaces().data?.filter(({ role }) => role === 'owner') ?? [];

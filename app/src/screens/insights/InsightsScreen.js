@@ -9,9 +9,9 @@ import { Text } from '../../components/common/Text';
 import { NoProjects } from '../../components/dashboard/NoProjects';
 import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { InsightCards } from '../../components/insights/InsightCards';
-import { useInsights, usePeriod, useSaveReport, useShownProject } from '../../hooks/insights';
-import { useActiveProjects } from '../../hooks/workspaces';
-import { showToast } from '../../services/toast';
+import { useInsights, usePeriod, useSaveReport, useShownProject } from '../../hooks/data/insights';
+import { useActiveProjects } from '../../hooks/data/workspaces';
+import { showToast } from '../../services/ui/toast';
 import { formatDayRange } from '../../utils/format';
 
 const PERIOD_OPTIONS = PERIODS.map((days) => ({ value: days, label: `${days} days` }));

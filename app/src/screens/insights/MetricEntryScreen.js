@@ -2,8 +2,8 @@ import { StackScreen } from '../../components/common/Screen';
 import { Loaded, NotLoaded } from '../../components/common/States';
 import { NoProjects } from '../../components/dashboard/NoProjects';
 import { MetricForm } from '../../components/insights/MetricForm';
-import { useMetricPoint } from '../../hooks/metrics';
-import { useActiveProjects, useFollowWorkspace } from '../../hooks/workspaces';
+import { useMetricPoint } from '../../hooks/data/metrics';
+import { useActiveProjects, useFollowWorkspace } from '../../hooks/data/workspaces';
 
 export function MetricEntryScreen({ route }) {
   const id = route.params?.id;

@@ -8,8 +8,8 @@ import { SearchField } from '../../components/common/SearchField';
 import { EmptyState } from '../../components/common/States';
 import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { MetricRow } from '../../components/insights/MetricRow';
-import { useShownProject } from '../../hooks/insights';
-import { useMetricPoints } from '../../hooks/metrics';
+import { useShownProject } from '../../hooks/data/insights';
+import { useMetricPoints } from '../../hooks/data/metrics';
 import { SPACE } from '../../theme/tokens';
 
 export function MetricsScreen({ navigation }) {

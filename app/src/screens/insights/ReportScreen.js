@@ -8,12 +8,12 @@ import { Loaded } from '../../components/common/States';
 import { Text } from '../../components/common/Text';
 import { InsightCards } from '../../components/insights/InsightCards';
 import { ReportHeading } from '../../components/insights/ReportHeading';
-import { deleteReport, useReport } from '../../hooks/insights';
-import { useAction } from '../../hooks/useAction';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useCan, useFollowWorkspace, useProfile, useWorkspace } from '../../hooks/workspaces';
-import { confirm } from '../../services/confirm';
-import { SHARE_IMAGE_LABEL, shareImage } from '../../services/shareImage';
+import { deleteReport, useReport } from '../../hooks/data/insights';
+import { useAction } from '../../hooks/data/useAction';
+import { useCan, useFollowWorkspace, useProfile, useWorkspace } from '../../hooks/data/workspaces';
+import { useGoBack } from '../../hooks/ui/useGoBack';
+import { SHARE_IMAGE_LABEL, shareImage } from '../../services/platform/shareImage';
+import { confirm } from '../../services/ui/confirm';
 import { SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 

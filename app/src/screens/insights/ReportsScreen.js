@@ -4,7 +4,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { StackScreen } from '../../components/common/Screen';
 import { EmptyState } from '../../components/common/States';
 import { ReportHeading } from '../../components/insights/ReportHeading';
-import { useReports } from '../../hooks/insights';
+import { useReports } from '../../hooks/data/insights';
 import { SPACE } from '../../theme/tokens';
 
 export function ReportsScreen({ navigation }) {

@@ -12,10 +12,15 @@ import { MonitorFacts } from '../../components/monitors/MonitorFacts';
 import { MonitorRecord } from '../../components/monitors/MonitorRecord';
 import { PingCard } from '../../components/monitors/PingCard';
 import { MONITOR_KIND_LOOKS, MONITOR_STATUS_LOOKS } from '../../config/monitorLooks';
-import { setPaused, useDeleteMonitor, useMonitor, useMonitorResults } from '../../hooks/monitors';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useNow } from '../../hooks/useNow';
-import { useCan, useFollowWorkspace, useProject } from '../../hooks/workspaces';
+import {
+  setPaused,
+  useDeleteMonitor,
+  useMonitor,
+  useMonitorResults,
+} from '../../hooks/data/monitors';
+import { useCan, useFollowWorkspace, useProject } from '../../hooks/data/workspaces';
+import { useGoBack } from '../../hooks/ui/useGoBack';
+import { useNow } from '../../hooks/ui/useNow';
 import { describeStatus, statusOf } from '../../utils/monitorWords';
 
 function Summary({ monitor, project, onOpenAlert }) {

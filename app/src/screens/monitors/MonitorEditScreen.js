@@ -12,10 +12,10 @@ import {
 } from '../../components/monitors/MonitorFields';
 import { SEVERITY_LOOKS } from '../../config/alertLooks';
 import { MONITOR_KIND_LOOKS } from '../../config/monitorLooks';
-import { useMonitor, useSaveMonitor } from '../../hooks/monitors';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useMonitorForm, usualTiming } from '../../hooks/useMonitorForm';
+import { useMonitor, useSaveMonitor } from '../../hooks/data/monitors';
+import { useGoBack } from '../../hooks/ui/useGoBack';
+import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
+import { useMonitorForm, usualTiming } from '../../hooks/ui/useMonitorForm';
 import { optionsOf } from '../../utils/options';
 
 const KINDS = {

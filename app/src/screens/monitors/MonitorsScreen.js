@@ -7,8 +7,8 @@ import { StackScreen } from '../../components/common/Screen';
 import { EmptyState, Loaded } from '../../components/common/States';
 import { MonitorRow } from '../../components/monitors/MonitorRow';
 import { MONITOR_STATUS_LOOKS } from '../../config/monitorLooks';
-import { useMonitors } from '../../hooks/monitors';
-import { useCan, useProject } from '../../hooks/workspaces';
+import { useMonitors } from '../../hooks/data/monitors';
+import { useCan, useProject } from '../../hooks/data/workspaces';
 import { SPACE } from '../../theme/tokens';
 import { statusOf } from '../../utils/monitorWords';
 

@@ -2,9 +2,9 @@ import { newProject } from '../../../../rules/workspaces';
 import { Button } from '../../components/common/Button';
 import { ErrorText, FormField } from '../../components/common/Fields';
 import { StackScreen } from '../../components/common/Screen';
-import { useCreateProject } from '../../hooks/projects';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRulesForm } from '../../hooks/useRulesForm';
+import { useCreateProject } from '../../hooks/data/projects';
+import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
 
 export function NewProjectScreen({ navigation }) {
   const form = useRulesForm(newProject, { name: '' });

@@ -13,9 +13,9 @@ import {
   useRenameProject,
   useRestoreProject,
   useRotateKey,
-} from '../../hooks/projects';
-import { useChoice } from '../../hooks/useChoice';
-import { useCan, useFollowWorkspace } from '../../hooks/workspaces';
+} from '../../hooks/data/projects';
+import { useCan, useFollowWorkspace } from '../../hooks/data/workspaces';
+import { useChoice } from '../../hooks/ui/useChoice';
 
 function RenameSheet({ project, onClose }) {
   return (

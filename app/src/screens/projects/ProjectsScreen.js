@@ -3,8 +3,8 @@ import { Button } from '../../components/common/Button';
 import { GroupRow, RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
 import { EmptyState, Loaded } from '../../components/common/States';
-import { useNow } from '../../hooks/useNow';
-import { useCan, useProjects } from '../../hooks/workspaces';
+import { useCan, useProjects } from '../../hooks/data/workspaces';
+import { useNow } from '../../hooks/ui/useNow';
 import { formatAgo } from '../../utils/format';
 
 function ProjectGroup({ title, icon, projects }) {

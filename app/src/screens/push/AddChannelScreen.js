@@ -10,11 +10,11 @@ import { StackScreen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { ConfirmAddress } from '../../components/push/ConfirmAddress';
 import { DESTINATION_LOOKS } from '../../config/pushLooks';
-import { useAddChannel, useDestinations, usePushPreferences } from '../../hooks/push';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRulesForm } from '../../hooks/useRulesForm';
-import { showToast } from '../../services/toast';
+import { useAddChannel, useDestinations, usePushPreferences } from '../../hooks/data/push';
+import { useGoBack } from '../../hooks/ui/useGoBack';
+import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
+import { showToast } from '../../services/ui/toast';
 import { optionsOf } from '../../utils/options';
 
 const FORMS = {

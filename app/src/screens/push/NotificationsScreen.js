@@ -4,15 +4,15 @@ import { Button } from '../../components/common/Button';
 import { SegmentedField } from '../../components/common/ChoiceFields';
 import { Column } from '../../components/common/Layout';
 import { GroupRow, RowGroup } from '../../components/common/RowGroup';
-import { SwitchRow } from '../../components/common/SwitchRow';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
+import { SwitchRow } from '../../components/common/SwitchRow';
 import { Channels, Devices } from '../../components/push/Destinations';
 import { OptOuts } from '../../components/push/OptOuts';
 import { PermissionBanner } from '../../components/push/PermissionBanner';
 import { ReachSummary } from '../../components/push/ReachSummary';
 import { SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useDestinations, usePushPreferences, useTestPush } from '../../hooks/push';
+import { useDestinations, usePushPreferences, useTestPush } from '../../hooks/data/push';
 import { SPACE } from '../../theme/tokens';
 import { optionsOf } from '../../utils/options';
 

@@ -6,10 +6,10 @@ import { Column, Row } from '../../components/common/Layout';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { Text } from '../../components/common/Text';
-import { usePushPreferences } from '../../hooks/push';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRulesForm } from '../../hooks/useRulesForm';
+import { usePushPreferences } from '../../hooks/data/push';
+import { useGoBack } from '../../hooks/ui/useGoBack';
+import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
+import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { deviceTimeZone } from '../../utils/format';
 
 const TITLE = 'Quiet hours';

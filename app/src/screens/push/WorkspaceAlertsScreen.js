@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { ACTIVE_STATUSES } from '../../../../rules/alerts';
 import { StackScreen } from '../../components/common/Screen';
 import { EmptyState, Skeleton } from '../../components/common/States';
-import { useChoice } from '../../hooks/useChoice';
-import { useWorkspaceId, useWorkspaces } from '../../hooks/workspaces';
-import { openWorkspace } from '../../services/session';
+import { useWorkspaceId, useWorkspaces } from '../../hooks/data/workspaces';
+import { useChoice } from '../../hooks/ui/useChoice';
+import { openWorkspace } from '../../services/session/session';
 
 /** Where a summary's link leads: on to the Alerts tab of its workspace, with no filter in the way. */
 export function WorkspaceAlertsScreen({ navigation, route }) {

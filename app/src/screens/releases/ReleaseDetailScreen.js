@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ITEM_STATUSES } from '../../../../rules/items';
 import { plural } from '../../../../rules/text';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
@@ -10,11 +11,10 @@ import { EmptyState, NotLoaded } from '../../components/common/States';
 import { OpenBugs } from '../../components/releases/OpenBugs';
 import { ReleaseSummary } from '../../components/releases/ReleaseSummary';
 import { StatusGroup } from '../../components/releases/StatusGroup';
-import { ArchivedNotice } from '../../components/common/ArchivedNotice';
-import { useItems } from '../../hooks/items';
-import { editRelease, useRelease } from '../../hooks/releases';
-import { useFollowWorkspace, useProject } from '../../hooks/workspaces';
-import { confirm } from '../../services/confirm';
+import { useItems } from '../../hooks/data/items';
+import { editRelease, useRelease } from '../../hooks/data/releases';
+import { useFollowWorkspace, useProject } from '../../hooks/data/workspaces';
+import { confirm } from '../../services/ui/confirm';
 
 const NEXT_MOVES = {
   planned: { label: 'Start', to: 'in_progress' },

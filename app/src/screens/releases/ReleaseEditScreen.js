@@ -1,8 +1,8 @@
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
-import { ReleaseForm } from '../../components/releases/ReleaseForm';
 import { WithProject } from '../../components/common/WithProject';
-import { createRelease, editRelease, useRelease } from '../../hooks/releases';
+import { ReleaseForm } from '../../components/releases/ReleaseForm';
+import { createRelease, editRelease, useRelease } from '../../hooks/data/releases';
 
 const BLANK_RELEASE = { version: '', targetDate: null, state: 'planned' };
 

@@ -7,9 +7,9 @@ import { TabScreen } from '../../components/common/Screen';
 import { EmptyState } from '../../components/common/States';
 import { ReleaseSummary } from '../../components/releases/ReleaseSummary';
 import { RELEASE_STATE_LOOKS } from '../../config/workLooks';
-import { useReleases } from '../../hooks/releases';
-import { useChoice } from '../../hooks/useChoice';
-import { useActiveProjects } from '../../hooks/workspaces';
+import { useReleases } from '../../hooks/data/releases';
+import { useActiveProjects } from '../../hooks/data/workspaces';
+import { useChoice } from '../../hooks/ui/useChoice';
 
 export function ReleasesScreen({ navigation }) {
   const projects = useActiveProjects().data ?? [];

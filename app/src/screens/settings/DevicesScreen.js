@@ -7,8 +7,8 @@ import { StackScreen } from '../../components/common/Screen';
 import { Sheet } from '../../components/common/Sheet';
 import { Loaded } from '../../components/common/States';
 import { Tag } from '../../components/common/Tag';
-import { useDevices, useNewDeviceLink, useSignOutDevice } from '../../hooks/profile';
-import { useNow } from '../../hooks/useNow';
+import { useDevices, useNewDeviceLink, useSignOutDevice } from '../../hooks/data/profile';
+import { useNow } from '../../hooks/ui/useNow';
 import { formatAgo, formatDay, formatTime } from '../../utils/format';
 
 const iconOf = ({ deviceName }) =>

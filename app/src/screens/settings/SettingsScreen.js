@@ -6,9 +6,9 @@ import { GroupRow, RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
 import { PermissionBanner } from '../../components/push/PermissionBanner';
 import { WorkspaceRows } from '../../components/workspaces/WorkspaceRows';
-import { useCan, useProfile, useWorkspace } from '../../hooks/workspaces';
-import { usePreferences } from '../../services/preferences';
-import { useWriteQueue } from '../../services/writeQueue';
+import { useCan, useProfile, useWorkspace } from '../../hooks/data/workspaces';
+import { usePreferences } from '../../services/session/preferences';
+import { useWriteQueue } from '../../services/sync/writeQueue';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },

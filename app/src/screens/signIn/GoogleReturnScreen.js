@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Waiting } from '../../components/accounts/Waiting';
-import { useFinishGoogle } from '../../hooks/signIn';
-import { forgetIncoming, useIncomingLink } from '../../services/incomingLink';
+import { useFinishGoogle } from '../../hooks/data/signIn';
+import { forgetIncoming, useIncomingLink } from '../../services/session/incomingLink';
 
 export function GoogleReturnScreen() {
   const idToken = useIncomingLink((incoming) => incoming.google);

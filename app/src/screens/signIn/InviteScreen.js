@@ -9,10 +9,10 @@ import { ErrorText } from '../../components/common/Fields';
 import { Loaded } from '../../components/common/States';
 import { WelcomeScreen } from '../../components/common/WelcomeScreen';
 import { ROLE_LOOKS } from '../../config/roleLooks';
-import { forgetInvite, useAcceptInvite, useInvitePreview } from '../../hooks/invites';
-import { useInviteSignUp, useSignInOptions } from '../../hooks/signIn';
-import { useProfile } from '../../hooks/workspaces';
-import { useIncomingLink } from '../../services/incomingLink';
+import { forgetInvite, useAcceptInvite, useInvitePreview } from '../../hooks/data/invites';
+import { useInviteSignUp, useSignInOptions } from '../../hooks/data/signIn';
+import { useProfile } from '../../hooks/data/workspaces';
+import { useIncomingLink } from '../../services/session/incomingLink';
 
 const UNKNOWN_INVITE = {
   message: 'The link is incomplete, or its workspace was deleted. Ask for a new one',

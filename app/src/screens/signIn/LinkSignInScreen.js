@@ -4,9 +4,9 @@ import { Waiting } from '../../components/accounts/Waiting';
 import { Button } from '../../components/common/Button';
 import { ErrorText } from '../../components/common/Fields';
 import { WelcomeScreen } from '../../components/common/WelcomeScreen';
-import { useLinkPreview, useLinkSignIn } from '../../hooks/signIn';
-import { useProfile } from '../../hooks/workspaces';
-import { forgetIncoming, useIncomingLink } from '../../services/incomingLink';
+import { useLinkPreview, useLinkSignIn } from '../../hooks/data/signIn';
+import { useProfile } from '../../hooks/data/workspaces';
+import { forgetIncoming, useIncomingLink } from '../../services/session/incomingLink';
 
 const leave = () => forgetIncoming('link');
 

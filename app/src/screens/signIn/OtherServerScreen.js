@@ -2,9 +2,9 @@ import { hostOf } from '../../components/accounts/ServerButton';
 import { Button } from '../../components/common/Button';
 import { ErrorText } from '../../components/common/Fields';
 import { WelcomeScreen } from '../../components/common/WelcomeScreen';
-import { useFollowLinkToServer, useServerUrl } from '../../hooks/signIn';
-import { useProfile } from '../../hooks/workspaces';
-import { forgetAllIncoming, useIncomingLink } from '../../services/incomingLink';
+import { useFollowLinkToServer, useServerUrl } from '../../hooks/data/signIn';
+import { useProfile } from '../../hooks/data/workspaces';
+import { forgetAllIncoming, useIncomingLink } from '../../services/session/incomingLink';
 
 /** Nothing is sent to a link's server, and nothing of the link to ours, before the answer. */
 export function OtherServerScreen() {

@@ -5,7 +5,7 @@ import { ServerButton } from '../../components/accounts/ServerButton';
 import { Notice } from '../../components/common/Notice';
 import { Text } from '../../components/common/Text';
 import { WelcomeScreen } from '../../components/common/WelcomeScreen';
-import { useSession } from '../../services/session';
+import { useSession } from '../../services/session/session';
 
 export function SignInScreen() {
   const { serverUrl, lapsed } = useSession();

@@ -4,8 +4,8 @@ import { Notice } from '../../components/common/Notice';
 import { StackScreen } from '../../components/common/Screen';
 import { EmptyState } from '../../components/common/States';
 import { WriteCard } from '../../components/sync/WriteCard';
-import { isWaiting } from '../../services/queue/plans';
-import { useWriteQueue } from '../../services/writeQueue';
+import { isWaiting } from '../../services/sync/queue/plans';
+import { useWriteQueue } from '../../services/sync/writeQueue';
 import { SPACE } from '../../theme/tokens';
 
 const Section = ({ title, writes, navigate }) =>

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { Card } from '../../components/common/Card';
 import { Row } from '../../components/common/Layout';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { Tag } from '../../components/common/Tag';
 import { Text } from '../../components/common/Text';
-import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { CommentComposer } from '../../components/work/CommentComposer';
 import { ItemFacts } from '../../components/work/ItemFacts';
 import { ItemHistory } from '../../components/work/ItemHistory';
@@ -15,8 +15,8 @@ import { ResolveOffer } from '../../components/work/LinkedAlert';
 import { StatusActions } from '../../components/work/StatusActions';
 import { Thread } from '../../components/work/Thread';
 import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
-import { useItem } from '../../hooks/items';
-import { useFollowWorkspace, useProject } from '../../hooks/workspaces';
+import { useItem } from '../../hooks/data/items';
+import { useFollowWorkspace, useProject } from '../../hooks/data/workspaces';
 import { titleVariant } from '../../theme/titles';
 
 const TextCard = ({ title, text }) =>

@@ -5,10 +5,10 @@ import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
-import { ItemForm } from '../../components/work/ItemForm';
 import { WithProject } from '../../components/common/WithProject';
-import { useAlert } from '../../hooks/alerts';
-import { addComment } from '../../hooks/comments';
+import { ItemForm } from '../../components/work/ItemForm';
+import { useAlert } from '../../hooks/data/alerts';
+import { addComment } from '../../hooks/data/comments';
 import {
   createItem,
   editItem,
@@ -16,8 +16,8 @@ import {
   typedTextOf,
   useItem,
   useLinkedBug,
-} from '../../hooks/items';
-import { showToast } from '../../services/toast';
+} from '../../hooks/data/items';
+import { showToast } from '../../services/ui/toast';
 
 const Waiting = ({ title, ...notLoaded }) => (
   <StackScreen title={title}>

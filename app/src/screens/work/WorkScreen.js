@@ -7,10 +7,10 @@ import { ItemRow } from '../../components/work/ItemRow';
 import { CountAndSort, isStatusOnAPill, WorkControls } from '../../components/work/WorkControls';
 import { WorkFilterSheet } from '../../components/work/WorkFilterSheet';
 import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
-import { useItems } from '../../hooks/items';
-import { useAllReleases } from '../../hooks/releases';
-import { useWorkFilters } from '../../hooks/workFilters';
-import { useProject } from '../../hooks/workspaces';
+import { useItems } from '../../hooks/data/items';
+import { useAllReleases } from '../../hooks/data/releases';
+import { useProject } from '../../hooks/data/workspaces';
+import { useWorkFilters } from '../../hooks/ui/workFilters';
 
 /** The filters in use that only the sheet shows. */
 const countInSheet = ({ status, priority, projectId, assigneeId, releaseId, label }) =>

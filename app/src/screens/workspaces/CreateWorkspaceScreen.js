@@ -3,7 +3,7 @@ import { Button } from '../../components/common/Button';
 import { WelcomeScreen } from '../../components/common/WelcomeScreen';
 import { useWorkspaceForm, WorkspaceForm } from '../../components/workspaces/WorkspaceForm';
 import { INVITE_HINT } from '../../components/workspaces/WorkspaceSwitcher';
-import { useCreateWorkspace } from '../../hooks/workspaces';
+import { useCreateWorkspace } from '../../hooks/data/workspaces';
 
 export function CreateWorkspaceScreen({ navigation }) {
   return (

@@ -6,8 +6,8 @@ import { EmptyState, Loaded } from '../../components/common/States';
 import { InviteSheet } from '../../components/workspaces/InviteSheet';
 import { MemberList } from '../../components/workspaces/MemberList';
 import { OpenInvites } from '../../components/workspaces/OpenInvites';
-import { useLeaveWorkspace } from '../../hooks/members';
-import { useCan, useIsSolo, useMembers, useWorkspace } from '../../hooks/workspaces';
+import { useLeaveWorkspace } from '../../hooks/data/members';
+import { useCan, useIsSolo, useMembers, useWorkspace } from '../../hooks/data/workspaces';
 
 export function MembersScreen() {
   const workspace = useWorkspace();

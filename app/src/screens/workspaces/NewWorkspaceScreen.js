@@ -1,7 +1,7 @@
 import { StackScreen } from '../../components/common/Screen';
 import { useWorkspaceForm, WorkspaceForm } from '../../components/workspaces/WorkspaceForm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useCreateWorkspace } from '../../hooks/workspaces';
+import { useCreateWorkspace } from '../../hooks/data/workspaces';
+import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 
 export function NewWorkspaceScreen({ navigation }) {
   const form = useWorkspaceForm();

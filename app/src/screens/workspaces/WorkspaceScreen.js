@@ -4,7 +4,7 @@ import { FieldSheet } from '../../components/accounts/FieldSheet';
 import { GroupRow, RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
 import { nameOfZone, TimeZoneSheet } from '../../components/workspaces/TimeZoneSheet';
-import { useCan, useEditWorkspace, useWorkspace } from '../../hooks/workspaces';
+import { useCan, useEditWorkspace, useWorkspace } from '../../hooks/data/workspaces';
 
 function RenameSheet({ name, onClose }) {
   return (

@@ -1,6 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { restoreSession, useSession } from '../session';
+import { restoreSession, useSession } from '../session/session';
 import { checkIn } from './inbox';
 
 const TASK = 'fetch-missed-pushes';

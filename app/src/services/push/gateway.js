@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { newId } from '../../utils/ids';
-import { onSocketEvent } from '../socket';
+import { onSocketEvent } from '../sync/socket';
 import { notifier } from './notifier';
 
 const TOKEN_KEY = 'watchpost:pushToken';

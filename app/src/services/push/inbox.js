@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { api } from '../http';
-import { accountOf, useSession } from '../session';
+import { accountOf, useSession } from '../session/session';
+import { api } from '../sync/http';
 import { PushGateway } from './gateway';
 
 export const usePushPermission = create(() => ({ permission: null }));

@@ -1,0 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
+import { AI_TIMEOUT, MAX_OFFERED_LABELS } from '../../../../rules/ai';
+import { api } from '../../services/sync/http';
+
+// Given up by a signal and not by the client's timeout: a slow model is not a lost connection.
+const requestDraft = (body) =>
+  api.post('/ai/draft', body, { signal: AbortSignal.timeout(AI_TIMEOUT), timeout: 0 });
+
+export function useDraft(kind, labels) {
+  const { mutate, data, isPending, isError, reset } = useMutation({
+    mutationFn: (text) => requestDraft({ kind, text, labels: labels.slice(0, MAX_OFFERED_LABELS) }),
+  });
+  return { ask: mutate, draft: data, busy: isPending, failed: isError, discard: reset };
+}

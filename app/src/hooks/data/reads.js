@@ -1,0 +1,126 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo, useRef, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useSession } from '../../services/session/session';
+import { fetchList, fetchNextPage } from '../../services/sync/cache/lists';
+import { cachedRecords, fetchRecords } from '../../services/sync/cache/records';
+import { api } from '../../services/sync/http';
+import { queryKeys } from '../../services/sync/queryKeys';
+import { goneError, isGone } from '../../services/sync/queue/failures';
+import { listWithOverlay, withOverlay } from '../../services/sync/queue/overlay';
+import { isWaiting } from '../../services/sync/queue/plans';
+import { useWriteQueue } from '../../services/sync/writeQueue';
+
+// Each of these returns `{data, error, refetch}`, with `data` undefined until something is known.
+
+const NO_RECORDS = [];
+
+const useWaitingWrites = (kind) =>
+  useWriteQueue(
+    useShallow(({ writes }) => writes.filter((write) => write.kind === kind && isWaiting(write))),
+  );
+
+/** Whether an address is of a record that exists only in the queue, so the server would say 404. */
+const useIsOnlyQueued = (url) =>
+  useWriteQueue(({ writes }) =>
+    writes.some((write) => write.create && isWaiting(write) && url?.includes(write.create.id)),
+  );
+
+/** Any reply, refetched when a kind of record in `watches` changes. `memoryOnly` is never stored. */
+export function useRead(
+  url,
+  { params, watches, enabled = true, memoryOnly, keepPrevious, ...options } = {},
+) {
+  const isOnlyQueued = useIsOnlyQueued(url);
+  const { data, error, refetch } = useQuery({
+    queryKey: queryKeys.reply(url, params),
+    queryFn: () => api.get(url, params),
+    meta: { watches, memoryOnly },
+    enabled: enabled && !isOnlyQueued,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...options,
+  });
+  return { data: isGone(error) ? undefined : data, error, refetch };
+}
+
+async function fetchRecord(queryKey, url) {
+  const { id, records } = await fetchRecords(queryKey, async () => {
+    const fetched = await api.get(url);
+    return { id: fetched.id, records: [fetched] };
+  });
+  const record = records.find((current) => current.id === id);
+  if (!record) throw goneError();
+  return record;
+}
+
+/** One record, kept current by its socket events, with queued writes laid over it. */
+export function useRecord(kind, givenId, url, { watches } = {}) {
+  const id = givenId?.toLowerCase();
+  const writes = useWaitingWrites(kind);
+  const isOnlyQueued = useIsOnlyQueued(url);
+  const { data, error, refetch } = useQuery({
+    queryKey: queryKeys.record(kind, id),
+    queryFn: ({ queryKey }) => fetchRecord(queryKey, url),
+    meta: { watches: watches ?? [kind] },
+    enabled: Boolean(id) && !isOnlyQueued,
+    // A record from any cached list opens at once, and offline.
+    initialData: () => id && cachedRecords(kind).get(id),
+    initialDataUpdatedAt: 0,
+  });
+  const held = isGone(error) ? undefined : data;
+  const record = useMemo(
+    () => withOverlay(held ? [held] : [], writes).find((shown) => shown.id === id),
+    [id, held, writes],
+  );
+  const isRemoved = Boolean(id) && writes.some(({ remove }) => remove === id);
+  return { data: record, error: isRemoved ? goneError() : error, refetch };
+}
+
+function useNextPage(queryKey, list) {
+  const [failure, setFailure] = useState();
+  const isLoading = useRef(false);
+  async function loadMore() {
+    if (!list?.nextCursor || isLoading.current) return;
+    isLoading.current = true;
+    await fetchNextPage(queryKey).catch((error) => setFailure({ error, list }));
+    isLoading.current = false;
+  }
+  return { loadMore, error: failure && failure.list === list ? failure.error : null };
+}
+
+/**
+ * A paged list of records, with queued writes laid over it. `includes(record)` says whether a
+ * record that this device has changed belongs in the list. `firstPage` has the reply's other fields.
+ */
+export function useRecordList(kind, url, { params, includes, watches, enabled = true } = {}) {
+  const workspaceId = useSession((session) => session.workspaceId);
+  const waiting = useWaitingWrites(kind);
+  const isOnlyQueued = useIsOnlyQueued(url);
+  const queryKey = queryKeys.list(kind, url, params);
+  const { data, error, refetch } = useQuery({
+    queryKey,
+    queryFn: fetchList,
+    meta: { watches: watches ?? [kind], workspaceId },
+    enabled: enabled && !isOnlyQueued,
+  });
+  const list = isGone(error) ? undefined : data;
+  const nextPage = useNextPage(queryKey, list);
+
+  const shown = listWithOverlay(list?.records ?? NO_RECORDS, {
+    writes: waiting.filter((write) => [workspaceId, undefined].includes(write.workspaceId)),
+    includes,
+    // Only the server can say what a search finds.
+    elsewhere: list && !params?.q ? () => cachedRecords(kind) : undefined,
+  });
+  // A list that never loaded is not an empty one, but what the user has just added to it shows.
+  const isKnown = list || isOnlyQueued || (error && !isGone(error) && shown.length > 0);
+
+  return {
+    data: isKnown ? shown : undefined,
+    firstPage: list?.firstPage,
+    error: error ?? nextPage.error,
+    refetch,
+    hasMore: Boolean(list?.nextCursor),
+    loadMore: nextPage.loadMore,
+  };
+}

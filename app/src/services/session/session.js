@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { otherTabs } from '../platform/otherTabs';
+import { tokenStore } from '../platform/tokenStore';
+
+const builtInServerUrl = () =>
+  Platform.OS === 'web' ? window.location.origin : (Constants.expoConfig?.extra?.serverUrl ?? '');
+
+/**
+ * Who is signed in, to which server, and which workspace is open. `lapsed` is the account whose
+ * session ran out, and whose data waits on the device for the same person's next sign-in.
+ */
+export const useSession = create(
+  persist(
+    () => ({
+      serverUrl: builtInServerUrl(),
+      token: null,
+      profile: null,
+      workspaceId: null,
+      lapsed: null,
+    }),
+    {
+      name: 'watchpost:session',
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ token: _keptInSecureStorage, ...rest }) => rest,
+      skipHydration: true,
+    },
+  ),
+);
+
+/** The prefix of everything stored for one person on one server, or null when signed out. */
+export const accountOf = ({ serverUrl, token, profile }) =>
+  token && profile ? `watchpost:${serverUrl}:${profile.id}` : null;
+
+/** Browser tabs share one store, so they must agree on whose it is. */
+function changeEverywhere(changes) {
+  useSession.setState(changes);
+  otherTabs.tell(changes);
+}
+
+export async function restoreSession() {
+  await useSession.persist.rehydrate();
+  useSession.setState({ token: await tokenStore.read() });
+  otherTabs.listen((changes) => useSession.setState(changes));
+}
+
+export async function beginSession({ token, profile }) {
+  const { serverUrl, lapsed } = useSession.getState();
+  // Someone else's cache goes. Their unsent writes stay, and only their own sign-in replays them.
+  if (lapsed && lapsed !== accountOf({ serverUrl, token, profile })) {
+    await AsyncStorage.multiRemove([`${lapsed}:cache`, `${lapsed}:choices`]);
+  }
+  await tokenStore.write(token);
+  changeEverywhere({ token, profile, lapsed: null });
+}
+
+/** After an expiry. What is stored for the account stays, for when they sign in again. */
+export async function loseSession() {
+  const lapsed = accountOf(useSession.getState());
+  if (!lapsed) return;
+  changeEverywhere({ token: null, profile: null, lapsed });
+  await tokenStore.clear();
+}
+
+/** After signing out or deletion: nothing of the account stays on the device. */
+export async function wipeSession() {
+  const session = useSession.getState();
+  const account = accountOf(session) ?? session.lapsed;
+  changeEverywhere({ token: null, profile: null, workspaceId: null, lapsed: null });
+  await tokenStore.clear();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${account}:`)));
+}
+
+/** Acts on the error code with which the server refused this session. */
+export const onSessionRefused = (code) =>
+  code === 'session_ended' ? wipeSession() : loseSession();
+
+export const openWorkspace = (workspaceId) => useSession.setState({ workspaceId });

@@ -1,0 +1,96 @@
+import { dropChoicesOf } from '../session/choices';
+import { openWorkspace, useSession } from '../session/session';
+import { showToast, useToast } from '../ui/toast';
+import { changeRecords } from './cache/records';
+import { refreshEverything } from './cache/refresh';
+import { findQueries, queryClient } from './queryClient';
+import { partsOf, workspaceKeys } from './queryKeys';
+import { onSocketEvent } from './socket';
+import { dropWritesOf, useWriteQueue } from './writeQueue';
+
+// When a workspace, a project or a person goes, its data must leave the device. Replies mention
+// them in too many ways to search for, so all that is off screen is dropped and the rest refetched.
+
+const WENT_WITH_IT = 'went with a workspace that you are no longer in';
+
+const isWorkspaceList = (query) => partsOf(query).url === '/workspaces';
+
+function forgetAndRefetch() {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  refreshEverything();
+}
+
+function forgetProject(id) {
+  const kinds = new Set(findQueries().map((query) => partsOf(query).kind));
+  for (const kind of [...kinds].filter(Boolean)) {
+    changeRecords(kind, (records) => records.filter(({ projectId }) => projectId !== id));
+  }
+  forgetAndRefetch();
+}
+
+function forgetWorkspace(id) {
+  const lost = useWriteQueue.getState().writes.filter(({ workspaceId }) => workspaceId === id);
+  if (lost.length > 0) {
+    const changes = lost.length === 1 ? 'One unsent change' : `${lost.length} unsent changes`;
+    showToast(`${changes} ${WENT_WITH_IT}`);
+  }
+  dropWritesOf(id);
+  dropChoicesOf(id);
+  if (id === useSession.getState().workspaceId) {
+    const cache = queryClient.getQueryCache();
+    findQueries({ predicate: (query) => !isWorkspaceList(query) }).forEach((query) =>
+      cache.remove(query),
+    );
+    openWorkspace(null);
+  }
+  forgetAndRefetch();
+}
+
+/** Replaces any toast but that of lost changes, which says as much and more. */
+export function announceDeparture() {
+  if (useToast.getState().toast?.message.endsWith(WENT_WITH_IT)) return;
+  showToast('You are no longer in that workspace');
+}
+
+const ROSTERS = [
+  { url: /^\/workspaces$/, idOf: ({ id }) => id, forget: forgetWorkspace },
+  { url: /^\/workspaces\/[^/]+\/projects$/, idOf: ({ id }) => id, forget: forgetProject },
+  { url: /^\/workspaces\/[^/]+\/members$/, idOf: ({ userId }) => userId, forget: forgetAndRefetch },
+];
+
+/** Compares each of those lists with its last copy, which also finds what went while offline. */
+function watchRosters() {
+  const known = new Map();
+  function compare(query) {
+    const { kind, url, params } = partsOf(query);
+    const { state } = query;
+    const roster = ROSTERS.find((candidate) => candidate.url.test(url));
+    if (!roster || kind || params || !state.data) return;
+    const ids = state.data.data.map(roster.idOf);
+    const gone = known.get(url)?.filter((id) => !ids.includes(id)) ?? [];
+    known.set(url, ids);
+    gone.forEach((id) => roster.forget(id));
+  }
+  findQueries().forEach(compare);
+  return queryClient
+    .getQueryCache()
+    .subscribe(({ query, action }) => action?.type === 'success' && compare(query));
+}
+
+const dropFromWorkspaceList = ({ workspaceId }) =>
+  queryClient.setQueryData(
+    workspaceKeys.all(),
+    (list) => list && { ...list, data: list.data.filter(({ id }) => id !== workspaceId) },
+  );
+
+/** Drops from the device what the account can no longer see. Returns a stop. */
+export function watchDepartures() {
+  const stops = [
+    watchRosters(),
+    onSocketEvent('workspace:gone', dropFromWorkspaceList),
+    onSocketEvent('project:delete', ({ id }) => forgetProject(id)),
+    onSocketEvent('member:erased', forgetAndRefetch),
+    onSocketEvent('customer:erased', forgetAndRefetch),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
