@@ -104,12 +104,13 @@ export function cleanRequest(request) {
 
 export function cleanUser(user) {
   if (!isRecord(user)) return null;
-  const { id, email, username, ip } = user;
+  const { id, email, username, ip, ...others } = user;
   return unlessEmpty({
     id: shortLine(id),
     email: shortLine(email),
     username: shortLine(username),
     ip: shortLine(ip),
+    ...cleanData(others),
   });
 }
 

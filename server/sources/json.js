@@ -1,10 +1,11 @@
 import { invalid } from '../core/errors.js';
 import { remembering } from './remembering.js';
+import { readUser } from './user.js';
 import { isBlank, isRecord, parseJson } from './values.js';
 
 const FIELDS = new Map([
   ...['message', 'title', 'severity', 'fingerprint', 'environment', 'stack', 'release']
-    .concat('timestamp', 'eventId', 'tags', 'payload')
+    .concat('timestamp', 'eventId', 'tags', 'user', 'payload')
     .map((field) => [field.toLowerCase(), field]),
   ['level', 'severity'],
   ['env', 'environment'],
@@ -43,6 +44,7 @@ export function readJsonEvent(bytes) {
   if ([draft.message, draft.title, draft.stack].every(isBlank)) {
     throw invalid('An event needs a "message"');
   }
+  draft.user = readUser(draft.user);
   draft.payload = withExtras(draft.payload, extras);
   return draft;
 }

@@ -21,6 +21,9 @@ const usualEvent = z
     timestamp: z.iso.datetime({ offset: true }),
     eventId: z.string(),
     tags: z.record(z.string(), z.string()),
+    user: z
+      .looseObject({ id: z.string(), email: z.string(), name: z.string(), ip: z.string() })
+      .partial(),
     payload: z.record(z.string(), z.unknown()),
   })
   .partial()
