@@ -76,7 +76,7 @@ async function assemble({ settings, clock, log, engine }) {
     await ctx.ingest.stop();
     await scheduler.stop();
     announcer.stop();
-    sockets.leaveCluster();
+    await sockets.leaveCluster();
     await engine.db.destroy();
   }
 

@@ -1,4 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { dropAttachments } from '../db/attachments.js';
 
 /**
  * Carries what one server publishes to the others on the same PostgreSQL. What is published in one
@@ -9,6 +11,7 @@ export async function joinCluster({ engine, log }, io, { deliver, onGap }) {
   // Before any phone connects, or it would miss the first messages.
   let first = await engine.connectListener();
   let hasLeft = false;
+  let lastQuery;
 
   async function reconnect() {
     const [{ value: listener, reason }] = await Promise.allSettled([engine.connectListener()]);
@@ -23,7 +26,7 @@ export async function joinCluster({ engine, log }, io, { deliver, onGap }) {
   }
 
   const connections = {
-    query: (...statement) => engine.pool.query(...statement),
+    query: (...statement) => (lastQuery = engine.pool.query(...statement)),
     connect() {
       const listener = first ?? reconnect();
       first = null;
@@ -48,11 +51,16 @@ export async function joinCluster({ engine, log }, io, { deliver, onGap }) {
     share(...message) {
       if (batch.push(message) === 1) flushing = setImmediate(flush);
     },
-    leave() {
+    async leave() {
       hasLeft = true;
       clearImmediate(flushing);
       if (batch.length > 0) flush();
       io.sockets.adapter.close();
+      await nextTurn();
+      // Only a running adapter clears away what was parked, and this may have been the last.
+      await Promise.resolve(lastQuery)
+        .then(() => dropAttachments(engine.db))
+        .catch((err) => log.warn({ err }, 'could not drop the last socket messages'));
     },
   };
 }

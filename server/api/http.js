@@ -22,6 +22,12 @@ const crossOrigin = {
   maxAge: 3600,
 };
 
+/** Or a phone's HTTP cache would keep a team's data after signing out. Files set their own. */
+function forbidCaching(_request, reply, done) {
+  reply.header('cache-control', 'no-store');
+  done();
+}
+
 async function jsonRoutes(http, { ctx, definitions }) {
   const parse = http.getDefaultJsonParser('error', 'error');
   http.removeAllContentTypeParsers();
@@ -60,6 +66,7 @@ export async function createHttp(ctx) {
   http.addHook('onRoute', ({ method, url, config }) => {
     routeTable.push({ method, url, access: config?.access });
   });
+  http.addHook('onRequest', forbidCaching);
   http.decorateRequest('caller', null);
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);

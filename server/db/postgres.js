@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../../rules/time.js';
 import { OperatorError } from '../core/errors.js';
+import { dropAttachments } from './attachments.js';
 import { runExclusively, watchConnections } from './liveness.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
@@ -46,7 +47,10 @@ export async function openPostgres(url, log) {
     pool,
     connectListener,
     // Its files are PostgreSQL's own: autovacuum frees dead rows in its own time.
-    wipeFreedSpace: async () => true,
+    async wipeFreedSpace() {
+      await dropAttachments(db);
+      return true;
+    },
     rowAddress: 'ctid',
     async *readInBatches(transaction, table, size) {
       await sql`declare reading cursor for select * from ${sql.table(table)}`.execute(transaction);

@@ -1,11 +1,11 @@
 export default {
   due_wipes: {
     ownedBy: [],
-    internal: ['id'],
+    internal: ['id', 'bytesOnly'],
   },
   erasures: {
     ownedBy: ['workspaceId'],
     internal: ['id', 'workspaceId', 'state', 'events', 'records', 'updatedAt'],
-    secret: ['identifier'],
+    secret: ['identifier', 'findings'],
   },
 };

@@ -3,7 +3,7 @@ export default {
     ownedBy: [],
     plain: ['id', 'name', 'ownerId', 'timeZone', 'version'],
     times: ['createdAt'],
-    internal: ['deletedAt'],
+    internal: ['deletedAt', 'erasureCount'],
     actors: ['ownerId'],
   },
   memberships: {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { forbidden, notFound } from '../../core/errors.js';
+import { deleteRecord } from '../../db/deleteRecord.js';
 import { readPage } from '../../db/paging.js';
 import { changeAlert, lockAlert, reviseAlert } from './records.js';
 
@@ -42,6 +43,6 @@ export async function deleteNote(tx, { id, projectId, userId }) {
   const note = await readNote(tx, id);
   if (note.actorId !== userId) throw forbidden('Only its author can delete a note');
   const alert = await lockAlert(tx, { id: note.alertId, projectId });
-  await tx.db.deleteFrom('alert_history').where('id', '=', id).execute();
+  await deleteRecord(tx, 'alert_history', note);
   await reviseAlert(tx, alert, {});
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { forbidden, invalid } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
+import { deleteRecord } from '../../db/deleteRecord.js';
+import { wipeSoon } from '../../db/wipeSoon.js';
 import { acceptedChanges } from '../edits.js';
 import { lockItem, nextPosition } from '../items/records.js';
 import { notifyMembers } from '../paging/notices.js';
@@ -75,11 +77,12 @@ export async function editComment(tx, call, edit) {
     })
     .where('id', '=', before.id)
     .execute();
+  await wipeSoon(tx);
   await announceComment(tx, call, before.id, before);
 }
 
 export async function deleteComment(tx, call) {
   const { id, itemId } = await lockOwnComment(tx, call);
-  await tx.db.deleteFrom('comments').where('id', '=', id).execute();
+  await deleteRecord(tx, 'comments', { id });
   tx.publish(rooms.workspace(call.workspaceId), 'comment:delete', { id, itemId });
 }

@@ -72,7 +72,8 @@ async function purgeMarked({ db }, table, mark, signal, removeRows) {
 /** Removes every row of what has been deleted, and then its bytes. */
 export async function purge(ctx, signal) {
   const { db, engine } = ctx;
-  const due = (await db.selectFrom('due_wipes').select('id').execute()).map(({ id }) => id);
+  const marks = await db.selectFrom('due_wipes').select('id').where('bytesOnly', '=', 0).execute();
+  const due = marks.map(({ id }) => id);
   if (due.length === 0) return;
   // A project's row is the mark that its content must go, so it goes only after that content.
   const contents = (column) => tablesOwnedBy(column).filter(({ name }) => name !== 'projects');
