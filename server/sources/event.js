@@ -10,12 +10,14 @@ import {
   cleanUser,
 } from './details.js';
 import { fingerprintOf, shortHash } from './fingerprint.js';
-import { packEvent } from './packing.js';
+import { pack, unpack } from './packing.js';
 import { remembering } from './remembering.js';
 import { asText, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
 import { scrubText } from './scrub/text.js';
 import { parseStack } from './stacks/parseStack.js';
-import { readTime } from './values.js';
+import { cleanStack } from './stacks/sharedStack.js';
+import { joinStack, splitStackText } from './stacks/splitting.js';
+import { readTime, recordsIn } from './values.js';
 
 const SEVERITY_NAMES = new Map([
   ['fatal', 'critical'],
@@ -57,6 +59,17 @@ function describeThrown(exceptions, stack) {
   return heading || top?.function || top?.file || stack?.split('\n', 1)[0];
 }
 
+/** What was `thrown`, whole, and the same in two parts: its `packedStack` and the `rest`. */
+function cleanThrown(draft, mappedStack) {
+  const { lines, around } = splitStackText(cleanText(draft.stack, INGEST.stackLength));
+  const headings = recordsIn(draft.exceptions).map(({ type, value }) => ({ type, value }));
+  const rest = { stack: around, exceptions: cleanExceptions(headings) };
+  const { stack, packed } = mappedStack
+    ? { stack: unpack(mappedStack.body), packed: mappedStack }
+    : cleanStack(draft, lines);
+  return { thrown: joinStack(rest, stack), rest, packedStack: packed };
+}
+
 /**
  * Turns what any source read into the one kind of event that ingest stores. Any field may hold
  * anything: it is repaired, scrubbed and cut to the limits.
@@ -70,12 +83,14 @@ function describeThrown(exceptions, stack) {
  * - `breadcrumbs`: `[{timestamp, category, level, message, data}]`, oldest first;
  * - `request`: `{method, url, headers, query, data}`; `user`: `{id, email, username, ip}`;
  * - `links`: `[{label, url}]`, back to the source.
+ *
+ * A `mappedStack`, as `packStack` makes it, takes the place of the draft's frames.
  */
-export function prepareEvent(draft, { source, receivedAt }) {
+export function prepareEvent(draft, { source, receivedAt, mappedStack }) {
   const statedSeverity = severityNamed(asText(draft.severity));
   const timestamp = readTime(draft.timestamp);
-  const stack = cleanText(draft.stack, INGEST.stackLength);
-  const exceptions = cleanExceptions(draft.exceptions);
+  const { thrown, rest, packedStack } = cleanThrown(draft, mappedStack);
+  const { stack, exceptions } = thrown;
   const givenTitle = cleanLine(draft.title, LENGTHS.title.max);
   const message =
     cleanText(draft.message, INGEST.messageLength) ??
@@ -120,6 +135,7 @@ export function prepareEvent(draft, { source, receivedAt }) {
     fingerprint: makeStorable(cut(scrubText(fingerprint), INGEST.stackLength)),
     fingerprintVersion: version,
     groupKey: shortHash(`${record.environment}\n${fingerprint}`),
-    body: packEvent(record),
+    body: pack({ ...record, ...rest }),
+    stack: packedStack,
   };
 }

@@ -7,7 +7,15 @@ export default {
     plain: ['alertId', 'projectId'],
     times: ['receivedAt'],
     packed: ['body'],
-    internal: ['seq'],
+    internal: ['seq', 'stackId'],
+  },
+  // Exported and searched for customers as part of each event that has it.
+  stacks: {
+    ownedBy: ['projectId'],
+    parent: { table: 'alerts', by: 'alertId' },
+    order: ['hash', 'id'],
+    packed: ['body'],
+    internal: ['id', 'projectId', 'alertId', 'hash'],
   },
   event_ids: {
     ownedBy: ['projectId'],

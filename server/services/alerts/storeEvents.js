@@ -7,6 +7,7 @@ import { addToSearch } from '../search/entries.js';
 import { createGrouping } from './grouping.js';
 import { trackOccurrences } from './occurrences.js';
 import { addHistory, searchEntryOf } from './records.js';
+import { findStacks, shareStacks } from './stacks.js';
 
 const GROUPING_COLUMNS = [
   'id',
@@ -113,7 +114,11 @@ async function saveCounts({ db }, projectId, rows) {
 
 /** What `storeEvents` needs to know, for a caller that asks in the same round trip as its lock. */
 export const readStored = (tx, projectId, events) =>
-  Promise.all([findKnownIds(tx, projectId, events), findCandidates(tx, projectId, events)]);
+  Promise.all([
+    findKnownIds(tx, projectId, events),
+    findCandidates(tx, projectId, events),
+    findStacks(tx, projectId, events),
+  ]);
 
 /**
  * The one path by which events become alerts, whatever their source. The project must be locked.
@@ -121,9 +126,10 @@ export const readStored = (tx, projectId, events) =>
  */
 export async function storeEvents(tx, project, events, stored) {
   const projectId = project.id;
-  const [knownIds, candidates] = stored ?? (await readStored(tx, projectId, events));
+  const [knownIds, candidates, knownStacks] = stored ?? (await readStored(tx, projectId, events));
   const grouping = createGrouping(project, candidates);
   const occurrences = await trackOccurrences(tx, projectId, events, grouping);
+  const stacks = shareStacks(projectId, knownStacks);
   const eventRows = [];
   const idRows = [];
 
@@ -133,7 +139,13 @@ export async function storeEvents(tx, project, events, stored) {
     if (event.occurrence && !occurrences.isNew(event)) return occurrences.follow(event);
     const alertId = grouping.add(event).id;
     if (event.occurrence) occurrences.begin(event, alertId);
-    eventRows.push({ alertId, projectId, receivedAt, body });
+    eventRows.push({
+      alertId,
+      projectId,
+      receivedAt,
+      body,
+      stackId: stacks.idOf(alertId, event.stack),
+    });
     if (eventId) {
       knownIds.set(eventId, alertId);
       idRows.push({ projectId, eventId, alertId, receivedAt });
@@ -145,6 +157,7 @@ export async function storeEvents(tx, project, events, stored) {
   await Promise.all([
     saveAlerts(tx, touched),
     occurrences?.save(),
+    insertRowsWithoutWaiting(tx.db, 'stacks', stacks.added),
     insertRowsWithoutWaiting(tx.db, 'events', eventRows),
     insertRowsWithoutWaiting(tx.db, 'event_ids', idRows),
     saveCounts(tx, projectId, eventRows),

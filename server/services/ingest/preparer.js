@@ -1,5 +1,6 @@
 import { Refusal } from '../../core/errors.js';
 import { startThread } from '../../core/threads.js';
+import { forgetAll } from '../../sources/remembering.js';
 import { prepareSent } from '../../sources/sent.js';
 
 // Past this the main thread takes a share. Any sooner, and every commit waits for it.
@@ -38,6 +39,10 @@ export function createPreparer({ log }) {
       const { bytes } = sent;
       if (bytes.buffer.byteLength > 2 * bytes.length) sent.bytes = new Uint8Array(bytes);
       return thread.call(sent).catch(rethrow);
+    },
+    async forget() {
+      forgetAll();
+      await thread?.call('forget');
     },
     async stop() {
       await starting;

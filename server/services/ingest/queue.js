@@ -113,6 +113,8 @@ export function createIngestQueue(ctx) {
     admit: createRateLimit(ctx),
     /** `sent` is described in sources/sent.js. */
     prepare: (sent) => preparer.prepare(sent, draining !== null),
+    /** Empties every cache of senders' text, after an erasure. */
+    forgetCached: preparer.forget,
     submit: (sender, event) => enqueue(sender, event, null),
     submitHealth: (sender, samples) => enqueue(sender, null, samples),
     countRefusal: refusals.count,

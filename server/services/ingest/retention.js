@@ -6,6 +6,7 @@ import {
 } from '../../../rules/limits.js';
 import { DAY } from '../../../rules/time.js';
 import { deleteInBatches } from '../../db/deleteInBatches.js';
+import { isUnused, removeUnusedStacks } from '../alerts/stacks.js';
 
 /** For each table, what makes a row old. */
 function lifetimes({ clock, settings }) {
@@ -73,8 +74,15 @@ async function trimBusyAlerts(ctx, signal) {
   }
 }
 
+async function trimStacks(ctx, signal) {
+  const unused = ctx.db.selectFrom('stacks').select('projectId').distinct().where(isUnused);
+  for (const { projectId } of await unused.execute())
+    await removeUnusedStacks(ctx, projectId, signal);
+}
+
 /** Removes raw events and counts that are past keeping, in archived projects too. */
 export async function applyRetention(ctx, signal) {
   for (const lifetime of lifetimes(ctx)) await removeOldRows(ctx, signal, lifetime);
   await trimBusyAlerts(ctx, signal);
+  await trimStacks(ctx, signal);
 }

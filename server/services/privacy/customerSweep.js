@@ -1,8 +1,9 @@
 import { differences } from '../../../rules/edits.js';
 import { tableNamed, TABLES } from '../../db/catalog.js';
 import { eachPage } from '../../db/eachPage.js';
-import { packEvent, unpackEvent } from '../../sources/packing.js';
 import { searchEntryOf } from '../alerts/records.js';
+import { removeUnusedStacks } from '../alerts/stacks.js';
+import { rewriteEvent, withWholeEvents } from '../alerts/wholeEvents.js';
 import { reindexItem } from '../items/search.js';
 import { lockProject } from '../scope/locks.js';
 import { listProjects } from '../scope/projects.js';
@@ -47,13 +48,10 @@ async function eraseFromRows(tx, table, [column, value], erase) {
 }
 
 /** Its alert, and a bug made from that, may repeat what only the event shows to be the customer. */
-async function eraseFromEvent(tx, matcher, { seq, alertId, body }) {
-  const { event, erase } = matcher.eraseFrom(unpackEvent(body));
-  await tx.db
-    .updateTable('events')
-    .set({ body: packEvent(event) })
-    .where('seq', '=', seq)
-    .execute();
+async function eraseFromEvent(tx, matcher, row) {
+  const { alertId } = row;
+  const { event, erase } = matcher.eraseFrom(row.event);
+  await rewriteEvent(tx, row, event);
   await eraseFromRows(tx, 'alerts', ['id', alertId], erase);
   await eraseFromRows(tx, 'items', ['alertId', alertId], erase);
 }
@@ -68,7 +66,7 @@ export async function sweepWorkspace(ctx, workspaceId, { matcher, erasing, signa
   async function sweep(table, owner, holds, erase) {
     for await (const rows of eachPage(ctx, table, owner)) {
       if (signal.aborted) return;
-      const holding = rows.filter(holds);
+      const holding = (table === 'events' ? await withWholeEvents(ctx, rows) : rows).filter(holds);
       found[table === 'events' ? 'events' : 'records'] += holding.length;
       if (!erasing || holding.length === 0) continue;
       await transact(ctx, async (tx) => {
@@ -94,9 +92,11 @@ export async function sweepWorkspace(ctx, workspaceId, { matcher, erasing, signa
     await sweep(
       'events',
       { projectId },
-      ({ body }) => matcher.isIn(unpackEvent(body)),
+      ({ event }) => matcher.isIn(event),
       (tx, row) => eraseFromEvent(tx, matcher, row),
     );
+    if (erasing) await removeUnusedStacks(ctx, projectId, signal);
   }
+  if (erasing) await ctx.ingest.forgetCached();
   return found;
 }

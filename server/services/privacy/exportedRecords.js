@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { tableNamed } from '../../db/catalog.js';
 import { eachPage } from '../../db/eachPage.js';
-import { unpackEvent } from '../../sources/packing.js';
+import { withWholeEvents } from '../alerts/wholeEvents.js';
 import { mentionedIds, toReadableBody } from '../comments/storedBody.js';
 
 /** How each kind of column is shown. No other kind leaves the server. */
@@ -26,9 +26,9 @@ export function exportedRow(table, row) {
   return exported;
 }
 
-const asEvents = (_ctx, rows) =>
-  rows.map(({ seq, body, ...row }) =>
-    Object.assign(unpackEvent(body), exportedRow('events', row), { id: String(seq) }),
+const asEvents = async (ctx, rows) =>
+  (await withWholeEvents(ctx, rows)).map(({ seq, event, ...row }) =>
+    Object.assign(event, exportedRow('events', row), { id: String(seq) }),
   );
 
 async function asComments({ db }, rows) {

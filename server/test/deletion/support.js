@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import { MINUTE } from '../../../rules/time.js';
 import { tableNamed } from '../../db/catalog.js';
 import { listTables } from '../../db/schema.js';
-import { unpackEvent } from '../../sources/packing.js';
+import { unpack } from '../../sources/packing.js';
 import { addWebhook } from '../push/support.js';
 import { eventually } from '../support/waiting.js';
 
 const readable = (_key, value) =>
-  value?.type === 'Buffer' ? unpackEvent(Buffer.from(value.data)) : value;
+  value?.type === 'Buffer' ? unpack(Buffer.from(value.data)) : value;
 
 /** Every table's rows as lower-case text, with event bodies inflated. Search words are a table too. */
 export async function dumpTables({ ctx }) {
@@ -84,6 +84,7 @@ async function sendFromEverySource({ server, source, ingestKey, ingest }, word) 
   await server.ctx.ingest.saveRefusals();
   return ingest({
     message: `Cannot reach ${word}`,
+    stack: `Error: Cannot reach ${word}\n    at connect (/srv/${word}.js:3:9)`,
     eventId: randomUUID(),
     tags: { component: word },
     payload: { word },

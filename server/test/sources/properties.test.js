@@ -81,12 +81,14 @@ const deepEvent = filled('message tags fingerprint level threads', {
 });
 
 function assertStorable(draft) {
-  const { body, ...event } = prepare(draft);
+  const { body, stack, ...event } = prepare(draft);
   for (const text of Object.values(event).filter((value) => typeof value === 'string')) {
     assert.ok(text.isWellFormed() && !text.includes('\0'));
   }
   assert.ok(event.title.trim() && countCodePoints(event.title) <= LENGTHS.title.max);
-  assert.ok(Object.values(unpackEvent(body).tags).every((tag) => typeof tag === 'string'));
+  assert.ok(
+    Object.values(unpackEvent(body, stack?.body).tags).every((tag) => typeof tag === 'string'),
+  );
 }
 
 function readOrRefuse(bytes) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { unpackEvent } from '../../sources/packing.js';
+import { withWholeEvents } from '../../services/alerts/wholeEvents.js';
 import { startSourceTeam, stored } from './support.js';
 
 const scrubbed = (message) => stored({ message }).message;
@@ -153,9 +153,9 @@ test('no secret reaches any table, from any field', async (t) => {
   ]);
 
   const { db } = server.ctx;
-  const events = await db.selectFrom('events').select('body').execute();
+  const events = await db.selectFrom('events').selectAll().execute();
   assert.equal(events.length, 2);
-  const rows = events.map(({ body }) => unpackEvent(body));
+  const rows = await withWholeEvents(server.ctx, events);
   for (const { name } of await db.introspection.getTables()) {
     if (!name.startsWith('search_index'))
       rows.push(await db.selectFrom(name).selectAll().execute());

@@ -9,7 +9,10 @@ import { startTeam } from '../support/server.js';
 export const prepare = (draft) => prepareEvent(draft, { source: 'api', receivedAt: 0 });
 
 /** A draft as it would be read back from the database. */
-export const stored = (draft) => unpackEvent(prepare(draft).body);
+export function stored(draft) {
+  const { body, stack } = prepare(draft);
+  return unpackEvent(body, stack?.body);
+}
 
 /** An envelope of `[type, payload]` items. */
 export const envelope = (items, header = {}) =>

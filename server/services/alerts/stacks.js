@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit/array';
+import { runReusing } from '../../db/reuse.js';
+import { packStack } from '../../sources/packing.js';
+import { lockProject } from '../scope/locks.js';
+import { transact } from '../transact.js';
+
+const STACKS_A_DELETE = 400;
+
+/** The stored stacks that are the same as any of these events'. */
+export async function findStacks({ db }, projectId, events) {
+  const hashes = [...new Set(events.map(({ stack }) => stack?.hash).filter(Boolean))];
+  if (hashes.length === 0) return [];
+  return runReusing(db, 'known stacks', [projectId, ...hashes], () =>
+    db
+      .selectFrom('stacks')
+      .select(['id', 'alertId', 'hash'])
+      .where('projectId', '=', projectId)
+      .where('hash', 'in', hashes),
+  );
+}
+
+/** `idOf` names an alert's row for a packed stack. Those that are not `stored` collect in `added`. */
+export function shareStacks(projectId, stored) {
+  const ids = new Map(stored.map(({ id, alertId, hash }) => [alertId + hash, id]));
+  const added = [];
+  function idOf(alertId, stack) {
+    if (!stack) return null;
+    const key = alertId + stack.hash;
+    if (!ids.has(key)) {
+      ids.set(key, randomUUID());
+      added.push({ id: ids.get(key), projectId, alertId, hash: stack.hash, body: stack.body });
+    }
+    return ids.get(key);
+  }
+  return { idOf, added };
+}
+
+/** Changes a stack for every event that has it. */
+export const replaceStack = ({ db }, id, stack) =>
+  db.updateTable('stacks').set(packStack(stack)).where('id', '=', id).execute();
+
+export const isUnused = ({ not, exists, selectFrom }) =>
+  not(exists(selectFrom('events').select('stackId').whereRef('stackId', '=', 'stacks.id')));
+
+/** Removes a project's stacks that no event has. Under its lock, as an event may be about to. */
+export async function removeUnusedStacks(ctx, projectId, signal) {
+  const unused = await ctx.db
+    .selectFrom('stacks')
+    .select('id')
+    .where('projectId', '=', projectId)
+    .where(isUnused)
+    .execute();
+  for (const batch of chunk(unused, STACKS_A_DELETE)) {
+    if (signal.aborted) return;
+    const ids = batch.map(({ id }) => id);
+    await transact(ctx, async (tx) => {
+      await lockProject(tx, projectId);
+      await tx.db.deleteFrom('stacks').where('id', 'in', ids).where(isUnused).execute();
+    });
+  }
+}

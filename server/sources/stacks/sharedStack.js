@@ -1,0 +1,35 @@
+import { attempt } from 'es-toolkit/util';
+import { LRUCache } from 'lru-cache';
+import { MINUTE } from '../../../rules/time.js';
+import { sha256 } from '../../core/tokens.js';
+import { cleanExceptions } from '../details.js';
+import { packStack } from '../packing.js';
+import { forgettable } from '../remembering.js';
+import { recordsIn } from '../values.js';
+import { isEmptyStack } from './splitting.js';
+
+// Briefly, since an erasure empties only the cache of the server that runs it.
+const recent = forgettable(
+  new LRUCache({ max: 2000, maxSize: 4_000_000, ttl: MINUTE, ttlAutopurge: true }),
+);
+
+function clean(text, sentFrames) {
+  const stack = { text, frames: cleanExceptions(sentFrames).map(({ frames }) => frames) };
+  return { stack, packed: isEmptyStack(stack) ? null : packStack(stack) };
+}
+
+/**
+ * A draft's clean `stack`, and the same `packed`, given the clean `text` of its frames. A storm is
+ * the same few stacks over and over, and only the first of each is cleaned and compressed. The
+ * result is shared between events, and must not be changed.
+ */
+export function cleanStack(draft, text) {
+  const sentFrames = recordsIn(draft.exceptions).map(({ frames }) => ({ frames }));
+  // This fails on a field nested thousands deep, which cleaning cuts.
+  const [, sent] = attempt(() => JSON.stringify([text, sentFrames]));
+  if (!sent) return clean(text, sentFrames);
+  const key = sha256(sent);
+  let cleaned = recent.get(key);
+  if (!cleaned) recent.set(key, (cleaned = clean(text, sentFrames)), { size: sent.length });
+  return cleaned;
+}
