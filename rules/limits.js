@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from './time.js';
+import { DAY, HOUR, MINUTE, SECOND } from './time.js';
 
 const KIB = 1024;
 const MIB = 1024 * KIB;
@@ -64,5 +64,7 @@ export const REFUSAL_RETENTION = 7 * DAY;
 export const SESSION_UPDATE_WINDOW = 5 * DAY;
 // As long as a session lasts, so that any queue that can still be replayed is harmless.
 export const IDEMPOTENCY_LIFETIME = SESSION_LIFETIME;
+// How long the repeat of a write can still be shown its secrets.
+export const RECOVERY_LIFETIME = HOUR;
 export const CALL_TIMEOUT = 15 * SECOND;
 export const UNDO_WINDOW = 5 * SECOND;

@@ -19,6 +19,18 @@ export const workspaceEdit = editOf({ name: workspaceName, timeZone });
 export const newProject = z.object({ id: id().optional(), name: projectName });
 export const projectEdit = editOf({ name: projectName });
 
+const MAX_GRACE_HOURS = 90 * 24;
+const GRACE_HELP = `graceHours must be a whole number from 0 to ${MAX_GRACE_HOURS}`;
+
+export const keyRotation = z.object({
+  graceHours: z.coerce
+    .number(GRACE_HELP)
+    .int(GRACE_HELP)
+    .min(0, GRACE_HELP)
+    .max(MAX_GRACE_HOURS, GRACE_HELP)
+    .default(0),
+});
+
 /** The body of a change of role. Ownership moves only by transfer. */
 export const grantedRole = z.object({ role: choice('Role', INVITABLE_ROLES) });
 

@@ -1,14 +1,49 @@
-import { IDEMPOTENCY_LIFETIME } from '../../rules/limits.js';
+import { IDEMPOTENCY_LIFETIME, RECOVERY_LIFETIME } from '../../rules/limits.js';
 import { conflict } from '../core/errors.js';
+import { seal, unseal } from '../core/sealing.js';
 import { sha256 } from '../core/tokens.js';
+
+/** Stands for the user in a write that signs someone in. */
+const NOBODY = '';
+
+async function recordOutcome({ db }, claim, { id = null, ...secrets } = {}, recoveryKey) {
+  const isRecoverable = recoveryKey && Object.keys(secrets).length > 0;
+  await db
+    .updateTable('applied_writes')
+    .set({ recordId: id, sealedSecrets: isRecoverable ? await seal(secrets, recoveryKey) : null })
+    .where((eb) => eb.and(claim))
+    .execute();
+}
+
+async function earlierOutcome({ db, clock }, claim, requestHash, recoveryKey) {
+  const earlier = await db
+    .selectFrom('applied_writes')
+    .selectAll()
+    .where((eb) => eb.and(claim))
+    .executeTakeFirstOrThrow();
+  if (earlier.requestHash !== requestHash) {
+    throw conflict('That Idempotency-Key was already used for a different request');
+  }
+  const isRecoverable =
+    recoveryKey && earlier.sealedSecrets && clock.now() - earlier.at < RECOVERY_LIFETIME;
+  return {
+    ...(earlier.recordId && { id: earlier.recordId }),
+    ...(isRecoverable && (await unseal(earlier.sealedSecrets, recoveryKey))),
+  };
+}
 
 /**
  * Runs `write` unless this user has sent `key` before, in which case only the id of the record
- * comes back. Call it inside the write's transaction: claiming the key first makes a racing
- * repeat wait for the outcome.
+ * comes back. The write's secrets come too if both calls bear the same `recoveryKey`, which
+ * encrypts them and is never stored. Call it inside the write's transaction: claiming the key first
+ * makes a racing repeat wait for the outcome.
  */
-export async function writeOnce(tx, { userId, workspaceId, key, request }, write) {
-  const claim = { userId, keyHash: sha256(key) };
+export async function writeOnce(tx, { userId, workspaceId, key, recoveryKey, request }, write) {
+  // Strangers share no keys, and without a recovery key a repeat would have nothing to give them.
+  if (!key || !(userId || recoveryKey)) return write();
+  const claim = userId
+    ? { userId, keyHash: sha256(key) }
+    : { userId: NOBODY, keyHash: sha256(`${key} ${recoveryKey}`) };
   const requestHash = sha256(JSON.stringify(request));
   const claimed = await tx.db
     .insertInto('applied_writes')
@@ -16,26 +51,11 @@ export async function writeOnce(tx, { userId, workspaceId, key, request }, write
     .onConflict((clash) => clash.doNothing())
     .returning('userId')
     .executeTakeFirst();
+  if (!claimed) return earlierOutcome(tx, claim, requestHash, recoveryKey);
 
-  if (claimed) {
-    const result = await write();
-    await tx.db
-      .updateTable('applied_writes')
-      .set({ recordId: result?.id ?? null })
-      .where((eb) => eb.and(claim))
-      .execute();
-    return result;
-  }
-
-  const earlier = await tx.db
-    .selectFrom('applied_writes')
-    .select(['requestHash', 'recordId'])
-    .where((eb) => eb.and(claim))
-    .executeTakeFirstOrThrow();
-  if (earlier.requestHash !== requestHash) {
-    throw conflict('That Idempotency-Key was already used for a different request');
-  }
-  return earlier.recordId ? { id: earlier.recordId } : undefined;
+  const result = await write();
+  await recordOutcome(tx, claim, result ?? undefined, recoveryKey);
+  return result;
 }
 
 function belongsTo(row, { userId, workspaceId, projectId }) {
@@ -52,8 +72,21 @@ export async function alreadyCreated({ db }, table, id, call) {
   return true;
 }
 
-export const forgetOldWrites = ({ db, clock }) =>
-  db
+export async function forgetOldWrites({ db, clock }) {
+  const isOlderThan = (eb, lifetime) => eb('at', '<', clock.now() - lifetime);
+  await db
     .deleteFrom('applied_writes')
-    .where('at', '<', clock.now() - IDEMPOTENCY_LIFETIME)
+    .where((eb) =>
+      eb.or([
+        isOlderThan(eb, IDEMPOTENCY_LIFETIME),
+        isOlderThan(eb, RECOVERY_LIFETIME).and('userId', '=', NOBODY),
+      ]),
+    )
     .execute();
+  await db
+    .updateTable('applied_writes')
+    .set({ sealedSecrets: null })
+    .where('sealedSecrets', 'is not', null)
+    .where((eb) => isOlderThan(eb, RECOVERY_LIFETIME))
+    .execute();
+}

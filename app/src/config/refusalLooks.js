@@ -15,6 +15,11 @@ export const REFUSAL_LOOKS = {
     icon: 'code-slash-outline',
     detail: 'The reply to the sender names the cause.',
   },
+  rotated_key: {
+    label: 'Old key',
+    icon: 'key-outline',
+    detail: 'A source still has a key that was rotated. Give it the new one.',
+  },
   archived: {
     label: 'Project archived',
     icon: 'archive-outline',

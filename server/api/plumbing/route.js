@@ -3,6 +3,7 @@ import { createSharing } from '../../core/sharing.js';
 import { isDuplicateKey } from '../../db/failures.js';
 import { alreadyCreated, writeOnce } from '../../services/appliedWrites.js';
 import { transact } from '../../services/transact.js';
+import { repeatOf } from './repeats.js';
 
 const errorReply = z.looseObject({ error: z.object({ code: z.string(), message: z.string() }) });
 
@@ -13,18 +14,15 @@ function successOf({ reply, read, handle }) {
   return { 204: z.undefined().describe('Done') };
 }
 
-function runWrite(ctx, { write, creates }, call, { method, url, headers, body }) {
-  const ownId = creates && body.id;
+function runWrite(ctx, { write, creates }, call, request) {
+  const ownId = creates && request.body.id;
   const attempt = () =>
     transact(ctx, (tx) => {
       async function apply() {
         if (ownId && (await alreadyCreated(tx, creates, ownId, call))) return { id: ownId };
         return write(tx, call);
       }
-      const key = headers['idempotency-key'];
-      return key && call.userId
-        ? writeOnce(tx, { ...call, key, request: [method, url, body] }, apply)
-        : apply();
+      return writeOnce(tx, { ...call, ...repeatOf(request) }, apply);
     });
   // On PostgreSQL, a repeat that races the first create sees its row only in a new transaction.
   return attempt().catch((error) => {
@@ -63,7 +61,7 @@ async function answer(ctx, definition, request, reply) {
  * - `query`, `body` and `reply`, as zod schemas;
  * - `before(ctx, call)`, a slow check, such as of DNS, that must not hold up the transaction;
  * - `write(tx, call)`, run in one transaction and once per Idempotency-Key. It may return the `id`
- *   to read, and secrets that only this first reply shows;
+ *   to read, and secrets that only the first reply shows, or a repeat with its Recovery-Key;
  * - `creates`, the table in which a body's own `id` marks a repeat;
  * - `read(ctx, call)`, which makes the reply. Without it, the reply is 204;
  * - `sameForAllMembers`, if `read` needs only `workspaceId` and `query`, so that calls can share it;

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import * as z from 'zod';
 import {
   googleProof,
@@ -17,23 +18,34 @@ import {
   startGoogleSignIn,
 } from '../../services/accounts/googleTokens.js';
 import { signUpWithInvite } from '../../services/accounts/inviteSignUp.js';
-import { profileView } from '../../services/accounts/profiles.js';
-import { endSessions, newSessionView } from '../../services/accounts/sessions.js';
+import { profileView, readProfile } from '../../services/accounts/profiles.js';
+import { authenticate, endSessions, newSessionView } from '../../services/accounts/sessions.js';
 import { linkPreview, previewLink, signInWithLink } from '../../services/accounts/signInLinks.js';
+import { writeOnce } from '../../services/appliedWrites.js';
 import { transact } from '../../services/transact.js';
 import { sendGoogleReturnPage } from '../plumbing/googleReturnPage.js';
+import { repeatOf } from '../plumbing/repeats.js';
 
 /** What every way of signing in shares: the limit on failures, the device's name and the reply. */
 const signInRoute = (limit, signIn) => ({
   access: anyone,
   reply: newSessionView,
-  async handle(ctx, { body }, { ip, headers }) {
+  async handle(ctx, { body }, request) {
+    const { ip, headers } = request;
     const deviceName = body.deviceName ?? (await browserName(headers['user-agent']));
-    return limit(ctx, ip, () => signIn(ctx, { ...body, deviceName }));
+    return limit(ctx, ip, () => signIn(ctx, { ...body, deviceName }, request));
   },
 });
 
-const atomically = (write) => (ctx, body) => transact(ctx, (tx) => write(tx, body));
+/** A link or an invite works once, so the repeat of a call whose reply was lost gets its session. */
+const spendingOnce = (signIn) => (ctx, body, request) =>
+  transact(ctx, async (tx) => {
+    const { token } = await writeOnce(tx, repeatOf(request), async () =>
+      pick(await signIn(tx, body), ['token']),
+    );
+    const { userId } = await authenticate(tx, token);
+    return { token, profile: await readProfile(tx, userId) };
+  });
 
 export default [
   {
@@ -84,13 +96,13 @@ export default [
     route: 'POST /auth/link',
     summary: 'Spend a one-time sign-in link',
     body: linkSignIn,
-    ...signInRoute(limitGuesses, atomically(signInWithLink)),
+    ...signInRoute(limitGuesses, spendingOnce(signInWithLink)),
   },
   {
     route: 'POST /auth/invite',
     summary: 'Create an account with an invite, where Google is not set up',
     body: inviteSignUp,
-    ...signInRoute(limitGuesses, atomically(signUpWithInvite)),
+    ...signInRoute(limitGuesses, spendingOnce(signUpWithInvite)),
   },
   {
     route: 'POST /auth/sign-out',

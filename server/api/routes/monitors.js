@@ -23,7 +23,10 @@ const uptimeView = z.object({
 const theMonitor = { reply: monitorView, read: (ctx, { id }) => readMonitor(ctx, id) };
 const withPingUrl = {
   ...theMonitor,
-  reply: monitorView.extend({ pingUrl: z.string().optional() }),
+  reply: monitorView.extend({
+    pingUrl: z.string().optional(),
+    shownKeyVersion: z.number().optional(),
+  }),
 };
 
 const toRead = onProjectRecord('monitors', 'read');

@@ -1,7 +1,8 @@
-import { newProject, projectEdit } from '../../../rules/workspaces.js';
+import { keyRotation, newProject, projectEdit } from '../../../rules/workspaces.js';
 import { inProject, inWorkspace } from '../../services/access/rules.js';
-import { addProject, editProject, rotateKey, setArchived } from '../../services/projects/manage.js';
+import { addProject, editProject, setArchived } from '../../services/projects/manage.js';
 import { projectView, shownOnceKey } from '../../services/projects/projects.js';
+import { endOldKeys, rotateKey } from '../../services/projects/rotation.js';
 import { listProjects, readProject } from '../../services/scope/projects.js';
 import { pageOf, wholeList } from '../../services/views.js';
 
@@ -51,9 +52,18 @@ export default [
   },
   {
     route: 'POST /projects/:id/rotate-key',
-    summary: 'End the ingest key and make a new one, which only this reply shows',
+    summary:
+      'Make a new ingest key, which only this reply shows. The old one ends after graceHours',
     access: ownerEvenIfArchived,
-    write: (tx, { projectId }) => rotateKey(tx, projectId),
+    body: keyRotation,
+    write: (tx, call) => rotateKey(tx, call, call.body),
     ...withItsKey,
+  },
+  {
+    route: 'POST /projects/:id/end-old-keys',
+    summary: 'Stop accepting the keys that a rotation left working',
+    access: ownerEvenIfArchived,
+    write: endOldKeys,
+    ...theProject,
   },
 ];

@@ -19,7 +19,7 @@ export default {
   applied_writes: {
     ownedBy: ['workspaceId', 'userId'],
     internal: ['userId', 'workspaceId', 'recordId', 'at'],
-    secret: ['keyHash', 'requestHash'],
+    secret: ['keyHash', 'requestHash', 'sealedSecrets'],
   },
   ended_sessions: {
     ownedBy: [],

@@ -29,7 +29,7 @@ export default {
     ],
     times: ['runningSince', 'stateSince', 'dueAt', 'lastSuccessAt', 'createdAt'],
     flags: ['paused'],
-    internal: ['asleep'],
+    internal: ['asleep', 'keyVersion'],
     secret: ['tokenHash'],
   },
   monitor_results: {

@@ -16,7 +16,7 @@ export default {
     inAccountExport: 'notificationDestinations',
     plain: ['id', 'userId', 'kind', 'address', 'lastError'],
     times: ['createdAt', 'confirmedAt', 'lastSuccessAt'],
-    internal: ['workspaceId', 'sessionId'],
+    internal: ['workspaceId', 'sessionId', 'wrongCodes'],
     secret: ['secret'],
   },
   push_turn: {

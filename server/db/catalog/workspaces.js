@@ -11,6 +11,10 @@ export default {
     plain: ['workspaceId', 'userId', 'role'],
     times: ['joinedAt'],
   },
+  former_members: {
+    ownedBy: ['workspaceId', 'userId'],
+    internal: ['workspaceId', 'userId'],
+  },
   invites: {
     ownedBy: ['workspaceId'],
     internal: [
@@ -32,7 +36,19 @@ export default {
     plain: ['id', 'workspaceId', 'name', 'version'],
     times: ['createdAt', 'lastEventAt'],
     flags: ['archived'],
-    internal: ['deletedAt'],
+    internal: [
+      'deletedAt',
+      'keyVersion',
+      'oldKeysFrom',
+      'oldKeysUntil',
+      'oldKeyUsedAt',
+      'oldKeyRefusedAt',
+    ],
     secret: ['ingestKeyHash'],
+  },
+  retired_keys: {
+    ownedBy: ['projectId'],
+    internal: ['projectId', 'keyVersion'],
+    secret: ['id'],
   },
 };

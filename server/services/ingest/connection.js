@@ -9,14 +9,15 @@ import { listRefusals } from './refusals.js';
 export const connectionView = z.object({
   publicUrl: z.string(),
   lastEventAt: time.nullable(),
+  oldKeyUsedAt: time.nullable(),
   refusals: z.array(z.object({ reason: z.string(), count: z.number() })),
 });
 
 /** Where a project's sources should send, and how they have fared. */
 export async function readConnection(ctx, projectId) {
-  const { lastEventAt } = await readProject(ctx, projectId);
+  const { lastEventAt, oldKeyUsedAt } = await readProject(ctx, projectId);
   const refusals = await listRefusals(ctx, projectId);
-  return { publicUrl: ctx.settings.publicUrl, lastEventAt, refusals };
+  return { publicUrl: ctx.settings.publicUrl, lastEventAt, oldKeyUsedAt, refusals };
 }
 
 /**

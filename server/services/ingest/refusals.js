@@ -6,7 +6,20 @@ import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 
 // A wrong key is left out: it belongs to no project.
-const REASONS = new Set(['too_large', 'too_fast', 'invalid', 'archived', 'unavailable']);
+const REASONS = new Set([
+  'too_large',
+  'too_fast',
+  'invalid',
+  'archived',
+  'unavailable',
+  'rotated_key',
+]);
+
+async function noteRefusedKey(tx, { id, workspaceId, oldKeyRefusedAt }) {
+  const now = tx.clock.now();
+  await tx.db.updateTable('projects').set({ oldKeyRefusedAt: now }).where('id', '=', id).execute();
+  if (oldKeyRefusedAt === null) tx.publish(rooms.workspace(workspaceId), 'project:changed', { id });
+}
 
 async function saveCounts(tx, projectId, counts) {
   const project = await lockProject(tx, projectId);
@@ -22,6 +35,7 @@ async function saveCounts(tx, projectId, counts) {
     key: ['projectId', 'hour', 'reason'],
     amounts: ['count'],
   });
+  if (counts.rotated_key) await noteRefusedKey(tx, project);
   tx.publish(rooms.workspace(project.workspaceId), 'refusal:changed', { projectId });
 }
 
@@ -44,10 +58,10 @@ export function createRefusalCounter(ctx) {
     return saving;
   }
 
-  function count(projectId, { code }) {
-    if (!REASONS.has(code)) return;
+  function count(projectId, { code, reason = code }) {
+    if (!REASONS.has(reason)) return;
     const counts = unsaved.get(projectId) ?? {};
-    counts[code] = (counts[code] ?? 0) + 1;
+    counts[reason] = (counts[reason] ?? 0) + 1;
     unsaved.set(projectId, counts);
     timer ??= setTimeout(save, SECOND).unref();
   }

@@ -38,7 +38,7 @@ export async function createMonitor(tx, projectId, body) {
   }
   const { tokenHash, pingUrl } = issuePingUrl(tx);
   const { id } = await insertMonitor(tx, project, { ...fields, slug, tokenHash });
-  return { id, pingUrl };
+  return { id, pingUrl, shownKeyVersion: 1 };
 }
 
 async function lockMonitor(tx, { id, projectId }) {
@@ -79,8 +79,9 @@ export async function rotatePingUrl(tx, call) {
   const monitor = await lockMonitor(tx, call);
   if (monitor.kind !== 'heartbeat') throw invalid('Only a heartbeat has a URL of its own');
   const { tokenHash, pingUrl } = issuePingUrl(tx);
-  await changeMonitor(tx, monitor, { tokenHash });
-  return { pingUrl };
+  const keyVersion = monitor.keyVersion + 1;
+  await changeMonitor(tx, monitor, { tokenHash, keyVersion });
+  return { pingUrl, shownKeyVersion: keyVersion };
 }
 
 export async function deleteMonitor(tx, call) {

@@ -35,6 +35,7 @@ export const monitorView = z.object({
   dueAt: time.nullable(),
   lastSuccessAt: time.nullable(),
   createdAt: time,
+  keyVersion: z.number(),
   version: z.number(),
 });
 

@@ -5,7 +5,7 @@ import { acceptedChanges } from '../edits.js';
 import { lockAsOwner } from '../scope/locks.js';
 import { listProjects, readProject } from '../scope/projects.js';
 import { publishRecord } from '../views.js';
-import { createProject, issueKey, projectView } from './projects.js';
+import { createProject, projectView } from './projects.js';
 
 /** Lists and counts of these leave archived projects out. */
 const SCOPED_KINDS = ['alert', 'item', 'release'];
@@ -21,7 +21,7 @@ async function assertNameIsFree(tx, { workspaceId, projectId }, name) {
   }
 }
 
-async function changeProject(tx, id, changes) {
+export async function changeProject(tx, id, changes) {
   const project = await tx.db
     .updateTable('projects')
     .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
@@ -50,11 +50,4 @@ export async function setArchived(tx, { workspaceId, projectId }, isArchived) {
   for (const kind of SCOPED_KINDS) {
     tx.publish(rooms.workspace(workspaceId), `${kind}:changed`, { workspaceId });
   }
-}
-
-/** Ingest checks the hash under the project's lock, so the old key ends with this commit. */
-export async function rotateKey(tx, projectId) {
-  const { ingestKeyHash, ...shownOnce } = issueKey(tx);
-  await changeProject(tx, projectId, { ingestKeyHash });
-  return shownOnce;
 }

@@ -10,17 +10,24 @@ export const projectView = z.object({
   archived: flag,
   createdAt: time,
   lastEventAt: time.nullable(),
+  keyVersion: z.number(),
+  oldKeysUntil: time.nullable(),
+  oldKeyRefusedAt: time.nullable(),
   version: z.number(),
 });
 
-/** In a reply only when the key has just been made. */
-export const shownOnceKey = { ingestKey: z.string().optional(), dsn: z.string().optional() };
+/** In a reply only when the key has just been made. A project's `keyVersion` may have moved on. */
+export const shownOnceKey = {
+  ingestKey: z.string().optional(),
+  dsn: z.string().optional(),
+  shownKeyVersion: z.number().optional(),
+};
 
-export function issueKey({ settings }) {
+export function issueKey({ settings }, shownKeyVersion = 1) {
   const ingestKey = newIngestKey();
   // The key alone finds the project, but SDKs insist on a whole number at the end.
   const dsn = `${settings.publicUrl.replace('://', `://${ingestKey}@`)}/1`;
-  return { ingestKey, dsn, ingestKeyHash: sha256(ingestKey) };
+  return { ingestKey, dsn, shownKeyVersion, ingestKeyHash: sha256(ingestKey) };
 }
 
 export async function createProject(tx, workspaceId, { id = randomUUID(), name }) {

@@ -48,6 +48,10 @@ export async function addMember(tx, { workspaceId, userId, role }) {
     .insertInto('memberships')
     .values({ workspaceId, userId, role, joinedAt: tx.clock.now() })
     .execute();
+  await tx.db
+    .deleteFrom('former_members')
+    .where((eb) => eb.and({ workspaceId, userId }))
+    .execute();
   await announceMembers(tx, workspaceId);
 }
 
@@ -81,6 +85,7 @@ export async function removeMember(tx, { workspaceId, userId }, actorId = userId
     .deleteFrom('memberships')
     .where((eb) => eb.and(member))
     .execute();
+  await tx.db.insertInto('former_members').values(member).execute();
   // A former owner could otherwise come back by a link that they had kept.
   await tx.db
     .updateTable('invites')

@@ -66,8 +66,7 @@ export async function createWorkspace(
     .values({ id, name, timeZone, ownerId: userId, createdAt: tx.clock.now(), version: 1 })
     .execute();
   await addMember(tx, { workspaceId: id, userId, role: 'owner' });
-  const { ingestKey, dsn } = await createProject(tx, id, { name: projectName });
-  return { id, ingestKey, dsn };
+  return { ...(await createProject(tx, id, { name: projectName })), id };
 }
 
 export async function editWorkspace(tx, { workspaceId, userId }, edit) {

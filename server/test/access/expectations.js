@@ -43,6 +43,7 @@ export const OWNER_ONLY = [
   'POST /projects/:id/archive',
   'POST /projects/:id/restore',
   'POST /projects/:id/rotate-key',
+  'POST /projects/:id/end-old-keys',
   'POST /projects/:id/monitors',
   'POST /monitors/:id',
   'POST /monitors/:id/rotate',
@@ -65,6 +66,7 @@ export const EVEN_IF_ARCHIVED = [
   'POST /projects/:id/archive',
   'POST /projects/:id/restore',
   'POST /projects/:id/rotate-key',
+  'POST /projects/:id/end-old-keys',
 ];
 
 /** In the text of every record below, so that a leak can be searched for. */

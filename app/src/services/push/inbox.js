@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { accountOf, useSession } from '../session/session';
-import { api } from '../sync/http';
+import { request } from '../sync/http';
 import { PushGateway } from './gateway';
 
 export const usePushPermission = create(() => ({ permission: null }));
@@ -25,24 +25,28 @@ export async function readPermission() {
   return permission;
 }
 
+// These are harmless to repeat, so the server need not remember a key for each.
+const post = (url, data) => request({ method: 'POST', url, data });
+const unregister = () => request({ method: 'DELETE', url: '/me/device' });
+
 /** Shows a push and only then confirms it, so that the server never counts one that nobody saw. */
 export async function receivePush(message) {
   if ((await readPermission()) !== 'granted') {
-    await api.delete('/me/device');
+    await unregister();
     return;
   }
   await showOnce(message);
-  await api.post('/me/device/confirm', { deliveryIds: message.deliveryIds });
+  await post('/me/device/confirm', { deliveryIds: message.deliveryIds });
 }
 
 /** Tells the server whether this device can show pushes, and shows what it has missed. */
 export async function checkIn() {
   const account = accountOf(useSession.getState());
   if ((await readPermission()) !== 'granted') {
-    await api.delete('/me/device');
+    await unregister();
     return;
   }
-  const { data: missed } = await api.post('/me/device', { token: await PushGateway.register() });
+  const { data: missed } = await post('/me/device', { token: await PushGateway.register() });
   for (const message of missed) {
     if (accountOf(useSession.getState()) === account) await receivePush(message);
   }

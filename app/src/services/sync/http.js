@@ -2,7 +2,8 @@ import axios from 'axios';
 import { CALL_TIMEOUT } from '../../../../rules/limits';
 import { onSessionRefused, useSession } from '../session/session';
 import { noteConnection } from './connection';
-import { ApiError } from './queue/failures';
+import { ApiError, isGone } from './queue/failures';
+import { sendRepeatably } from './unanswered';
 
 // A Wi-Fi login page answers every address with 200, and must not pass for a write that was taken.
 const isWebPage = (response) => /^text\/html/.test(response.headers['content-type'] ?? '');
@@ -33,8 +34,18 @@ export async function request({ headers, ...call }) {
   return response.data;
 }
 
+/** A write that is safe to make again. A repeat that `removes` something may find that done. */
+function write({ removes, ...call }) {
+  const { serverUrl, token } = useSession.getState();
+  return sendRepeatably(call.url, [serverUrl, token, call.method, call.data], (attempt) =>
+    request({ ...call, headers: { ...attempt.headers, ...call.headers } }).catch((error) => {
+      if (!(removes && attempt.isRepeat && isGone(error))) throw error;
+    }),
+  );
+}
+
 export const api = {
   get: (url, params, options) => request({ url, params, ...options }),
-  post: (url, data = {}, options) => request({ method: 'POST', url, data, ...options }),
-  delete: (url) => request({ method: 'DELETE', url }),
+  post: (url, data = {}, options) => write({ method: 'POST', url, data, ...options }),
+  delete: (url) => write({ method: 'DELETE', url, removes: true }),
 };
