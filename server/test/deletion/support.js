@@ -128,6 +128,11 @@ export async function useEverything(t, team, { user, teammate, word }) {
   await user.post('/me/sign-in-links');
   await user.post(`${path}/opt-outs`, { skippedProjectIds: [], skippedEnvironments: [word] });
   await user.post(`${path}/invites`, { role: 'qa' });
+  const leaver = await server.signIn('Lee Leaver');
+  const { token } = await user.post(`${path}/invites`, { role: 'qa' });
+  await leaver.post(`/invites/${token}/accept`);
+  await leaver.post(`${path}/leave`);
+  await user.post(`/projects/${project.id}/rotate-key`, { graceHours: 24 });
   const hook = await addWebhook(t, user);
 
   const alertId = await sendFromEverySource(team, word);
