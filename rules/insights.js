@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import * as z from 'zod';
 import { clearable, id } from './fields.js';
-import { mean, median } from './numbers.js';
+import { mean } from './numbers.js';
 
 export const PERIODS = [7, 30, 90];
 export const MIN_CHART_DAYS = 3;
@@ -60,12 +60,13 @@ export const topRiskAreas = (areas) =>
 
 /**
  * How finished figures combine when the counts behind them are unknown: `ofDays` over a period,
- * and `worst` across projects. A percentile is never averaged, so it takes its middle day.
+ * and `worst` across projects. A percentile is never averaged, so it takes its worst day,
+ * which the period's true percentile cannot exceed.
  */
 const COMBINING = {
   crash_free_rate: { ofDays: mean, worst: Math.min },
   uptime_pct: { ofDays: mean, worst: Math.min },
-  p95_ms: { ofDays: median, worst: Math.max },
+  p95_ms: { ofDays: (values) => Math.max(...values), worst: Math.max },
 };
 
 /** A project's measured series with the `entered` one laid over it, as `{points, overall}`. */

@@ -74,8 +74,8 @@ const itemFields = {
   aiDrafted: z.boolean('aiDrafted must be true or false'),
 };
 
-/** What only a bug has, as a task has it. */
-const NO_BUG_FIELDS = { severity: null, stepsToReproduce: null, environment: null };
+/** What only a bug has, as a task has it. Steps are someone's writing, so a task keeps them. */
+const NO_BUG_FIELDS = { severity: null, environment: null };
 
 export const fitToType = (values, type = values.type) =>
   type === 'bug' ? values : { ...values, ...NO_BUG_FIELDS };
@@ -91,6 +91,7 @@ export const BLANK_ITEM = {
   releaseId: null,
   labels: [],
   dueDate: null,
+  stepsToReproduce: null,
   ...NO_BUG_FIELDS,
   aiDrafted: false,
 };
@@ -105,7 +106,7 @@ export const newItem = wholeItem.partial().extend({
   savedOn: plainDate('savedOn').optional(),
 });
 
-export const itemEdit = editOf(itemFields);
+export const itemEdit = editOf({ ...itemFields, projectId: id('Project') });
 
 export const PAST_DUE_DATE = 'Due date cannot be in the past';
 

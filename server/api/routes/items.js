@@ -17,7 +17,7 @@ import { listItems } from '../../services/items/list.js';
 import { readItem } from '../../services/items/records.js';
 import { itemEventView, itemView } from '../../services/items/views.js';
 import { projectIdsInScope } from '../../services/scope/projects.js';
-import { pageOf, wholeList } from '../../services/views.js';
+import { pageOf, time, wholeList } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
 
 const theItem = { reply: itemView, read: (ctx, call) => readItem(ctx, call.id) };
@@ -82,6 +82,7 @@ export default [
     route: 'DELETE /items/:id',
     summary: 'Delete an item with its comments and history',
     access: onProjectRecord('items', 'editWork'),
+    query: z.object({ seenUpdatedAt: filter(time) }),
     write: deleteItem,
   },
   {

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { editOf } from '../../../rules/edits.js';
 import { choice, filter, id, searchText } from '../../../rules/fields.js';
 import { manualPoint, METRIC_SOURCES, metricFields } from '../../../rules/metrics.js';
@@ -14,6 +15,8 @@ import { pageOf } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
 
 const thePoint = { reply: pointView, read: (ctx, call) => readPoint(ctx, call.id) };
+
+const replacing = z.object({ replace: filter(z.stringbool('replace must be true or false')) });
 
 export default [
   {
@@ -33,6 +36,7 @@ export default [
     route: 'POST /projects/:id/metrics',
     summary: 'Add a manual value, in place of any other for that metric and day',
     access: inProject('editWork'),
+    query: replacing,
     body: manualPoint,
     creates: 'metric_points',
     write: (tx, call) => addPoint(tx, call, call.body),
@@ -48,6 +52,7 @@ export default [
     route: 'POST /metrics/:id',
     summary: 'Edit a manual value',
     access: onProjectRecord('metric_points', 'editWork'),
+    query: replacing,
     body: editOf(metricFields),
     write: (tx, call) => editPoint(tx, call, call.body),
     ...thePoint,

@@ -2,6 +2,9 @@ import { AI_TIMEOUT } from '../../../rules/ai.js';
 
 const MAX_REPLY_TOKENS = 1000;
 
+/** Some models put their object in a code fence, or between sentences, whatever they are asked. */
+const objectIn = (text) => JSON.parse(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1));
+
 /**
  * Asks the operator's OpenAI-compatible server for JSON that fits `schema`. The address is a
  * setting and never a user's, so it does not pass through the guarded outbound client.
@@ -31,5 +34,5 @@ export async function askForJson({ aiUrl, aiModel, aiKey }, { instructions, text
   });
   const body = await response.text();
   if (!response.ok) throw new Error(`it answered ${response.status}`);
-  return JSON.parse(JSON.parse(body).choices[0].message.content);
+  return objectIn(JSON.parse(body).choices[0].message.content);
 }

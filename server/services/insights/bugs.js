@@ -5,6 +5,16 @@ import { earliest, withGapsBefore } from './daily.js';
 /** Bugs that are not cancelled, spelt as their partial indexes spell it. */
 const keptBugs = (db) => db.selectFrom('items').where(sql`cancelled = 0 and type = 'bug'`);
 
+/** A project needs nothing connected for a bug to be filed, so its bugs count from its creation. */
+export async function bugsWatchedSince({ db }, projectIds) {
+  const { createdAt } = await db
+    .selectFrom('projects')
+    .select(({ fn }) => fn.min('createdAt').as('createdAt'))
+    .where('id', 'in', projectIds)
+    .executeTakeFirstOrThrow();
+  return createdAt ?? Infinity;
+}
+
 /** By day: bugs `opened` and `closed`, and in `resolveTime` how long the closed ones took in all. */
 export async function bugsByDay({ db }, projectIds, days) {
   const bugs = keptBugs(db).where('projectId', 'in', projectIds);

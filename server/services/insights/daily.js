@@ -49,10 +49,13 @@ export const withGapsBefore = (first, days, totals) =>
 
 const EVENTS = { quarters: 'project_counts', blocks: 'event_tallies', column: 'count' };
 
+export const firstEventAt = ({ db }, projectIds) =>
+  earliest(db, projectIds, db.selectFrom(EVENTS.quarters), 'quarter');
+
 /** Events by day, from the totals that ingest keeps. */
 export async function eventsByDay(ctx, projectIds, days) {
   const [first, totals] = await Promise.all([
-    earliest(ctx.db, projectIds, ctx.db.selectFrom(EVENTS.quarters), 'quarter'),
+    firstEventAt(ctx, projectIds),
     quartersByDay(ctx, EVENTS, projectIds, days),
   ]);
   return withGapsBefore(first, days, totals);

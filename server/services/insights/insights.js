@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { meanTimeToResolve, totalOf, trendOf } from '../../../rules/insights.js';
 import { workspaceDays } from '../scope/calendar.js';
-import { bugsByDay } from './bugs.js';
-import { eventsByDay } from './daily.js';
+import { bugsByDay, bugsWatchedSince } from './bugs.js';
+import { customMetrics } from './customMetrics.js';
+import { eventsByDay, firstEventAt } from './daily.js';
 import { metricByDay } from './measures.js';
 import { riskAreas } from './risk.js';
 import { countedProjectIds } from './scope.js';
@@ -26,6 +27,15 @@ export const insightsView = z.object({
   resolveTimeMs: figureView,
   bugsOpened: figureView,
   bugsClosed: figureView,
+  customMetrics: z.array(
+    z.object({
+      projectId: z.string(),
+      label: z.string(),
+      unit: z.string().nullable(),
+      points: z.array(value),
+      value,
+    }),
+  ),
   riskAreas: z.array(
     z.object({
       label: z.string(),
@@ -64,27 +74,39 @@ async function measurePeriod(ctx, projectIds, days, spans = days) {
   };
 }
 
+/** When each count began. The days before are not zeros, so a period that has any is no measure. */
+async function countedSince(ctx, projectIds) {
+  const [errors, bugs] = await Promise.all([
+    firstEventAt(ctx, projectIds),
+    bugsWatchedSince(ctx, projectIds),
+  ]);
+  return { errors, bugsOpened: bugs, bugsClosed: bugs };
+}
+
 export async function readInsights(ctx, workspaceId, { periodDays, projectId }) {
   const projectIds = await countedProjectIds(ctx, workspaceId, projectId);
   const bothPeriods = await workspaceDays(ctx, workspaceId, 2 * periodDays);
   const days = bothPeriods.slice(periodDays);
   const daysBefore = bothPeriods.slice(0, periodDays);
-  const [current, before, areas] = await Promise.all([
+  const [current, before, since, custom, areas] = await Promise.all([
     measurePeriod(ctx, projectIds, days),
     // The period before is not drawn, so it is counted in one piece.
     measurePeriod(ctx, projectIds, daysBefore, [
       { start: daysBefore[0].start, end: days[0].start },
     ]),
+    countedSince(ctx, projectIds),
+    customMetrics(ctx, projectIds, days),
     riskAreas(ctx, projectIds, days[0].start),
   ]);
   const figures = Object.entries(current).map(([name, { points, overall }]) => {
-    const previous = before[name].overall;
+    const previous = since[name] >= daysBefore[0].end ? null : before[name].overall;
     return [name, { points, value: overall, previous, trend: trendOf(overall, previous) }];
   });
   return {
     periodDays,
     days: days.map(({ day }) => day),
     ...Object.fromEntries(figures),
+    customMetrics: custom,
     riskAreas: areas,
   };
 }

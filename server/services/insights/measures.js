@@ -1,21 +1,15 @@
 import { withEnteredValues, worstOfProjects } from '../../../rules/insights.js';
 import { crashFreeByDay, p95ByDay } from '../health/series.js';
+import { enteredPoints } from './enteredPoints.js';
 import { uptimeByDay } from './uptime.js';
 
 const MEASURED_BY = { crash_free_rate: crashFreeByDay, p95_ms: p95ByDay, uptime_pct: uptimeByDay };
 
 /** By project, the values that were typed or posted, as a map from day to value. */
-async function enteredValues({ db }, name, projectIds, days) {
-  const points = await db
-    .selectFrom('metric_points')
-    .select(['projectId', 'day', 'value'])
-    .where('projectId', 'in', projectIds)
-    .where('series', '=', name)
-    .where('day', '>=', days[0].day)
-    .where('day', '<=', days.at(-1).day)
-    // "manual" comes after "auto", and so replaces it below.
-    .orderBy('source')
-    .execute();
+async function enteredValues(ctx, name, projectIds, days) {
+  const points = await enteredPoints(ctx, projectIds, days, (rows) =>
+    rows.where('series', '=', name),
+  );
   const byProject = new Map(points.map(({ projectId }) => [projectId, new Map()]));
   for (const { projectId, day, value } of points) byProject.get(projectId).set(day, value);
   return byProject;

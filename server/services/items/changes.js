@@ -10,7 +10,7 @@ import {
   PAST_DUE_DATE,
   reachableStatuses,
 } from '../../../rules/items.js';
-import { forbidden, invalid } from '../../core/errors.js';
+import { conflict, forbidden, invalid } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { deleteRecord } from '../../db/deleteRecord.js';
 import { acceptedChanges } from '../edits.js';
@@ -19,8 +19,9 @@ import { timeZoneOf } from '../scope/calendar.js';
 import { lockProject } from '../scope/locks.js';
 import { addToSearch, replaceInSearch } from '../search/entries.js';
 import { linkAlert, unlinkAlert } from './alertLink.js';
-import { addItemHistory, entriesFor } from './history.js';
+import { addItemHistory, changeByOthers, entriesFor } from './history.js';
 import { addLabels, labelRowsOf, replaceLabels } from './labels.js';
+import { lockForMove, moveParts } from './move.js';
 import { announceItem, lockItem, nextPosition } from './records.js';
 import { checkReferences } from './references.js';
 import { searchEntryOf } from './search.js';
@@ -87,6 +88,7 @@ export async function createItem(tx, call, { id = randomUUID(), savedOn, ...fiel
 }
 
 export async function editItem(tx, call, edit) {
+  if (edit.changes.projectId) await lockForMove(tx, call, edit.changes.projectId);
   const [before, first] = await Promise.all([
     lockItem(tx, call),
     nextPosition(tx, 'item_history', call.id),
@@ -98,7 +100,12 @@ export async function editItem(tx, call, edit) {
     throw invalid('An item can move on, or back to To do, but not back to any other status');
   }
   if (changes.type && before.alertId) throw invalid('A bug that is linked to an alert stays a bug');
-  await checkReferences(tx, call, changes);
+  if (changes.projectId && before.alertId) {
+    throw invalid('A bug that is linked to an alert stays in the alert’s project');
+  }
+  // A release belongs to one project.
+  if (changes.projectId && before.releaseId) changes.releaseId ??= null;
+  await checkReferences(tx, { ...before, ...changes }, changes);
 
   const now = tx.clock.now();
   const changed = { ...before, ...changes, updatedAt: now, version: before.version + 1 };
@@ -112,6 +119,7 @@ export async function editItem(tx, call, edit) {
       .set(differences(before, columnsOf(item)))
       .where('id', '=', item.id)
       .execute(),
+    changes.projectId && moveParts(tx, item),
     differsIn(labelRowsOf) && replaceLabels(tx, item),
     differsIn(searchEntryOf) && replaceInSearch(tx, 'item', searchEntryOf(item)),
     addItemHistory(tx, item, { actorId: call.userId, first }, entriesFor(before, recorded)),
@@ -124,6 +132,10 @@ export async function deleteItem(tx, call) {
   const item = await lockItem(tx, call);
   if (!canDeleteItem(item, call)) {
     throw forbidden('Only its creator or the workspace’s owner can delete an item');
+  }
+  const { seenUpdatedAt } = call.query;
+  if (seenUpdatedAt && (await changeByOthers(tx, call, seenUpdatedAt))) {
+    throw conflict(`Someone else has changed this ${item.type} since you saw it`);
   }
   await unlinkAlert(tx, item, call.userId);
   await deleteRecord(tx, 'items', item);

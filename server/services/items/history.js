@@ -41,6 +41,16 @@ export async function addItemHistory(tx, item, { actorId, first }, entries) {
   );
 }
 
+/** A change that was made to an item after a time, by anyone but `userId`. */
+export const changeByOthers = ({ db }, { id, userId }, since) =>
+  db
+    .selectFrom('item_history')
+    .select('id')
+    .where('itemId', '=', id)
+    .where('at', '>', since)
+    .where('actorId', 'is distinct from', userId)
+    .executeTakeFirst();
+
 export async function listItemHistory({ db }, itemId, paging) {
   const entries = db
     .selectFrom('item_history')

@@ -23,7 +23,8 @@ export async function readItem(ctx, id) {
 /** An item that nobody else can change or delete until the transaction ends. */
 export async function lockItem(tx, { projectId, id }) {
   const [, item] = await Promise.all([lockProject(tx, projectId), readItem(tx, id)]);
-  return item;
+  // It may have moved since the call found its project.
+  return item.projectId === projectId ? item : lockItem(tx, item);
 }
 
 /** `item` is as `readItem` would now give it. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { dayOf } from '../../../rules/days.js';
-import { manualPoint, seriesOf, settledPoint } from '../../../rules/metrics.js';
-import { invalid, notFound } from '../../core/errors.js';
+import { manualPoint, metricLabel, seriesOf, settledPoint } from '../../../rules/metrics.js';
+import { conflict, invalid, notFound } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
 import { timeZoneOf } from '../scope/calendar.js';
@@ -59,30 +59,37 @@ async function removePoints(tx, matches) {
   const removed = await tx.db
     .deleteFrom('metric_points')
     .where(matches)
-    .returning(['id', 'workspaceId'])
+    .returning(['id', 'workspaceId', 'value', 'unit'])
     .execute();
   for (const { id, workspaceId } of removed) {
     tx.publish(rooms.workspace(workspaceId), 'metric:delete', { id });
   }
+  return removed;
 }
 
-/** A day has one manual value of a metric, so the newer one takes the older one's place. */
-const makeRoomFor = (tx, { id, projectId, series, day }) =>
-  removePoints(tx, (eb) =>
+/** A day has one manual value of a metric, so the newer takes the older one's place or is refused. */
+async function makeRoomFor(tx, point, { replace = true }) {
+  const { id, projectId, series, day } = point;
+  const [older] = await removePoints(tx, (eb) =>
     eb.and({ projectId, series, day, source: 'manual' }).and('id', '<>', id),
   );
+  if (!older || replace) return;
+  const value = [older.value, older.unit].join(' ').trim();
+  throw conflict(`${metricLabel(point)} already has a value for ${day}: ${value}`);
+}
 
-export async function addPoint(tx, { workspaceId, projectId }, { id = randomUUID(), ...fields }) {
+export async function addPoint(tx, call, { id = randomUUID(), ...fields }) {
+  const { workspaceId, projectId, query } = call;
   await lockProject(tx, projectId);
   const columns = columnsOf(tx, fields);
   const point = { ...columns, id, workspaceId, projectId, source: 'manual', version: 1 };
-  await makeRoomFor(tx, point);
+  await makeRoomFor(tx, point, query);
   await tx.db.insertInto('metric_points').values(point).execute();
   publishRecord(tx, workspaceId, 'metric:new', pointView, point);
   return { id };
 }
 
-export async function editPoint(tx, { id, projectId }, edit) {
+export async function editPoint(tx, { id, projectId, query }, edit) {
   await lockProject(tx, projectId);
   const stored = await readPoint(tx, id);
   if (stored.source !== 'manual') {
@@ -98,9 +105,11 @@ export async function editPoint(tx, { id, projectId }, edit) {
   });
   if (error) throw invalid(error.issues[0].message);
   const point = { ...stored, ...columnsOf(tx, data), version: stored.version + 1 };
-  await makeRoomFor(tx, point);
+  await makeRoomFor(tx, point, query);
   await tx.db.updateTable('metric_points').set(point).where('id', '=', id).execute();
   publishRecord(tx, point.workspaceId, 'metric:update', pointView, point);
 }
 
-export const deletePoint = (tx, id) => removePoints(tx, (eb) => eb('id', '=', id));
+export async function deletePoint(tx, id) {
+  await removePoints(tx, (eb) => eb('id', '=', id));
+}
