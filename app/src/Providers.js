@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QuestionHost, ToastHost } from './components/common/Overlays';
+import { LastTapGuard } from './components/common/TapGuard';
 import { ReceiptHost } from './components/deletion/ReceiptHost';
 import { usePreferences } from './services/session/preferences';
 import { queryClient } from './services/sync/queryClient';
@@ -23,6 +24,7 @@ export function Providers({ children }) {
             <ReceiptHost />
             <ToastHost />
             <QuestionHost />
+            <LastTapGuard />
           </QueryClientProvider>
         </ThemeContext>
       </SafeAreaProvider>

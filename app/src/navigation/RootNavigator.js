@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NotLoaded } from '../components/common/States';
+import { guardLastTap } from '../services/ui/lastTap';
 import { navigationTheme } from '../theme/navigationTheme';
 import { COLUMN, SPACE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -35,7 +36,10 @@ export function RootNavigator() {
       key={stage}
       ref={navigationRef}
       initialState={carried.initialState}
-      onStateChange={carried.remember}
+      onStateChange={(state) => {
+        carried.remember(state);
+        guardLastTap();
+      }}
       onReady={() => {
         carried.remember(navigationRef.getRootState());
         openDestination();

@@ -1,9 +1,11 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { guarded } from '../../services/ui/lastTap';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { CHROME_SCALE } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
 const KINDS = {
@@ -13,7 +15,10 @@ const KINDS = {
   plain: { ink: 'link' },
 };
 
-/** `done` keeps the button in its place once its action is taken: ticked, tinted and inert. */
+/**
+ * Takes no tap for a moment after it appears or its label changes. `done` keeps it in its place
+ * once its action is taken: ticked, tinted and inert.
+ */
 export function Button({
   label,
   kind = 'primary',
@@ -40,7 +45,7 @@ export function Button({
         role="button"
         aria-busy={busy}
         disabled={disabled || busy || done}
-        onPress={() => onPress()}
+        onPress={guarded(() => onPress())}
         onPressIn={springTo(0.96)}
         onPressOut={springTo(1)}
         style={[
@@ -68,6 +73,7 @@ export function Button({
           {label}
         </Text>
       </Pressable>
+      <TapGuard key={label} />
     </Animated.View>
   );
 }

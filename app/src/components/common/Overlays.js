@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Row } from './Layout';
+import { LastTapGuard } from './TapGuard';
 import { Text } from './Text';
 import { Toast } from './Toast';
 
@@ -48,6 +49,7 @@ export function QuestionHost({ layer }) {
           </Row>
         </Card>
       </View>
+      <LastTapGuard />
     </Modal>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guarded } from '../../services/ui/lastTap';
 import { useLayer } from '../../services/ui/layers';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -17,6 +18,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { QuestionHost, ToastHost } from './Overlays';
 import { GroupRow, RowGroup } from './RowGroup';
+import { LastTapGuard } from './TapGuard';
 import { Text } from './Text';
 
 /** A bottom sheet that is open for as long as it is rendered. `footer` stays pinned. */
@@ -41,7 +43,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={guarded(onClose)}
           style={{ flex: 1, minHeight: top + 40 }}
         />
         <View style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: bottom }]}>
@@ -60,6 +62,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
       </KeyboardAvoidingView>
       <ToastHost layer={layer} />
       <QuestionHost layer={layer} />
+      <LastTapGuard />
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar, ThemeProvider } from 'react-native-paper';
 import { UNDO_WINDOW } from '../../../../rules/limits';
+import { guarded } from '../../services/ui/lastTap';
 import { hideToast } from '../../services/ui/toast';
 import { usePaperTheme } from '../../theme/paperTheme';
 import { RADIUS } from '../../theme/tokens';
@@ -17,7 +18,7 @@ export function Toast({ message, action }) {
         elevation={0}
         duration={TOAST_MS}
         onDismiss={hideToast}
-        action={action}
+        action={action && { ...action, onPress: guarded(action.onPress) }}
         wrapperStyle={styles.frame}
         style={styles.toast}
       >
