@@ -11,6 +11,8 @@ export const PUSH = {
   // Pushes to a member in `stormPeriod` before the rest travel together.
   stormAllowance: 5,
   stormPeriod: MINUTE,
+  // A project's alerts of one severity in `stormPeriod` before the rest are paged as one flood.
+  floodFrom: 50,
   maxBytes: 4000,
   sendTimeout: 10 * SECOND,
   retry: { first: 2 * SECOND, longest: 5 * MINUTE, giveUpAfter: DAY },

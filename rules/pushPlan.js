@@ -6,6 +6,7 @@ import { SECOND } from './time.js';
 
 // A page is what one member is owed about one alert:
 // `{alert, cause, causeAt, wasAcknowledged, state, reason, sentAt, remindersSent, isInFlight}`.
+// The page of a project's first critical alert in a minute also has `isFirstCritical`.
 // A member is `{preferences, optOuts, isReachable, recentPushes}`.
 
 const isCritical = ({ alert }) => alert.severity === 'critical';
@@ -101,9 +102,14 @@ export function planPushes(member, pages, now) {
 
   const pushes = [true, false].flatMap((critical) => {
     const own = ready.filter((page) => isCritical(page) === critical);
+    // These go by name even when a storm has used up the allowance.
+    const firsts = own.filter(({ isFirstCritical }) => isFirstCritical).map(alone);
     const allowed = withinAllowance(
-      own.filter(({ state }) => state !== 'held'),
-      member.recentPushes.filter((push) => Boolean(push.critical) === critical),
+      own.filter(({ state, isFirstCritical }) => state !== 'held' && !isFirstCritical),
+      [
+        ...member.recentPushes.filter((push) => Boolean(push.critical) === critical),
+        ...firsts.map(() => ({ createdAt: now })),
+      ],
       now,
     );
     for (const page of allowed.later) {
@@ -111,7 +117,10 @@ export function planPushes(member, pages, now) {
       changes.set(page, { state, reason: 'storm', dueAt: allowed.dueAt });
     }
     const catchUp = own.filter(({ state }) => state === 'held');
-    return [...bundled('quiet', catchUp), ...allowed.pushes].map((push) => ({ ...push, critical }));
+    return [...firsts, ...bundled('quiet', catchUp), ...allowed.pushes].map((push) => ({
+      ...push,
+      critical,
+    }));
   });
 
   for (const page of pushes.flatMap((push) => push.pages)) {

@@ -5,7 +5,7 @@ import { sha256 } from '../../core/tokens.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { changeDeliveries, distinct, readPushesInFlight } from './outbox.js';
 import { readRecipients, recipientIdOf } from './recipients.js';
-import { readAlertSubjects, readItemSubjects } from './subjects.js';
+import { readAlertSubjectsToWord, readItemSubjects } from './subjects.js';
 import { ALERT_KINDS, wordPush } from './wording.js';
 
 /** Sent because the member asked just now, so quiet hours do not hold them. */
@@ -34,7 +34,7 @@ async function readContents(tx, pushIds, recipients) {
   const { db } = tx;
   const pushes = await rowsWhereIn(db.selectFrom('pushes').selectAll(), 'id', pushIds);
   const stored = await rowsWhereIn(db.selectFrom('push_pages').selectAll(), 'pushId', pushIds);
-  const alerts = await readAlertSubjects(tx, distinct([...stored, ...pushes], 'alertId'));
+  const alerts = await readAlertSubjectsToWord(tx, distinct([...stored, ...pushes], 'alertId'));
   const items = await readItemSubjects(tx, distinct(pushes, 'itemId'));
   const names = db.selectFrom('users').select(['id', 'displayName']);
   const actors = byId(await rowsWhereIn(names, 'id', distinct(pushes, 'actorId')));

@@ -1,5 +1,6 @@
 import { keyBy } from 'es-toolkit/array';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { countFlood, floodSubject } from './floodSubjects.js';
 
 // Under both engines' limit on parameters.
 const IDS_PER_QUERY = 10_000;
@@ -8,7 +9,7 @@ async function readWithProject({ db }, table, columns, ids) {
   const query = db
     .selectFrom(table)
     .innerJoin('projects', 'projects.id', `${table}.projectId`)
-    .select(['id', 'workspaceId', 'projectId', 'title', ...columns].map((c) => `${table}.${c}`))
+    .select(['id', 'workspaceId', 'projectId', ...columns].map((c) => `${table}.${c}`))
     .select(['projects.name as projectName', 'projects.archived', 'projects.deletedAt']);
   const rows = [];
   for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
@@ -23,10 +24,27 @@ async function readWithProject({ db }, table, columns, ids) {
   return keyBy(subjects, ({ id }) => id);
 }
 
-const ALERT_COLUMNS = ['status', 'severity', 'environment', 'actedAt', 'escalatedAt'];
+const ALERT_COLUMNS = ['title', 'status', 'severity', 'environment', 'actedAt', 'escalatedAt'];
+const FLOOD_COLUMNS = ['severity', 'environment', 'openedAt'];
 
 // What pushes are about, as it is now, by id. `isRetired` marks an archived or deleted project.
 
-export const readAlertSubjects = (ctx, ids) => readWithProject(ctx, 'alerts', ALERT_COLUMNS, ids);
+/** An id may be a flood's, which then reads as one alert. */
+export async function readAlertSubjects(ctx, ids) {
+  const subjects = await readWithProject(ctx, 'alerts', ALERT_COLUMNS, ids);
+  const others = ids.filter((id) => !subjects[id]);
+  const floods = await readWithProject(ctx, 'push_floods', FLOOD_COLUMNS, others);
+  for (const flood of Object.values(floods)) subjects[flood.id] = await floodSubject(ctx, flood);
+  return subjects;
+}
 
-export const readItemSubjects = (ctx, ids) => readWithProject(ctx, 'items', [], ids);
+/** The same, with all that wording needs of a flood. */
+export async function readAlertSubjectsToWord(ctx, ids) {
+  const subjects = await readAlertSubjects(ctx, ids);
+  for (const [id, subject] of Object.entries(subjects)) {
+    if (subject.alertIds?.length > 1) subjects[id] = await countFlood(ctx, id, subject);
+  }
+  return subjects;
+}
+
+export const readItemSubjects = (ctx, ids) => readWithProject(ctx, 'items', ['title'], ids);

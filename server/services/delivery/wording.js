@@ -1,12 +1,11 @@
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { PUSH } from '../../../rules/push.js';
 import { severityRank } from '../../../rules/severity.js';
-import { cut, oneLine, plural } from '../../../rules/text.js';
+import { countOf, labelOf, placeOf, short, wordSummary } from './summaryWording.js';
 
 /** The kinds of push that announce pages, and count against a member's allowance. */
 export const ALERT_KINDS = ['alert', 'reminder', 'summary'];
 
-const NAMED_IN_SUMMARY = 5;
 const BYTES_PER_ID = 39;
 
 const CAUSES = {
@@ -16,12 +15,7 @@ const CAUSES = {
   unmute: 'Kept happening while muted',
   still_failing: 'Still failing after it was resolved',
 };
-const SUMMARY_ENDINGS = { quiet: ' from your quiet hours', missed: ' that you missed' };
 const NOTICES = { mention: 'mentioned you', assignment: 'assigned this to you' };
-
-const short = (text, length) => cut(oneLine(text), length);
-const labelOf = ({ severity }) => `[${severity[0].toUpperCase()}${severity.slice(1)}]`;
-const placeOf = (alert) => `${short(alert.projectName, 24)} · ${short(alert.environment, 20)}`;
 
 function aboutOneAlert({ alert, cause, remindersSent }) {
   const why =
@@ -36,20 +30,6 @@ function aboutOneAlert({ alert, cause, remindersSent }) {
   };
 }
 
-function aboutManyAlerts(alerts, bundle) {
-  const lines = alerts
-    .slice(0, NAMED_IN_SUMMARY)
-    .map((alert) => `${labelOf(alert)} ${short(alert.title, 60)} (${placeOf(alert)})`);
-  const unnamed = alerts.length - lines.length;
-  if (unnamed > 0) lines.push(`and ${unnamed.toLocaleString('en')} more`);
-  return {
-    kind: 'summary',
-    title: `${labelOf(alerts[0])} ${plural(alerts.length, 'alert')}${SUMMARY_ENDINGS[bundle] ?? ''}`,
-    body: lines.join('\n'),
-    path: `workspaces/${alerts[0].workspaceId}/alerts`,
-  };
-}
-
 function aboutPages({ pages, bundle }) {
   const alerts = pages
     .map(({ alert }) => alert)
@@ -57,10 +37,12 @@ function aboutPages({ pages, bundle }) {
       (a, b) =>
         severityRank(b.severity) - severityRank(a.severity) || a.escalatedAt - b.escalatedAt,
     );
+  const count = countOf(alerts);
   return {
-    ...(alerts.length === 1 ? aboutOneAlert(pages[0]) : aboutManyAlerts(alerts, bundle)),
+    ...(count === 1 ? aboutOneAlert(pages[0]) : wordSummary(alerts, bundle)),
     severity: alerts[0].severity,
-    alertIds: alerts.map(({ id }) => id),
+    count,
+    alertIds: alerts.flatMap(({ id, alertIds = [id] }) => alertIds),
   };
 }
 
@@ -95,8 +77,8 @@ export function wordPush({ id, content, destination, publicUrl }) {
   const message = {
     id,
     severity: 'info',
+    count: 0,
     ...words,
-    count: alertIds.length,
     alertIds: [],
     workspaceId: content.workspaceId,
     url: `${publicUrl}/app/${path}`,

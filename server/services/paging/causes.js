@@ -24,7 +24,7 @@ export async function recordCauses(tx, causes) {
 }
 
 /**
- * Removes the causes of up to `limit` alerts and returns each one's latest. Workspaces take turns,
+ * Removes the causes of up to `limit` alerts and returns each one's latest. Projects take turns,
  * oldest cause first, so that one's storm does not delay another's first push.
  */
 export async function takeCauses({ db }, { critical, limit }) {
@@ -32,7 +32,7 @@ export async function takeCauses({ db }, { critical, limit }) {
     .selectFrom('push_causes')
     .select('alertId')
     .where('critical', '=', Number(critical))
-    .orderBy(sql`row_number() over (partition by "workspaceId" order by at)`)
+    .orderBy(sql`row_number() over (partition by "workspaceId", "projectId" order by at)`)
     .limit(limit);
   const causes = await db
     .deleteFrom('push_causes')

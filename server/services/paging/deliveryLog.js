@@ -21,16 +21,32 @@ function standingOf(page, deliveries, skip) {
     : { state: 'waiting', reason: 'not_taken', dueAt: null };
 }
 
-/** For each member, what became of an alert's latest cause, and of their last push on each destination. */
-export async function readDeliveryLog(ctx, alertId) {
-  const { db } = ctx;
+/** An alert in a flood has the flood's pages, with a cause of its own. */
+async function readPages({ db }, alertId) {
+  const { floodId, ...ownCause } =
+    (await db
+      .selectFrom('push_flood_alerts')
+      .select(['floodId', 'causeAt', 'wasAcknowledged'])
+      .where('alertId', '=', alertId)
+      .executeTakeFirst()) ?? {};
   const pages = await db
     .selectFrom('push_pages')
     .innerJoin('users', 'users.id', 'push_pages.userId')
     .selectAll('push_pages')
     .select('users.displayName')
-    .where('alertId', '=', alertId)
+    .where('alertId', '=', floodId ?? alertId)
     .execute();
+  return pages.map((page) => ({ ...page, ...ownCause, isOfFlood: Boolean(floodId) }));
+}
+
+/** A flood's push leaves out the alerts that were dealt with before it. */
+const wasLeftOut = (page, { actedAt }) =>
+  page.isOfFlood && page.remindersSent === 0 && actedAt > page.causeAt && actedAt < page.sentAt;
+
+/** For each member, what became of an alert's latest cause, and of their last push on each destination. */
+export async function readDeliveryLog(ctx, alertId) {
+  const { db } = ctx;
+  const pages = await readPages(ctx, alertId);
   const deliveries = db
     .selectFrom('push_deliveries')
     .leftJoin('push_destinations', 'push_destinations.id', 'push_deliveries.destinationId')
@@ -49,6 +65,16 @@ export async function readDeliveryLog(ctx, alertId) {
     .map((page) => {
       const own = byPush[page.pushId] ?? [];
       const skip = reasonToSkip(recipients[page.userId], { ...page, alert });
+      if (skip && wasLeftOut(page, alert)) {
+        return {
+          ...page,
+          state: 'skipped',
+          reason: skip,
+          dueAt: null,
+          sentAt: null,
+          deliveries: [],
+        };
+      }
       return { ...page, ...standingOf(page, own, skip), deliveries: own };
     })
     .sort((a, b) => a.displayName.localeCompare(b.displayName));

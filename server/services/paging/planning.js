@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { groupBy, keyBy } from 'es-toolkit/array';
+import { groupBy, keyBy, uniqBy } from 'es-toolkit/array';
 import { PUSH } from '../../../rules/push.js';
 import { planPushes } from '../../../rules/pushPlan.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
@@ -9,10 +9,11 @@ import { readAlertSubjects } from '../delivery/subjects.js';
 import { ALERT_KINDS } from '../delivery/wording.js';
 import { chooseAudience } from './audience.js';
 import { takeCauses } from './causes.js';
+import { closeFloods, foldFloods } from './floods.js';
 import { savePages } from './savePages.js';
 
 // These bound how long one transaction keeps ingest, and the next critical alert, waiting.
-const ALERTS_PER_BATCH = 50;
+const ALERTS_PER_BATCH = 250;
 const MEMBERS_PER_BATCH = 2;
 
 const keyOf = ({ alertId, userId }) => alertId + userId;
@@ -22,48 +23,50 @@ const allPages = ({ db }) => db.selectFrom('push_pages').selectAll();
 /** A page for each of the causes' audience. Past pushes carry over from an earlier page. */
 async function pagesCausedBy(tx, causes) {
   const audience = await chooseAudience(tx, causes);
-  const stored = await rowsWhereIn(allPages(tx), 'alertId', distinct(causes, 'alertId'));
-  const earlier = keyBy(stored, keyOf);
-  return audience.map(
-    ({ cause: { alertId, workspaceId, projectId, cause, at, wasAcknowledged }, userId }) => {
-      const { pushId = null, sentAt = null } = earlier[keyOf({ alertId, userId })] ?? {};
-      return {
-        alertId,
-        userId,
-        workspaceId,
-        projectId,
-        cause,
-        causeAt: at,
-        wasAcknowledged,
-        state: 'waiting',
-        reason: null,
-        dueAt: null,
-        pushId,
-        sentAt,
-        remindersSent: 0,
-        remindsAgain: 0,
-      };
-    },
-  );
+  const earlierIds = [...distinct(causes, 'alertId'), ...distinct(causes, 'follows')];
+  const earlier = keyBy(await rowsWhereIn(allPages(tx), 'alertId', earlierIds), keyOf);
+  return audience.map(({ cause, userId }) => {
+    const { alertId, workspaceId, projectId, wasAcknowledged, isFirstCritical, follows } = cause;
+    const { pushId = null, sentAt = null } =
+      earlier[keyOf({ alertId, userId })] ?? earlier[keyOf({ alertId: follows, userId })] ?? {};
+    return {
+      alertId,
+      userId,
+      workspaceId,
+      projectId,
+      cause: cause.cause,
+      causeAt: cause.at,
+      wasAcknowledged,
+      isFirstCritical,
+      state: 'waiting',
+      reason: null,
+      dueAt: null,
+      pushId,
+      sentAt,
+      remindersSent: 0,
+      remindsAgain: 0,
+    };
+  });
 }
 
-/** All due pages of a few members, so that each one's summary is whole. */
-async function duePages(tx, now) {
+/** All due pages of `userIds` and of a few more members, so that each one's summary is whole. */
+async function duePages(tx, userIds, now) {
   const due = tx.db.selectFrom('push_pages').where('dueAt', '<=', now);
-  const members = due.select('userId').distinct().limit(MEMBERS_PER_BATCH);
-  const pages = await due.selectAll().where('userId', 'in', members).execute();
+  const more = await due.select('userId').distinct().limit(MEMBERS_PER_BATCH).execute();
+  if (more.length === 0) return [];
+  const members = [...userIds, ...distinct(more, 'userId')];
+  const pages = await rowsWhereIn(due.selectAll(), 'userId', members);
   return pages.sort((a, b) => a.causeAt - b.causeAt);
 }
 
-/** Critical causes come first, then what has waited, then other causes. Null when none is left. */
-async function nextPages(tx, now) {
+/** Some of each kind of work, so that a flood of one kind keeps no other waiting. */
+async function nextBatch(tx, now) {
   const take = (critical) => takeCauses(tx, { critical, limit: ALERTS_PER_BATCH });
-  const urgent = await take(true);
-  if (urgent.length > 0) return pagesCausedBy(tx, urgent);
-  const due = await duePages(tx, now);
-  if (due.length > 0) return due;
-  const others = await take(false);
-  return others.length > 0 ? pagesCausedBy(tx, others) : null;
+  const causes = [...(await take(true)), ...(await take(false))];
+  const fresh = await pagesCausedBy(tx, await foldFloods(tx, causes));
+  const due = await duePages(tx, distinct(fresh, 'userId'), now);
+  // A newer cause replaces the page of an older one.
+  return { causes, pages: uniqBy([...fresh, ...due], keyOf) };
 }
 
 const readRecentPushes = ({ db }, userIds, now) =>
@@ -77,11 +80,11 @@ const readRecentPushes = ({ db }, userIds, now) =>
     userIds,
   );
 
-/** Decides on one batch of pages, with the outbox locked. Resolves to their number. */
+/** Decides on one batch of causes and pages, with the outbox locked. Resolves to its size. */
 export async function planBatch(tx) {
   const now = tx.clock.now();
-  const pages = await nextPages(tx, now);
-  if (!pages) return 0;
+  const { causes, pages } = await nextBatch(tx, now);
+  if (pages.length === 0) return causes.length;
   const userIds = distinct(pages, 'userId');
   const alerts = await readAlertSubjects(tx, distinct(pages, 'alertId'));
   const recipients = await readRecipients(tx, userIds);
@@ -106,8 +109,9 @@ export async function planBatch(tx) {
     for (const [page, change] of changes) Object.assign(page, change);
   }
   await savePages(tx, pages);
+  await closeFloods(tx, pages);
   // The plan's own time, so that all of a storm's pages come due together, in one summary.
   await addPushes(tx, newPushes, now);
   announceLogChange(tx, pages);
-  return pages.length;
+  return Math.max(causes.length, pages.length);
 }

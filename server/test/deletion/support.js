@@ -91,6 +91,16 @@ async function sendFromEverySource({ server, source, ingestKey, ingest }, word) 
   });
 }
 
+/** Skips the 50 alerts that it takes to start a flood. */
+async function sendIntoFlood({ server, project, ingest }, word) {
+  await server.ctx.db
+    .updateTable('push_paces')
+    .set({ floodsUntil: server.clock.now() + 1 })
+    .where('projectId', '=', project.id)
+    .execute();
+  await ingest({ message: `One of many ${word}` });
+}
+
 async function workOn({ project, path }, { user, teammate, word, alertId }) {
   const release = await user.post(`/projects/${project.id}/releases`, { version: `1.0.0-${word}` });
   const item = await user.post(
@@ -141,6 +151,7 @@ export async function useEverything(t, team, { user, teammate, word }) {
   await teammate.post(`/alerts/${alertId}`, { changes: { assigneeId: user.id } });
   await user.post(`/alerts/${alertId}/notes`, { body: `Seen ${word} before` });
   await user.post(`/projects/${project.id}/alerts`, { title: `Raised ${word}`, severity: 'info' });
+  await sendIntoFlood(team, word);
   const work = await workOn(team, { user, teammate, word, alertId });
 
   const monitor = await user.post(`/projects/${project.id}/monitors`, {

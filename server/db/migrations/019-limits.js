@@ -1,0 +1,44 @@
+import { defineIndex, defineTable } from '../tables.js';
+
+async function defineFloods(db) {
+  // How fast a project's alerts of one severity are calling for pushes. See paging/pace.js.
+  await defineTable(db, 'push_paces', {
+    projectId: 'text',
+    severity: 'text',
+    periodStart: 'time',
+    causes: 'int',
+    lastCauseAt: 'time',
+    floodsUntil: 'time',
+  })
+    .addPrimaryKeyConstraint('push_paces_key', ['projectId', 'severity'])
+    .execute();
+
+  // Alerts that are paged as one. A page's `alertId` may be the id of such a flood.
+  await defineTable(db, 'push_floods', {
+    id: 'text',
+    workspaceId: 'text',
+    projectId: 'text',
+    severity: 'text',
+    // Empty for all the environments that nobody has opted out of.
+    environment: 'text',
+    cause: 'text',
+    // The flood that its alerts were in before, whose 10 minutes still hold for them.
+    follows: 'text?',
+    openedAt: 'time',
+    isOpen: 'int',
+  }).execute();
+  await defineIndex(db, 'push_floods', ['projectId', 'openedAt']).execute();
+
+  await defineTable(db, 'push_flood_alerts', {
+    alertId: 'text',
+    floodId: 'text',
+    projectId: 'text',
+    causeAt: 'time',
+    wasAcknowledged: 'int',
+  })
+    .addPrimaryKeyConstraint('push_flood_alerts_key', ['alertId'])
+    .execute();
+  await defineIndex(db, 'push_flood_alerts', ['floodId', 'causeAt']).execute();
+}
+
+export default { name: '019-limits', up: defineFloods };
