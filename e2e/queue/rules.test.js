@@ -139,3 +139,29 @@ test('a held write waits out its time, unless it is released or the clock goes b
     assert.equal((await onServer()).priority, priority);
   }
 });
+
+test('retrying any one of a record’s refused edits sends them all, in their order', async (t) => {
+  const { device, edit, onServer, owner, project } = await startWithItem(t);
+  await edit({ title: 'Renamed', status: 'in_progress' });
+  await edit({ status: 'in_review' });
+  await edit({ title: 'Renamed again' });
+  await owner.post(`/projects/${project.id}/archive`);
+  await device.send();
+  await owner.post(`/projects/${project.id}/restore`);
+  await device.resend(device.problems()[1].id);
+  await device.send();
+
+  const { title, status } = await onServer();
+  assert.deepEqual([title, status, problemsOf(device)], ['Renamed again', 'in_review', []]);
+});
+
+test('an edit that arrived unanswered and was then discarded is no conflict for the next', async (t) => {
+  const { device, edit, onServer } = await startWithItem(t);
+  await edit({ priority: 'P0' });
+  await edit({ priority: 'P3' });
+  await device.send(['replyLost']);
+  await device.cancel(device.waiting()[0].id);
+  await device.send();
+
+  assert.deepEqual([(await onServer()).priority, problemsOf(device)], ['P3', []]);
+});

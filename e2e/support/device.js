@@ -23,6 +23,7 @@ export function createDevice(member, itemsUrl) {
   const stored = new Map();
   const seen = new Set();
   const met = new Set();
+  const disputed = new Set();
   const lateCalls = [];
   let items = [];
   let writes = [];
@@ -72,7 +73,10 @@ export function createDevice(member, itemsUrl) {
       clock: { now: () => now, after: () => () => {} },
       onChange(current) {
         writes = current;
-        for (const { problem } of current.filter((write) => write.problem)) met.add(problem.type);
+        for (const { problem } of current.filter((write) => write.problem)) {
+          met.add(problem.type);
+          disputed.add(problem.theirs);
+        }
       },
       onSent(write, reply) {
         items = afterWrite(items, write);
@@ -95,6 +99,8 @@ export function createDevice(member, itemsUrl) {
   queue = openTab();
   return {
     met,
+    /** The values that the user was told someone else had written. */
+    disputed,
     restart,
     shown: () => withOverlay(items, writes),
     problems: () => writes.filter(({ problem }) => problem),

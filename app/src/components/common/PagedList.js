@@ -2,12 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../theme/tokens';
+import { PartialNotice } from './PartialNotice';
 import { NotLoaded, Skeleton } from './States';
 
 // The list's default on a phone. In a browser it is twice this, and a third of the rows go unseen.
 const DRAW_DISTANCE = 250;
 
 const Gap = () => <View style={styles.gap} />;
+
+function footerOf({ isPartial, hasMore, error }) {
+  if (isPartial || (hasMore && error)) return <PartialNotice />;
+  return hasMore ? <Skeleton rows={1} /> : null;
+}
 
 /** A list from `useRecordList`, with its loading, error and `empty` states, for a still Screen. */
 export function PagedList({ list, renderRecord, empty, ...props }) {
@@ -32,7 +38,7 @@ export function PagedList({ list, renderRecord, empty, ...props }) {
         renderItem={({ item }) => renderRecord(item)}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={list.data && !isDrained ? empty : <NotLoaded query={list} />}
-        ListFooterComponent={list.hasMore && !error ? <Skeleton rows={1} /> : null}
+        ListFooterComponent={footerOf(list)}
         ListFooterComponentStyle={styles.footer}
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}

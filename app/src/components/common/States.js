@@ -44,6 +44,10 @@ export function NotLoaded({ query: { error, refetch }, what = 'This' }) {
     const message = 'It was deleted, or it is in a workspace that you are not in.';
     return <EmptyState icon="help" title={`${what} is gone`} message={message} />;
   }
+  if (error.code === 'not_sent') {
+    const message = `${error.message}. It is kept under “not sent”, above.`;
+    return <EmptyState icon="alert" tone="rose" title={`${what} was not sent`} message={message} />;
+  }
   if (!error.code) {
     const message = 'The server cannot be reached, and this device has no saved copy.';
     return (

@@ -3,6 +3,7 @@ import { isToday } from 'date-fns/isToday';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useProfile } from '../../hooks/data/workspaces';
+import { useFetchTime } from '../../hooks/ui/useFetchTime';
 import { useConnection } from '../../services/sync/connection';
 import { isWaiting } from '../../services/sync/queue/plans';
 import { useWriteQueue } from '../../services/sync/writeQueue';
@@ -32,6 +33,10 @@ function offlineLabel(updatedAt) {
   return `Offline – updated ${(isToday(updatedAt) ? formatTime : formatMoment)(updatedAt)}`;
 }
 
+const OfflinePill = () => (
+  <Pill role="status" label={offlineLabel(useFetchTime())} icon="cloud-offline" tone="amber" />
+);
+
 // These show the server's counts, which queued writes are not laid over.
 const COUNTING_SCREENS = ['Dashboard', 'Insights'];
 
@@ -55,13 +60,13 @@ export function ConnectionBanner() {
   const navigation = useNavigation();
   const screen = useRoute().name;
   const isSignedIn = Boolean(useProfile());
-  const offline = useConnection(({ online, updatedAt }) => !online && offlineLabel(updatedAt));
+  const offline = useConnection(({ online }) => !online);
   const { writes, isStalled } = useWriteQueue(useShallow((queue) => queue));
   const unsent = queueLooks(writes, { isHeldUp: offline || isStalled, screen });
   if (!isSignedIn || (!offline && unsent.length === 0)) return null;
   return (
     <Row gap={0} wrap style={styles.row}>
-      {offline && <Pill role="status" label={offline} icon="cloud-offline" tone="amber" />}
+      {offline && <OfflinePill />}
       {unsent.map((look) => (
         <Touchable
           key={look.icon}

@@ -1,7 +1,7 @@
 import { ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { ITEM_STATUS_LOOKS, PRIORITY_LOOKS } from '../../config/workLooks';
 import { useRelease } from '../../hooks/data/releases';
-import { useMemberName } from '../../hooks/data/workspaces';
+import { useMemberName, useProject } from '../../hooks/data/workspaces';
 import { formatDay } from '../../utils/format';
 import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
@@ -28,6 +28,8 @@ export const fieldName = (field) => FIELD_NAMES[field] ?? sentenceCase(field.rep
 
 const MemberName = ({ id }) => useMemberName()(id);
 
+const ProjectName = ({ id }) => useProject(id)?.name ?? 'Unknown project';
+
 function ReleaseName({ id }) {
   const { data, error } = useRelease(id);
   return data?.version ?? (error ? 'Unknown release' : '…');
@@ -35,6 +37,7 @@ function ReleaseName({ id }) {
 
 function wordsFor(field, value) {
   if (field === 'assigneeId') return <MemberName id={value} />;
+  if (field === 'projectId') return <ProjectName id={value} />;
   if (field === 'releaseId') return <ReleaseName id={value} />;
   if (DAY_FIELDS.includes(field)) return formatDay(value);
   if (WORD_FIELDS.includes(field)) return sentenceCase(value);

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { copyText } from '../../services/platform/clipboard';
-import { isRefused } from '../../services/sync/queue/plans';
-import { cancelWrite, resendWrite } from '../../services/sync/writeQueue';
-import { confirm } from '../../services/ui/confirm';
+import { useWriteQueue } from '../../services/sync/writeQueue';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { formatMoment } from '../../utils/format';
@@ -13,14 +11,7 @@ import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { fieldName, FieldValue } from './FieldValue';
-
-const TYPED_FIELDS = ['title', 'description', 'stepsToReproduce', 'body'];
-
-/** What the user would have to type again. Of a conflict, that is its one field. */
-function typedText({ problem, text, body }) {
-  const typed = TYPED_FIELDS.map((field) => body?.changes?.[field]).filter(Boolean);
-  return (problem?.field ? typed[0] : text || typed.join('\n\n')) || null;
-}
+import { choicesFor, isPassedStatus, typedText } from './writeChoices';
 
 function Inset({ label, children }) {
   const { colors } = useTheme();
@@ -36,11 +27,15 @@ function Inset({ label, children }) {
   );
 }
 
-function BothValues({ write: { problem, body } }) {
+function BothValues({ write }) {
+  const { problem, body } = write;
   const { field, theirs } = problem;
   return (
     <Column gap={8}>
-      <Text color="secondary">Someone else changed this first.</Text>
+      <Text color="secondary">
+        Someone else changed this first.
+        {isPassedStatus(write) && ' From there, it can only move on or go back to To do.'}
+      </Text>
       <Inset label={`${fieldName(field)} now`}>
         <FieldValue field={field} value={theirs} />
       </Inset>
@@ -66,26 +61,6 @@ function Contents({ write: { text, body } }) {
   ) : null;
 }
 
-async function discard(write) {
-  const question = {
-    title: 'Discard this change?',
-    message: 'It will not be sent, and what you typed will be gone from this device.',
-    action: 'Discard',
-    danger: true,
-  };
-  if (!typedText(write) || (await confirm(question))) await cancelWrite(write.id);
-}
-
-function choicesFor(write) {
-  const resend = () => resendWrite(write.id);
-  const discarding = { label: 'Discard', kind: 'secondary', onPress: () => discard(write) };
-  if (!write.problem) return [discarding];
-  if (isRefused(write)) return [discarding, { label: 'Retry', onPress: resend }];
-  const keeping = { label: 'Keep theirs', kind: 'secondary', onPress: () => cancelWrite(write.id) };
-  const reapplying = { label: write.reapplyLabel ?? 'Reapply', onPress: resend };
-  return [write.problem.field ? keeping : discarding, reapplying];
-}
-
 function Reason({ problem: { type, message, reply }, navigate }) {
   const openBug = reply.linkedItemId && {
     label: 'Open the linked bug',
@@ -101,6 +76,7 @@ function Reason({ problem: { type, message, reply }, navigate }) {
 /** A write that has not reached the server: what it holds, why, and what can be done about it. */
 export function WriteCard({ write, navigate }) {
   const { label, queuedAt, problem } = write;
+  const writes = useWriteQueue((queue) => queue.writes);
   const text = typedText(write);
   return (
     <Card testID="unsent-write" style={styles.card}>
@@ -123,7 +99,7 @@ export function WriteCard({ write, navigate }) {
       {problem?.message && <Reason problem={problem} navigate={navigate} />}
       {problem?.field ? <BothValues write={write} /> : <Contents write={write} />}
       <Row gap={10} wrap>
-        {choicesFor(write).map((choice) => (
+        {choicesFor(write, writes, navigate).map((choice) => (
           <Button key={choice.label} small {...choice} style={styles.choice} />
         ))}
       </Row>

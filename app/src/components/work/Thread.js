@@ -5,6 +5,7 @@ import { useProfile } from '../../hooks/data/workspaces';
 import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { PartialNotice } from '../common/PartialNotice';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { OptionSheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -34,6 +35,7 @@ export function Thread({ item, readOnly, onEdit }) {
   return (
     <Card title="Comments" style={styles.thread}>
       {!comments.data && <SectionNotLoaded query={comments} />}
+      {comments.isPartial && <PartialNotice />}
       {comments.data?.length === 0 && <Text color="secondary">No comments yet.</Text>}
       {comments.hasMore && (
         <Button kind="plain" small label="Show earlier comments" onPress={comments.loadMore} />

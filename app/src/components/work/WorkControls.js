@@ -58,12 +58,13 @@ export function WorkControls({ filters, onChange }) {
 
 export function CountAndSort({ items, filters: { type, sort }, onChange }) {
   const [isSorting, setSorting] = useState(false);
-  const total = items.hasMore ? items.firstPage.total : items.data?.length;
+  const total = items.hasMore || items.isPartial ? items.firstPage?.total : items.data?.length;
   const count = total ?? items.data?.length;
+  const unsure = items.hasMore ? 'Over ' : 'At least ';
   return (
     <Row spread>
       <Text variant="label" color="secondary">
-        {count > 0 && `${total ? '' : 'Over '}${plural(count, type)}`}
+        {count > 0 && `${total ? '' : unsure}${plural(count, type)}`}
       </Text>
       <Button
         kind="plain"

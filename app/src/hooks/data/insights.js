@@ -57,6 +57,7 @@ export function useSaveReport() {
       label: `Share a ${snapshot.periodDays}-day report`,
       url: `/workspaces/${workspaceId}/reports`,
       body,
+      sentMessage: 'Saved to Reports, where every member can see it',
       kind: 'report',
       create: {
         ...body,

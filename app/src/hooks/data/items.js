@@ -2,8 +2,13 @@ import { differences } from '../../../../rules/edits';
 import { BLANK_ITEM, isSameLabel, NONE } from '../../../../rules/items';
 import { foldCase } from '../../../../rules/text';
 import { useSession } from '../../services/session/session';
-import { isWaiting } from '../../services/sync/queue/plans';
-import { enqueueEdit, enqueueWrite, useWriteQueue } from '../../services/sync/writeQueue';
+import { isRefused, isWaiting } from '../../services/sync/queue/plans';
+import {
+  amendWrite,
+  enqueueEdit,
+  enqueueWrite,
+  useWriteQueue,
+} from '../../services/sync/writeQueue';
 import { newId } from '../../utils/ids';
 import { localDay } from '../../utils/localDay';
 import { useRead, useRecord, useRecordList } from './reads';
@@ -64,13 +69,11 @@ export const typedTextOf = ({ title, description, stepsToReproduce }) =>
 
 export const SAVE_UNLINKED = 'Save as a separate bug';
 
-/** Resolves to the new item's id. */
-export async function createItem({ projectId, ...fields }) {
+function creationOf(id, { projectId, ...fields }) {
   const { workspaceId, profile } = useSession.getState();
-  const id = newId();
   const now = new Date().toISOString();
   const body = { ...fields, id, savedOn: localDay() };
-  await enqueueWrite({
+  return {
     label: `Create ${fields.type} “${fields.title}”`,
     text: typedTextOf(fields),
     url: `/projects/${projectId}/items`,
@@ -89,8 +92,27 @@ export async function createItem({ projectId, ...fields }) {
       updatedAt: now,
       version: 0,
     },
-  });
+  };
+}
+
+/** Resolves to the new item's id. */
+export async function createItem(values) {
+  const id = newId();
+  await enqueueWrite(creationOf(id, values));
   return id;
+}
+
+/** A new item that the server refused, with the edits made to it since, and a way to `send` it anew. */
+export function useRefusedItem(id) {
+  const writes = useWriteQueue((queue) => queue.writes);
+  const write = writes.find((stored) => isRefused(stored) && stored.create?.id === id);
+  if (!write) return undefined;
+  const edits = writes.filter(({ patch }) => patch?.ids.includes(id));
+  return {
+    item: Object.assign({}, write.create, ...edits.map(({ patch }) => patch.values)),
+    reason: write.problem.message,
+    send: (values) => amendWrite(write.id, creationOf(id, values)),
+  };
 }
 
 /** `item` is the item as the user saw it when they began. */
@@ -108,7 +130,9 @@ export const deleteItem = (item) =>
   enqueueWrite({
     label: `Delete “${item.title}”`,
     method: 'DELETE',
-    url: `/items/${item.id}`,
+    url: `/items/${item.id}?seenUpdatedAt=${item.updatedAt}`,
+    reapplyUrl: `/items/${item.id}`,
+    reapplyLabel: 'Delete anyway',
     kind: 'item',
     remove: item.id,
   });

@@ -18,11 +18,18 @@ export const useMetricPoint = (id) => useRecord('metric', id, `/metrics/${id}`);
 
 const describe = (point) => `${metricLabel(point)} ${formatMeasure(point.value, point.unit)}`;
 
+/** Only the server knows whether the day has a value already, so the user is asked once it says so. */
+const sparingOthers = (url) => ({
+  url: `${url}?replace=false`,
+  reapplyUrl: url,
+  reapplyLabel: 'Replace it',
+});
+
 export function addMetricPoint(projectId, fields) {
   const body = { id: newId(), ...settledPoint(fields) };
   return enqueueWrite({
     label: `Add ${describe(body)}`,
-    url: `/projects/${projectId}/metrics`,
+    ...sparingOthers(`/projects/${projectId}/metrics`),
     body,
     kind: 'metric',
     create: { ...body, projectId, source: 'manual' },
@@ -33,7 +40,7 @@ export function editMetricPoint(point, fields) {
   const values = settledPoint(fields);
   return enqueueEdit({
     label: `Save ${describe(values)}`,
-    url: `/metrics/${point.id}`,
+    ...sparingOthers(`/metrics/${point.id}`),
     kind: 'metric',
     record: point,
     values,

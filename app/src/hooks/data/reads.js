@@ -1,12 +1,14 @@
+import { NavigationRouteContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo, useRef, useState } from 'react';
+import { useContext, useMemo, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '../../services/session/session';
 import { fetchList, fetchNextPage } from '../../services/sync/cache/lists';
-import { cachedRecords, fetchRecords } from '../../services/sync/cache/records';
+import { cachedRecords, fetchRecords, listedAt } from '../../services/sync/cache/records';
+import { useConnection } from '../../services/sync/connection';
 import { api } from '../../services/sync/http';
 import { queryKeys } from '../../services/sync/queryKeys';
-import { goneError, isGone } from '../../services/sync/queue/failures';
+import { goneError, isGone, notSentError } from '../../services/sync/queue/failures';
 import { listWithOverlay, withOverlay } from '../../services/sync/queue/overlay';
 import { isWaiting } from '../../services/sync/queue/plans';
 import { useWriteQueue } from '../../services/sync/writeQueue';
@@ -14,6 +16,9 @@ import { useWriteQueue } from '../../services/sync/writeQueue';
 // Each of these returns `{data, error, refetch}`, with `data` undefined until something is known.
 
 const NO_RECORDS = [];
+
+/** A query's `shownOn`, by which the offline banner finds how old its screen's data is. */
+const useScreenKey = () => useContext(NavigationRouteContext)?.key;
 
 const useWaitingWrites = (kind) =>
   useWriteQueue(
@@ -36,6 +41,7 @@ export function useRead(
     queryKey: queryKeys.reply(url, params),
     queryFn: () => api.get(url, params),
     meta: { watches, memoryOnly },
+    shownOn: useScreenKey(),
     enabled: enabled && !isOnlyQueued,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...options,
@@ -62,10 +68,11 @@ export function useRecord(kind, givenId, url, { watches } = {}) {
     queryKey: queryKeys.record(kind, id),
     queryFn: ({ queryKey }) => fetchRecord(queryKey, url),
     meta: { watches: watches ?? [kind] },
+    shownOn: useScreenKey(),
     enabled: Boolean(id) && !isOnlyQueued,
     // A record from any cached list opens at once, and offline.
     initialData: () => id && cachedRecords(kind).get(id),
-    initialDataUpdatedAt: 0,
+    initialDataUpdatedAt: () => listedAt(kind, id),
   });
   const held = isGone(error) ? undefined : data;
   const record = useMemo(
@@ -73,6 +80,10 @@ export function useRecord(kind, givenId, url, { watches } = {}) {
     [id, held, writes],
   );
   const isRemoved = Boolean(id) && writes.some(({ remove }) => remove === id);
+  const refusal = useWriteQueue(
+    (queue) => id && queue.writes.find(({ create }) => create?.id === id)?.problem?.message,
+  );
+  if (refusal && !record) return { error: notSentError(refusal), refetch };
   return { data: record, error: isRemoved ? goneError() : error, refetch };
 }
 
@@ -90,33 +101,51 @@ function useNextPage(queryKey, list) {
 
 /**
  * A paged list of records, with queued writes laid over it. `includes(record)` says whether a
- * record that this device has changed belongs in the list. `firstPage` has the reply's other fields.
+ * record belongs in the list. `firstPage` has the reply's other fields. It `isPartial` while the
+ * device holds only some of it and cannot get the rest. A list that `isLookup` only supplies names.
  */
-export function useRecordList(kind, url, { params, includes, watches, enabled = true } = {}) {
+export function useRecordList(
+  kind,
+  url,
+  { params, includes, watches, enabled = true, isLookup } = {},
+) {
   const workspaceId = useSession((session) => session.workspaceId);
   const waiting = useWaitingWrites(kind);
   const isOnlyQueued = useIsOnlyQueued(url);
+  const screenKey = useScreenKey();
+  const isOffline = useConnection(({ online }) => !online);
   const queryKey = queryKeys.list(kind, url, params);
   const { data, error, refetch } = useQuery({
     queryKey,
     queryFn: fetchList,
     meta: { watches: watches ?? [kind], workspaceId },
+    shownOn: isLookup ? undefined : screenKey,
     enabled: enabled && !isOnlyQueued,
   });
   const list = isGone(error) ? undefined : data;
   const nextPage = useNextPage(queryKey, list);
 
-  const shown = listWithOverlay(list?.records ?? NO_RECORDS, {
-    writes: waiting.filter((write) => [workspaceId, undefined].includes(write.workspaceId)),
+  const isOutOfReach = !list && !isOnlyQueued && (error ? !isGone(error) : isOffline);
+  // Only the server can say what a search finds.
+  const canJudge = includes && !params?.q;
+  const isHere = (record) => [workspaceId, undefined].includes(record.workspaceId);
+  const onHand =
+    isOutOfReach && canJudge
+      ? [...cachedRecords(kind).values()].filter((record) => isHere(record) && includes(record))
+      : NO_RECORDS;
+
+  const shown = listWithOverlay(list?.records ?? onHand, {
+    writes: waiting.filter(isHere),
     includes,
-    // Only the server can say what a search finds.
-    elsewhere: list && !params?.q ? () => cachedRecords(kind) : undefined,
+    elsewhere: canJudge && (list || isOutOfReach) ? () => cachedRecords(kind) : undefined,
   });
-  // A list that never loaded is not an empty one, but what the user has just added to it shows.
-  const isKnown = list || isOnlyQueued || (error && !isGone(error) && shown.length > 0);
+  // A list that never loaded is not an empty one, but what the device knows to be in it shows.
+  const isPartial = list ? Boolean(list.isCut) : isOutOfReach && shown.length > 0;
+  const isKnown = list || isOnlyQueued || isPartial;
 
   return {
     data: isKnown ? shown : undefined,
+    isPartial,
     firstPage: list?.firstPage,
     error: error ?? nextPage.error,
     refetch,

@@ -11,12 +11,13 @@ import { useProjects, useWorkspacePath } from './workspaces';
 const WITH_PROGRESS = ['release', 'item'];
 
 /** Sorted again here, so that a release that is not sent yet stands in its place. */
-function useReleaseList(params, watches) {
+function useReleaseList(params, watches, options) {
   const projectIds = useProjects().data?.map(({ id }) => id) ?? [];
   const list = useRecordList('release', `${useWorkspacePath()}/releases`, {
     params,
     includes: (release) => !params.projectId || release.projectId === params.projectId,
     watches: [...watches, 'project'],
+    ...options,
   });
   const byProject = (a, b) => projectIds.indexOf(a.projectId) - projectIds.indexOf(b.projectId);
   return { ...list, data: list.data && highestVersionFirst(list.data).sort(byProject) };
@@ -26,7 +27,9 @@ export const useReleases = (projectId) => useReleaseList({ projectId }, WITH_PRO
 
 /** Every release, for pickers and names. One list serves them all, so that it is there offline. */
 export function useAllReleases() {
-  const { data, hasMore, error, loadMore } = useReleaseList({ limit: PAGE_SIZE.max }, ['release']);
+  const { data, hasMore, error, loadMore } = useReleaseList({ limit: PAGE_SIZE.max }, ['release'], {
+    isLookup: true,
+  });
   useEffect(() => {
     if (hasMore && !error) loadMore();
   });

@@ -11,6 +11,7 @@ import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { InsightCards } from '../../components/insights/InsightCards';
 import { useInsights, usePeriod, useSaveReport, useShownProject } from '../../hooks/data/insights';
 import { useActiveProjects } from '../../hooks/data/workspaces';
+import { useConnection } from '../../services/sync/connection';
 import { showToast } from '../../services/ui/toast';
 import { formatDayRange } from '../../utils/format';
 
@@ -25,7 +26,7 @@ export function InsightsScreen({ navigation }) {
 
   async function shareReport() {
     navigation.navigate('Report', { id: await saveReport(insights.data, projectId) });
-    showToast('Saved to Reports, where every member can see it');
+    if (!useConnection.getState().online) showToast('Members see this report once it is sent');
   }
 
   if (hasNoProjects) {

@@ -25,3 +25,7 @@ export function partsOf({ queryKey: [first, shape, url, params] }) {
     ? { kind: first, isList: true, url, params }
     : { kind: first, isList: false };
 }
+
+/** The workspaces, their projects and their members, without which no screen opens. */
+export const isRoster = (query) =>
+  /^\/workspaces(\/[^/]+\/(projects|members))?$/.test(partsOf(query).url);

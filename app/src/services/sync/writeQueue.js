@@ -52,6 +52,7 @@ function onSent(write, reply) {
   // it reports nothing. Neither reply says which, so only the server may show them as handled.
   if (reply?.skipped > 0 || reply?.changed === 0) refreshWatchers(write.kind);
   else applySentWrite(write, reply);
+  if (write.sentMessage) showToast(write.sentMessage);
   if (reply?.skipped > 0)
     showToast(`${write.label}: ${reply.skipped} left out, as already handled or since worse`);
 }
@@ -100,8 +101,9 @@ export async function startWriteQueue(storage) {
  * - `kind` is the kind of record, and one of these is the overlay: `patch: {ids, values}`,
  *   `create: record` or `remove: id`;
  * - `holdFor` delays it, in milliseconds, so that it can be undone;
- * - `reapplyBody` is sent if the server answers 409 and the user insists, on a button that says
- *   `reapplyLabel` or else "Reapply".
+ * - `sentMessage` is shown once the server has it;
+ * - `reapplyBody` or `reapplyUrl` is used if the server answers 409 and the user insists, on a
+ *   button that says `reapplyLabel` or else "Reapply".
  */
 export async function enqueueWrite(write) {
   const id = newId();
@@ -116,12 +118,20 @@ export function enqueueEdit({ record, values, ...write }) {
   return edit && enqueueWrite({ ...edit, ...write });
 }
 
+const LATE_CANCELS = {
+  gone: 'Too late: that change has been sent',
+  onItsWay: 'It will not be sent again, but it was on its way and may still arrive',
+};
+
 /** Takes a write out of the queue, as Undo and Discard do. */
 export async function cancelWrite(id) {
-  if (!(await queue.cancel(id))) showToast('Too late: that change has been sent');
+  const warning = LATE_CANCELS[await queue.cancel(id)];
+  if (warning) showToast(warning);
 }
 
 export const resendWrite = (id) => queue.resend(id);
+
+export const amendWrite = (id, amendment) => queue.amend(id, amendment);
 
 export const markWritesSeen = (ids) => queue.markSeen(ids);
 

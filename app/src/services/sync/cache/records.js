@@ -82,3 +82,12 @@ export const cachedRecords = (kind) =>
       )
       .map((record) => [record.id, record]),
   );
+
+/** When a record was last fetched as part of a list, or 0. */
+export const listedAt = (kind, id) =>
+  Math.max(
+    0,
+    ...findQueries({ queryKey: keysOf.kind(kind) })
+      .filter(({ state }) => state.data?.records?.some((record) => record.id === id))
+      .map(({ state }) => state.dataUpdatedAt),
+  );

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '../../../../../rules/limits';
 import { CACHE_NAME } from '../../session/accountStorage';
 import { noteConnection, useConnection } from '../connection';
 import { findQueries, queryClient } from '../queryClient';
-import { partsOf } from '../queryKeys';
+import { isRoster, partsOf } from '../queryKeys';
 import { isGone } from '../queue/failures';
 
 // Changes when a cached reply changes shape, so that a new app never shows an old one's data.
@@ -22,8 +22,7 @@ const sizeOf = (value) => JSON.stringify(value).length;
 
 function rankOf(query) {
   const { url = '', params } = partsOf(query);
-  // No screen opens without the workspaces, their projects and their members.
-  if (/^\/workspaces(\/[^/]+\/(projects|members))?$/.test(url)) return 0;
+  if (isRoster(query)) return 0;
   if (query.isActive()) return 1;
   return url.startsWith('/workspaces/') && !params?.q ? 2 : 3;
 }
@@ -37,8 +36,8 @@ function topOf(list) {
   const records = list.records
     .slice(0, PAGE_SIZE.max)
     .filter((record) => (room -= sizeOf(record)) > 0);
-  const nextCursor = records.length < list.records.length ? null : list.nextCursor;
-  return { ...list, records, nextCursor, wanted: Math.min(list.wanted, PAGE_SIZE.max) };
+  const cut = records.length < list.records.length && { isCut: true, nextCursor: null };
+  return { ...list, ...cut, records, wanted: Math.min(list.wanted, PAGE_SIZE.max) };
 }
 
 /** What is saved of a query's data, and its size. Worked out once, since most data seldom changes. */

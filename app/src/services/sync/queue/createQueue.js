@@ -1,5 +1,14 @@
 import { isGone, retryDelay } from './failures.js';
-import { canOvertake, inOrder, isWaiting, sendAgain, setAside, withdraw } from './plans.js';
+import {
+  canOvertake,
+  inOrder,
+  isWaiting,
+  markSent,
+  sendAgain,
+  sendAmended,
+  setAside,
+  withdraw,
+} from './plans.js';
 
 // A write on which the server itself fails this often must not hold up the rest for ever.
 const MAX_SERVER_FAULTS = 5;
@@ -89,7 +98,7 @@ export function createQueue({ storage, send, clock, onChange, onSent, onSetAside
     } else {
       // The reply reaches the cache before the overlay goes, so the old state never shows.
       onSent(write, reply);
-      await change(() => ({ drop: [write.id] }));
+      await change((writes) => markSent(writes, write));
     }
     return true;
   }
@@ -119,6 +128,14 @@ export function createQueue({ storage, send, clock, onChange, onSent, onSetAside
     return result;
   }
 
+  const requeueing = (plan) => (id, amendment) =>
+    thenFlush(
+      changeOne(
+        id,
+        (writes, write) => write.problem && plan(writes, write, nextOrder(writes), amendment),
+      ),
+    );
+
   return {
     flush,
 
@@ -133,18 +150,23 @@ export function createQueue({ storage, send, clock, onChange, onSent, onSetAside
       return thenFlush(change((writes) => ({ put: [{ ...held, order: nextOrder(writes) }] })));
     },
 
-    /** Resolves to false if the write has gone, or is on its way. */
-    cancel: (id) =>
-      thenFlush(changeOne(id, (writes, write) => id !== sendingId && withdraw(writes, write))),
+    /** Resolves to 'withdrawn', to 'onItsWay' if a last attempt may yet arrive, or to 'gone'. */
+    async cancel(id) {
+      let outcome = 'gone';
+      await thenFlush(
+        changeOne(id, (writes, write) => {
+          outcome = id === sendingId ? 'onItsWay' : 'withdrawn';
+          return withdraw(writes, write);
+        }),
+      );
+      return outcome;
+    },
 
     /** Retries a refused write, or reapplies a conflicting one, after all that are waiting. */
-    resend: (id) =>
-      thenFlush(
-        changeOne(
-          id,
-          (writes, write) => write.problem && sendAgain(writes, write, nextOrder(writes)),
-        ),
-      ),
+    resend: requeueing(sendAgain),
+
+    /** The same for a refused create, with some of its fields replaced. */
+    amend: requeueing(sendAmended),
 
     /**
      * Ends every hold, for when the app leaves the screen. A closing tab never sees the reply that

@@ -34,3 +34,7 @@ export const isGone = (error) => error?.status === 404 && Boolean(error.code);
 /** What the server would answer for a record that is known to be deleted. */
 export const goneError = () =>
   new ApiError({ status: 404, data: { error: { code: 'not_found', message: 'It was deleted' } } });
+
+/** Stands for a record that the server lacks because it refused to create it. */
+export const notSentError = (message) =>
+  new ApiError({ status: 409, data: { error: { code: 'not_sent', message } } });

@@ -1,9 +1,10 @@
 import { differences, isSameValue } from '../../../../../rules/edits.js';
+import { dependentsOf, fieldsOf, isFellowEdit, ownValuesOf, remembering } from './related.js';
 
 // What becomes of the stored writes at each step, as `{put, drop}`. A write waits to be sent
 // until it has a `problem`, which only the user can settle:
-// - `{type: 'refused', message, reply}`, with any other fields that the server sent in `reply`;
-// - `{type: 'outdated', message, reply}`, which its `reapplyBody` overrides;
+// - `{type: 'refused', status, message, reply}`, with the server's other fields in `reply`;
+// - `{type: 'outdated', message, reply}`, which its `reapplyBody` or `reapplyUrl` overrides;
 // - `{type: 'conflict', field, theirs}`, for an edit of that one field.
 
 export const isWaiting = (write) => !write.problem;
@@ -16,7 +17,7 @@ export const inOrder = (writes) =>
 const pick = (values, fields) =>
   Object.fromEntries(Object.entries(values).filter(([field]) => fields.includes(field)));
 
-const fieldsOf = (write) => Object.keys(write.body?.changes ?? {});
+const idsOf = (writes) => writes.map(({ id }) => id);
 
 const withBase = (edit, base) => ({
   ...edit,
@@ -44,7 +45,9 @@ const partOf = (edit, fields, name) => ({
 function successorOf(writes, edit, field) {
   const next = writes
     .slice(writes.findIndex(({ id }) => id === edit.id) + 1)
-    .find((write) => isWaiting(write) && write.url === edit.url && fieldsOf(write).includes(field));
+    .find(
+      (write) => isWaiting(write) && isFellowEdit(edit, write) && fieldsOf(write).includes(field),
+    );
   return next && isSameValue(next.body.base[field], edit.body.changes[field]) ? next : undefined;
 }
 
@@ -78,15 +81,41 @@ function splitConflict(writes, edit, { current, conflicts }) {
   };
 }
 
+/** A conflict with a value of the user's own is none: the edit goes again, from that value. */
+function settleConflict(writes, edit, { current, conflicts }) {
+  const own = conflicts.filter((field) =>
+    ownValuesOf(writes, edit, field).some((value) => isSameValue(value, current[field])),
+  );
+  if (own.length === 0) return splitConflict(writes, edit, { current, conflicts });
+  return {
+    put: [{ ...withBase(edit, pick(current, own)), id: `${edit.id}/own` }],
+    drop: [edit.id],
+  };
+}
+
+const BLOCKED = {
+  type: 'refused',
+  message: 'It goes with a new record that is not sent',
+  reply: {},
+};
+
 export function setAside(writes, write, { status, message, data }) {
   const { error: _error, current, conflicts, ...reply } = data?.error ? data : {};
   if (current && conflicts?.some((field) => fieldsOf(write).includes(field))) {
-    return splitConflict(writes, write, data);
+    return settleConflict(writes, write, data);
   }
-  const type = status === 409 && write.reapplyBody ? 'outdated' : 'refused';
-  const problem = { type, message, reply };
-  return { put: [{ ...write, problem }, ...rebasedSuccessors(writes, write)] };
+  const type = status === 409 && (write.reapplyBody || write.reapplyUrl) ? 'outdated' : 'refused';
+  const blocked = dependentsOf(writes, write).filter(isWaiting);
+  return {
+    put: [
+      ...blocked.map((dependent) => ({ ...dependent, problem: BLOCKED })),
+      { ...write, problem: { type, status, message, reply } },
+      ...rebasedSuccessors(writes, write),
+    ],
+  };
 }
+
+export const markSent = (writes, write) => ({ put: remembering(writes, write), drop: [write.id] });
 
 const recordsOf = ({ patch, create, remove }) => patch?.ids ?? [create?.id ?? remove];
 
@@ -98,24 +127,50 @@ export function canOvertake(writes, write) {
     .some((earlier) => isWaiting(earlier) && recordsOf(earlier).some((id) => own.has(id)));
 }
 
-export const withdraw = (writes, write) => ({
-  put: isWaiting(write) ? rebasedSuccessors(writes, write) : [],
-  drop: [write.id],
-});
+/** Takes a write out, with all that needs the record that it creates. It may have arrived unanswered. */
+export function withdraw(writes, write) {
+  const rebased = isWaiting(write) ? rebasedSuccessors(writes, write) : [];
+  const others = writes.map((other) => rebased.find(({ id }) => id === other.id) ?? other);
+  return { put: remembering(others, write), drop: idsOf([...dependentsOf(writes, write), write]) };
+}
 
 /** A write with a problem, as it goes again. Only a changed request gets a new id. */
 function secondTry({ problem, isSeen: _isSeen, ...write }) {
   const id = `${write.id}/again`;
   if (problem.type === 'refused') return write;
-  if (problem.type === 'outdated') return { ...write, id, body: write.reapplyBody };
-  return { ...withBase(write, { [problem.field]: problem.theirs }), id };
+  if (problem.type === 'conflict') {
+    return { ...withBase(write, { [problem.field]: problem.theirs }), id };
+  }
+  return {
+    ...write,
+    id,
+    url: write.reapplyUrl ?? write.url,
+    body: write.reapplyBody ?? write.body,
+  };
 }
 
-/** Sends a write again, and after a create those that were refused for want of its record. */
+/** Puts writes that were set aside at the end of the queue, in their order, and drops the `replaced`. */
+function requeue(writes, order, replaced = writes) {
+  const put = writes.map((write, at) => ({ ...secondTry(write), order: order + at }));
+  return { put, drop: idsOf(replaced).filter((id) => !idsOf(put).includes(id)) };
+}
+
+const refusedDependents = (writes, write) => inOrder(dependentsOf(writes, write).filter(isRefused));
+
+/** Sends a write again, with what waited for it and the record's edits that met the same refusal. */
 export function sendAgain(writes, write, order) {
-  const dependents = writes.filter(
-    (other) => write.create && isRefused(other) && other.url.includes(write.create.id),
-  );
-  const put = [write, ...dependents].map((each, at) => ({ ...secondTry(each), order: order + at }));
-  return { put, drop: put[0].id === write.id ? [] : [write.id] };
+  const isRefusedAlike = (other) =>
+    isRefused(other) &&
+    isFellowEdit(write, other) &&
+    other.problem.message === write.problem.message;
+  const alike = writes.filter((other) => other === write || isRefusedAlike(other));
+  return requeue([...alike, ...refusedDependents(writes, write)], order);
+}
+
+/** Sends a refused create in a new form, which takes the place of that record's edits too. */
+export function sendAmended(writes, write, order, amendment) {
+  const dependents = refusedDependents(writes, write);
+  const amended = { ...write, ...amendment, id: `${write.id}/amended` };
+  const kept = dependents.filter(({ patch }) => !patch?.ids.includes(write.create.id));
+  return requeue([amended, ...kept], order, [write, ...dependents]);
 }
