@@ -5,6 +5,11 @@ import { DAY, HOUR } from './time.js';
 /** The promise on the receipt. The purge itself starts at once, or at the server's next start. */
 export const ACCOUNT_GONE_WITHIN = 30 * DAY;
 
+/** The workspaces that go along with the account. Nobody else may be in them. */
+export const accountDeletion = z.object({
+  workspaceIds: z.array(z.guid().toLowerCase()).default([]),
+});
+
 /** How long a search for a customer is kept, since it holds their address or id. */
 export const ERASURE_LIFETIME = HOUR;
 

@@ -19,9 +19,16 @@ export const COLUMN_KINDS = ['plain', 'times', 'flags', 'json', 'packed', 'inter
  * - `people` hold a member's id, which becomes null when they delete their data;
  * - `actors` do too, where null would mean that Watchpost had acted, or is not allowed;
  * - `textsWithPeople` may hold a member's id, as a mention or a former assignee;
- * - `customerTexts` may name a customer. So may whatever is `packed`.
+ * - `customerTexts` may name a customer. So may whatever is `packed`;
+ * - `customerKeys` are those among them in which a program joins names, as in cart-ann@x.io.
  */
-export const COLUMN_TRAITS = ['people', 'actors', 'textsWithPeople', 'customerTexts'];
+export const COLUMN_TRAITS = [
+  'people',
+  'actors',
+  'textsWithPeople',
+  'customerTexts',
+  'customerKeys',
+];
 
 const DEFAULTS = {
   order: ['id'],

@@ -1,17 +1,13 @@
 import * as z from 'zod';
-import { newErasure } from '../../../rules/deletion.js';
+import { accountDeletion, newErasure } from '../../../rules/deletion.js';
 import {
   inProject,
   inWorkspace,
   onWorkspaceRecord,
   signedIn,
 } from '../../services/access/rules.js';
-import {
-  confirmErasure,
-  erasureView,
-  readErasure,
-  startErasure,
-} from '../../services/privacy/erasures.js';
+import { confirmErasure, startErasure } from '../../services/privacy/erasures.js';
+import { erasureView, readErasure } from '../../services/privacy/erasureView.js';
 import { deleteAccount, deleteProject, deleteWorkspace } from '../../services/privacy/requests.js';
 import { transact } from '../../services/transact.js';
 import { time } from '../../services/views.js';
@@ -21,10 +17,11 @@ const theErasure = { reply: erasureView, read: (ctx, { id }) => readErasure(ctx,
 export default [
   {
     route: 'POST /me/deletion',
-    summary: 'Delete my data. An owner gets 409, with the workspaces that they own',
+    summary: 'Delete my data, and the listed workspaces of one. An owner of any other gets 409',
     access: signedIn,
+    body: accountDeletion,
     reply: z.object({ deletionRequestedAt: time, goneBy: time }),
-    handle: (ctx, { userId }) => transact(ctx, (tx) => deleteAccount(tx, userId)),
+    handle: (ctx, { userId, body }) => transact(ctx, (tx) => deleteAccount(tx, userId, body)),
   },
   {
     route: 'DELETE /workspaces/:id',
@@ -40,7 +37,7 @@ export default [
   },
   {
     route: 'POST /workspaces/:id/erasures',
-    summary: 'Start counting the events that hold a customer’s e-mail address or id',
+    summary: 'Start counting the records that hold a customer’s e-mail address or id',
     access: inWorkspace('manageWorkspace'),
     body: newErasure,
     // Not `write`: the hash that makes a write repeatable would be a trace of the address.

@@ -37,6 +37,7 @@ export default {
     internal: ['groupKey', 'severityRank', 'firedInMuteUntil'],
     people: ['acknowledgedBy', 'assigneeId'],
     customerTexts: ['title', 'message', 'fingerprint', 'component'],
+    customerKeys: ['fingerprint'],
   },
   alert_history: {
     ownedBy: ['projectId'],

@@ -1,102 +1,93 @@
-import { differences } from '../../../rules/edits.js';
-import { tableNamed, TABLES } from '../../db/catalog.js';
 import { eachPage } from '../../db/eachPage.js';
-import { searchEntryOf } from '../alerts/records.js';
+import { unpack } from '../../sources/packing.js';
 import { removeUnusedStacks } from '../alerts/stacks.js';
 import { rewriteEvent, withWholeEvents } from '../alerts/wholeEvents.js';
-import { reindexItem } from '../items/search.js';
 import { lockProject } from '../scope/locks.js';
 import { listProjects } from '../scope/projects.js';
-import { replaceInSearch } from '../search/entries.js';
 import { transact } from '../transact.js';
+import { createEventEraser } from './customerEvent.js';
+import { identifyCustomer } from './customerNames.js';
+import { createRowEraser, rewriteRow, TEXT_TABLES } from './customerRows.js';
+import { createTextEraser } from './customerText.js';
+import { createFindings } from './findings.js';
 
-/** Records that screens hold by version, and that search finds by their text. */
-const REINDEX = {
-  alerts: (tx, alert) => replaceInSearch(tx, 'alert', searchEntryOf(alert)),
-  items: reindexItem,
-};
+const projectIdsOf = async (ctx, workspaceId) =>
+  (await listProjects(ctx, workspaceId)).map(({ id }) => id);
 
-const tablesWithCustomers = (owner) =>
-  TABLES.filter(({ ownedBy, customerTexts }) => ownedBy[0] === owner && customerTexts.length > 0);
-
-/** Each text of a row, read out of its JSON where that is how it is stored. */
-function mapRow(table, row, change) {
-  const { customerTexts, json } = tableNamed(table);
-  const changeJson = (text) =>
-    JSON.stringify(
-      JSON.parse(text, (_key, value) => (typeof value === 'string' ? change(value) : value)),
-    );
-  return Object.fromEntries(
-    customerTexts.map((column) => [
-      column,
-      row[column] && (json.includes(column) ? changeJson : change)(row[column]),
-    ]),
-  );
+/** Who an identifier is in a workspace. See `identifyCustomer`. */
+export async function findCustomer(ctx, workspaceId, { identifier, known, signal }) {
+  const projectIds = await projectIdsOf(ctx, workspaceId);
+  async function* eachEventPage() {
+    for (const projectId of projectIds) {
+      for await (const rows of eachPage(ctx, 'events', { projectId })) {
+        if (signal.aborted) return;
+        // A stack says nothing of who someone is.
+        yield rows.map((row) => ({ ...row, event: unpack(row.body) }));
+      }
+    }
+  }
+  return identifyCustomer(eachEventPage, identifier, known);
 }
 
-/** Reads the rows under the project's lock, so that a member's edit meanwhile is not lost. */
-async function eraseFromRows(tx, table, [column, value], erase) {
-  const reindex = REINDEX[table];
-  const rows = await tx.db.selectFrom(table).selectAll().where(column, '=', value).execute();
-  for (const row of rows) {
-    const changes = differences(row, mapRow(table, row, erase));
-    if (Object.keys(changes).length === 0) continue;
-    if (reindex) changes.version = row.version + 1;
-    await tx.db.updateTable(table).set(changes).where('id', '=', row.id).execute();
-    await reindex?.(tx, { ...row, ...changes });
+/** Read again under the project's lock, as the event may have moved or gone since. */
+async function rewriteEvents(tx, found, eraseEvent) {
+  const seqs = found.map(({ seq }) => seq);
+  const rows = await tx.db.selectFrom('events').selectAll().where('seq', 'in', seqs).execute();
+  for (const row of await withWholeEvents(tx, rows)) {
+    const { event, changes } = eraseEvent(row);
+    if (changes.length > 0) await rewriteEvent(tx, row, event);
   }
 }
 
-/** Its alert, and a bug made from that, may repeat what only the event shows to be the customer. */
-async function eraseFromEvent(tx, matcher, row) {
-  const { alertId } = row;
-  const { event, erase } = matcher.eraseFrom(row.event);
-  await rewriteEvent(tx, row, event);
-  await eraseFromRows(tx, 'alerts', ['id', alertId], erase);
-  await eraseFromRows(tx, 'items', ['alertId', alertId], erase);
-}
-
 /**
- * Resolves to how many `events` and other `records` of a workspace hold the customer and, if
- * `erasing`, erases them there.
+ * Resolves to the kinds of record in a workspace that hold the customer and, if `erasing`, erases
+ * them there. Counting and erasing take the same steps, so that the one foretells the other.
  */
-export async function sweepWorkspace(ctx, workspaceId, { matcher, erasing, signal }) {
-  const found = { events: 0, records: 0 };
+export async function sweepWorkspace(ctx, workspaceId, { customer, erasing, signal }) {
+  const projectIds = await projectIdsOf(ctx, workspaceId);
+  const texts = createTextEraser(customer);
+  const eraseRow = await createRowEraser(ctx, projectIds, customer, texts);
+  const eraseEvent = createEventEraser(customer, texts);
+  const findings = createFindings();
 
-  async function sweep(table, owner, holds, erase) {
-    for await (const rows of eachPage(ctx, table, owner)) {
+  async function sweep(table, owner, { read = (rows) => rows, erase, rewrite }) {
+    for await (const page of eachPage(ctx, table, owner)) {
       if (signal.aborted) return;
-      const holding = (table === 'events' ? await withWholeEvents(ctx, rows) : rows).filter(holds);
-      found[table === 'events' ? 'events' : 'records'] += holding.length;
+      const holding = [];
+      for (const row of await read(page)) {
+        const { changes } = erase(row);
+        if (changes.length === 0) continue;
+        findings.add(table, changes);
+        holding.push(row);
+      }
       if (!erasing || holding.length === 0) continue;
       await transact(ctx, async (tx) => {
         if (owner.projectId) await lockProject(tx, owner.projectId);
-        for (const row of holding) await erase(tx, row);
+        await rewrite(tx, holding);
       });
     }
   }
 
-  async function sweepTexts({ name: table, customerTexts }, owner) {
-    if (!matcher.isFoundInText) return;
-    await sweep(
-      table,
-      owner,
-      (row) => customerTexts.some((column) => matcher.isIn(row[column])),
-      (tx, { id }) => eraseFromRows(tx, table, ['id', id], matcher.eraseText),
-    );
+  const projects = projectIds.map((projectId) => ({ projectId }));
+  for (const table of TEXT_TABLES) {
+    for (const owner of table.ownedBy[0] === 'projectId' ? projects : [{ workspaceId }]) {
+      await sweep(table.name, owner, {
+        erase: (row) => eraseRow(table, row),
+        async rewrite(tx, rows) {
+          for (const row of rows) await rewriteRow(tx, table, row, eraseRow);
+        },
+      });
+    }
   }
-
-  for (const table of tablesWithCustomers('workspaceId')) await sweepTexts(table, { workspaceId });
-  for (const { id: projectId } of await listProjects(ctx, workspaceId)) {
-    for (const table of tablesWithCustomers('projectId')) await sweepTexts(table, { projectId });
-    await sweep(
-      'events',
-      { projectId },
-      ({ event }) => matcher.isIn(event),
-      (tx, row) => eraseFromEvent(tx, matcher, row),
-    );
-    if (erasing) await removeUnusedStacks(ctx, projectId, signal);
+  // Last, so that after a crash they still say who the customer is to all the rest.
+  for (const project of projects) {
+    await sweep('events', project, {
+      read: (rows) => withWholeEvents(ctx, rows),
+      erase: eraseEvent,
+      rewrite: (tx, rows) => rewriteEvents(tx, rows, eraseEvent),
+    });
+    if (erasing) await removeUnusedStacks(ctx, project.projectId, signal);
   }
   if (erasing) await ctx.ingest.forgetCached();
-  return found;
+  return findings.kinds();
 }

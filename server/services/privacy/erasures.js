@@ -1,28 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import * as z from 'zod';
-import { ERASURE_LIFETIME, ERASURE_STATES } from '../../../rules/deletion.js';
-import { conflict, notFound } from '../../core/errors.js';
-import { rooms } from '../../core/rooms.js';
+import { sumBy } from 'es-toolkit/math';
+import { ERASURE_LIFETIME } from '../../../rules/deletion.js';
+import { conflict } from '../../core/errors.js';
 import { transact } from '../transact.js';
-import { sweepWorkspace } from './customerSweep.js';
-import { createCustomerMatcher } from './customerText.js';
+import { findCustomer, sweepWorkspace } from './customerSweep.js';
+import { announceErasure } from './devices.js';
+import { findingsOf, readErasure } from './erasureView.js';
+import { withoutErasedText, withoutExamples } from './findings.js';
+import { fold } from './people.js';
 import { schedulePurge } from './requests.js';
 
 // Stored events are compressed, so both counting and erasing read them all, as a job.
-
-export const erasureView = z.object({
-  id: z.string(),
-  state: z.enum(ERASURE_STATES),
-  events: z.number(),
-  records: z.number(),
-});
-
-export const readErasure = ({ db }, id) =>
-  db
-    .selectFrom('erasures')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('That search'));
 
 const change = ({ db, clock }, id, changes) =>
   db
@@ -56,27 +44,69 @@ export async function confirmErasure(tx, id) {
   tx.wake('erasures');
 }
 
-/** After a crash this starts over, which is harmless. */
-async function carryOut(ctx, { id, workspaceId, identifier, state }, signal) {
-  const erasing = state === 'erasing';
-  const matcher = createCustomerMatcher(identifier);
-  const found = await sweepWorkspace(ctx, workspaceId, { matcher, erasing, signal });
-  if (signal.aborted) return;
-  await transact(ctx, async (tx) => {
-    await change(tx, id, {
+function columnsOf(findings) {
+  const total = (isWanted) => sumBy(findings.kinds.filter(isWanted), (found) => found.count);
+  return {
+    events: total(({ kind }) => kind === 'events'),
+    records: total(({ kind }) => kind !== 'events'),
+    findings: JSON.stringify(findings),
+  };
+}
+
+/** Another search may be for the same customer, or quote them in an example. */
+async function eraseFromSearches(tx, { id, workspaceId }, names) {
+  const erased = new Set(names.map(({ value }) => value));
+  const searches = await tx.db
+    .selectFrom('erasures')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '!=', id)
+    .execute();
+  const isSomeoneElse = (name) => !erased.has(name);
+  for (const search of searches) {
+    if (!isSomeoneElse(fold(search.identifier)) && search.state === 'counted') {
+      await tx.db.deleteFrom('erasures').where('id', '=', search.id).execute();
+      continue;
+    }
+    const found = findingsOf(search);
+    const findings = JSON.stringify({
       ...found,
-      ...(erasing ? { state: 'erased', identifier: null } : { state: 'counted' }),
+      kinds: withoutExamples(found.kinds),
+      names: found.names.filter(({ value }, at) => at === 0 || isSomeoneElse(value)),
+      doubted: found.doubted.filter(isSomeoneElse),
     });
-    if (!erasing) return;
-    // An earlier search for the same customer would otherwise keep their address.
-    await tx.db
-      .deleteFrom('erasures')
-      .where('workspaceId', '=', workspaceId)
-      .where(({ eb, fn, val }) =>
-        eb(fn('lower', ['identifier']), '=', fn('lower', [val(identifier)])),
-      )
-      .execute();
-    tx.publish(rooms.workspace(workspaceId), 'customer:erased', { workspaceId });
+    await tx.db.updateTable('erasures').set({ findings }).where('id', '=', search.id).execute();
+  }
+}
+
+async function count(ctx, { id, workspaceId, identifier }, signal) {
+  const customer = await findCustomer(ctx, workspaceId, { identifier, signal });
+  const kinds = await sweepWorkspace(ctx, workspaceId, { customer, signal });
+  if (signal.aborted) return;
+  const { names, doubted } = customer;
+  await change(ctx, id, { state: 'counted', ...columnsOf({ kinds, names, doubted }) });
+}
+
+/** After a crash this starts over, with the names that the events had given before they lost them. */
+async function erase(ctx, erasure, signal) {
+  const { id, workspaceId, identifier } = erasure;
+  const counted = findingsOf(erasure);
+  const customer = await findCustomer(ctx, workspaceId, {
+    identifier,
+    known: counted.names,
+    signal,
+  });
+  if (signal.aborted) return;
+  await change(ctx, id, {
+    findings: JSON.stringify({ ...counted, names: customer.names, hasBegun: true }),
+  });
+  const changed = await sweepWorkspace(ctx, workspaceId, { customer, erasing: true, signal });
+  if (signal.aborted) return;
+  const kinds = withoutErasedText(counted.hasBegun ? counted.kinds : changed);
+  await transact(ctx, async (tx) => {
+    await announceErasure(tx, workspaceId, 'customer');
+    await change(tx, id, { state: 'erased', identifier: null, ...columnsOf({ kinds }) });
+    await eraseFromSearches(tx, erasure, customer.names);
     await schedulePurge(tx);
   });
 }
@@ -94,7 +124,8 @@ async function dropFinished(tx) {
 export async function runErasures(ctx, signal) {
   const erasures = await ctx.db.selectFrom('erasures').selectAll().orderBy('updatedAt').execute();
   for (const erasure of erasures) {
-    if (['counting', 'erasing'].includes(erasure.state)) await carryOut(ctx, erasure, signal);
+    if (erasure.state === 'counting') await count(ctx, erasure, signal);
+    if (erasure.state === 'erasing') await erase(ctx, erasure, signal);
   }
   if (erasures.length > 0) await transact(ctx, dropFinished);
 }

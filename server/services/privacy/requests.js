@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { partition, union } from 'es-toolkit/array';
 import { ACCOUNT_GONE_WITHIN } from '../../../rules/deletion.js';
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { conflict } from '../../core/errors.js';
@@ -8,6 +9,7 @@ import { lockAsOwner, lockWorkspace } from '../scope/locks.js';
 import { listMembers } from '../scope/members.js';
 import { removeMember } from '../workspaces/members.js';
 import { listWorkspaces } from '../workspaces/workspaces.js';
+import { announceErasure } from './devices.js';
 import { deleteOwnRows } from './purge.js';
 
 // Each of these ends access in its own short transaction, and leaves the rows to the purge.
@@ -56,32 +58,45 @@ async function everJoined({ db }, userId) {
   return invites.map(({ workspaceId }) => workspaceId);
 }
 
-/** So that none can be handed to them meanwhile. In the order of ids, so two leavers cannot deadlock. */
+/**
+ * Locks and lists the workspaces that know their name, those that they have left too. So none can
+ * be handed to them meanwhile. In the order of ids, so two leavers cannot deadlock.
+ */
 async function lockWorkspacesOf(tx, userId) {
-  const ids = (await listWorkspaces(tx, userId)).map(({ id }) => id);
-  for (const id of ids.sort()) await lockWorkspace(tx, id);
-  return listWorkspaces(tx, userId);
+  const current = (await listWorkspaces(tx, userId)).map(({ id }) => id);
+  const ids = union(current, await everJoined(tx, userId)).sort();
+  for (const id of ids) await lockWorkspace(tx, id);
+  return ids;
+}
+
+/** Someone may have joined since the owner was asked, and their workspace must not go unnamed. */
+function assertMayGoAlong(owned, workspaceIds) {
+  const staying = owned.filter(
+    ({ id, memberCount }) => memberCount > 1 || !workspaceIds.includes(id),
+  );
+  if (staying.length === 0) return;
+  const joined = staying.find(({ id }) => workspaceIds.includes(id));
+  throw conflict(
+    joined
+      ? `Someone has joined ${joined.name}. Transfer or delete it first`
+      : 'First transfer or delete the workspaces that you own',
+    { workspaces: staying.map(({ id, name, memberCount }) => ({ id, name, memberCount })) },
+  );
 }
 
 /** Names are joined from the user's row, so emptying it makes every screen read "Former member". */
-export async function deleteAccount(tx, userId) {
-  const workspaces = await lockWorkspacesOf(tx, userId);
-  const owned = workspaces.filter(({ role }) => role === 'owner');
-  if (owned.length > 0) {
-    throw conflict('First transfer or delete the workspaces that you own', {
-      workspaces: owned.map(({ id, name, memberCount }) => ({ id, name, memberCount })),
-    });
-  }
+export async function deleteAccount(tx, userId, { workspaceIds }) {
+  const everIn = await lockWorkspacesOf(tx, userId);
+  const [owned, workspaces] = partition(
+    await listWorkspaces(tx, userId),
+    ({ role }) => role === 'owner',
+  );
+  assertMayGoAlong(owned, workspaceIds);
 
   await endSessions(tx, { userId });
+  for (const { id: workspaceId } of owned) await deleteWorkspace(tx, { workspaceId, userId });
   for (const { id: workspaceId } of workspaces) await removeMember(tx, { workspaceId, userId });
-  // Also the workspaces that they had left, where their comments still bear their name.
-  for (const workspaceId of new Set([
-    ...workspaces.map(({ id }) => id),
-    ...(await everJoined(tx, userId)),
-  ])) {
-    tx.publish(rooms.workspace(workspaceId), 'member:erased', { workspaceId });
-  }
+  for (const workspaceId of everIn) await announceErasure(tx, workspaceId, 'member');
   await deleteOwnRows(tx, userId);
   const deletionRequestedAt = tx.clock.now();
   await tx.db

@@ -144,3 +144,125 @@ test('a search that is never confirmed is forgotten after an hour', async (t) =>
 
   await assertGone(server, ['wilhelmina']);
 });
+
+test('a short id, an IP and a user name stay wherever they could be anything else', async (t) => {
+  const { owner, project, path, ingest, count, erase, titles } = await startShop(t);
+  const user = { id: 2, email: 'betty@example.test', username: 'marketing', ip: '127.0.0.1' };
+  const messages = ['ECONNREFUSED 127.0.0.1', 'HTTP/2 to 10.0.2.15', 'Marketing export crashed'];
+  const payload = { attempt: 2, account_id: 2, host: '127.0.0.1', team: 'marketing' };
+  const title = 'Charged $2.50 too much, since 4.2.0';
+
+  for (const identifier of ['2', 'betty@example.test', 'marketing']) {
+    const alertIds = [];
+    for (const message of messages) alertIds.push(await ingest({ message, user, payload }));
+    if (identifier === '2')
+      await owner.post(`/projects/${project.id}/items`, {
+        type: 'bug',
+        title,
+        alertId: alertIds[1],
+      });
+    const found = await count(identifier);
+    assert.deepEqual([found.events, found.records], [3, 0], identifier);
+    await erase(found);
+  }
+
+  const { events, items } = await owner.get(`${path}/export`);
+  assert.deepEqual(await titles(), messages);
+  assert.equal(items[0].title, title);
+  for (const event of events) {
+    assert.ok(messages.includes(event.message));
+    assert.deepEqual([event.user, event.payload], [null, payload]);
+  }
+});
+
+test('an id takes the address from a renamed bug, and the receipt says what the count did', async (t) => {
+  const { server, owner, project, ingest, count, erase } = await startShop(t);
+  const title = 'No invoice for betty@example.test';
+  const user = { id: 2, email: 'betty@example.test', name: 'Betty Boop' };
+  const alertId = await ingest({ message: title, user });
+  const bug = await owner.post(`/projects/${project.id}/items`, { type: 'bug', title, alertId });
+  await owner.post(`/items/${bug.id}`, { changes: { title: 'Invoices are not sent' } });
+  await owner.post(`/items/${bug.id}/comments`, { body: 'Rang Betty Boop, 2 times' });
+  await count('betty@example.test');
+
+  const found = await count('2');
+  await erase(found);
+
+  const receipt = await owner.get(`/erasures/${found.id}`);
+  const summary = ({ workspaceName, kinds }) => [
+    workspaceName,
+    Object.fromEntries(kinds.map((kind) => [kind.label, [kind.count, kind.examples[0].after]])),
+  ];
+  const erased = [1, 'No invoice for [erased]'];
+  const expected = {
+    Events: erased,
+    Alerts: erased,
+    'Item history': erased,
+    Comments: [1, 'Rang [erased], 2 times'],
+  };
+  assert.deepEqual([summary(found), summary(receipt)], Array(2).fill(['Acme', expected]));
+  assert.deepEqual([found.otherNames, found.kinds[0].examples[0].before], [[user.email], title]);
+  await assertGone(server, ['betty']);
+});
+
+test('a user that an earlier version kept under the payload goes whole', async (t) => {
+  const { server, ingest, count, erase } = await startShop(t);
+  const user = { id: 'u-77', email: 'betty@example.test', name: 'Boop', ip: '203.0.113.77' };
+  await ingest({ message: 'No card', payload: { user } });
+  await ingest({ message: 'No cart', payload: { user: { id: 'u-77', phone: '555 0100' } } });
+
+  await erase(await count(user.email));
+
+  await assertGone(server, [...Object.values(user), '555 0100']);
+});
+
+test('a name that someone else has too, here or in another environment, stays theirs', async (t) => {
+  const { owner, path, ingest, count, erase, titles } = await startShop(t);
+  const others = [
+    { user: { id: 'kiosk', email: 'carl@x.io' } },
+    { user: { id: 'kiosk' } },
+    { user: { id: 'anonymous' } },
+    { user: { id: 5 }, environment: 'staging' },
+    { user: { id: 8, email: 'desk@x.io' } },
+  ];
+  for (const id of ['kiosk', 'anonymous', 5])
+    await ingest({ message: 'No card', user: { id, email: 'betty@x.io' } });
+  await ingest({ message: 'Bounce from desk@x.io', user: { id: 9, email: 'desk@x.io' } });
+  for (const fields of others) await ingest({ message: 'No card', ...fields });
+
+  for (const [identifier, shared] of [
+    ['betty@x.io', 'kiosk'],
+    ['9', 'desk@x.io'],
+  ]) {
+    const found = await count(identifier);
+    assert.deepEqual(found.sharedNames, [shared]);
+    await erase(found);
+  }
+
+  const { events } = await owner.get(`${path}/export`);
+  assert.deepEqual(
+    events.flatMap(({ user }) => user?.id ?? []),
+    others.map(({ user }) => String(user.id)),
+  );
+  assert.ok((await titles()).includes('Bounce from desk@x.io'));
+});
+
+test('an erasure that is cut short still knows the names that it has already erased', async (t) => {
+  const { server, owner, path, ingest, count, erase } = await startShop(t);
+  await ingest({ message: 'No card', user: { id: 2, email: 'betty@example.test' } });
+  const later = await owner.post(`${path}/projects`, { name: 'Worker' });
+  await server.client(later.ingestKey).post('/ingest', { message: 'Bounce: betty@example.test' });
+  const found = await count('2');
+  const failure = t.mock.method(server.ctx.ingest, 'forgetCached');
+  failure.mock.mockImplementationOnce(async () => {
+    await ingest({ message: 'Late bounce: betty@example.test' });
+    throw new Error('Cut short');
+  });
+  t.mock.method(server.ctx.log, 'error', () => {});
+
+  await erase(found);
+
+  assert.equal(failure.mock.callCount(), 2);
+  assert.equal((await owner.get(`/erasures/${found.id}`)).events, 2);
+  await assertGone(server, ['betty']);
+});

@@ -1,0 +1,42 @@
+import { upperFirst } from 'es-toolkit/string';
+import { CUT_MARK, cut, oneLine } from '../../../rules/text.js';
+
+const EXAMPLES_A_KIND = 2;
+const EXAMPLE_LENGTH = 100;
+const LEAD_LENGTH = 40;
+
+/** The part of a change around its first difference. */
+function excerpt({ before, after }) {
+  const [old, fresh] = [before, after].map((text) => Array.from(oneLine(text)));
+  const start = Math.max(0, old.findIndex((letter, at) => letter !== fresh[at]) - LEAD_LENGTH);
+  const part = (letters) =>
+    (start > 0 ? CUT_MARK : '') + cut(letters.slice(start).join(''), EXAMPLE_LENGTH);
+  return { before: part(old), after: part(fresh) };
+}
+
+/** Gathers `kinds`, each `{kind, label, count, examples}`, from the records that hold a customer. */
+export function createFindings() {
+  const kinds = new Map();
+  return {
+    add(table, [change]) {
+      if (!kinds.has(table)) {
+        const label = upperFirst(table.replaceAll('_', ' '));
+        kinds.set(table, { kind: table, label, count: 0, examples: [] });
+      }
+      const found = kinds.get(table);
+      found.count += 1;
+      if (found.examples.length === EXAMPLES_A_KIND) return;
+      const example = excerpt(change);
+      if (found.examples.every(({ before }) => before !== example.before))
+        found.examples.push(example);
+    },
+    // Events are swept last, and matter most.
+    kinds: () => [...kinds.values()].reverse(),
+  };
+}
+
+/** For a receipt, which must not hold what was erased. */
+export const withoutErasedText = (kinds) =>
+  kinds.map((kind) => ({ ...kind, examples: kind.examples.map(({ after }) => ({ after })) }));
+
+export const withoutExamples = (kinds) => kinds.map((kind) => ({ ...kind, examples: [] }));
