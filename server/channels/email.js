@@ -1,6 +1,28 @@
 import { Socket } from 'node:net';
 import { ChannelFailure } from './failure.js';
 
+/** A password goes only over TLS, unless the operator's URL says `?requireTLS=false`. */
+function mustEncrypt(smtpUrl) {
+  const { password, searchParams } = new URL(smtpUrl);
+  return password !== '' && searchParams.get('requireTLS') !== 'false';
+}
+
+/** Nodemailer gives a failed handshake the code of any other fault of the socket. */
+function explained(error) {
+  const isOfConnection = ['ESOCKET', 'ETLS'].includes(error.code);
+  if (isOfConnection && /certificate/i.test(error.message)) {
+    return new ChannelFailure(
+      'The mail server’s certificate is expired, untrusted or for another host name',
+    );
+  }
+  if (isOfConnection && /SSL routines/.test(error.message)) {
+    return new ChannelFailure('The TLS handshake failed. Port 587 takes smtp://, and 465 smtps://');
+  }
+  return error.code === 'ETLS'
+    ? new ChannelFailure('The mail server offers no STARTTLS, so nothing was sent to it')
+    : error;
+}
+
 /** Plain text through the operator's mail server. */
 export async function sendEmail({ settings }, { destination, message }, signal) {
   if (!settings.smtpUrl) throw new ChannelFailure('WATCHPOST_SMTP_URL is no longer set');
@@ -9,7 +31,8 @@ export async function sendEmail({ settings }, { destination, message }, signal) 
   const { hostname } = new URL(settings.publicUrl);
   // Nodemailer takes no signal, but it connects a socket that does.
   const socket = new Socket({ signal }).on('error', () => {});
-  await createTransport({ url: settings.smtpUrl, socket }).sendMail({
+  const requireTLS = mustEncrypt(settings.smtpUrl);
+  const mail = {
     from: settings.mailFrom ?? { name: 'Watchpost', address: `watchpost@${hostname}` },
     to: { address: destination.address },
     subject: message.title,
@@ -18,5 +41,10 @@ export async function sendEmail({ settings }, { destination, message }, signal) 
     messageId: `<${message.id}@${hostname}>`,
     priority: message.severity === 'critical' ? 'high' : 'normal',
     headers: { 'Auto-Submitted': 'auto-generated' },
-  });
+  };
+  try {
+    await createTransport({ url: settings.smtpUrl, socket, requireTLS }).sendMail(mail);
+  } catch (error) {
+    throw explained(error);
+  }
 }

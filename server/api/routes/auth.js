@@ -40,7 +40,9 @@ const signInRoute = (limit, signIn) => ({
 /** A link or an invite works once, so the repeat of a call whose reply was lost gets its session. */
 const spendingOnce = (signIn) => (ctx, body, request) =>
   transact(ctx, async (tx) => {
-    const { token } = await writeOnce(tx, repeatOf(request), async () =>
+    // Known by its token alone, since a name may be typed differently the second time.
+    const repeat = { ...repeatOf(request), request: [request.url, body.token] };
+    const { token } = await writeOnce(tx, repeat, async () =>
       pick(await signIn(tx, body), ['token']),
     );
     const { userId } = await authenticate(tx, token);

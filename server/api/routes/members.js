@@ -1,5 +1,7 @@
+import * as z from 'zod';
 import { grantedRole, newOwner } from '../../../rules/workspaces.js';
 import { inWorkspace } from '../../services/access/rules.js';
+import { listFormerMembers } from '../../services/scope/formerMembers.js';
 import { lockAsOwner } from '../../services/scope/locks.js';
 import { listMembers, readMember } from '../../services/scope/members.js';
 import { pageOf, wholeList } from '../../services/views.js';
@@ -24,10 +26,15 @@ const asOwner = (write) => async (tx, call) => {
 export default [
   {
     route: 'GET /workspaces/:id/members',
-    summary: 'A workspace’s members',
+    summary: 'A workspace’s members, and the names of former ones',
     access: inWorkspace('read'),
-    reply: pageOf(memberView),
-    read: async (ctx, { workspaceId }) => wholeList(await listMembers(ctx, workspaceId)),
+    reply: pageOf(memberView, {
+      formerMembers: z.array(memberView.pick({ userId: true, displayName: true })),
+    }),
+    read: async (ctx, { workspaceId }) => ({
+      ...wholeList(await listMembers(ctx, workspaceId)),
+      formerMembers: await listFormerMembers(ctx, workspaceId),
+    }),
   },
   {
     route: 'POST /workspaces/:id/members/:userId',

@@ -9,6 +9,7 @@ import {
 import { anyone, inWorkspace, onProjectRecord, signedIn } from '../../services/access/rules.js';
 import { acknowledgeByButton } from '../../services/alerts/triage.js';
 import * as channels from '../../services/delivery/channels.js';
+import { confirmChannel, resendConfirmation } from '../../services/delivery/confirmation.js';
 import * as devices from '../../services/delivery/devices.js';
 import { sendTestPush } from '../../services/delivery/requestedPushes.js';
 import * as views from '../../services/delivery/views.js';
@@ -83,14 +84,19 @@ const channelRoutes = [
     route: 'POST /me/channels/:id/confirm',
     summary: 'Confirm an e-mail address with the code that was sent to it',
     body: confirmationCode,
-    write: (tx, call) => channels.confirmChannel(tx, call, call.body.code),
-    ...theChannel,
+    access: signedIn,
+    reply: views.destinationView,
+    // Not `write`, which a refusal rolls back: a wrong try must be counted.
+    async handle(ctx, call) {
+      await confirmChannel(ctx, call, call.body.code);
+      return channels.readChannel(ctx, call);
+    },
   },
   {
     route: 'POST /me/channels/:id/resend',
     summary: 'Send an e-mail address its code again',
     access: signedIn,
-    write: channels.resendConfirmation,
+    write: resendConfirmation,
   },
   {
     route: 'DELETE /me/channels/:id',

@@ -5,7 +5,7 @@ import { conflict, invalid, notFound } from '../../core/errors.js';
 import { announceDestinations, readDestinations } from './recipients.js';
 import { sendConfirmation } from './requestedPushes.js';
 
-const newCode = () => String(randomInt(1e8)).padStart(8, '0');
+export const newCode = () => String(randomInt(1e8)).padStart(8, '0');
 
 const COLUMNS = {
   ntfy: ({ url, accessToken }) => ({ address: url.replace(/\/$/, ''), secret: accessToken }),
@@ -30,7 +30,7 @@ export async function listDestinations(ctx, { userId, sessionId }) {
   }));
 }
 
-async function findChannel(tx, { userId, id }) {
+export async function findChannel(tx, { userId, id }) {
   const channel = (await readDestinations(tx, [userId])).find((own) => own.id === id);
   if (!channel) throw notFound('That channel');
   return channel;
@@ -68,25 +68,6 @@ export async function addChannel(tx, userId, fields) {
   if (kind === 'email') await sendConfirmation(tx, channel);
   announceDestinations(tx, { userId });
   return { id: channel.id, ...(kind === 'webhook' && { secret: channel.secret }) };
-}
-
-export async function confirmChannel(tx, call, code) {
-  const { id, secret, status } = await findChannel(tx, call);
-  if (status !== 'unconfirmed') return;
-  if (code !== secret) throw invalid('That is not the code in the e-mail');
-  await tx.db
-    .updateTable('push_destinations')
-    .set({ confirmedAt: tx.clock.now(), secret: null })
-    .where('id', '=', id)
-    .execute();
-  await tx.db.deleteFrom('push_deliveries').where('destinationId', '=', id).execute();
-  announceDestinations(tx, call);
-}
-
-export async function resendConfirmation(tx, call) {
-  const channel = await findChannel(tx, call);
-  if (channel.status !== 'unconfirmed') throw conflict('That channel needs no confirmation');
-  await sendConfirmation(tx, channel);
 }
 
 export async function removeChannel(tx, call) {

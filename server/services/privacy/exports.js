@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit/object';
 import { TABLES } from '../../db/catalog.js';
+import { listFormerMembers } from '../scope/formerMembers.js';
 import { listMembers } from '../scope/members.js';
 import { liveMemberships } from '../scope/membership.js';
 import { listProjects } from '../scope/projects.js';
@@ -38,6 +39,7 @@ export async function exportWorkspace(ctx, workspaceId) {
         displayName,
         email,
       })),
+      formerMembers: await listFormerMembers(ctx, workspaceId),
       projects: projects.map((row) => exportedRow('projects', row)),
     },
     listsIn('inWorkspaceExport', ({ name, ownedBy }) =>
