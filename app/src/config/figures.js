@@ -3,6 +3,9 @@ import { formatCount, formatDuration, formatMeasure } from '../utils/format';
 // Rounded down, so that a day with a crash or an outage never reads 100%.
 const formatRate = (percent) => formatMeasure(Math.floor(percent * 100 + 1e-9) / 100, '%');
 
+/** Whole milliseconds, or two digits of a time that those would round away. */
+const formatMs = (ms) => formatMeasure(ms < 10 ? Number(ms.toPrecision(2)) : Math.round(ms), 'ms');
+
 /** A rate lives near 100, where an axis from zero would show a flat line. */
 const nearFull = (values) => ({ min: Math.floor(Math.min(99, ...values)), max: 100, nice: true });
 
@@ -11,7 +14,7 @@ export const FIGURES = {
   errors: { label: 'Errors', tone: 'rose', better: 'down', format: formatCount, perDay: true },
   crashFreeRate: { label: 'Crash-free', tone: 'green', better: 'up', format: formatRate },
   uptime: { label: 'Uptime', tone: 'green', better: 'up', format: formatRate },
-  p95Ms: { label: 'p95', tone: 'sky', better: 'down', format: (ms) => formatMeasure(ms, 'ms', 0) },
+  p95Ms: { label: 'p95', tone: 'sky', better: 'down', format: formatMs },
   resolveTimeMs: { label: 'Mean time', tone: 'violet', better: 'down', format: formatDuration },
   bugsOpened: { label: 'Opened', tone: 'amber', better: 'down', format: formatCount },
   bugsClosed: { label: 'Closed', tone: 'green', better: 'up', format: formatCount },

@@ -1,9 +1,10 @@
-import { getActionFromState, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { getPathFromState } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { forgetIncoming, useIncomingLink } from '../services/session/incomingLink';
 import { useSession } from '../services/session/session';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { openPath } from './openPath';
 
 const { config } = linking;
 
@@ -24,8 +25,7 @@ export function useDestination(isInWorkspace) {
     // The session may have run out between this render and its effects.
     if (useSession.getState().lapsed) return;
     forgetIncoming('destination');
-    const state = getStateFromPath(`/${config.path}${destination}`, config);
-    if (state) navigationRef.dispatch(getActionFromState(state, config));
+    openPath(`/${config.path}${destination}`);
   }, [isInWorkspace, destination]);
 
   useEffect(open, [open]);

@@ -1,20 +1,16 @@
-import { getActionFromState, getStateFromPath } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { triageAlert } from '../hooks/data/alerts';
 import { useWorkspaceId, useWorkspaces } from '../hooks/data/workspaces';
 import { useTappedPush } from '../services/push/startPush';
 import { openWorkspace } from '../services/session/session';
 import { showToast } from '../services/ui/toast';
-import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { openPath } from './openPath';
 
 function follow({ message, action }) {
   useTappedPush.setState({ tap: null });
   if (action) triageAlert({ ...message.alert, workspaceId: message.workspaceId }, action);
-  const path = message.url.slice(message.url.indexOf('/app/'));
-  navigationRef.dispatch(
-    getActionFromState(getStateFromPath(path, linking.config), linking.config),
-  );
+  openPath(message.url.slice(message.url.indexOf('/app/')));
 }
 
 /** Opens what a tapped push is about, in its own workspace, as soon as the screens exist. */

@@ -57,7 +57,12 @@ export function AlertList({ filters, empty, onSort }) {
 
   return (
     <>
-      <ListHeading total={list.total} steady={steady} onCatchUp={catchUp}>
+      <ListHeading
+        total={list.total}
+        isAtLeast={!list.firstPage}
+        steady={steady}
+        onCatchUp={catchUp}
+      >
         {selected ? (
           <SelectionLinks {...selected} selection={selection} />
         ) : (

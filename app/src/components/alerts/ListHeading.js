@@ -27,7 +27,7 @@ function CatchUp({ unseen, onPress }) {
 }
 
 /** The count, or in its place the offer of what waits. Over the rows it could take a tap from one. */
-export function ListHeading({ total, steady, onCatchUp, children }) {
+export function ListHeading({ total, isAtLeast, steady, onCatchUp, children }) {
   return (
     <Row gap={0} style={styles.row}>
       <View style={styles.count}>
@@ -36,7 +36,7 @@ export function ListHeading({ total, steady, onCatchUp, children }) {
         </View>
         {!steady.isBehind && total > 0 && (
           <Text variant="label" color="secondary">
-            {plural(total, 'alert')}
+            {`${isAtLeast ? 'At least ' : ''}${plural(total, 'alert')}`}
           </Text>
         )}
       </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { commentBody } from '../../../../rules/comments';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
@@ -15,15 +15,21 @@ const MAX_HEIGHT = 130;
 /**
  * A text box with a send button, for a screen's `footer`. `onSend(text, mentionedIds)` gets text
  * of a comment's length. Typing "@" offers `people`, `[{userId, displayName}]`.
+ * `onUnsaved(boolean)` tells whether there is text that would be lost with the box.
  */
-export function Composer({ label, placeholder, onSend, people = [], initialText = '' }) {
+export function Composer({ label, placeholder, onSend, people = [], initialText = '', onUnsaved }) {
   const { colors } = useTheme();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
   const [contentHeight, setContentHeight] = useState(0);
   const mentions = useMentionInput({ text, setText, people });
   const isEmpty = text.trim() === '';
-  useLeaveGuard(!isEmpty && text !== initialText);
+  const isUnsaved = !isEmpty && text !== initialText;
+  useLeaveGuard(isUnsaved);
+  useEffect(() => {
+    onUnsaved?.(isUnsaved);
+    return () => onUnsaved?.(false);
+  }, [isUnsaved, onUnsaved]);
 
   function send() {
     const checked = commentBody.safeParse(text);

@@ -16,35 +16,35 @@ import { Text } from '../common/Text';
 import { Figure } from './Figure';
 
 /** Durations are drawn in one unit, so that the ticks fall on whole days, hours or minutes. */
-function axisFor({ timeAxis, figures: [name] }, insights) {
-  if (!timeAxis) return { size: 1, format: FIGURES[name].format };
+function axisFor({ timeAxis, figures: [name] }, insights, looks) {
+  if (!timeAxis) return { size: 1, format: looks[name].format };
   const { size, symbol } = timeUnitFor(Math.max(...knownValues(insights[name].points)));
   return { size, format: (value) => formatMeasure(value, symbol, 1) };
 }
 
-function describeSeries(name, insights) {
-  const { label, format } = FIGURES[name];
+function describeSeries(name, insights, looks) {
+  const { label, format } = looks[name];
   const values = knownValues(insights[name].points);
   const [lowest, highest, latest] = [Math.min(...values), Math.max(...values), values.at(-1)];
   return `${label}: lowest ${format(lowest)}, highest ${format(highest)}, latest ${format(latest)}`;
 }
 
-function FigureChart({ chart, insights }) {
+function FigureChart({ chart, insights, looks }) {
   const { figures, bars, range, adding } = chart;
-  const { size, format } = axisFor(chart, insights);
+  const { size, format } = axisFor(chart, insights, looks);
   const points = insights.days.map((day) => ({ label: formatShortDay(day) }));
   for (const name of figures) {
     const values = adding ? runningTotals(insights[name].points) : insights[name].points;
     values.forEach((value, day) => (points[day][name] = value === null ? null : value / size));
   }
   const series = figures.map((key) => {
-    const { label, tone } = FIGURES[key];
+    const { label, tone } = looks[key];
     return { key, tone, label: adding ? `${label} so far` : label };
   });
   return (
     <View style={styles.chart}>
       <Chart
-        description={figures.map((name) => describeSeries(name, insights)).join('. ')}
+        description={figures.map((name) => describeSeries(name, insights, looks)).join('. ')}
         points={points}
         series={series}
         bars={bars}
@@ -69,17 +69,23 @@ function NotEnoughData({ source }) {
 }
 
 /** `chart` is an entry of CHARTS. Its figures show as soon as they are known, before the chart. */
-export function ChartCard({ chart, insights }) {
+export function ChartCard({ chart, insights, looks = FIGURES }) {
   const { title, figures, source } = chart;
   return (
     <Card title={title} style={styles.card}>
       <Row style={styles.figures}>
         {figures.map((name) => (
-          <Figure key={name} name={name} figure={insights[name]} labelled={figures.length > 1} />
+          <Figure
+            key={name}
+            name={name}
+            figure={insights[name]}
+            look={looks[name]}
+            labelled={figures.length > 1}
+          />
         ))}
       </Row>
       {hasEnoughDays(insights[figures[0]].points) ? (
-        <FigureChart chart={chart} insights={insights} />
+        <FigureChart chart={chart} insights={insights} looks={looks} />
       ) : (
         <NotEnoughData source={source} />
       )}

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { knownValues } from '../../../../rules/insights';
 import { mean } from '../../../../rules/numbers';
-import { FIGURES } from '../../config/figures';
 import { formatMeasure } from '../../utils/format';
 import { Column, Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
@@ -36,8 +35,8 @@ function Trend({ trend, better }) {
 }
 
 /** A period's figure with its trend, over what it was in the period before. */
-export function Figure({ name, figure: { points, value, previous, trend }, labelled }) {
-  const { label, better, format, perDay } = FIGURES[name];
+export function Figure({ name, figure: { points, value, previous, trend }, look, labelled }) {
+  const { label, better, format, perDay } = look;
   const caption = [
     labelled && label,
     previous !== null && `Was ${format(previous)}`,

@@ -1,5 +1,6 @@
 import { CHARTS } from '../../config/figures';
 import { ChartCard } from './ChartCard';
+import { CustomMetricCard } from './CustomMetricCard';
 import { RiskAreas } from './RiskAreas';
 
 /** The charts and risk areas of live Insights, or of a report's snapshot. */
@@ -11,6 +12,9 @@ export function InsightCards({ insights }) {
     <>
       {charts.map((chart) => (
         <ChartCard key={chart.title} chart={chart} insights={insights} />
+      ))}
+      {insights.customMetrics?.map((metric, position) => (
+        <CustomMetricCard key={position} metric={metric} days={insights.days} />
       ))}
       <RiskAreas areas={insights.riskAreas} />
     </>

@@ -11,7 +11,7 @@ import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { confirm } from '../../services/ui/confirm';
 import { localDay } from '../../utils/localDay';
 import { optionsOf } from '../../utils/options';
-import { AiAssist } from '../ai/AiAssist';
+import { AiAssist, EMPTY_AI_BOX } from '../ai/AiAssist';
 import { Button } from '../common/Button';
 import { ChipField, SelectField } from '../common/ChoiceFields';
 import { DateField } from '../common/DateField';
@@ -40,12 +40,16 @@ const formValuesOf = ({ name, customName, value, unit, day }) => ({
   day,
 });
 
+const draftValuesOf = (draft) =>
+  formValuesOf({ ...draft, day: localDay(subDays(new Date(), draft.daysAgo)) });
+
 /** Adds a value, or edits `point`. An automatic point is not changed, but given a manual one. */
-export function MetricForm({ point: livePoint, projects }) {
+export function MetricForm({ point: livePoint, projects, isDeleted }) {
   // As it was when the form opened, so that a teammate's edit meanwhile is seen as a conflict.
   const [point] = useState(livePoint);
   const [shownProjectId] = useShownProject();
   const form = useRulesForm(formSchema, {
+    ...EMPTY_AI_BOX,
     projectId: point?.projectId ?? shownProjectId ?? projects[0].id,
     ...formValuesOf(point ?? { name: 'crash_free_rate', value: '', day: localDay() }),
   });
@@ -63,11 +67,8 @@ export function MetricForm({ point: livePoint, projects }) {
       form.setValue(field, value, { shouldDirty: true }),
     );
 
-  const takeDraft = (draft) =>
-    fill(formValuesOf({ ...draft, day: localDay(subDays(new Date(), draft.daysAgo)) }));
-
   const save = form.handleSubmit(async ({ projectId, ...fields }) => {
-    if (point?.source === 'manual') await editMetricPoint(point, fields);
+    if (point?.source === 'manual' && !isDeleted) await editMetricPoint(point, fields);
     else await addMetricPoint(projectId, fields);
     leave();
   });
@@ -81,10 +82,14 @@ export function MetricForm({ point: livePoint, projects }) {
   return (
     <StackScreen
       title="Metric entry"
-      actions={point && <IconButton icon="trash-outline" label="Delete value" onPress={remove} />}
+      actions={
+        point &&
+        !isDeleted && <IconButton icon="trash-outline" label="Delete value" onPress={remove} />
+      }
       footer={<Button label="Save value" busy={form.formState.isSubmitting} onPress={save} />}
     >
-      {!point && <AiAssist kind="metric" onDraft={takeDraft} />}
+      {!point && <AiAssist form={form} kind="metric" valuesOf={draftValuesOf} />}
+      {isDeleted && <Notice>This value was deleted. Saving adds it again.</Notice>}
       {point?.source === 'auto' && (
         <Notice tone="sky">A source sent this value. Saving adds a manual one, which wins.</Notice>
       )}
@@ -124,7 +129,7 @@ export function MetricForm({ point: livePoint, projects }) {
         label="Date"
         required
         max={localDay()}
-        hint="A metric has one value a day, so this replaces any other for that day."
+        hint="A metric has one value a day. You are asked before this replaces another."
       />
     </StackScreen>
   );

@@ -17,7 +17,7 @@ export function ReleaseSummary({ release, variant = 'heading' }) {
   return (
     <Column gap={10}>
       <Row spread wrap>
-        <Text variant={variant} style={{ flexShrink: 1 }}>
+        <Text variant={variant} style={{ flexShrink: 1, maxWidth: '100%' }}>
           {version}
         </Text>
         <Row wrap gap={6}>

@@ -4,10 +4,11 @@ import { Button } from '../common/Button';
 import { SectionLabel } from '../common/Card';
 import { Composer } from '../common/Composer';
 
-/** Adds a comment, or changes the one in `editing`. A half-written one waits meanwhile. */
-export function CommentComposer({ item, editing, onEdited, onAdded }) {
+/** Adds a comment, or changes the one that `drafts` is editing. A half-written one waits meanwhile. */
+export function CommentComposer({ item, drafts, onAdded }) {
+  const { editing, endEdit } = drafts;
   const people = useTeammates();
-  const cancel = <Button kind="plain" small label="Cancel" onPress={onEdited} />;
+  const cancel = <Button kind="plain" small label="Cancel" onPress={endEdit} />;
   return (
     <>
       {editing && (
@@ -16,10 +17,11 @@ export function CommentComposer({ item, editing, onEdited, onAdded }) {
           <Composer
             label="Your comment"
             initialText={editing.body}
+            onUnsaved={drafts.setEditUnsaved}
             people={people}
             onSend={(body) => {
               editComment(editing, body);
-              onEdited();
+              endEdit();
             }}
           />
         </View>
@@ -27,6 +29,7 @@ export function CommentComposer({ item, editing, onEdited, onAdded }) {
       <View style={editing && { display: 'none' }}>
         <Composer
           label="Comment"
+          onUnsaved={drafts.setNewUnsaved}
           placeholder={people.length > 0 ? 'Comment, or @mention' : 'Add a comment'}
           people={people}
           onSend={(body, mentions) => addComment(item, body, mentions).then(onAdded)}

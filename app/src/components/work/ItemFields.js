@@ -4,7 +4,7 @@ import { reachableStatuses } from '../../../../rules/items';
 import { SEVERITY_LOOKS } from '../../config/alertLooks';
 import { ITEM_STATUS_LOOKS, PRIORITY_LOOKS } from '../../config/workLooks';
 import { useAllReleases } from '../../hooks/data/releases';
-import { useIsSolo, useMemberName, useMembers } from '../../hooks/data/workspaces';
+import { useIsSolo, useMemberName, useMembers, useProfile } from '../../hooks/data/workspaces';
 import { localDay } from '../../utils/localDay';
 import { optionsOf } from '../../utils/options';
 import { SelectField } from '../common/ChoiceFields';
@@ -47,6 +47,10 @@ function ReleaseField({ form, projectId, linkedId }) {
     .filter((release) => release.projectId === projectId)
     .filter(({ id, state }) => state !== 'cancelled' || id === linkedId)
     .map(({ id, version }) => ({ value: id, label: version }));
+  const chosenId = useWatch({ control: form.control, name: 'releaseId' });
+  if (chosenId && !options.some(({ value }) => value === chosenId)) {
+    options.push({ value: chosenId, label: 'Unknown release' });
+  }
   return (
     <FormField
       form={form}
@@ -60,8 +64,12 @@ function ReleaseField({ form, projectId, linkedId }) {
 
 /** An item's fields from the title on. `start` is the item as the form began with it. */
 export function ItemFields({ form, start, labels }) {
-  const [type, projectId] = useWatch({ control: form.control, name: ['type', 'projectId'] });
-  const isSolo = useIsSolo();
+  const [type, projectId, steps] = useWatch({
+    control: form.control,
+    name: ['type', 'projectId', 'stepsToReproduce'],
+  });
+  const isAnothers = ![null, useProfile()?.id].includes(start.assigneeId);
+  const hasAssignee = !useIsSolo() || isAnothers;
   const field = (name, label, props) => (
     <FormField form={form} name={name} label={label} {...props} />
   );
@@ -70,20 +78,19 @@ export function ItemFields({ form, start, labels }) {
     <>
       {field('title', 'Title')}
       {field('description', 'Description', { multiline: true })}
+      {(type === 'bug' || steps !== null) &&
+        field('stepsToReproduce', 'Steps to reproduce', { multiline: true })}
       {type === 'bug' && (
-        <>
-          {field('stepsToReproduce', 'Steps to reproduce', { multiline: true })}
-          <Pair>
-            {select('severity', 'Severity', SEVERITY_OPTIONS)}
-            {field('environment', 'Environment', { autoCapitalize: 'none' })}
-          </Pair>
-        </>
+        <Pair>
+          {select('severity', 'Severity', SEVERITY_OPTIONS)}
+          {field('environment', 'Environment', { autoCapitalize: 'none' })}
+        </Pair>
       )}
       <Pair>
         {select('priority', 'Priority', PRIORITY_OPTIONS)}
         {select('status', 'Status', optionsOf(ITEM_STATUS_LOOKS, reachableStatuses(start.status)))}
       </Pair>
-      {!isSolo && <AssigneeField form={form} assignedId={start.assigneeId} />}
+      {hasAssignee && <AssigneeField form={form} assignedId={start.assigneeId} />}
       <Pair>
         <ReleaseField form={form} projectId={projectId} linkedId={start.releaseId} />
         {field('dueDate', 'Due date', { as: DateField, min: start.id ? undefined : localDay() })}

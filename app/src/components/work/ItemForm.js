@@ -8,7 +8,7 @@ import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { useSaveAndLeave } from '../../hooks/ui/useSaveAndLeave';
 import { localDay } from '../../utils/localDay';
 import { optionsOf } from '../../utils/options';
-import { AiAssist } from '../ai/AiAssist';
+import { AiAssist, EMPTY_AI_BOX } from '../ai/AiAssist';
 import { Button } from '../common/Button';
 import { SegmentedField } from '../common/ChoiceFields';
 import { FormField } from '../common/Fields';
@@ -22,6 +22,8 @@ const unsavedItem = existingItem.refine((item) => !isPastDue(item, localDay()), 
   error: PAST_DUE_DATE,
 });
 
+const draftValuesOf = (draft) => ({ ...draft, labels: draft.labels.join(', '), aiDrafted: true });
+
 /**
  * The whole screen for an item's fields, which begins with `item` and ignores later changes to it.
  * `onSave(values, start)` queues the write. A `notice(submit)` is brought into view above the
@@ -32,6 +34,7 @@ export function ItemForm({ title, item, saveLabel = 'Save', onSave, notice }) {
   const isNew = !start.id;
   const form = useRulesForm(isNew ? unsavedItem : existingItem, {
     ...start,
+    ...EMPTY_AI_BOX,
     labels: start.labels.join(', '),
   });
   const projectId = useWatch({ control: form.control, name: 'projectId' });
@@ -45,21 +48,16 @@ export function ItemForm({ title, item, saveLabel = 'Save', onSave, notice }) {
     if (hasNotice) scroller.current?.scrollTo({ y: 0 });
   }, [hasNotice]);
 
-  function applyDraft(draft) {
-    const drafted = { ...draft, labels: draft.labels.join(', '), aiDrafted: true };
-    for (const [name, value] of Object.entries(drafted)) {
-      form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
-    }
-  }
-
   function moveToProject(chosenId) {
-    form.setValue('projectId', chosenId);
-    form.setValue('releaseId', null);
+    form.setValue('projectId', chosenId, { shouldDirty: true });
+    form.setValue('releaseId', chosenId === start.projectId ? start.releaseId : null);
   }
 
   // The assistant leads a blank form, and follows one that is filled in already.
-  const isBlank = isNew && !start.alertId;
-  const assist = <AiAssist kind="item" labels={labels} onDraft={applyDraft} />;
+  const isBlank = isNew && !start.title;
+  const assist = (
+    <AiAssist form={form} kind="item" labels={labels} valuesOf={draftValuesOf} isBlank={isBlank} />
+  );
   const footer = <Button label={saveLabel} onPress={submit(onSave)} />;
   return (
     <StackScreen title={title} footer={footer} scrollRef={scroller}>
@@ -73,7 +71,7 @@ export function ItemForm({ title, item, saveLabel = 'Save', onSave, notice }) {
           options={optionsOf(ITEM_TYPE_LOOKS)}
         />
       )}
-      {isBlank && <ProjectField value={projectId} onChange={moveToProject} />}
+      {!start.alertId && <ProjectField value={projectId} onChange={moveToProject} />}
       {isBlank && assist}
       <ItemFields form={form} start={start} labels={labels} />
       {!isBlank && assist}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useItemHistory } from '../../hooks/data/items';
 import { useAllReleases } from '../../hooks/data/releases';
-import { useMemberName } from '../../hooks/data/workspaces';
+import { useMemberName, useProjects } from '../../hooks/data/workspaces';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
@@ -14,9 +14,12 @@ export function ItemHistory({ item }) {
   const history = useItemHistory(item.id);
   const [showsAll, setShowsAll] = useState(false);
   const releases = useAllReleases();
+  const projects = useProjects().data;
   const names = {
     nameOf: useMemberName(),
     versionOf: (id) => releases.find((release) => release.id === id)?.version ?? 'a release',
+    projectNameOf: (id) =>
+      projects?.find((project) => project.id === id)?.name ?? 'another project',
   };
   if (history.data?.length === 0) return null;
   const entries = history.data?.slice(0, showsAll ? undefined : SHOWN_AT_FIRST);

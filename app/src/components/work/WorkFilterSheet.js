@@ -21,7 +21,8 @@ export function WorkFilterSheet({ filters, onApply, onClose }) {
   const projects = (useProjects().data ?? []).filter(
     ({ id, archived }) => !archived || id === projectId,
   );
-  const releases = useAllReleases().filter((held) => !projectId || held.projectId === projectId);
+  const allReleases = useAllReleases();
+  const releases = allReleases.filter((held) => !projectId || held.projectId === projectId);
   const labels = [...new Set([...useLabels(projectId), filters.label].filter(Boolean))];
 
   const prefixOf = (release) =>
@@ -43,12 +44,20 @@ export function WorkFilterSheet({ filters, onApply, onClose }) {
   ];
   const labelOptions = labels.map((label) => ({ value: label, label }));
 
+  /** The release of another project would match nothing, and no longer be offered. */
+  function apply(chosen) {
+    const release = allReleases.find(({ id }) => id === chosen.releaseId);
+    const isStray = release && chosen.projectId && release.projectId !== chosen.projectId;
+    onApply(isStray ? { ...chosen, releaseId: undefined } : chosen);
+  }
+
+  // A filter that is in use is always on show.
   const groups = [
     { name: 'status', label: 'Status', options: optionsOf(ITEM_STATUS_LOOKS), multiple: true },
     { name: 'priority', label: 'Priority', options: optionsOf(PRIORITY_LOOKS), multiple: true },
     (projects.length > 1 || projectId) && oneOf('projectId', 'Project', projectOptions),
-    !isSolo && oneOf('assigneeId', 'Assignee', assigneeOptions),
-    releases.length > 0 && oneOf('releaseId', 'Release', releaseOptions),
+    (!isSolo || filters.assigneeId) && oneOf('assigneeId', 'Assignee', assigneeOptions),
+    (releases.length > 0 || filters.releaseId) && oneOf('releaseId', 'Release', releaseOptions),
     labels.length > 0 && oneOf('label', 'Label', labelOptions),
   ];
   return (
@@ -56,7 +65,7 @@ export function WorkFilterSheet({ filters, onApply, onClose }) {
       groups={groups.filter(Boolean)}
       value={filters}
       usual={{ ...USUAL_WORK_FILTERS, type, sort, q }}
-      onApply={onApply}
+      onApply={apply}
       onClose={onClose}
     />
   );

@@ -29,6 +29,10 @@ const WORDINGS = {
     icon: 'rocket',
     did: newValue ? `put it in ${versionOf(newValue)}` : `took it out of ${versionOf(oldValue)}`,
   }),
+  projectId: ({ newValue }, { projectNameOf }) => ({
+    icon: 'cube',
+    did: `moved it to ${projectNameOf(newValue)}`,
+  }),
   type: ({ newValue }) => ({ icon: 'swap-horizontal', did: `made it a ${newValue}` }),
   title: ({ oldValue }) => ({ icon: 'pencil', did: `renamed it from “${oldValue}”` }),
   description: () => ({ icon: 'pencil', did: 'edited the description' }),
@@ -39,7 +43,7 @@ const WORDINGS = {
   environment: ({ newValue }) => setOrCleared('server', 'environment', newValue),
 };
 
-/** An entry of an item's history as Timeline takes it. `names` is `{nameOf, versionOf}`. */
+/** An entry of an item's history as Timeline takes it. `names` is `{nameOf, versionOf, projectNameOf}`. */
 export function describeChange(entry, names) {
   const { icon, tone, did } = WORDINGS[entry.field](entry, names);
   return { id: entry.id, at: entry.at, icon, tone, text: `${entry.actorName} ${did}` };

@@ -37,7 +37,8 @@ export function useAlerts(filters) {
     ...list,
     ownIds,
     asOf,
-    total: list.hasMore ? Math.max(total - takenOff, loaded.length) : loaded.length,
+    total:
+      list.hasMore || list.isPartial ? Math.max(total - takenOff, loaded.length) : loaded.length,
   };
 }
 

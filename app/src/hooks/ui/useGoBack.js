@@ -1,10 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { LIST_TABS } from '../../config/listTabs';
 
-/** Goes back, or to the first screen when a link opened this one directly. */
+/** Goes back. When a link opened this screen directly, that is to its list or the first screen. */
 export function useGoBack() {
   const navigation = useNavigation();
+  const screen = LIST_TABS[useRoute().name];
   return () =>
     navigation.canGoBack()
       ? navigation.goBack()
-      : navigation.replace(navigation.getState().routeNames[0]);
+      : navigation.replace(navigation.getState().routeNames[0], screen && { screen });
 }

@@ -3,11 +3,13 @@ import { MONITOR_DEFAULTS, newMonitor } from '../../../../rules/monitors';
 import { deviceTimeZone } from '../../utils/format';
 import { useRulesForm } from './useRulesForm';
 
-// The form holds both kinds of schedule, so that switching loses nothing typed. One is sent.
-const schema = z.preprocess(({ schedule, ...fields }) => {
-  const isCron = fields.kind === 'heartbeat' && schedule === 'cron';
-  return { ...fields, ...(isCron ? { intervalMinutes: null } : { cron: null }) };
-}, newMonitor);
+// The form holds both kinds of schedule, so that switching loses nothing typed. Only the one
+// on show is checked and sent.
+const schemaFrom = ({ timeZone }) =>
+  z.preprocess(({ schedule, ...fields }) => {
+    const isCron = fields.kind === 'heartbeat' && schedule === 'cron';
+    return { ...fields, ...(isCron ? { intervalMinutes: null } : { cron: null, timeZone }) };
+  }, newMonitor);
 
 const DAILY = 1440;
 
@@ -33,5 +35,7 @@ const filledFrom = (monitor) => ({
   schedule: monitor.cron ? 'cron' : 'interval',
 });
 
-export const useMonitorForm = (monitor) =>
-  useRulesForm(schema, monitor ? filledFrom(monitor) : blank('heartbeat'));
+export function useMonitorForm(monitor) {
+  const start = monitor ? filledFrom(monitor) : blank('heartbeat');
+  return useRulesForm(schemaFrom(start), start);
+}

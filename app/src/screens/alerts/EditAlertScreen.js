@@ -5,6 +5,7 @@ import { Button } from '../../components/common/Button';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { editAlert, useAlert } from '../../hooks/data/alerts';
+import { useLastKnown } from '../../hooks/ui/useLastKnown';
 import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { useSaveAndLeave } from '../../hooks/ui/useSaveAndLeave';
 
@@ -28,7 +29,8 @@ function EditForm({ alert }) {
 
 export function EditAlertScreen({ route }) {
   const query = useAlert(route.params.id);
-  if (query.data) return <EditForm alert={query.data} />;
+  const alert = useLastKnown(query.data);
+  if (alert) return <EditForm alert={alert} />;
   return (
     <StackScreen title={TITLE}>
       <NotLoaded query={query} what="This alert" />

@@ -1,6 +1,6 @@
 import { newAlert } from '../../../../rules/alerts';
 import { id } from '../../../../rules/fields';
-import { AiAssist } from '../../components/ai/AiAssist';
+import { AiAssist, EMPTY_AI_BOX } from '../../components/ai/AiAssist';
 import { TitleAndSeverity } from '../../components/alerts/TitleAndSeverity';
 import { Button } from '../../components/common/Button';
 import { FormField } from '../../components/common/Fields';
@@ -19,19 +19,17 @@ const BLANK = { title: '', message: '', severity: 'error', environment: 'product
 const raiseForm = newAlert.extend({ projectId: id('Project') });
 
 function RaiseForm({ projectId }) {
-  const form = useRulesForm(raiseForm, { ...BLANK, projectId });
+  const form = useRulesForm(raiseForm, { ...BLANK, ...EMPTY_AI_BOX, projectId });
   const submit = useSaveAndLeave(form);
   const raise = submit(async (fields) => {
     await raiseAlert(fields);
     showToast('Alert raised');
   });
-  const fillIn = (draft) =>
-    form.reset({ ...form.getValues(), ...draft }, { keepDefaultValues: true });
 
   return (
     <StackScreen title={TITLE} footer={<Button label="Raise alert" onPress={raise} />}>
       <FormField form={form} name="projectId" as={ProjectField} />
-      <AiAssist kind="alert" onDraft={fillIn} />
+      <AiAssist form={form} kind="alert" />
       <TitleAndSeverity form={form} />
       <FormField form={form} name="message" label="Message" placeholder="Optional" multiline />
       <FormField

@@ -4,14 +4,21 @@ import { NoProjects } from '../../components/dashboard/NoProjects';
 import { MetricForm } from '../../components/insights/MetricForm';
 import { useMetricPoint } from '../../hooks/data/metrics';
 import { useActiveProjects, useFollowWorkspace } from '../../hooks/data/workspaces';
+import { useLastKnown } from '../../hooks/ui/useLastKnown';
 
-export function MetricEntryScreen({ route }) {
-  const id = route.params?.id;
+function MetricEntry({ id }) {
   const point = useMetricPoint(id);
+  const known = useLastKnown(point.data);
   const projects = useActiveProjects();
   useFollowWorkspace(point.data?.workspaceId);
-  if (projects.data?.length > 0 && (!id || point.data)) {
-    return <MetricForm key={id} point={point.data} projects={projects.data} />;
+  if (projects.data?.length > 0 && (!id || known)) {
+    return (
+      <MetricForm
+        point={known}
+        isDeleted={Boolean(known) && !point.data}
+        projects={projects.data}
+      />
+    );
   }
   return (
     <StackScreen title="Metric entry">
@@ -23,3 +30,7 @@ export function MetricEntryScreen({ route }) {
     </StackScreen>
   );
 }
+
+export const MetricEntryScreen = ({ route: { params } }) => (
+  <MetricEntry key={params?.id} id={params?.id} />
+);

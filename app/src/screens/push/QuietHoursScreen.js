@@ -7,6 +7,7 @@ import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { Text } from '../../components/common/Text';
 import { usePushPreferences } from '../../hooks/data/push';
+import { useChoice } from '../../hooks/ui/useChoice';
 import { useGoBack } from '../../hooks/ui/useGoBack';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { useRulesForm } from '../../hooks/ui/useRulesForm';
@@ -17,18 +18,24 @@ const TITLE = 'Quiet hours';
 function QuietHoursForm({ preferences: { quietStart, quietEnd, timeZone }, onSave }) {
   const isOn = Boolean(quietStart && quietEnd);
   const ownZone = deviceTimeZone();
-  const form = useRulesForm(
-    quietHours,
-    isOn
-      ? { quietStart, quietEnd, timeZone }
-      : { quietStart: '22:00', quietEnd: '07:00', timeZone: ownZone },
-  );
+  const hours = { quietStart, quietEnd, timeZone };
+  // The server holds no times while they are off.
+  const [lastHours, remember] = useChoice('quietHours', {
+    quietStart: '22:00',
+    quietEnd: '07:00',
+    timeZone: ownZone,
+  });
+  const form = useRulesForm(quietHours, isOn ? hours : lastHours);
   const markSaved = useLeaveGuard(form.formState.isDirty);
   const goBack = useGoBack();
   async function save(changes) {
     await onSave(changes);
     markSaved();
     goBack();
+  }
+  function turnOff() {
+    remember(hours);
+    save({ quietStart: null, quietEnd: null });
   }
   const footer = (
     <Button label={isOn ? 'Save' : 'Turn on quiet hours'} onPress={form.handleSubmit(save)} />
@@ -63,13 +70,7 @@ function QuietHoursForm({ preferences: { quietStart, quietEnd, timeZone }, onSav
           }
         />
       )}
-      {isOn && (
-        <Button
-          kind="plain"
-          label="Turn off quiet hours"
-          onPress={() => save({ quietStart: null, quietEnd: null })}
-        />
-      )}
+      {isOn && <Button kind="plain" label="Turn off quiet hours" onPress={turnOff} />}
     </StackScreen>
   );
 }

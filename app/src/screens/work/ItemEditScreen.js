@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { BLANK_ITEM, bugFromAlert, ITEM_TYPES } from '../../../../rules/items';
 import { LENGTHS } from '../../../../rules/limits';
 import { cut } from '../../../../rules/text';
@@ -16,7 +17,9 @@ import {
   typedTextOf,
   useItem,
   useLinkedBug,
+  useRefusedItem,
 } from '../../hooks/data/items';
+import { useLastKnown } from '../../hooks/ui/useLastKnown';
 import { showToast } from '../../services/ui/toast';
 
 const Waiting = ({ title, ...notLoaded }) => (
@@ -27,12 +30,40 @@ const Waiting = ({ title, ...notLoaded }) => (
 
 function ExistingItem({ id }) {
   const query = useItem(id);
-  if (!query.data) return <Waiting title="Edit" query={query} what="This item" />;
+  const item = useLastKnown(query.data);
+  if (!item) return <Waiting title="Edit" query={query} what="This item" />;
+  const title = `Edit ${item.type}`;
+  if (query.data) {
+    return (
+      <ItemForm title={title} item={item} onSave={(values, start) => editItem(start, values)} />
+    );
+  }
   return (
     <ItemForm
-      title={`Edit ${query.data.type}`}
-      item={query.data}
-      onSave={(values, start) => editItem(start, values)}
+      title={title}
+      item={item}
+      saveLabel={`Save as a new ${item.type}`}
+      onSave={createItem}
+      notice={() => <Notice>This {item.type} is no longer there. Your text is kept.</Notice>}
+    />
+  );
+}
+
+function RefusedItem({ id }) {
+  // It leaves the refused ones on Save, a moment before the screen goes.
+  const [refused] = useState(useRefusedItem(id));
+  if (!refused) return <ExistingItem id={id} />;
+  return (
+    <ItemForm
+      title={`New ${refused.item.type}`}
+      item={{ ...refused.item, id: undefined }}
+      saveLabel="Send"
+      onSave={(values) => refused.send({ ...values, alertId: refused.item.alertId })}
+      notice={() => (
+        <Notice tone="rose" icon="alert-circle">
+          {refused.reason}
+        </Notice>
+      )}
     />
   );
 }
@@ -52,7 +83,7 @@ function NewItem({ type, projectId: wantedId, releaseId = null, open }) {
 
 function BugFromAlert({ alertId, open }) {
   const query = useAlert(alertId);
-  const alert = query.data;
+  const alert = useLastKnown(query.data);
   // Set while the form is open if someone else gets there first.
   const linkedBug = useLinkedBug(alert);
   if (!alert) return <Waiting title="New bug" query={query} what="This alert" />;
@@ -72,16 +103,19 @@ function BugFromAlert({ alertId, open }) {
       title="New bug"
       item={{ ...bugFromAlert(alert), projectId: alert.projectId, alertId }}
       saveLabel={isTaken ? SAVE_UNLINKED : 'Save'}
-      onSave={(values) => createItem({ ...values, alertId: isTaken ? null : alertId })}
+      onSave={(values) =>
+        createItem({ ...values, alertId: isTaken || !query.data ? null : alertId })
+      }
       notice={isTaken && linkedBug ? showRival : undefined}
     />
   );
 }
 
-/** Takes `{id}`, or `{alertId}`, or any of `{type, projectId, releaseId}` for a new item. */
+/** Takes `{id}`, `{unsentId}`, `{alertId}`, or any of `{type, projectId, releaseId}` for a new item. */
 export function ItemEditScreen({ navigation, route: { params = {} } }) {
   const open = (id) => navigation.navigate('ItemDetail', { id });
-  if (params.id) return <ExistingItem id={params.id} />;
+  if (params.id) return <ExistingItem key={params.id} id={params.id} />;
+  if (params.unsentId) return <RefusedItem id={params.unsentId} />;
   if (params.alertId) return <BugFromAlert alertId={params.alertId} open={open} />;
   return <NewItem {...params} open={open} />;
 }
