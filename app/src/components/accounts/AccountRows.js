@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSignOut } from '../../hooks/data/profile';
-import { useOpenGoogle, useServerUrl, useSignInOptions } from '../../hooks/data/signIn';
+import { useLinkGoogle, useServerUrl, useSignInOptions } from '../../hooks/data/signIn';
 import { useProfile } from '../../hooks/data/workspaces';
 import { GroupRow, RowGroup } from '../common/RowGroup';
 import { hostOf } from './ServerButton';
 
 function GoogleRow() {
-  const { hasGoogle, email } = useProfile();
+  const { id, hasGoogle, email } = useProfile();
   const isOff = useSignInOptions().data?.google === false;
-  const open = useOpenGoogle();
+  const open = useLinkGoogle(id);
   if (hasGoogle) return <GroupRow icon="logo-google" label="Google is linked" detail={email} />;
   return (
     <GroupRow

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useOpenGoogle, useSignInOptions } from '../../hooks/data/signIn';
+import { useGoogleSignIn, useSignInOptions } from '../../hooks/data/signIn';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/Fields';
 import { Notice } from '../common/Notice';
@@ -9,7 +9,7 @@ const HOW_TO_ENABLE_GOOGLE =
 
 export function GoogleButton() {
   const isOff = useSignInOptions().data?.google === false;
-  const open = useOpenGoogle({ inline: true });
+  const open = useGoogleSignIn();
   const [isExplained, setExplained] = useState(false);
   return (
     <>

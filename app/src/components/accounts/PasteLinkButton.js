@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import * as z from 'zod';
 import { useAction } from '../../hooks/data/useAction';
-import { receiveLink } from '../../services/session/incomingLink';
+import { linkIn, receiveLink } from '../../services/session/incomingLink';
 import { Button } from '../common/Button';
 import { FieldSheet } from './FieldSheet';
 
 async function openPasted(text) {
-  if (!receiveLink(text)) throw new Error('That is no invite or sign-in link. Paste all of it');
+  if (!receiveLink(linkIn(text)))
+    throw new Error('That is no invite or sign-in link. Paste all of it');
 }
 
 export function PasteLinkSheet({ hint, onClose }) {

@@ -82,7 +82,7 @@ export function AlertFilterSheet({ filters, onApply, onClose }) {
     !isSolo &&
       oneOf('assigneeId', 'Assignee', [
         { value: UNASSIGNED, label: 'Unassigned' },
-        ...members.map(({ userId, displayName }) => ({ value: userId, label: displayName })),
+        ...members.map(({ userId, label }) => ({ value: userId, label })),
       ]),
   ];
   return (

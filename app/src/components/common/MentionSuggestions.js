@@ -61,12 +61,12 @@ export function MentionSuggestions({ people, onPick }) {
         {people.map((person) => (
           <Touchable
             key={person.userId}
-            aria-label={`Mention ${person.displayName}`}
+            aria-label={`Mention ${person.label}`}
             onPress={() => onPick(person)}
             style={[styles.person, { backgroundColor: colors.inset }]}
           >
             <Avatar name={person.displayName} size={28} />
-            <Text variant="chip">{person.displayName}</Text>
+            <Text variant="chip">{person.label}</Text>
           </Touchable>
         ))}
       </Row>

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFreshKey } from '../../hooks/data/connect';
-import { rememberKey } from '../../services/session/shownOnceKeys';
+import { forgetKey } from '../../services/session/shownOnceKeys';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { GroupRow, RowGroup } from '../common/RowGroup';
 import { FreshKey } from './FreshKey';
+import { CutOffNotice } from './OldKey';
 
 /** Shows a project's key while it is in memory, and leads to Connect until an event has come. */
-export function ConnectCard({ project }) {
+function NextStep({ project }) {
   const navigation = useNavigation();
   const key = useFreshKey(project.id);
   const title = `Connect ${project.name}`;
@@ -23,7 +24,7 @@ export function ConnectCard({ project }) {
             kind="plain"
             small
             label="I have saved the key"
-            onPress={() => rememberKey(project.id, {})}
+            onPress={() => forgetKey(project.id)}
           />
         )}
       </Card>
@@ -42,3 +43,10 @@ export function ConnectCard({ project }) {
     </RowGroup>
   );
 }
+
+export const ConnectCard = ({ project }) => (
+  <>
+    <CutOffNotice project={project} />
+    <NextStep project={project} />
+  </>
+);

@@ -9,7 +9,7 @@ export function Refusals({ refusals }) {
   return (
     <RowGroup
       title={`Refused in the last ${REFUSAL_RETENTION / DAY} days`}
-      note="A wrong or rotated key belongs to no project, so it is not counted here."
+      note="A wrong key belongs to no project, so it is not counted here."
     >
       {refusals.length === 0 && <GroupRow icon="checkmark" tone="green" label="Nothing refused" />}
       {refusals.map(({ reason, count }) => (

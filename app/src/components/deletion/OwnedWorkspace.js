@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { plural } from '../../../../rules/text';
+import { withLabels } from '../../hooks/data/memberLabels';
 import { useTransferOwnership } from '../../hooks/data/members';
 import { useRead } from '../../hooks/data/reads';
 import { Avatar } from '../common/Avatar';
@@ -17,7 +18,7 @@ export function OwnedWorkspace({ workspace }) {
   const [isChoosing, setChoosing] = useState(false);
   const members =
     useRead(`/workspaces/${workspace.id}/members`, { watches: ['member'] }).data?.data ?? [];
-  const heirs = members.filter(({ role }) => role !== 'owner');
+  const heirs = withLabels(members).filter(({ role }) => role !== 'owner');
   const transfer = useTransferOwnership();
   return (
     <Card>
@@ -47,9 +48,9 @@ export function OwnedWorkspace({ workspace }) {
       {isChoosing && (
         <OptionSheet
           title="Choose the new owner"
-          options={heirs.map(({ userId, displayName }) => ({
+          options={heirs.map(({ userId, displayName, label }) => ({
             value: userId,
-            label: displayName,
+            label,
             leading: <Avatar name={displayName} />,
           }))}
           onChoose={(id) =>

@@ -12,7 +12,11 @@ export function MetricRow({ point, onPress }) {
   const project = useProject(point.projectId);
   const isManual = point.source === 'manual';
   return (
-    <ListCard testID="metric-row" tone={isManual ? 'blue' : 'grey'} onPress={onPress}>
+    <ListCard
+      testID="metric-row"
+      tone={isManual ? 'blue' : 'grey'}
+      {...(onPress ? { onPress } : { role: 'group', disabled: true })}
+    >
       <Row>
         <Column grow>
           <Text variant="rowTitle" numberOfLines={2}>

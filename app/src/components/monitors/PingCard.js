@@ -27,7 +27,7 @@ function NewUrl({ pingUrl }) {
 
 /** How a job reports to its heartbeat. */
 export function PingCard({ monitor, canManage }) {
-  const pingUrl = usePingUrl(monitor.id);
+  const pingUrl = usePingUrl(monitor);
   const rotate = useRotatePingUrl(monitor);
   return (
     <Card title="How the job reports">

@@ -33,7 +33,7 @@ function MemberRow({ member, onPress }) {
     <GroupRow
       testID="member-row"
       leading={<Avatar name={member.displayName} size={40} />}
-      label={isMe ? `${member.displayName} (you)` : member.displayName}
+      label={isMe ? `${member.displayName} (you)` : member.label}
       detail={member.email ?? `Joined ${formatDay(member.joinedAt)}`}
       tag={<Tag label={label} tone={tone} />}
       onPress={onPress}
@@ -61,7 +61,7 @@ export function MemberList({ workspace, members }) {
         ))}
       </RowGroup>
       {chosen && (
-        <Sheet title={chosen.displayName} onClose={close}>
+        <Sheet title={chosen.label} onClose={close}>
           <Labelled label="Role">
             <OptionRows
               options={ROLE_OPTIONS}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { foldCase } from '../../../../rules/text';
 import { isTimeZone } from '../../../../rules/time';
 import { useTimeZones } from '../../hooks/data/workspaces';
 import { deviceTimeZone } from '../../utils/format';
+import { nameOfZone, zonesMatching } from '../../utils/timeZones';
 import { SearchField } from '../common/SearchField';
 import { OptionRows, Sheet } from '../common/Sheet';
 import { Loaded } from '../common/States';
@@ -10,12 +10,10 @@ import { Text } from '../common/Text';
 
 const MAX_SHOWN = 20;
 
-export const nameOfZone = (zone) => zone.replaceAll('_', ' ');
-
 function matching(zones, search) {
   const typed = search.trim().replace(/\s+/g, '_');
-  const found = zones.filter((zone) => foldCase(zone).includes(foldCase(typed)));
-  // A zone may be listed under its older name, such as Asia/Calcutta for Asia/Kolkata.
+  const found = zonesMatching(zones, search);
+  // The list leaves out aliases, such as US/Pacific.
   return found.length === 0 && isTimeZone(typed) ? [typed] : found.slice(0, MAX_SHOWN);
 }
 

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useShownOnceKeys } from '../../services/session/shownOnceKeys';
+import { useShownKey } from '../../services/session/shownOnceKeys';
 import { api } from '../../services/sync/http';
 import { showToast } from '../../services/ui/toast';
+import { useProjectById } from './projects';
 import { useRead } from './reads';
 import { useAction } from './useAction';
 
-/** `{publicUrl, lastEventAt, refusals}`, kept current as events arrive or are refused. */
+/** `{publicUrl, lastEventAt, oldKeyUsedAt, refusals}`, kept current as events arrive or are refused. */
 export const useConnection = (projectId) =>
-  useRead(`/projects/${projectId}/connection`, { watches: ['alert', 'project', 'refusal'] });
+  useRead(`/projects/${projectId}/connection`, { watches: ['alert', 'project', 'refusal', 'key'] });
 
-/** `{ingestKey, dsn}`, only just after the key was made. */
-export const useFreshKey = (projectId) => useShownOnceKeys((keys) => keys[projectId]);
+export const useProjectKey = (projectId) =>
+  useShownKey(projectId, useProjectById(projectId).data?.keyVersion);
+
+/** `{ingestKey, dsn}`, only just after the key was made, and while it is the current one. */
+export const useFreshKey = (projectId) => useProjectKey(projectId).key;
 
 export function useSendTestEvent(projectId) {
   const navigation = useNavigation();

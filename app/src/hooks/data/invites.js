@@ -34,7 +34,7 @@ export const useRevokeInvite = () =>
 export const useInvitePreview = (token) =>
   useRead(`${pathOf(token)}/preview`, { memoryOnly: true, staleTime: 'static', gcTime: 0 });
 
-export const forgetInvite = () => forgetIncoming('invite', 'isInviteWanted');
+export const forgetInvite = () => forgetIncoming('invite', 'isInviteWanted', 'signUp');
 
 export const useAcceptInvite = (token) =>
   useAction(() => api.post(`${pathOf(token)}/accept`), {

@@ -16,9 +16,9 @@ export function useChangeRole() {
 export function useRemoveMember() {
   const path = useWorkspacePath();
   return useAction(
-    async ({ userId, displayName }) => {
+    async ({ userId, label }) => {
       const agreed = await confirm({
-        title: `Remove ${displayName}?`,
+        title: `Remove ${label}?`,
         message:
           'They lose access at once, and are taken off open alerts and items. Their comments stay, under their name.',
         action: 'Remove',
@@ -26,7 +26,7 @@ export function useRemoveMember() {
       });
       if (!agreed) return;
       await api.delete(`${path}/members/${userId}`);
-      showToast(`${displayName} was removed`);
+      showToast(`${label} was removed`);
     },
     { changes },
   );
@@ -35,15 +35,15 @@ export function useRemoveMember() {
 /** Run it with `{workspace, member}`. It asks first. */
 export const useTransferOwnership = () =>
   useAction(
-    async ({ workspace, member: { userId, displayName } }) => {
+    async ({ workspace, member: { userId, label } }) => {
       const agreed = await confirm({
-        title: `Make ${displayName} the owner?`,
+        title: `Make ${label} the owner?`,
         message: `They will manage the members, projects and keys of ${workspace.name}. You become a developer, and only they can undo this.`,
         action: 'Transfer ownership',
       });
       if (!agreed) return;
       await api.post(`/workspaces/${workspace.id}/transfer`, { userId });
-      showToast(`${displayName} now owns ${workspace.name}`);
+      showToast(`${label} now owns ${workspace.name}`);
     },
     { changes },
   );
@@ -57,7 +57,7 @@ export const useLeaveWorkspace = (workspace) =>
         action: 'Leave',
         danger: true,
       });
-      if (agreed) await api.post(`/workspaces/${workspace.id}/leave`);
+      if (agreed) await api.post(`/workspaces/${workspace.id}/leave`, {}, { removes: true });
     },
     { changes: ['workspace'] },
   );

@@ -1,5 +1,5 @@
 import { differences } from '../../../../rules/edits';
-import { useShownOnceKeys } from '../../services/session/shownOnceKeys';
+import { rememberKey, replaceKey, useShownKey } from '../../services/session/shownOnceKeys';
 import { api } from '../../services/sync/http';
 import { dropRecord, storeRecord } from '../../services/sync/liveCache';
 import { enqueueEdit } from '../../services/sync/writeQueue';
@@ -16,10 +16,10 @@ export const useMonitorResults = (id) =>
   useRead(`/monitors/${id}/results`, { watches: ['monitor'] });
 
 /** A heartbeat's URL, while it is still in memory from its creation or rotation. */
-export const usePingUrl = (id) => useShownOnceKeys((keys) => keys[id]?.pingUrl);
+export const usePingUrl = ({ id, keyVersion }) => useShownKey(id, keyVersion).key?.pingUrl;
 
-function keep({ pingUrl, ...monitor }) {
-  if (pingUrl) useShownOnceKeys.setState({ [monitor.id]: { pingUrl } });
+function keep({ pingUrl, shownKeyVersion, ...monitor }) {
+  if (pingUrl) rememberKey(monitor.id, { pingUrl, shownKeyVersion });
   storeRecord('monitor', monitor);
 }
 
@@ -61,7 +61,7 @@ export const useRotatePingUrl = ({ id }) =>
       message: 'Any earlier URL stops working at once, so the job must be given the new one.',
       action: 'Make a new URL',
     },
-    useAction(() => api.post(`/monitors/${id}/rotate`), { onDone: keep }),
+    useAction(() => replaceKey(id, api.post(`/monitors/${id}/rotate`)), { onDone: keep }),
   );
 
 export const useDeleteMonitor = ({ id, name, fromCheckIn }, onDeleted) =>

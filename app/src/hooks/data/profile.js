@@ -6,6 +6,7 @@ import { api } from '../../services/sync/http';
 import { useWriteQueue } from '../../services/sync/writeQueue';
 import { confirm } from '../../services/ui/confirm';
 import { showToast } from '../../services/ui/toast';
+import { formatAgo } from '../../utils/format';
 import { useRead } from './reads';
 import { useAction } from './useAction';
 
@@ -49,31 +50,47 @@ export const useSignOutDevice = () =>
     { changes: ['session'] },
   );
 
-/** What signing out of this device would cost, in sentences. */
-async function signOutWarnings() {
+const NO_GOOGLE = 'You have no Google account linked';
+const OPERATOR = 'a link from the server’s operator';
+
+/** A listed session proves nothing: its device may have been wiped, lost or signed out offline. */
+function lockOutWarning(others) {
+  if (others.length === 0)
+    return `${NO_GOOGLE} and no other device, so only ${OPERATOR} can sign you in again.`;
+  const [{ deviceName, lastUsedAt }] = others;
+  return `${NO_GOOGLE}. Check that another device is still signed in, such as ${deviceName} (last used ${formatAgo(lastUsedAt, Date.now())}). If none is, only ${OPERATOR} can sign you in again.`;
+}
+
+/** What signing out of this device would cost, as `{text, isWarning}`. */
+async function signOutCosts() {
   const unsent = useWriteQueue.getState().writes.length;
-  const hasOtherWayIn =
-    useSession.getState().profile.hasGoogle ||
-    (await api.get('/me/sessions').then(
-      ({ data }) => data.length > 1,
-      () => false,
-    ));
-  return [
-    unsent > 0 && `${plural(unsent, 'change')} not yet sent will be lost.`,
-    !hasOtherWayIn &&
-      'You have no Google account linked and no other device, so only a link from the server’s operator can sign you in again.',
-  ].filter(Boolean);
+  const costs =
+    unsent > 0
+      ? [{ text: `${plural(unsent, 'change')} not yet sent will be lost.`, isWarning: true }]
+      : [];
+  if (useSession.getState().profile.hasGoogle) return costs;
+  const wayBack = await api.get('/me/sessions').then(
+    ({ data }) => ({
+      text: lockOutWarning(data.filter(({ current }) => !current)),
+      isWarning: true,
+    }),
+    () => ({ text: `Signing in again takes a link from another of your devices, or ${OPERATOR}.` }),
+  );
+  return [...costs, wayBack];
 }
 
 /** Whether this device may be signed out: nobody is signed in, or they agree to what it costs. */
 export async function maySignOut() {
   if (!useSession.getState().token) return true;
-  const warnings = await signOutWarnings();
+  const costs = await signOutCosts();
+  const danger = costs.some(({ isWarning }) => isWarning);
   return confirm({
     title: 'Sign out?',
-    message: [...warnings, 'Everything stored on this device is erased.'].join('\n\n'),
-    action: warnings.length > 0 ? 'Sign out anyway' : 'Sign out',
-    danger: warnings.length > 0,
+    message: [...costs.map(({ text }) => text), 'Everything stored on this device is erased.'].join(
+      '\n\n',
+    ),
+    action: danger ? 'Sign out anyway' : 'Sign out',
+    danger,
   });
 }
 

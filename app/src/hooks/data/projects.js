@@ -1,4 +1,4 @@
-import { rememberKey } from '../../services/session/shownOnceKeys';
+import { rememberKey, replaceKey } from '../../services/session/shownOnceKeys';
 import { api } from '../../services/sync/http';
 import { confirm } from '../../services/ui/confirm';
 import { showToast } from '../../services/ui/toast';
@@ -11,7 +11,7 @@ const changes = ['project'];
 /** From the open workspace's list, which is there offline, or else from the server. */
 export function useProjectById(id) {
   const listed = useProject(id);
-  const fetched = useRead(`/projects/${id}`, { watches: changes, enabled: !listed });
+  const fetched = useRead(`/projects/${id}`, { watches: changes, enabled: Boolean(id) && !listed });
   return listed ? { data: listed } : fetched;
 }
 
@@ -51,18 +51,31 @@ export const useArchiveProject = ({ id, name }) =>
 export const useRestoreProject = ({ id }) =>
   useAction(() => api.post(`/projects/${id}/restore`), { changes });
 
-/** Asks first. The new key is then in `useShownOnceKeys`, and `onRotated` is called. */
-export const useRotateKey = (projectId, onRotated) =>
-  useAction(async () => {
-    const agreed = await confirm({
-      title: 'Rotate the ingest key?',
-      message:
-        'The old key stops working at once. Events are refused until you give your apps the new one.',
-      action: 'Rotate ingest key',
-      danger: true,
-    });
-    if (!agreed) return;
-    rememberKey(projectId, await api.post(`/projects/${projectId}/rotate-key`));
-    showToast('Ingest key rotated. Copy the new one now');
-    onRotated?.();
-  });
+/** Run it with the hours for which the old key stays. The new one is then in `useShownKey`. */
+export const useRotateKey = (projectId, onDone) =>
+  useAction(
+    (graceHours) =>
+      replaceKey(projectId, api.post(`/projects/${projectId}/rotate-key`, { graceHours })),
+    {
+      inline: true,
+      changes,
+      onDone({ keyVersion, shownKeyVersion }) {
+        if (keyVersion === shownKeyVersion) showToast('Ingest key rotated. Copy the new one now');
+        onDone();
+      },
+    },
+  );
+
+export const useEndOldKeys = (projectId) =>
+  useAction(
+    async () => {
+      const agreed = await confirm({
+        title: 'End the old key now?',
+        message: 'Events from any source that still has it are refused from then on.',
+        action: 'End the old key',
+        danger: true,
+      });
+      if (agreed) await api.post(`/projects/${projectId}/end-old-keys`);
+    },
+    { changes },
+  );

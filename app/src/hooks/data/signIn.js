@@ -2,7 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { moveToServer } from '../../services/platform/serverChoice';
 import { forgetAllIncoming, forgetIncoming } from '../../services/session/incomingLink';
 import { useSession } from '../../services/session/session';
-import { finishGoogle, openGoogle, signInAt } from '../../services/session/signIn';
+import {
+  finishGoogle,
+  openGoogle,
+  signInAt,
+  signUpWithInvite,
+} from '../../services/session/signIn';
 import { api } from '../../services/sync/http';
 import { queryKeys } from '../../services/sync/queryKeys';
 import { maySignOut } from './profile';
@@ -42,9 +47,11 @@ export const useLinkSignIn = (token) =>
   );
 
 export const useInviteSignUp = (token) =>
-  useAction((fields) => signInAt('/auth/invite', { ...fields, token }), { inline: true });
+  useAction((fields) => signUpWithInvite(token, fields), { inline: true });
 
-export const useOpenGoogle = (options) => useAction(openGoogle, options);
+export const useGoogleSignIn = () => useAction(() => openGoogle(), { inline: true });
+
+export const useLinkGoogle = (userId) => useAction(() => openGoogle(userId));
 
 export const useFinishGoogle = () =>
   useAction(finishGoogle, { inline: true, onDone: () => forgetIncoming('google') });

@@ -7,6 +7,7 @@ import { api } from '../../services/sync/http';
 import { queryClient } from '../../services/sync/queryClient';
 import { workspaceKeys } from '../../services/sync/queryKeys';
 import { deviceTimeZone } from '../../utils/format';
+import { withLabels } from './memberLabels';
 import { useRead } from './reads';
 import { useAction } from './useAction';
 
@@ -33,17 +34,24 @@ export function useCan(permission) {
 
 export const useProfile = () => useSession((session) => session.profile);
 
-export const useMembers = () =>
-  useRead(`${useWorkspacePath()}/members`, { watches: ['member'], ...SHARED });
+const useMemberList = (select) =>
+  useRead(`${useWorkspacePath()}/members`, { watches: ['member'], ...SHARED, select });
+
+const currentMembers = ({ data }) => withLabels(data);
+const everyMember = ({ data, formerMembers = [] }) => [...withLabels(data), ...formerMembers];
+
+export const useMembers = () => useMemberList(currentMembers);
 
 /** A workspace of one shows nothing about assignees or mentions. */
 export const useIsSolo = () => (useMembers().data?.length ?? 1) === 1;
 
+/** Someone who has left keeps their name, until they delete their data. */
 export function useMemberName() {
-  const members = useMembers().data;
-  return (userId) =>
-    members?.find((member) => member.userId === userId)?.displayName ??
-    (members ? FORMER_MEMBER : '…');
+  const members = useMemberList(everyMember).data;
+  return (userId) => {
+    const member = members?.find((known) => known.userId === userId);
+    return member?.label ?? member?.displayName ?? (members ? FORMER_MEMBER : '…');
+  };
 }
 
 /** Every project, archived ones included. */

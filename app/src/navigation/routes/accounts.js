@@ -12,6 +12,7 @@ import { CreateWorkspaceScreen } from '../../screens/workspaces/CreateWorkspaceS
 import { MembersScreen } from '../../screens/workspaces/MembersScreen';
 import { NewWorkspaceScreen } from '../../screens/workspaces/NewWorkspaceScreen';
 import { WorkspaceScreen } from '../../screens/workspaces/WorkspaceScreen';
+import { forOwner } from '../forOwner';
 
 const SIGNED_IN = ['noWorkspace', 'inWorkspace'];
 
@@ -38,6 +39,10 @@ export const accountRoutes = [
   { name: 'NewWorkspace', path: 'workspaces/new', screen: () => NewWorkspaceScreen },
   { name: 'Members', path: 'members', screen: () => MembersScreen },
   { name: 'Projects', path: 'projects', screen: () => ProjectsScreen },
-  { name: 'NewProject', path: 'projects/new', screen: () => NewProjectScreen },
+  {
+    name: 'NewProject',
+    path: 'projects/new',
+    screen: () => forOwner(NewProjectScreen, 'New project'),
+  },
   { name: 'Project', path: 'projects/:id', screen: () => ProjectScreen },
 ];

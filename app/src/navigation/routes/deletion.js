@@ -3,6 +3,7 @@ import { DeleteProjectScreen } from '../../screens/deletion/DeleteProjectScreen'
 import { DeleteWorkspaceScreen } from '../../screens/deletion/DeleteWorkspaceScreen';
 import { EraseCustomerScreen } from '../../screens/deletion/EraseCustomerScreen';
 import { ExportDataScreen } from '../../screens/deletion/ExportDataScreen';
+import { forOwner } from '../forOwner';
 
 // Someone whose last workspace has gone must still be able to take their data and leave.
 const stages = ['inWorkspace', 'noWorkspace'];
@@ -21,5 +22,9 @@ export const deletionRoutes = [
     screen: () => DeleteWorkspaceScreen,
   },
   { name: 'DeleteProject', path: 'projects/:projectId/delete', screen: () => DeleteProjectScreen },
-  { name: 'EraseCustomer', path: 'settings/erase-customer', screen: () => EraseCustomerScreen },
+  {
+    name: 'EraseCustomer',
+    path: 'settings/erase-customer',
+    screen: () => forOwner(EraseCustomerScreen, 'Erase a customer'),
+  },
 ];

@@ -9,7 +9,8 @@ import { useConnection } from '../../hooks/data/connect';
 import { useProjectById } from '../../hooks/data/projects';
 import { useFollowWorkspace } from '../../hooks/data/workspaces';
 
-function Connection({ project, connection: { publicUrl, lastEventAt, refusals }, onMonitors }) {
+function Connection({ project, connection, onMonitors }) {
+  const { publicUrl, lastEventAt, oldKeyUsedAt, refusals } = connection;
   const hasRefusals = refusals.length > 0;
   return (
     <>
@@ -17,7 +18,7 @@ function Connection({ project, connection: { publicUrl, lastEventAt, refusals },
       {hasRefusals && <Refusals refusals={refusals} />}
       {!project.archived && (
         <>
-          <KeyCard projectId={project.id} />
+          <KeyCard project={project} oldKeyUsedAt={oldKeyUsedAt} />
           <GuideCard projectId={project.id} publicUrl={publicUrl} />
           <RowGroup>
             <GroupRow

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/Layout';
 import { PagedList } from '../../components/common/PagedList';
@@ -10,12 +11,19 @@ import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { MetricRow } from '../../components/insights/MetricRow';
 import { useShownProject } from '../../hooks/data/insights';
 import { useMetricPoints } from '../../hooks/data/metrics';
+import { useProject } from '../../hooks/data/workspaces';
 import { SPACE } from '../../theme/tokens';
 
-export function MetricsScreen({ navigation }) {
+/** Shows the Dashboard's project, or an archived one that it is given, which no picker offers. */
+export function MetricsScreen({ navigation, route }) {
   const [q, setQ] = useState('');
-  const [projectId] = useShownProject();
-  const add = { label: 'Add a value', onPress: () => navigation.navigate('MetricEntry') };
+  const [shownId] = useShownProject();
+  const given = useProject(route.params?.projectId);
+  const isReadOnly = Boolean(given?.archived);
+  const projectId = isReadOnly ? given.id : shownId;
+  const add = isReadOnly
+    ? undefined
+    : { label: 'Add a value', onPress: () => navigation.navigate('MetricEntry') };
   const empty = q.trim()
     ? {
         icon: 'search',
@@ -26,21 +34,25 @@ export function MetricsScreen({ navigation }) {
     : {
         icon: 'speedometer-outline',
         title: 'No values yet',
-        message: 'Add a value by hand for a metric that has no automatic source.',
+        message: isReadOnly
+          ? 'This project had none when it was archived.'
+          : 'Add a value by hand for a metric that has no automatic source.',
         action: add,
       };
   return (
-    <StackScreen title="Metrics" actions={<IconButton icon="add" {...add} />} still>
+    <StackScreen title="Metrics" actions={add && <IconButton icon="add" {...add} />} still>
       <Column gap={SPACE.cards} style={styles.filters}>
         <SearchField label="Search metrics" value={q} onChange={setQ} />
-        <ProjectPicker />
+        {isReadOnly ? <ArchivedNotice /> : <ProjectPicker />}
       </Column>
       <PagedList
         list={useMetricPoints({ projectId, q })}
         renderRecord={(point) => (
           <MetricRow
             point={point}
-            onPress={() => navigation.navigate('MetricEntry', { id: point.id })}
+            onPress={
+              isReadOnly ? undefined : () => navigation.navigate('MetricEntry', { id: point.id })
+            }
           />
         )}
         empty={<EmptyState {...empty} />}

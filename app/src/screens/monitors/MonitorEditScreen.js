@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { Button } from '../../components/common/Button';
 import { ChipField, SegmentedField } from '../../components/common/ChoiceFields';
 import { ErrorText, FormField } from '../../components/common/Fields';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
+import { OwnersOnly } from '../../components/deletion/OwnersOnly';
 import {
   FailuresField,
   HeartbeatFields,
@@ -13,6 +15,8 @@ import {
 import { SEVERITY_LOOKS } from '../../config/alertLooks';
 import { MONITOR_KIND_LOOKS } from '../../config/monitorLooks';
 import { useMonitor, useSaveMonitor } from '../../hooks/data/monitors';
+import { useProjectById } from '../../hooks/data/projects';
+import { useCan, useFollowWorkspace } from '../../hooks/data/workspaces';
 import { useGoBack } from '../../hooks/ui/useGoBack';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { useMonitorForm, usualTiming } from '../../hooks/ui/useMonitorForm';
@@ -95,10 +99,21 @@ function MonitorForm({ projectId, current, navigation }) {
 export function MonitorEditScreen({ route, navigation }) {
   const { id, projectId } = route.params ?? {};
   const monitor = useMonitor(id);
+  // A link may be for a workspace other than the open one, where the user's role differs.
+  const project = useProjectById(monitor.data?.projectId ?? projectId).data;
+  useFollowWorkspace(project?.workspaceId);
+  const canManage = useCan('manageProjects');
   if (id && !monitor.data) {
     return (
       <StackScreen title="Edit monitor">
         <NotLoaded query={monitor} what="This monitor" />
+      </StackScreen>
+    );
+  }
+  if (!canManage || project?.archived) {
+    return (
+      <StackScreen title={id ? 'Edit monitor' : 'New monitor'}>
+        {canManage ? <ArchivedNotice /> : <OwnersOnly />}
       </StackScreen>
     );
   }

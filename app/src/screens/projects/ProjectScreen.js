@@ -7,12 +7,12 @@ import { GroupRow, RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
 import { Loaded } from '../../components/common/States';
 import { Text } from '../../components/common/Text';
+import { RotateKeySheet } from '../../components/connect/RotateKeySheet';
 import {
   useArchiveProject,
   useProjectById,
   useRenameProject,
   useRestoreProject,
-  useRotateKey,
 } from '../../hooks/data/projects';
 import { useCan, useFollowWorkspace } from '../../hooks/data/workspaces';
 import { useChoice } from '../../hooks/ui/useChoice';
@@ -34,8 +34,9 @@ function Contents({ project: { id: projectId, archived } }) {
   const navigation = useNavigation();
   const [, setAlertFilters] = useChoice('alertFilters');
   const [, setWorkFilters] = useChoice('workFilters');
-  function openTab(screen, setFilters) {
-    setFilters({ projectId });
+  const [, setReleasesProject] = useChoice('releasesProject');
+  function openTab(screen, choose, choice = { projectId }) {
+    choose(choice);
     navigation.popTo('Tabs', { screen });
   }
   return (
@@ -50,6 +51,20 @@ function Contents({ project: { id: projectId, archived } }) {
         label="Bugs and tasks"
         onPress={() => openTab('Work', setWorkFilters)}
       />
+      {archived && (
+        <GroupRow
+          icon="rocket-outline"
+          label="Releases"
+          onPress={() => openTab('Releases', setReleasesProject, projectId)}
+        />
+      )}
+      {archived && (
+        <GroupRow
+          icon="speedometer-outline"
+          label="Metrics"
+          onPress={() => navigation.navigate('Metrics', { projectId })}
+        />
+      )}
       {!archived && (
         <GroupRow
           icon="git-network-outline"
@@ -71,9 +86,9 @@ function Management({ project }) {
   const { navigate } = useNavigation();
   const projectId = project.id;
   const [isRenaming, setRenaming] = useState(false);
+  const [isRotating, setRotating] = useState(false);
   const archive = useArchiveProject(project);
   const restore = useRestoreProject(project);
-  const rotate = useRotateKey(projectId, () => navigate('Connect', { projectId }));
   return (
     <>
       <RowGroup title="Manage">
@@ -92,7 +107,7 @@ function Management({ project }) {
               icon="key-outline"
               label="Rotate ingest key"
               detail="A key is shown only once"
-              onPress={rotate.run}
+              onPress={() => setRotating(true)}
             />,
             <GroupRow
               key="archive"
@@ -109,6 +124,13 @@ function Management({ project }) {
           onPress={() => navigate('DeleteProject', { projectId })}
         />
       </RowGroup>
+      {isRotating && (
+        <RotateKeySheet
+          projectId={projectId}
+          onRotated={() => navigate('Connect', { projectId })}
+          onClose={() => setRotating(false)}
+        />
+      )}
       {isRenaming && <RenameSheet project={project} onClose={() => setRenaming(false)} />}
     </>
   );

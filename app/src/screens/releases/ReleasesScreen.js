@@ -8,18 +8,23 @@ import { EmptyState } from '../../components/common/States';
 import { ReleaseSummary } from '../../components/releases/ReleaseSummary';
 import { RELEASE_STATE_LOOKS } from '../../config/workLooks';
 import { useReleases } from '../../hooks/data/releases';
-import { useActiveProjects } from '../../hooks/data/workspaces';
+import { useProjects } from '../../hooks/data/workspaces';
 import { useChoice } from '../../hooks/ui/useChoice';
 
 export function ReleasesScreen({ navigation }) {
-  const projects = useActiveProjects().data ?? [];
   const [chosenId, setChosenId] = useChoice('releasesProject');
-  const projectId = projects.find(({ id }) => id === chosenId)?.id;
+  // An archived project is chosen from its own screen, and is listed only while it is shown.
+  const projects =
+    useProjects().data?.filter(({ id, archived }) => !archived || id === chosenId) ?? [];
+  const { id: projectId, archived } = projects.find(({ id }) => id === chosenId) ?? {};
   const releases = useReleases(projectId);
   const add = () => navigation.navigate('ReleaseEdit', projectId && { projectId });
   const pills = [
     { value: undefined, label: 'All' },
-    ...projects.map(({ id, name }) => ({ value: id, label: name })),
+    ...projects.map((project) => ({
+      value: project.id,
+      label: project.archived ? `${project.name} (archived)` : project.name,
+    })),
   ];
 
   const rows = releases.data?.map((release, index, all) => {
@@ -48,10 +53,10 @@ export function ReleasesScreen({ navigation }) {
   return (
     <TabScreen
       title="Releases"
-      actions={<IconButton icon="add" label="New release" onPress={add} />}
+      actions={!archived && <IconButton icon="add" label="New release" onPress={add} />}
       still
     >
-      {projects.length > 1 && (
+      {(projects.length > 1 || archived) && (
         <Pills label="Project" options={pills} value={projectId} onChange={setChosenId} />
       )}
       <PagedList
@@ -61,8 +66,12 @@ export function ReleasesScreen({ navigation }) {
           <EmptyState
             icon="rocket-outline"
             title="No releases"
-            message="Plan a version, then put bugs and tasks in it to see its progress."
-            action={{ label: 'Plan a release', onPress: add }}
+            message={
+              archived
+                ? 'This project had none when it was archived.'
+                : 'Plan a version, then put bugs and tasks in it to see its progress.'
+            }
+            action={archived ? undefined : { label: 'Plan a release', onPress: add }}
           />
         }
       />

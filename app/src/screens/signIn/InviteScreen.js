@@ -61,8 +61,28 @@ function Join({ token, profile }) {
   );
 }
 
+/** Whoever signed in for the sake of an invite is not asked a second time. */
+function JoinAtOnce({ token }) {
+  const { run, error } = useAcceptInvite(token);
+  useEffect(() => run(), [run]);
+  return <Checking title="Joining" error={error} onRetry={run} />;
+}
+
+/** The invite may have been spent by this device's own sign-up, whose reply never came. */
+function ResumeSignUp({ signUp }) {
+  const { run, error } = useInviteSignUp(signUp.token);
+  const { displayName } = signUp;
+  useEffect(() => run({ displayName }), [run, displayName]);
+  return <Checking title="Joining" error={error} onRetry={() => run({ displayName })} />;
+}
+
 function Offer({ token, profile }) {
   const { data: invite, error, refetch } = useInvitePreview(token);
+  const signUp = useIncomingLink((incoming) => incoming.signUp);
+  const isClosed = error?.status === 409;
+  // Accepting a closed invite lets a member in, and tells anyone else why it is closed.
+  if (isClosed && profile) return <JoinAtOnce token={token} />;
+  if (isClosed && signUp?.token === token) return <ResumeSignUp signUp={signUp} />;
   if (!invite) return <Checking title="Opening your invite" error={error} onRetry={refetch} />;
   const opening = invite.inviterName ? `${invite.inviterName} invites you` : 'You are invited';
   return (
@@ -79,13 +99,6 @@ function Offer({ token, profile }) {
       {profile ? <Join token={token} profile={profile} /> : <SignInFirst token={token} />}
     </WelcomeScreen>
   );
-}
-
-/** Whoever signed in for the sake of an invite is not asked a second time. */
-function JoinAtOnce({ token }) {
-  const { run, error } = useAcceptInvite(token);
-  useEffect(() => run(), [run]);
-  return <Checking title="Joining" error={error} onRetry={run} />;
 }
 
 export function InviteScreen() {

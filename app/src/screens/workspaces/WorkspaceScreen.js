@@ -3,8 +3,9 @@ import { workspaceName } from '../../../../rules/workspaces';
 import { FieldSheet } from '../../components/accounts/FieldSheet';
 import { GroupRow, RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
-import { nameOfZone, TimeZoneSheet } from '../../components/workspaces/TimeZoneSheet';
+import { TimeZoneSheet } from '../../components/workspaces/TimeZoneSheet';
 import { useCan, useEditWorkspace, useWorkspace } from '../../hooks/data/workspaces';
+import { nameOfZone } from '../../utils/timeZones';
 
 function RenameSheet({ name, onClose }) {
   return (

@@ -13,6 +13,7 @@ const ENTRY_PATH = /^\/((sign-in|invite|welcome)\b|\?|$)/;
 /**
  * What links have brought and the app has not yet acted on:
  * - `invite`, a token, with `isInviteWanted` once someone has set out to sign in for it;
+ * - `signUp`, a sign-up with that invite that has had no answer;
  * - `link`, a one-time sign-in token, and `google`, Google's answer. Neither is ever stored;
  * - `server`, the address that the link is for, which may not be the app's;
  * - `destination`, the path of a screen to open once there is a workspace to open it in.
@@ -30,6 +31,10 @@ export const forgetIncoming = (...names) =>
   useIncomingLink.setState(Object.fromEntries(names.map((name) => [name, undefined])));
 
 export const forgetAllIncoming = () => useIncomingLink.setState({}, true);
+
+/** The first of our links in pasted text, such as a shared message, less the punctuation around it. */
+export const linkIn = (text) =>
+  /(?:watchpost:\/\/|https?:\/\/[^\s/]+\/)app\/[^\s#]*#[\w=&%.*+-]*[\w-]/i.exec(text)?.[0];
 
 /** Takes in a link, opened or pasted. Returns whether it held an invite or a sign-in token. */
 export function receiveLink(url) {

@@ -43,7 +43,9 @@ function changeEverywhere(changes) {
 
 export async function restoreSession() {
   await useSession.persist.rehydrate();
-  useSession.setState({ token: await tokenStore.read() });
+  // iOS keeps the keychain through an uninstall, and that token may be someone else's.
+  if (useSession.getState().profile) useSession.setState({ token: await tokenStore.read() });
+  else await tokenStore.clear();
   otherTabs.listen((changes) => useSession.setState(changes));
 }
 

@@ -10,15 +10,15 @@ const latestBySubject = new Map();
 /** Such as "/projects/<id>" or "/me/channels". */
 const subjectOf = (url) => url.split('/', 3).join('/');
 
+export const newRepeatKeys = () => ({ 'Idempotency-Key': newId(), 'Recovery-Key': newId() });
+
 /** Resolves as `send({headers, isRepeat})` does. `identity` is all that makes two calls the same. */
 export async function sendRepeatably(url, identity, send) {
   const subject = subjectOf(url);
   const call = JSON.stringify([url, identity]);
   const latest = latestBySubject.get(subject);
   const isRepeat = latest?.call === call && Date.now() - latest.at < RECOVERY_LIFETIME;
-  const attempt = isRepeat
-    ? latest
-    : { call, at: Date.now(), headers: { 'Idempotency-Key': newId(), 'Recovery-Key': newId() } };
+  const attempt = isRepeat ? latest : { call, at: Date.now(), headers: newRepeatKeys() };
   const forget = () => latestBySubject.get(subject) === attempt && latestBySubject.delete(subject);
   latestBySubject.set(subject, attempt);
   try {
