@@ -11,6 +11,7 @@ import { HOUR } from './time.js';
 export const LIFECYCLE_TIMES = [
   'escalatedAt',
   'regressedAt',
+  'reopenedAt',
   'actedAt',
   'resolvedAt',
   'mutedUntil',
@@ -20,7 +21,8 @@ export const LIFECYCLE_TIMES = [
 export const ESCALATIONS = ['regression', 'rise', 'still_failing'];
 
 const REOPENED = { status: 'open', resolvedAt: null, acknowledgedBy: null };
-const UNMUTED = { status: 'open', mutedUntil: null };
+
+const unmuted = (at) => ({ status: 'open', mutedUntil: null, reopenedAt: at });
 
 const resolved = (at) => ({ status: 'resolved', resolvedAt: at, mutedUntil: null });
 
@@ -37,11 +39,15 @@ const BY_MEMBERS = {
     kind: 'acknowledged',
   }),
   mute: (_alert, { at, hours }) => ({
-    changes: { status: 'muted', actedAt: at, mutedUntil: at + hours * HOUR },
+    changes: { status: 'muted', actedAt: at, mutedUntil: at + hours * HOUR, acknowledgedBy: null },
     kind: 'muted',
     details: { hours },
   }),
-  unmute: () => ({ changes: UNMUTED, kind: 'unmuted' }),
+  unmute: (_alert, { at }) => ({ changes: unmuted(at), kind: 'unmuted' }),
+  reopen: (_alert, { at }) => ({
+    changes: { ...REOPENED, actedAt: at, reopenedAt: at },
+    kind: 'reopened',
+  }),
   resolve: (_alert, { at }) => ({ changes: { ...resolved(at), actedAt: at }, kind: 'resolved' }),
   setSeverity(alert, { at, severity }) {
     const details = { from: alert.severity, severity };
@@ -70,6 +76,12 @@ const BY_EVENTS = {
   },
   rise: (alert, event) =>
     escalation('rise', alert, event, { severity: event.severity }, { from: alert.severity }),
+  raiseWhileMuted: (_alert, { at }) => ({
+    changes: { ...unmuted(at), escalatedAt: at },
+    kind: 'unmuted',
+    details: { byRaising: true },
+    cause: 'unmute',
+  }),
   fireWhileMuted: (alert) => ({ changes: { firedInMuteUntil: alert.mutedUntil } }),
 };
 
@@ -85,10 +97,10 @@ const BY_REPORTS = {
 };
 
 const BY_THE_CLOCK = {
-  endMute(alert) {
+  endMute(alert, { at }) {
     const hadEvents = alert.firedInMuteUntil === alert.mutedUntil;
     const cause = hadEvents ? 'unmute' : undefined;
-    return { changes: UNMUTED, kind: 'mute_expired', details: { hadEvents }, cause };
+    return { changes: unmuted(at), kind: 'mute_expired', details: { hadEvents }, cause };
   },
   recoverAfterMute: (_alert, { at }) => ({
     changes: resolved(at),
@@ -108,6 +120,7 @@ export const takesEventAt = (alert, at) =>
 /** What an event may do to the alert that it joins, in order. Each test sees the steps before it. */
 export const EFFECTS_OF_AN_EVENT = [
   { type: 'regress', applies: (alert) => alert.status === 'resolved' },
+  { type: 'raiseWhileMuted', applies: (alert, event) => alert.status === 'muted' && event.actorId },
   {
     type: 'rise',
     applies: (alert, event) => event.statesSeverity && isWorse(event.severity, alert.severity),

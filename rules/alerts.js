@@ -23,9 +23,10 @@ export const MUTE_HOURS = [1, 8, 24];
 
 export const ALERT_ACTIONS = {
   acknowledge: { from: ['open'], to: 'acknowledged' },
-  mute: { from: ['open'], to: 'muted' },
+  mute: { from: ['open', 'acknowledged'], to: 'muted' },
   unmute: { from: ['muted'], to: 'open' },
   resolve: { from: ['open', 'acknowledged', 'muted'], to: 'resolved' },
+  reopen: { from: ['acknowledged', 'resolved'], to: 'open' },
 };
 
 export const canApply = (action, status) => ALERT_ACTIONS[action].from.includes(status);
@@ -37,6 +38,10 @@ export const hasOutgrownAcknowledgement = ({ status, escalatedAt, actedAt }) =>
 /** Whether an action would do anything to this alert. */
 export const isOffered = (action, alert) =>
   canApply(action, alert.status) || (action === 'acknowledge' && hasOutgrownAcknowledgement(alert));
+
+/** Whether an alert has neither opened, reopened nor got worse since an ISO time. */
+export const standsAsAt = ({ escalatedAt, reopenedAt }, time) =>
+  escalatedAt <= time && !(reopenedAt > time);
 
 const NEWEST_FIRST = [
   ['lastSeen', 'desc'],
@@ -100,17 +105,22 @@ const idList = (label) =>
     .array(id(`Each of ${label}`), `${label} must be a list`)
     .max(MAX_BULK_IDS, `${label} may hold at most ${MAX_BULK_IDS} ids`);
 
-export const bulkTriage = z
+/** Some alerts by `ids`, or all that passed a `filter`, as they were at `asOf`. */
+export const alertSelection = z
   .object({
-    action: choice('action', Object.keys(ALERT_ACTIONS)),
-    hours: muteHours.optional(),
     ids: idList('ids').optional(),
     // Strict, since a misspelt filter that was ignored would change every alert.
     filter: z.strictObject(alertFilters).optional(),
     except: idList('except').optional(),
     asOf: moment('asOf').optional(),
   })
-  .refine((body) => Boolean(body.ids) !== Boolean(body.filter), 'Send either ids or a filter')
+  .refine((body) => Boolean(body.ids) !== Boolean(body.filter), 'Send either ids or a filter');
+
+export const bulkTriage = alertSelection
+  .safeExtend({
+    action: choice('action', Object.keys(ALERT_ACTIONS)),
+    hours: muteHours.optional(),
+  })
   .refine((body) => body.action !== 'mute' || body.hours, 'hours must be 1, 8 or 24');
 
 /** An event can give a title too short to type, which must not block a change of severity. */

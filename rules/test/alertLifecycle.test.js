@@ -8,8 +8,13 @@ const at = 100 * DAY;
 test('a mute and a resolve both answer the alert, and a resolve or an unmute ends the mute', () => {
   const changesOf = (type) => stepOf({}, { type, at, hours: 8 }).changes;
 
-  assert.deepEqual(changesOf('mute'), { status: 'muted', actedAt: at, mutedUntil: at + 8 * HOUR });
-  assert.deepEqual(changesOf('unmute'), { status: 'open', mutedUntil: null });
+  assert.deepEqual(changesOf('mute'), {
+    status: 'muted',
+    actedAt: at,
+    mutedUntil: at + 8 * HOUR,
+    acknowledgedBy: null,
+  });
+  assert.deepEqual(changesOf('unmute'), { status: 'open', mutedUntil: null, reopenedAt: at });
   assert.deepEqual(changesOf('resolve'), {
     status: 'resolved',
     actedAt: at,

@@ -17,6 +17,7 @@ export const ALERT_STATUS_LOOKS = {
 export const ALERT_ACTION_LOOKS = {
   acknowledge: { label: 'Acknowledge', done: 'Acknowledged', icon: 'eye', tone: 'blue' },
   resolve: { label: 'Resolve', done: 'Resolved', icon: 'checkmark-circle', tone: 'green' },
+  reopen: { label: 'Reopen', done: 'Reopened', icon: 'refresh', tone: 'grey' },
   mute: { label: 'Mute', done: 'Muted', icon: 'notifications-off', tone: 'grey' },
   unmute: { label: 'Unmute', done: 'Unmuted', icon: 'notifications', tone: 'grey' },
 };

@@ -8,6 +8,7 @@ import {
   bulkTriage,
   newAlert,
 } from '../../../rules/alerts.js';
+import { filterList, id } from '../../../rules/fields.js';
 import { inProject, inWorkspace, onProjectRecord } from '../../services/access/rules.js';
 import { beginTriageOfMany } from '../../services/alerts/bulk.js';
 import { editAlert } from '../../services/alerts/edit.js';
@@ -15,7 +16,7 @@ import { listAlerts, listEnvironments } from '../../services/alerts/list.js';
 import { raiseAlert } from '../../services/alerts/raise.js';
 import { readAlert } from '../../services/alerts/records.js';
 import { triageAlert } from '../../services/alerts/triage.js';
-import { alertView, listedAlertView } from '../../services/alerts/views.js';
+import { alertView, listedAlertView, raisedAlertView } from '../../services/alerts/views.js';
 import { deleteAlert } from '../../services/privacy/deleteAlert.js';
 import { pageOf, time, wholeList } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
@@ -27,7 +28,7 @@ export default [
     route: 'GET /workspaces/:id/alerts',
     summary: 'List alerts',
     access: inWorkspace('read'),
-    query: pagedQuery({ ...alertFilters, sort: alertSort }),
+    query: pagedQuery({ ...alertFilters, ids: filterList(id('Each of ids')), sort: alertSort }),
     reply: pageOf(listedAlertView, { total: z.number().optional(), asOf: time.optional() }),
     sameForAllMembers: true,
     read: (ctx, { workspaceId, query }) => listAlerts(ctx, workspaceId, query),
@@ -42,7 +43,7 @@ export default [
   },
   {
     route: 'POST /workspaces/:id/alerts/bulk',
-    summary: 'Acknowledge, resolve, mute or unmute many alerts',
+    summary: 'Acknowledge, resolve, reopen, mute or unmute many alerts',
     access: inWorkspace('triage'),
     body: bulkTriage,
     async before(ctx, call) {
@@ -61,6 +62,7 @@ export default [
     creates: 'alerts',
     write: (tx, call) => raiseAlert(tx, call, call.body),
     ...theAlert,
+    reply: raisedAlertView,
   },
   {
     route: 'GET /alerts/:id',

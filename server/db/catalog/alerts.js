@@ -30,6 +30,7 @@ export default {
       'lastSeen',
       'escalatedAt',
       'regressedAt',
+      'reopenedAt',
       'actedAt',
       'resolvedAt',
       'mutedUntil',

@@ -7,7 +7,7 @@ import { unindexed } from '../../db/unindexed.js';
 import { projectIdsInScope } from '../scope/projects.js';
 import { PAGES_SAMPLED, searchFor, searchNextRecords } from '../search/matching.js';
 import { readTrends } from './counts.js';
-import { alertsPassing, entriesPassing, talliesPassing } from './filters.js';
+import { alertsPassing, entriesPassing, passing, talliesPassing } from './filters.js';
 import { readAlerts } from './records.js';
 
 // Every event rewrites the one index that has lastSeen, so no sort has its own. It is in order of
@@ -78,10 +78,26 @@ async function searchPage(ctx, runs, query) {
   return { ...(await findMatches(ctx, runs, { ...query, severity }, total)), total };
 }
 
+async function findByIds(ctx, query) {
+  const order = ALERT_ORDERS[query.sort];
+  const matching = query.q
+    ? entriesPassing(ctx, query)
+    : passing(ctx.db.selectFrom('alerts'), query);
+  const found = await matching.select('id').where('id', 'in', query.ids).execute();
+  if (found.length === 0) return NOTHING;
+  const alerts = ctx.db.selectFrom('alerts').where(
+    'id',
+    'in',
+    found.map(({ id }) => id),
+  );
+  return { ...(await readPage(alerts.select(keysOf(order)), order, query)), total: found.length };
+}
+
 /** The keys of a page. That of the first has the `total`. */
 async function findPage(ctx, query) {
   const runs = query.projectIds.length > 0 ? await findRuns(ctx, query) : [];
   if (runs.length === 0) return NOTHING;
+  if (query.ids) return findByIds(ctx, query);
   if (query.q) return searchPage(ctx, runs, query);
   const { limit, sort } = query;
   const page = await readPage(headsOf(ctx, runs, query, limit + 1), ALERT_ORDERS[sort], { limit });

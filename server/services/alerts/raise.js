@@ -5,9 +5,12 @@ import { prepareEvent } from '../../sources/event.js';
 import { lockProject } from '../scope/locks.js';
 import { storeEvents } from './storeEvents.js';
 
+// By the status that the alert had before.
+const OUTCOMES = { open: 'joined', acknowledged: 'joined', muted: 'unmuted', resolved: 'reopened' };
+
 /**
- * Raises an alert by hand, as an event whose fingerprint is its title. It may join or reopen an
- * earlier alert of that title, and then resolves to that alert's id instead of the one given.
+ * Raises an alert by hand, as an event whose fingerprint is its title. It may join, unmute or
+ * reopen an earlier alert of that title, and then resolves to that alert's id, not the one given.
  */
 export async function raiseAlert(tx, { projectId, userId }, { id, title, message, ...fields }) {
   const project = await lockProject(tx, projectId);
@@ -17,6 +20,13 @@ export async function raiseAlert(tx, { projectId, userId }, { id, title, message
     { ...fields, title, message: message ?? title, fingerprint, eventId: id },
     { source: 'manual', receivedAt: tx.clock.now() },
   );
+  const earlier = await tx.db
+    .selectFrom('alerts')
+    .select(['id', 'status'])
+    .where('projectId', '=', projectId)
+    .where('groupKey', '=', event.groupKey)
+    .execute();
   const [alertId] = await storeEvents(tx, project, [{ ...event, alertId: id, actorId: userId }]);
-  return { id: alertId };
+  const before = earlier.find((alert) => alert.id === alertId);
+  return { id: alertId, outcome: before ? OUTCOMES[before.status] : 'opened' };
 }

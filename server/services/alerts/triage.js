@@ -5,6 +5,7 @@ import { archived, conflict, notFound } from '../../core/errors.js';
 import { readButtonToken } from '../delivery/buttons.js';
 import { findMembershipByProject } from '../scope/membership.js';
 import { lockAlert } from './records.js';
+import { reopenable } from './reopening.js';
 import { stepAlerts } from './steps.js';
 import { alertView } from './views.js';
 
@@ -29,6 +30,12 @@ export async function triageAlert(tx, call, action, { hours, seenEscalatedAt } =
   if (!isOffered(action, alert)) {
     if (alert.status === ALERT_ACTIONS[action].to) return;
     throw refusal(alert, `This alert is ${alert.status}, so you cannot ${action} it`);
+  }
+  if (action === 'reopen' && (await reopenable(tx, [alert])).length === 0) {
+    throw refusal(
+      alert,
+      'Another alert for this problem is not resolved, so this one stays closed',
+    );
   }
   const unseen =
     seenEscalatedAt &&

@@ -26,12 +26,18 @@ export const alertView = z.object({
   escalatedAt: time,
   actedAt: time.nullable(),
   regressedAt: time.nullable(),
+  reopenedAt: time.nullable(),
   resolvedAt: time.nullable(),
   mutedUntil: time.nullable(),
   acknowledgedBy: optionalText,
   assigneeId: optionalText,
   linkedItemId: optionalText,
   version: z.number(),
+});
+
+/** A repeat of the call has no `outcome`. */
+export const raisedAlertView = alertView.extend({
+  outcome: z.enum(['opened', 'joined', 'unmuted', 'reopened']).optional(),
 });
 
 export const eventView = z.looseObject({ id: z.string(), alertId: z.string(), receivedAt: time });

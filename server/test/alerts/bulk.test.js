@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../../rules/time.js';
-import { ALERTS_PER_TRANSACTION } from '../../services/alerts/bulk.js';
+import { ALERTS_PER_TRANSACTION } from '../../services/alerts/selection.js';
 import { startTeam } from '../support/server.js';
 
 async function startWithStorm(t) {

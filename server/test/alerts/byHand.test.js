@@ -17,7 +17,7 @@ test('an alert raised by hand has the id that the app made, and groups by its ti
     [alert.id, alert.title, alert.severity, alert.environment, alert.source],
     [draft.id, 'Shard 1 is down', 'warning', 'production', 'manual'],
   );
-  assert.deepEqual(await raise(draft), alert);
+  assert.deepEqual({ ...(await raise(draft)), outcome: 'opened' }, alert);
   const [opening] = (await owner.get(`/alerts/${alert.id}/history`)).data;
   assert.equal(opening.actorName, 'Olive Owner');
 

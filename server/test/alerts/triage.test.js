@@ -19,9 +19,10 @@ test('only the specified transitions happen, and repeating one changes nothing',
   assert.equal(first.acknowledgedBy, qa.id);
   assert.deepEqual(await owner.post(`${url}/acknowledge`), first);
 
-  const mute = await owner.send('POST', `${url}/mute`, { hours: 1 });
-  assert.equal(mute.status, 409);
-  assert.equal(mute.body.current.status, 'acknowledged');
+  const unmute = await owner.send('POST', `${url}/unmute`);
+  assert.equal(unmute.status, 409);
+  assert.equal(unmute.body.current.status, 'acknowledged');
+  assert.equal((await owner.post(`${url}/mute`, { hours: 1 })).acknowledgedBy, null);
 
   await owner.post(`${url}/resolve`);
   assert.equal((await owner.send('POST', `${url}/acknowledge`)).status, 409);
@@ -29,6 +30,7 @@ test('only the specified transitions happen, and repeating one changes nothing',
     (await history()).map(({ kind, actorName }) => [kind, actorName]),
     [
       ['resolved', 'Olive Owner'],
+      ['muted', 'Olive Owner'],
       ['acknowledged', 'Quinn Tester'],
       ['new', null],
     ],

@@ -33,7 +33,7 @@ function AssignSheet({ alert, onClose }) {
   );
 }
 
-/** Mute or unmute, assign, and the way to a bug. */
+/** Mute or unmute, take back an acknowledgement, assign, and the way to a bug. */
 export function LesserActions({ alert, hasBug }) {
   const navigation = useNavigation();
   const isSolo = useIsSolo();
@@ -42,6 +42,10 @@ export function LesserActions({ alert, hasBug }) {
   const buttons = [
     isOffered('mute', alert) && { label: 'Mute', onPress: () => setSheet('mute') },
     isOffered('unmute', alert) && { label: 'Unmute', onPress: () => triageAlert(alert, 'unmute') },
+    alert.status === 'acknowledged' && {
+      label: 'Reopen',
+      onPress: () => triageAlert(alert, 'reopen'),
+    },
     !isSolo && { label: 'Assign', onPress: () => setSheet('assign') },
     !hasBug && {
       label: 'Create bug from alert',
@@ -64,14 +68,23 @@ export function LesserActions({ alert, hasBug }) {
 
 /** Neither button moves when the other is used, so that a double tap cannot resolve by accident. */
 export function MainActions({ alert }) {
-  if (alert.status === 'resolved') return null;
   const mayAcknowledge = isOffered('acknowledge', alert);
   const isAcknowledged = !mayAcknowledge && alert.status === 'acknowledged';
-  const { acknowledge, resolve } = ALERT_ACTION_LOOKS;
+  const { acknowledge, resolve, reopen } = ALERT_ACTION_LOOKS;
   const press = (triage, action) => () => {
     lightHaptic();
     triage(alert, action);
   };
+  if (alert.status === 'resolved') {
+    return (
+      <Button
+        label={reopen.label}
+        icon={reopen.icon}
+        kind="secondary"
+        onPress={press(triageAlert, 'reopen')}
+      />
+    );
+  }
   return (
     <Row>
       <Button

@@ -57,7 +57,11 @@ const WORDINGS = {
     ...ALERT_STATUS_LOOKS.muted,
     text: `${who} muted it for ${plural(hours, 'hour')}`,
   }),
-  unmuted: ({ who }) => ({ ...ALERT_ACTION_LOOKS.unmute, text: `${who} unmuted it` }),
+  unmuted: ({ who, byRaising }) => ({
+    ...ALERT_ACTION_LOOKS.unmute,
+    text: byRaising ? `${who} raised it again, which ended the mute` : `${who} unmuted it`,
+  }),
+  reopened: ({ who }) => ({ ...ALERT_ACTION_LOOKS.reopen, text: `${who} reopened it` }),
   lowered: ({ who, from, severity }) =>
     plain('arrow-down', `${who} lowered it from ${from} to ${severity}`),
   retitled: ({ who }) => plain('create', `${who} changed the title`),

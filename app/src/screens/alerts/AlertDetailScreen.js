@@ -17,7 +17,7 @@ import { ItemRow } from '../../components/work/ItemRow';
 import { addNote, useFollowAlert } from '../../hooks/data/alertDetails';
 import { useAlert } from '../../hooks/data/alerts';
 import { useLinkedBug } from '../../hooks/data/items';
-import { useFollowWorkspace, useIsSolo, useProject } from '../../hooks/data/workspaces';
+import { useFollowWorkspace, useProject } from '../../hooks/data/workspaces';
 
 const TITLE = 'Alert';
 
@@ -34,7 +34,6 @@ function AlertDetail({ alert }) {
   const isReadOnly = Boolean(useProject(alert.projectId)?.archived);
   const hasBug = Boolean(bug ?? alert.linkedItemId);
   const isHistory = panel === 'history';
-  const isSettled = useIsSolo() && hasBug && alert.status === 'resolved';
 
   const footer = (
     <>
@@ -55,7 +54,7 @@ function AlertDetail({ alert }) {
     <StackScreen
       title={TITLE}
       actions={<AlertMenu alert={alert} isReadOnly={isReadOnly} />}
-      footer={!isReadOnly && (isHistory || !isSettled) && footer}
+      footer={!isReadOnly && footer}
     >
       {isReadOnly && <ArchivedNotice />}
       <Summary alert={alert} />

@@ -1,0 +1,103 @@
+import { archived } from '../../core/errors.js';
+import { lockProject } from '../scope/locks.js';
+import { projectIdsInScope } from '../scope/projects.js';
+import { transact } from '../transact.js';
+import { alertsPassing, entriesPassing } from './filters.js';
+
+// Incoming events wait for each transaction.
+export const ALERTS_PER_TRANSACTION = 500;
+
+const SELECTED_COLUMNS = [
+  'id',
+  'workspaceId',
+  'projectId',
+  'groupKey',
+  'status',
+  'lastSeen',
+  'escalatedAt',
+  'actedAt',
+  'version',
+];
+
+async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, except }) {
+  if (projectIds.length === 0 || ids?.length === 0) return [];
+  const matching = filter.q ? entriesPassing : alertsPassing;
+  const rows = await matching(ctx, { ...filter, workspaceId, projectIds })
+    .select('id')
+    .$if(Boolean(ids), (alerts) => alerts.where('id', 'in', ids))
+    .execute();
+  const leftOut = new Set(except);
+  // In the order of the indexes, so that each transaction rewrites few of their pages.
+  return rows
+    .map(({ id }) => id)
+    .filter((id) => !leftOut.has(id))
+    .sort();
+}
+
+/** The history's kinds that can bring an alert into a filter without making it worse. */
+function kindsJoining({ status, severity, assigneeId, q }) {
+  const lacks = (...statuses) => status && statuses.some((name) => !status.includes(name));
+  return [
+    status && ['unmuted', 'mute_expired', 'reopened'],
+    lacks('open') && 'acknowledged',
+    lacks('open', 'acknowledged') && 'muted',
+    lacks('open', 'acknowledged', 'muted') && ['resolved', 'recovered'],
+    severity && 'lowered',
+    assigneeId && 'assigned',
+    q && 'retitled',
+  ]
+    .flat()
+    .filter(Boolean);
+}
+
+/** A member's own changes do not count, as their queue may hold them just before this call. */
+async function findJoinedIds({ db }, { userId, body: { filter, asOf } }, ids) {
+  const kinds = filter && asOf ? kindsJoining(filter) : [];
+  if (kinds.length === 0) return new Set();
+  const rows = await db
+    .selectFrom('alert_history')
+    .select('alertId')
+    .where('alertId', 'in', ids)
+    .where('kind', 'in', kinds)
+    .where('at', '>', Date.parse(asOf))
+    .where((eb) => eb.or([eb('actorId', 'is', null), eb('actorId', '<>', userId)]))
+    .execute();
+  return new Set(rows.map(({ alertId }) => alertId));
+}
+
+/** Those of a batch that neither opened, got worse nor joined the filter after `asOf`. */
+async function lockUnchanged(tx, call, projectIds, ids) {
+  for (const projectId of projectIds.toSorted()) {
+    if ((await lockProject(tx, projectId)).archived) throw archived();
+  }
+  const [alerts, joinedIds] = await Promise.all([
+    tx.db.selectFrom('alerts').select(SELECTED_COLUMNS).where('id', 'in', ids).execute(),
+    findJoinedIds(tx, call, ids),
+  ]);
+  const seenUntil = call.body.asOf ? Date.parse(call.body.asOf) : Infinity;
+  return alerts.filter(({ id, escalatedAt }) => escalatedAt <= seenUntil && !joinedIds.has(id));
+}
+
+/**
+ * Hands the alerts of the body's `alertSelection` to `act(tx, alerts)` in locked batches, and `act`
+ * resolves to how many it changed. Ids from elsewhere are treated like ids that do not exist.
+ * Resolves to a function that does the last batch, for the transaction that spends the
+ * Idempotency-Key: a request that was cut short can then be repeated.
+ */
+export async function beginOnSelection(ctx, call, act) {
+  const { workspaceId, body } = call;
+  const projectIds = await projectIdsInScope(ctx, workspaceId, body.filter?.projectId);
+  const ids = await findChosenIds(ctx, workspaceId, projectIds, body);
+  const total = ids.length;
+  const actOn = async (tx, batch) =>
+    batch.length === 0 ? 0 : act(tx, await lockUnchanged(tx, call, projectIds, batch));
+  let changed = 0;
+  while (ids.length > ALERTS_PER_TRANSACTION) {
+    const batch = ids.splice(0, ALERTS_PER_TRANSACTION);
+    changed += await transact(ctx, (tx) => actOn(tx, batch));
+  }
+  return async function finish(tx) {
+    changed += await actOn(tx, ids);
+    return { changed, skipped: total - changed };
+  };
+}
