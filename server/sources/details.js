@@ -1,8 +1,10 @@
+import { mapValues } from 'es-toolkit/object';
 import { INGEST } from '../../rules/limits.js';
 import { cut } from '../../rules/text.js';
 import { remembering } from './remembering.js';
 import { asText, cleanData, cleanLine, cleanText, makeStorable } from './repair.js';
-import { scrubCode } from './scrub/text.js';
+import { isSecretParameter } from './scrub/links.js';
+import { FILTERED, scrubCode } from './scrub/text.js';
 import { isRecord, readTime, recordsIn } from './values.js';
 
 // The structured parts of an event, each repaired into the shape that the app renders.
@@ -91,13 +93,20 @@ export const fullBreadcrumb = ({ timestamp, ...breadcrumb }) => ({
 const unlessEmpty = (record) =>
   Object.values(record).some((value) => value !== null) ? record : null;
 
+function cleanQuery(query) {
+  if (!isRecord(query)) return cleanData(query);
+  return mapValues(cleanData(query), (value, name) =>
+    isSecretParameter(name, value) ? FILTERED : value,
+  );
+}
+
 export function cleanRequest(request) {
   if (!isRecord(request)) return null;
   return unlessEmpty({
     method: shortLine(request.method),
     url: cleanLine(request.url, INGEST.urlLength),
     headers: isRecord(request.headers) ? cleanData(request.headers) : null,
-    query: cleanData(request.query) || null,
+    query: cleanQuery(request.query) || null,
     data: cleanData(request.data) ?? null,
   });
 }

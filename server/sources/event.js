@@ -1,5 +1,5 @@
 import { INGEST, LENGTHS } from '../../rules/limits.js';
-import { cut, foldCase, oneLine } from '../../rules/text.js';
+import { cut, oneLine } from '../../rules/text.js';
 import { sha256 } from '../core/tokens.js';
 import {
   cleanBreadcrumbs,
@@ -9,30 +9,15 @@ import {
   cleanRequest,
   cleanUser,
 } from './details.js';
-import { fingerprintOf, shortHash } from './fingerprint.js';
+import { groupOf } from './grouping/keys.js';
 import { pack, unpack } from './packing.js';
-import { remembering } from './remembering.js';
 import { asText, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
 import { scrubText } from './scrub/text.js';
+import { severityNamed } from './severityWords.js';
 import { parseStack } from './stacks/parseStack.js';
 import { cleanStack } from './stacks/sharedStack.js';
 import { joinStack, splitStackText } from './stacks/splitting.js';
 import { readTime, recordsIn } from './values.js';
-
-const SEVERITY_NAMES = new Map([
-  ['fatal', 'critical'],
-  ['critical', 'critical'],
-  ['error', 'error'],
-  ['warn', 'warning'],
-  ['warning', 'warning'],
-  ['info', 'info'],
-  ['debug', 'info'],
-]);
-
-/** Null for a name that is not known. Loggers write `[WARN]` and `Warning:`. */
-const severityNamed = remembering(
-  (name) => SEVERITY_NAMES.get(foldCase(name).replace(/[\s\p{P}]/gu, '')) ?? null,
-);
 
 // ASP.NET says "Production" where everything else says "production".
 const USUAL_ENVIRONMENT =
@@ -114,11 +99,8 @@ export function prepareEvent(draft, { source, receivedAt, mappedStack }) {
     tags: cleanTags(draft.tags),
     payload: cleanPayload(draft.payload),
   };
-  const template = cleanText(draft.template, INGEST.messageLength);
-  const { fingerprint, version } = fingerprintOf(record, draft.fingerprint, {
-    template,
-    errorCode: draft.errorCode,
-  });
+  const unmapped = mappedStack && cleanThrown(draft).thrown;
+  const { fingerprint, ...group } = groupOf(record, draft, unmapped);
   return {
     source,
     receivedAt,
@@ -133,8 +115,7 @@ export function prepareEvent(draft, { source, receivedAt, mappedStack }) {
     component: record.tags.component || null,
     // This copy is only shown. The group key is made from the fingerprint as it came.
     fingerprint: makeStorable(cut(scrubText(fingerprint), INGEST.stackLength)),
-    fingerprintVersion: version,
-    groupKey: shortHash(`${record.environment}\n${fingerprint}`),
+    ...group,
     body: pack({ ...record, ...rest }),
     stack: packedStack,
   };

@@ -1,8 +1,9 @@
 import { INGEST } from '../../rules/limits.js';
 import { CUT_MARK, cut, oneLine, storable } from '../../rules/text.js';
 import { remembering } from './remembering.js';
-import { isSecretKey } from './scrub/keys.js';
-import { FILTERED, scrubText } from './scrub/text.js';
+import { isIdUnder, isSecretKey } from './scrub/keys.js';
+import { isPasswordArgument } from './scrub/links.js';
+import { FILTERED, scrubText, scrubTextAsAtFirst } from './scrub/text.js';
 import { isBlank, isRecord } from './values.js';
 
 // Whatever a sender wrote passes through here once, and comes out scrubbed, storable and within
@@ -17,7 +18,8 @@ export const makeStorable = (text) =>
 /** A terminal's colour codes are noise on a screen, and would hide a secret from its pattern. */
 const withoutColours = (text) => (text.includes('\u001b') ? text.replace(COLOUR_CODE, '') : text);
 
-const cleanString = (text, max) => makeStorable(cut(scrubText(withoutColours(text)), max));
+const cleanString = (text, max, scrub = scrubText) =>
+  makeStorable(cut(scrub(withoutColours(text)), max));
 
 const couldBeSecret = (value) => value !== null && value !== '' && typeof value !== 'boolean';
 
@@ -38,7 +40,9 @@ function cleanList(list, depth) {
   if (list.length === 2 && isSecretName(list[0])) return [list[0], FILTERED];
   // Python's SDK sends the command line.
   return list.map((item, at) =>
-    at > 0 && isSecretOption(list[at - 1]) ? FILTERED : cleanData(item, depth),
+    at > 0 && (isSecretOption(list[at - 1]) || isPasswordArgument(list, at))
+      ? FILTERED
+      : cleanData(item, depth),
   );
 }
 
@@ -50,7 +54,8 @@ function cleanRecord(record, depth) {
     if (value === undefined) continue;
     const { name, isSecret } = judgeKey(key);
     const isHidden = (isSecret || (holdsNamedSecret && key === 'value')) && couldBeSecret(value);
-    cleaned[name] = isHidden ? FILTERED : cleanData(value, depth);
+    if (isHidden) cleaned[name] = FILTERED;
+    else cleaned[name] = isIdUnder(name, value) ? value : cleanData(value, depth);
   }
   return cleaned;
 }
@@ -75,6 +80,9 @@ export function asText(value) {
 
 /** Null when blank. */
 export const cleanText = (value, max) => cleanString(asText(value).trim(), max) || null;
+
+export const cleanTextAsAtFirst = (value, max) =>
+  cleanString(asText(value).trim(), max, scrubTextAsAtFirst);
 
 /** Text of one line. Null when blank. */
 export function cleanLine(value, max) {
@@ -104,7 +112,9 @@ export function cleanTags(tags) {
   for (const [key, value] of kept) {
     const { name, isSecret } = judgeKey(asText(key).trim());
     const isHidden = isSecret && couldBeSecret(value);
-    cleaned[name] = isHidden ? FILTERED : (cleanLine(value, INGEST.tagLength) ?? '');
+    if (isHidden) cleaned[name] = FILTERED;
+    else if (isIdUnder(name, value)) cleaned[name] = String(value);
+    else cleaned[name] = cleanLine(value, INGEST.tagLength) ?? '';
   }
   if (kept !== pairs) cleaned[CUT_MARK] = `${pairs.length - kept.length} more`;
   return cleaned;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { EFFECTS_OF_AN_EVENT, stepOf, takesEventAt } from '../../../rules/alertLifecycle.js';
 import { withRank } from './records.js';
+import { originOf } from './variants.js';
 
 /**
  * Applies one project's events to its alerts, in memory and in order of arrival. `candidates` are
- * the stored alerts that share a group key with an event. What there is to write collects in
- * `touched` (by alert id: `{alert, isNew, changes}`), `history` and `causes`.
+ * the stored alerts of the group keys that the events lead to. What there is to write collects in
+ * `touched` (by alert id: `{alert, isNew, changes}`), `history`, `causes` and `origins`.
  *
  * An event that a member caused has their `actorId`, and may name the `alertId` of a new alert.
  */
@@ -13,8 +14,8 @@ export function createGrouping(project, candidates) {
   const touched = new Map();
   const history = [];
   const causes = [];
-  const matches = new Map();
-  for (const alert of candidates.toSorted(bestMatchLast)) matches.set(alert.groupKey, alert);
+  const origins = [];
+  const matches = bestMatches(candidates);
 
   function touch(alert, isNew = false) {
     if (!touched.has(alert.id)) touched.set(alert.id, { alert, isNew, changes: null });
@@ -44,7 +45,7 @@ export function createGrouping(project, candidates) {
       id: event.alertId ?? randomUUID(),
       workspaceId: project.workspaceId,
       projectId: project.id,
-      groupKey: event.groupKey,
+      groupKey: event.leadsTo,
       fingerprint: event.fingerprint,
       fingerprintVersion: event.fingerprintVersion,
       environment: event.environment,
@@ -61,13 +62,14 @@ export function createGrouping(project, candidates) {
     };
     matches.set(alert.groupKey, alert);
     touch(alert, true);
+    if (event.basis) origins.push(originOf(alert, event));
     step(alert, 'open', event);
     return alert;
   }
 
   /** Returns the alert that the event now belongs to. */
   function add(event) {
-    const match = matches.get(event.groupKey);
+    const match = matches.get(event.leadsTo);
     const alert = match && takesEventAt(match, event.receivedAt) ? match : open(event);
     for (const { type, applies } of EFFECTS_OF_AN_EVENT) {
       if (applies(alert, event)) step(alert, type, event);
@@ -82,14 +84,19 @@ export function createGrouping(project, candidates) {
 
   return {
     add,
-    matchOf: (event) => matches.get(event.groupKey),
+    matchOf: (event) => matches.get(event.leadsTo),
     change,
     step,
     touched,
     history,
     causes,
+    origins,
   };
 }
 
 const bestMatchLast = (a, b) =>
   (a.status !== 'resolved') - (b.status !== 'resolved') || a.lastSeen - b.lastSeen;
+
+/** By group key, its unresolved alert, or else the one that was seen last. */
+export const bestMatches = (alerts) =>
+  new Map(alerts.toSorted(bestMatchLast).map((alert) => [alert.groupKey, alert]));

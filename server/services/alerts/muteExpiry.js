@@ -30,13 +30,16 @@ const recovered = ({ db, clock }) =>
     .where((eb) => eb.or([eb('status', '<>', 'muted'), eb('mutedUntil', '<=', clock.now())]));
 
 async function resolveRecovered(tx, alerts) {
-  for (const { projectId, groupKey } of alerts) {
-    await tx.db
-      .updateTable('occurrences')
-      .set({ state: 'recovered' })
-      .where((eb) => eb.and({ projectId, groupKey }))
-      .execute();
-  }
+  await tx.db
+    .updateTable('occurrences')
+    .set({ state: 'recovered' })
+    .where('state', '=', 'recovered_muted')
+    .where(
+      'alertId',
+      'in',
+      alerts.map(({ id }) => id),
+    )
+    .execute();
   const unresolved = alerts.filter(({ status }) => status !== 'resolved');
   await stepAlerts(tx, unresolved, { type: 'recoverAfterMute' });
 }

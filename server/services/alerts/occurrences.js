@@ -1,5 +1,6 @@
 import { STILL_FAILING_AFTER } from '../../../rules/monitors.js';
 import { insertRows } from '../../db/insertRows.js';
+import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { replaceInSearch } from '../search/entries.js';
 import { searchEntryOf } from './records.js';
 
@@ -7,12 +8,16 @@ import { searchEntryOf } from './records.js';
 // carry `occurrence: {ordinal, isOver}`. The ordinal tells one spell of failure from the next, and
 // grows: a start time, or a count of outages. Only the first report of a spell is an event.
 
-async function findLatest({ db }, projectId, reports) {
+/** Those of the reports, and of whatever else was merged into the same `alerts`. */
+async function findLatest({ db }, projectId, reports, alerts) {
+  const ids = [...new Set(alerts.map(({ id }) => id))];
+  const merged = await rowsWhereIn(db.selectFrom('alert_keys').select('groupKey'), 'alertId', ids);
+  const keys = [...reports, ...alerts, ...merged].map(({ groupKey }) => groupKey);
   const rows = await db
     .selectFrom('occurrences')
     .selectAll()
     .where('projectId', '=', projectId)
-    .where('groupKey', 'in', [...new Set(reports.map((report) => report.groupKey))])
+    .where('groupKey', 'in', [...new Set(keys)])
     .execute();
   return new Map(rows.map((row) => [row.groupKey, row]));
 }
@@ -53,7 +58,12 @@ const saveLatest = ({ db }, rows) =>
 export async function trackOccurrences(tx, projectId, events, grouping) {
   const reports = events.filter((event) => event.occurrence);
   if (reports.length === 0) return null;
-  const latestOf = await findLatest(tx, projectId, reports);
+  const latestOf = await findLatest(
+    tx,
+    projectId,
+    reports,
+    reports.map(grouping.matchOf).filter(Boolean),
+  );
   const changed = new Map();
   const wordingOf = await findWording(
     tx,
@@ -61,11 +71,23 @@ export async function trackOccurrences(tx, projectId, events, grouping) {
   );
   const reworded = new Set();
 
+  function put(row) {
+    latestOf.set(row.groupKey, row);
+    changed.set(row.groupKey, row);
+  }
+
+  /** Other sources' occurrences in a `state`, which only a merged alert has. */
+  const othersOf = (alertId, groupKey, state) =>
+    [...latestOf.values()].filter(
+      (row) => row.alertId === alertId && row.state === state && row.groupKey !== groupKey,
+    );
+
   function remember({ groupKey, occurrence, receivedAt }, state, alertId) {
     const { ordinal } = occurrence;
-    const row = { projectId, groupKey, ordinal, state, stateSince: receivedAt, alertId };
-    latestOf.set(groupKey, row);
-    changed.set(groupKey, row);
+    put({ projectId, groupKey, ordinal, state, stateSince: receivedAt, alertId });
+    if (state !== 'firing') return;
+    for (const row of othersOf(alertId, groupKey, 'recovered_muted'))
+      put({ ...row, state: 'recovered' });
   }
 
   /** Whether a report is the first of a failure, and so an event to group. */
@@ -107,7 +129,8 @@ export async function trackOccurrences(tx, projectId, events, grouping) {
       latest?.state === 'firing' &&
       latest.alertId === alert?.id &&
       alert.source === report.source &&
-      alert.status !== 'resolved';
+      alert.status !== 'resolved' &&
+      othersOf(alert.id, report.groupKey, 'firing').length === 0;
     if (!endsAlert) {
       if (latest?.state === 'firing' || latest?.ordinal !== report.occurrence.ordinal) {
         const state = latest?.state === 'recovered_muted' ? latest.state : 'recovered';

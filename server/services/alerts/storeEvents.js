@@ -4,38 +4,12 @@ import { addToTotalsWithoutWaiting, insertRowsWithoutWaiting } from '../../db/in
 import { runReusing, sendWithoutWaiting } from '../../db/reuse.js';
 import { recordCauses } from '../paging/causes.js';
 import { addToSearch } from '../search/entries.js';
+import { findCandidates } from './candidates.js';
 import { createGrouping } from './grouping.js';
 import { trackOccurrences } from './occurrences.js';
 import { addHistory, searchEntryOf } from './records.js';
+import { routeEvents } from './routing.js';
 import { findStacks, shareStacks } from './stacks.js';
-
-const GROUPING_COLUMNS = [
-  'id',
-  'workspaceId',
-  'projectId',
-  'groupKey',
-  'status',
-  'severity',
-  'eventCount',
-  'lastSeen',
-  'lastRelease',
-  'resolvedAt',
-  'mutedUntil',
-  'firedInMuteUntil',
-  'source',
-  'version',
-];
-
-function findCandidates({ db }, projectId, events) {
-  const keys = [...new Set(events.map((event) => event.groupKey))];
-  return runReusing(db, 'candidates', [projectId, ...keys], () =>
-    db
-      .selectFrom('alerts')
-      .select(GROUPING_COLUMNS)
-      .where('projectId', '=', projectId)
-      .where('groupKey', 'in', keys),
-  );
-}
 
 async function findKnownIds({ db }, projectId, events) {
   const ids = events.map((event) => event.eventId).filter(Boolean);
@@ -124,10 +98,11 @@ export const readStored = (tx, projectId, events) =>
  * The one path by which events become alerts, whatever their source. The project must be locked.
  * Resolves to each event's alert id, or null for a recovery of something never heard of.
  */
-export async function storeEvents(tx, project, events, stored) {
+export async function storeEvents(tx, project, prepared, stored) {
   const projectId = project.id;
-  const [knownIds, candidates, knownStacks] = stored ?? (await readStored(tx, projectId, events));
-  const grouping = createGrouping(project, candidates);
+  const [knownIds, candidates, knownStacks] = stored ?? (await readStored(tx, projectId, prepared));
+  const { events, alerts } = await routeEvents(tx, projectId, prepared, candidates);
+  const grouping = createGrouping(project, alerts);
   const occurrences = await trackOccurrences(tx, projectId, events, grouping);
   const stacks = shareStacks(projectId, knownStacks);
   const eventRows = [];
@@ -157,6 +132,7 @@ export async function storeEvents(tx, project, events, stored) {
   await Promise.all([
     saveAlerts(tx, touched),
     occurrences?.save(),
+    insertRowsWithoutWaiting(tx.db, 'alert_origins', grouping.origins),
     insertRowsWithoutWaiting(tx.db, 'stacks', stacks.added),
     insertRowsWithoutWaiting(tx.db, 'events', eventRows),
     insertRowsWithoutWaiting(tx.db, 'event_ids', idRows),

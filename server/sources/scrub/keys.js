@@ -21,3 +21,12 @@ const wordsOf = (key) =>
 /** Whether a key's words name a secret: `X-Api-Key` and `dbPassword` do, and `author` does not. */
 export const isSecretKey = (key) =>
   SECRET_NAME.test(wordsOf(key)) || SECRET_NAME.test(key.toLowerCase());
+
+const isLongNumber = (value) =>
+  typeof value === 'number'
+    ? value >= 1e12
+    : typeof value === 'string' && value.length <= 19 && /^\d{13,}$/.test(value);
+
+/** Whether a number that could pass for a card's is, by its key, an id. */
+export const isIdUnder = (key, value) =>
+  isLongNumber(value) && /(?<!\bcard )\b(?:id|ref|reference)$/.test(wordsOf(key));

@@ -1,3 +1,6 @@
+import { isIdUnder } from './keys.js';
+import { scrubLinks } from './links.js';
+
 export const FILTERED = '[Filtered]';
 
 // Each pattern starts with fixed text and never reads a stretch twice, so time stays linear.
@@ -94,7 +97,15 @@ function hideValue(match, name, value, at, text) {
 const hideBearer = (match, scheme) => (BEARER_PROSE.test(match) ? match : scheme + FILTERED);
 const hideCard = (match) => (passesLuhn(match.replace(/\D/g, '')) ? FILTERED : match);
 
-function scrub(original, assignments) {
+/** One long number in ten passes the Luhn check. */
+function hideCardUnlessId(match, at, text) {
+  const key = /([\w.-]+)\\?["']? ?(?:=>|[:=]) ?\\?["']?$/.exec(
+    text.slice(Math.max(0, at - 40), at),
+  );
+  return key && isIdUnder(key[1], match) ? match : hideCard(match);
+}
+
+function scrub(original, assignments, onCard = hideCardUnlessId) {
   if (original.length < SHORTEST_SECRET) return original;
   let text = original;
   if (text.includes('@')) {
@@ -104,7 +115,7 @@ function scrub(original, assignments) {
   if (TOKEN_SIGN.test(text)) {
     text = text.replace(ISSUED_TOKEN, `$1${FILTERED}`).replace(JSON_WEB_TOKEN, FILTERED);
   }
-  if (CARD_SIGN.test(text)) text = text.replace(CARD_NUMBER, hideCard);
+  if (CARD_SIGN.test(text)) text = text.replace(CARD_NUMBER, onCard);
   if (!NAME_SIGN.test(text)) return text;
   text = text.replace(PRIVATE_KEY, FILTERED).replace(BEARER, hideBearer);
   for (const pattern of assignments) text = text.replace(pattern, hideValue);
@@ -115,7 +126,11 @@ function scrub(original, assignments) {
 const IN_TEXT = [HEADER, ASSIGNMENT];
 const IN_CODE = [LITERAL_ASSIGNMENT];
 
-export const scrubText = (text) => scrub(text, IN_TEXT);
+export const scrubText = (text) =>
+  text.length < SHORTEST_SECRET ? text : scrubLinks(scrub(text, IN_TEXT), FILTERED);
+
+/** What releases before 1.2.0 made of a text, which their fingerprints depend on. Never store it. */
+export const scrubTextAsAtFirst = (text) => scrub(text, IN_TEXT, hideCard);
 
 /** In a line of source, `token = readToken()` is no secret, and `token = "abc"` is. */
 export const scrubCode = (text) => scrub(text, IN_CODE);

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { runReusing } from '../../db/reuse.js';
+
+const GROUPING_COLUMNS = [
+  'id',
+  'workspaceId',
+  'projectId',
+  'groupKey',
+  'status',
+  'severity',
+  'eventCount',
+  'lastSeen',
+  'lastRelease',
+  'resolvedAt',
+  'mutedUntil',
+  'firedInMuteUntil',
+  'source',
+  'version',
+];
+
+// The first version masked codes, so only its alert's message says which one the alert is about.
+const firstVersionMessage = sql`case when "fingerprintVersion" = 1 then message end`;
+
+const findAlerts = (db, projectId, keys) =>
+  runReusing(db, 'candidates', [projectId, ...keys], () =>
+    db
+      .selectFrom('alerts')
+      .select([...GROUPING_COLUMNS, firstVersionMessage.as('firstVersionMessage')])
+      .where('projectId', '=', projectId)
+      .where('groupKey', 'in', keys),
+  );
+
+/** The `furtherKeys` among these events' keys, and the `alerts` that any of their keys lead to. */
+export async function findCandidates({ db }, projectId, events) {
+  const distinct = new Set();
+  for (const { groupKey, earlierKeys } of events) {
+    distinct.add(groupKey);
+    for (const { key } of earlierKeys) distinct.add(key);
+  }
+  const keys = [...distinct];
+  const [own, furtherKeys] = await Promise.all([
+    findAlerts(db, projectId, keys),
+    runReusing(db, 'further keys', [projectId, ...keys], () =>
+      db
+        .selectFrom('alert_keys')
+        .selectAll()
+        .where('projectId', '=', projectId)
+        .where('groupKey', 'in', keys),
+    ),
+  ]);
+  const ledTo = new Set(
+    furtherKeys.map(({ leadsTo }) => leadsTo).filter((key) => !distinct.has(key)),
+  );
+  const others = ledTo.size > 0 ? await findAlerts(db, projectId, [...ledTo]) : [];
+  return { alerts: [...own, ...others], furtherKeys };
+}

@@ -1,0 +1,37 @@
+// Whether one word, with its dots, hyphens and underscores, is a value.
+
+const TERM_WITH_DIGIT =
+  /^(?:[A-Z]{1,4}\d|(?:utf|sha|md|ipv|ssh|tlsv?|http|oauth|base|u?int|float|log|win|x|h|mp|s|ec)-?(?:[1-6]|8|16|32|64|256|509|512)|k8s|i18n|log4j|2fa|3ds|psycopg2|urllib3|sqlite3|boto3|mysql2)$/;
+const CLASS_NAME =
+  /^(?:[a-z]\w*\.)*[A-Za-z]+\d{1,3}(?:[A-Z][a-z]{2,})+$|^[\w.]+(?:Error|Exception)$/;
+
+const HOST =
+  /\.(?:com|net|org|edu|gov|mil|io|co|dev|app|cloud|biz|internal|local|localdomain|lan|svc|test|example|invalid|arpa|uk|de|fr|nl|eu|us|ca|au|jp|cn|hk|tw|kr|in|br|ru|ch|se|es|it|pl|mx|tv|cc|me|ai)$|^(?:www|com|org)\.[a-z._]+$|^localhost$/;
+const FILE =
+  /\.(?:png|jpe?g|gif|svg|webp|heic|pdf|docx?|xlsx?|pptx?|csv|tsv|txt|xml|ya?ml|html?|zip|gz|tar|tmp|mov|wav|exe|dll|jar|apk|dat|bak|plist|parquet)$|-.*\.(?:json|log|js|css)$/i;
+// Kubernetes ends a pod's name with five characters that are never vowels.
+const POD = /-(?!https)[bcdfghj-np-tv-xz]{5}$/;
+const HEX = /^[a-f]{8,}$/i;
+const PREFIXED_ID = /^[a-z]{2,8}_(?=[A-Za-z]{10,}$)/;
+
+const SYLLABLE = /[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g;
+const SHORT_WORD = /^(?:a[st]|b[ey]|d[bo]|i[dfnost]|m[sy]|no|o[fknrs]|to|u[ip])$/i;
+const isOdd = (part) => (part.length <= 2 ? !SHORT_WORD.test(part) : !/[aeiouy]/i.test(part));
+
+/** `NffrFeUfNVHib` falls into pieces that are no words, and `getUserById` does not. */
+function isRandom(word) {
+  if (word.length < 8) return false;
+  if (HEX.test(word) || /^[a-z]*[bcdfghj-np-tv-xz]{7}[a-z]*$/.test(word.slice(0, 40))) return true;
+  if (!/[a-z][A-Z]/.test(word)) return false;
+  const odd = word.match(SYLLABLE).filter(isOdd);
+  if (PREFIXED_ID.test(word)) return odd.length >= 2;
+  return odd.length >= 3 && odd.join('').length >= word.length / 3;
+}
+
+const LONGEST_NAME = 120;
+
+export function isValue(word) {
+  if (word.length > LONGEST_NAME) return /\d/.test(word) || isRandom(word);
+  if (/\d/.test(word)) return !TERM_WITH_DIGIT.test(word) && !CLASS_NAME.test(word);
+  return HOST.test(word) || FILE.test(word) || POD.test(word) || isRandom(word);
+}
