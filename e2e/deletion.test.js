@@ -79,12 +79,12 @@ test('an owner erases a customer, then deletes a project and the workspace by na
   await see(member, 'wilhelmina');
 
   await fill(page, 'E-mail address or id', 'Wilhelmina@buyer.example');
-  await tap(page, 'Count events');
-  await see(page, '1 event', { exact: true });
+  await tap(page, 'Find customer');
+  await see(page, 'What changes in Acme');
   await auditScreen(page, 'erase-customer');
   await tap(page, 'Erase this customer');
   await tap(page, 'Erase');
-  await see(page, 'was erased from 1 event');
+  await see(page, 'was erased from Acme');
   await see(member, 'No card for [erased]');
 
   await page.goto(`${server.url}/app/projects/${spare.id}/delete`);

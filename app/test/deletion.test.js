@@ -8,7 +8,7 @@ test('the deletion screens render, and deleting ends in a receipt', async () => 
   await navigate('ExportData');
   await screen.findByText('Export Acme');
   await navigate('EraseCustomer');
-  await screen.findByText('Count events');
+  await screen.findByText('Find customer');
   await navigate('DeleteProject', { projectId: team.project.id });
   await screen.findByLabelText('Name of the project');
   await navigate('DeleteWorkspace');

@@ -20,6 +20,7 @@ export const workspaceView = z.object({
   role: z.enum(ROLES),
   memberCount: z.number(),
   openCriticals: z.number(),
+  erasureCount: z.number(),
   version: z.number(),
 });
 

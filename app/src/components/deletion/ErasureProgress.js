@@ -1,5 +1,5 @@
+import { upperFirst } from 'es-toolkit/string';
 import { ActivityIndicator } from 'react-native';
-import { plural } from '../../../../rules/text';
 import { isErasureBusy, useConfirmErasure, useErasure } from '../../hooks/data/deletion';
 import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
@@ -8,8 +8,14 @@ import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { NotLoaded } from '../common/States';
 import { Text } from '../common/Text';
+import { ErasureFindings } from './ErasureFindings';
 
-const otherRecords = ({ records }) => plural(records, 'other record');
+const MOST_LISTED = 5;
+
+function listed(names) {
+  const more = names.length - MOST_LISTED;
+  return names.slice(0, MOST_LISTED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
 
 export function ErasureProgress({ id, identifier }) {
   const query = useErasure(id);
@@ -31,32 +37,50 @@ export function ErasureProgress({ id, identifier }) {
       </Card>
     );
   }
+  const { workspaceName, kinds, otherNames, sharedNames } = erasure;
   if (erasure.state === 'erased') {
     return (
-      <Notice tone="green" icon="checkmark-circle">
-        {identifier} was erased from {plural(erasure.events, 'event')}
-        {erasure.records > 0 && ` and ${otherRecords(erasure)}`}. Counts are unchanged.
+      <>
+        <Notice tone="green" icon="checkmark-circle">
+          {identifier} was erased from {workspaceName}. Counts are unchanged.
+        </Notice>
+        {kinds.length > 0 && (
+          <ErasureFindings title={`What changed in ${workspaceName}`} kinds={kinds} />
+        )}
+      </>
+    );
+  }
+  if (kinds.length === 0) {
+    return (
+      <Notice tone="grey">
+        Nothing in {workspaceName} names {identifier} as a customer.
       </Notice>
     );
   }
-  if (erasure.events + erasure.records === 0)
-    return <Notice tone="grey">Nothing in this workspace holds {identifier}.</Notice>;
 
   async function askThenErase() {
-    const message =
-      'It is replaced with “[erased]” everywhere in this workspace. This cannot be undone.';
-    if (await confirm({ title: `Erase ${identifier}?`, message, action: 'Erase', danger: true }))
-      erase.run();
+    const counts = kinds.map(({ label, count }) => `${label.toLowerCase()}: ${count}`).join(', ');
+    const title = `Erase ${identifier} from ${workspaceName}?`;
+    const message = `${upperFirst(counts)}. This cannot be undone.`;
+    if (await confirm({ title, message, action: 'Erase', danger: true })) erase.run();
   }
+  const addresses = [identifier, ...otherNames].filter((name) => name.includes('@'));
   return (
-    <Card title="Found in">
-      <Text variant="kpi">{plural(erasure.events, 'event')}</Text>
-      {erasure.records > 0 && (
-        <Text color="secondary">
-          Also in {otherRecords(erasure)}, such as alerts, items and comments.
-        </Text>
+    <>
+      {otherNames.length > 0 && (
+        <Notice tone={addresses.length > 1 ? 'amber' : 'grey'}>
+          Events also know them as {listed(otherNames)}, which will go too.
+          {addresses.length > 1 && ' If those are different people, search by address instead.'}
+        </Notice>
       )}
+      {sharedNames.length > 0 && (
+        <Notice>
+          Events give {listed(sharedNames)} to someone else too, so that stays in texts and in other
+          events. To erase it, search for it.
+        </Notice>
+      )}
+      <ErasureFindings title={`What changes in ${workspaceName}`} kinds={kinds} />
       <Button label="Erase this customer" kind="danger" busy={erase.busy} onPress={askThenErase} />
-    </Card>
+    </>
   );
 }

@@ -1,9 +1,8 @@
 import { SECOND } from '../../../../rules/time';
 import { download } from '../../services/platform/download';
 import { saveFile } from '../../services/platform/saveFile';
-import { wipeSession } from '../../services/session/session';
+import { deleteAccount } from '../../services/session/deleteAccount';
 import { api } from '../../services/sync/http';
-import { useReceipt } from '../../services/ui/receipt';
 import { showToast } from '../../services/ui/toast';
 import { useRead } from './reads';
 import { useAction } from './useAction';
@@ -16,22 +15,8 @@ export const useExport = (path, kind) =>
     await saveFile(await download(`${path}/export`, name), { name, mimeType: 'application/json' });
   });
 
-/** Deletes the user's solo workspaces and then the account. */
-export const useDeleteAccount = () =>
-  useAction(
-    async (soloWorkspaces) => {
-      for (const { id } of soloWorkspaces) {
-        // The list may be stale, and nobody else's workspace may go without its name being typed.
-        const { memberCount, name } = await api.get(`/workspaces/${id}`);
-        if (memberCount > 1)
-          throw new Error(`Someone has joined ${name}. Transfer or delete it first`);
-        await api.delete(`/workspaces/${id}`);
-      }
-      useReceipt.setState({ receipt: await api.post('/me/deletion') });
-      await wipeSession();
-    },
-    { inline: true },
-  );
+/** Deletes the account and the user's solo workspaces, all or nothing. */
+export const useDeleteAccount = () => useAction(deleteAccount, { inline: true });
 
 /** `kind` is workspace or project. */
 export const useDeleteByName = (kind, record, onDone) =>

@@ -16,14 +16,14 @@ export function EraseCustomerScreen() {
   return (
     <StackScreen title="Erase a customer">
       <Text color="secondary">
-        Your own users appear in error events. Find one, see how many events hold them, and erase
-        them from events, titles and search. Counts stay.
+        Your own users appear in events, and from there in alerts and bugs. Find one, see what would
+        change, and then erase them. Counts stay.
       </Text>
       <FormField
         form={form}
         name="identifier"
         label="E-mail address or id"
-        hint="An id under 8 characters is found only where an event names it as the user or customer."
+        hint="A short id or a user name is erased only where an event names it as the user or customer."
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -32,7 +32,7 @@ export function EraseCustomerScreen() {
       />
       <ErrorText error={start.error} />
       <Button
-        label="Count events"
+        label="Find customer"
         kind={search ? 'secondary' : 'primary'}
         icon="search"
         busy={start.busy}

@@ -45,9 +45,9 @@ export function openAccountStorage(account) {
         Object.entries(values).map(([name, value]) => [keyOf(name), JSON.stringify(value)]),
       );
     },
-    /** A tab that hears late of a sign-out in another may have saved since that one's wipe. */
+    /** After a sign-out or an expiry. A tab that hears of it late may have saved since the wipe. */
     async close() {
-      if (isOpen() || useSession.getState().lapsed === account) return;
+      if (isOpen()) return;
       await AsyncStorage.multiRemove([CACHE_NAME, CHOICES_NAME].map(keyOf));
     },
     async remove(names) {

@@ -11,7 +11,7 @@ const builtInServerUrl = () =>
 
 /**
  * Who is signed in, to which server, and which workspace is open. `lapsed` is the account whose
- * session ran out, and whose data waits on the device for the same person's next sign-in.
+ * session ran out, and whose unsent writes wait on the device for the same person's next sign-in.
  */
 export const useSession = create(
   persist(
@@ -41,8 +41,14 @@ function changeEverywhere(changes) {
   otherTabs.tell(changes);
 }
 
+async function dropLapsedCache() {
+  const { lapsed } = useSession.getState();
+  if (lapsed) await AsyncStorage.multiRemove([`${lapsed}:cache`, `${lapsed}:choices`]);
+}
+
 export async function restoreSession() {
   await useSession.persist.rehydrate();
+  await dropLapsedCache();
   // iOS keeps the keychain through an uninstall, and that token may be someone else's.
   if (useSession.getState().profile) useSession.setState({ token: await tokenStore.read() });
   else await tokenStore.clear();
@@ -50,20 +56,16 @@ export async function restoreSession() {
 }
 
 export async function beginSession({ token, profile }) {
-  const { serverUrl, lapsed } = useSession.getState();
-  // Someone else's cache goes. Their unsent writes stay, and only their own sign-in replays them.
-  if (lapsed && lapsed !== accountOf({ serverUrl, token, profile })) {
-    await AsyncStorage.multiRemove([`${lapsed}:cache`, `${lapsed}:choices`]);
-  }
   await tokenStore.write(token);
   changeEverywhere({ token, profile, lapsed: null });
 }
 
-/** After an expiry. What is stored for the account stays, for when they sign in again. */
+/** After an expiry. Only unsent writes stay, which the same person's next sign-in replays. */
 export async function loseSession() {
   const lapsed = accountOf(useSession.getState());
   if (!lapsed) return;
   changeEverywhere({ token: null, profile: null, lapsed });
+  await dropLapsedCache();
   await tokenStore.clear();
 }
 

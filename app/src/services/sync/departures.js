@@ -2,23 +2,15 @@ import { dropChoicesOf } from '../session/choices';
 import { openWorkspace, useSession } from '../session/session';
 import { showToast, useToast } from '../ui/toast';
 import { changeRecords } from './cache/records';
-import { refreshEverything } from './cache/refresh';
+import { forgetAndRefetch, watchTainted } from './cache/tainted';
 import { findQueries, queryClient } from './queryClient';
 import { partsOf, workspaceKeys } from './queryKeys';
 import { onSocketEvent } from './socket';
 import { dropWritesOf, useWriteQueue } from './writeQueue';
 
-// When a workspace, a project or a person goes, its data must leave the device. Replies mention
-// them in too many ways to search for, so all that is off screen is dropped and the rest refetched.
-
 const WENT_WITH_IT = 'went with a workspace that you are no longer in';
 
 const isWorkspaceList = (query) => partsOf(query).url === '/workspaces';
-
-function forgetAndRefetch() {
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  refreshEverything();
-}
 
 function forgetProject(id) {
   const kinds = new Set(findQueries().map((query) => partsOf(query).kind));
@@ -52,24 +44,26 @@ export function announceDeparture() {
   showToast('You are no longer in that workspace');
 }
 
+const erasuresIn = ({ id, erasureCount = 0 }) => `${id} ${erasureCount}`;
+
 const ROSTERS = [
   { url: /^\/workspaces$/, idOf: ({ id }) => id, forget: forgetWorkspace },
+  { url: /^\/workspaces$/, idOf: erasuresIn, forget: forgetAndRefetch },
   { url: /^\/workspaces\/[^/]+\/projects$/, idOf: ({ id }) => id, forget: forgetProject },
   { url: /^\/workspaces\/[^/]+\/members$/, idOf: ({ userId }) => userId, forget: forgetAndRefetch },
 ];
 
-/** Compares each of those lists with its last copy, which also finds what went while offline. */
-function watchRosters() {
+/** Compares a list with its last copy, which also finds what went while offline. */
+function watchRoster({ url: pattern, idOf, forget }) {
   const known = new Map();
   function compare(query) {
     const { kind, url, params } = partsOf(query);
     const { state } = query;
-    const roster = ROSTERS.find((candidate) => candidate.url.test(url));
-    if (!roster || kind || params || !state.data) return;
-    const ids = state.data.data.map(roster.idOf);
+    if (!pattern.test(url) || kind || params || !state.data) return;
+    const ids = state.data.data.map(idOf);
     const gone = known.get(url)?.filter((id) => !ids.includes(id)) ?? [];
     known.set(url, ids);
-    gone.forEach((id) => roster.forget(id));
+    gone.forEach((id) => forget(id));
   }
   findQueries().forEach(compare);
   return queryClient
@@ -86,7 +80,8 @@ const dropFromWorkspaceList = ({ workspaceId }) =>
 /** Drops from the device what the account can no longer see. Returns a stop. */
 export function watchDepartures() {
   const stops = [
-    watchRosters(),
+    watchTainted(),
+    ...ROSTERS.map(watchRoster),
     onSocketEvent('workspace:gone', dropFromWorkspaceList),
     onSocketEvent('project:delete', ({ id }) => forgetProject(id)),
     onSocketEvent('member:erased', forgetAndRefetch),

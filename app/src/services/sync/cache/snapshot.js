@@ -4,6 +4,7 @@ import { noteConnection, useConnection } from '../connection';
 import { findQueries, queryClient } from '../queryClient';
 import { isRoster, partsOf } from '../queryKeys';
 import { isGone } from '../queue/failures';
+import { isTainted } from './tainted';
 
 // Changes when a cached reply changes shape, so that a new app never shows an old one's data.
 const FORMAT = 1;
@@ -61,7 +62,7 @@ function entriesThatFit() {
     const entry = { queryKey, meta, dataUpdatedAt: state.dataUpdatedAt };
     const size = dataSize + sizeOf({ ...entry, data: 0 });
     const isHuge = !partsOf(query).isList && rankOf(query) > 0 && size > MAX_REPLY_CHARACTERS;
-    if (size > room || isHuge) return [];
+    if (size > room || isHuge || (rankOf(query) > 0 && isTainted(query))) return [];
     room -= size;
     return { ...entry, data };
   });
