@@ -18,6 +18,7 @@ const SERVER_LAYERS = [
 const SUBJECTS = [
   'scope',
   'search',
+  'deploys',
   'delivery',
   'paging',
   'alerts',
@@ -27,6 +28,7 @@ const SUBJECTS = [
   'metrics',
   'health',
   'monitors',
+  'sourceMaps',
   'ingest',
   'insights',
   'ai',

@@ -9,6 +9,7 @@ import { openDatabase } from './db/open.js';
 import { createAnnouncer } from './services/alerts/announcer.js';
 import { createSenderLookup } from './services/ingest/keys.js';
 import { createIngestQueue } from './services/ingest/queue.js';
+import { createSourceMaps } from './services/sourceMaps/sourceMaps.js';
 import { createScheduler } from './workers/scheduler.js';
 
 const LISTEN_FAILURES = {
@@ -52,6 +53,7 @@ async function assemble({ settings, clock, log, engine }) {
     announceAlerts: announcer.announce,
     findSender: createSenderLookup(ctx),
     ingest: createIngestQueue(ctx),
+    sourceMaps: createSourceMaps(ctx),
     wake: scheduler.wake,
     failingJobs: scheduler.failing,
   });
@@ -74,6 +76,7 @@ async function assemble({ settings, clock, log, engine }) {
     sockets.dropConnections();
     await closeHttp(http);
     await ctx.ingest.stop();
+    await ctx.sourceMaps.stop();
     await scheduler.stop();
     announcer.stop();
     await sockets.leaveCluster();

@@ -8,7 +8,11 @@ const openapi = {
   openapi: '3.1.0',
   info: { title: 'Watchpost', version },
   components: {
-    securitySchemes: { session: bearer('A session token'), ingestKey: bearer('An ingest key') },
+    securitySchemes: {
+      session: bearer('A session token'),
+      ingestKey: bearer('An ingest key'),
+      deployToken: bearer('A deploy token'),
+    },
   },
 };
 

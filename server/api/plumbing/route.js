@@ -7,7 +7,12 @@ import { repeatOf } from './repeats.js';
 
 const errorReply = z.looseObject({ error: z.object({ code: z.string(), message: z.string() }) });
 
-const SECURITY = { member: 'session', signedIn: 'session', ingestKey: 'ingestKey' };
+const SECURITY = {
+  member: 'session',
+  signedIn: 'session',
+  ingestKey: 'ingestKey',
+  deployToken: 'deployToken',
+};
 
 function successOf({ reply, read, handle }) {
   if (read || handle) return { 200: reply ?? z.unknown() };

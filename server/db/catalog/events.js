@@ -15,7 +15,7 @@ export default {
     parent: { table: 'alerts', by: 'alertId' },
     order: ['hash', 'id'],
     packed: ['body'],
-    internal: ['id', 'projectId', 'alertId', 'hash'],
+    internal: ['id', 'projectId', 'alertId', 'hash', 'awaitedMaps'],
   },
   event_ids: {
     ownedBy: ['projectId'],

@@ -2,6 +2,7 @@ import { can } from '../../../rules/permissions.js';
 import { archived, forbidden, notFound } from '../../core/errors.js';
 import { bearerToken } from '../../core/tokens.js';
 import { authenticate } from '../accounts/sessions.js';
+import { authenticateBuild } from '../deploys/tokens.js';
 import {
   findMembership,
   findMembershipByProject,
@@ -22,6 +23,12 @@ export const signedIn = {
 
 /** The route finds its project by ingest key, wherever its protocol carries that. */
 export const ingestKey = { kind: 'ingestKey', check: anyone.check };
+
+/** A build tool. The caller is `{projectId, workspaceId}`. */
+export const deployToken = {
+  kind: 'deployToken',
+  check: (ctx, { headers }) => authenticateBuild(ctx, bearerToken(headers.authorization)),
+};
 
 function memberRule({ table, permission, evenIfArchived = false }, find) {
   return {

@@ -20,6 +20,13 @@ export async function findStacks({ db }, projectId, events) {
   );
 }
 
+/** A packed stack's columns. */
+export const storedStack = ({ hash, body, awaitedKeys: keys, build }) => ({
+  hash,
+  body,
+  awaitedMaps: keys ? JSON.stringify({ keys, build }) : null,
+});
+
 /** `idOf` names an alert's row for a packed stack. Those that are not `stored` collect in `added`. */
 export function shareStacks(projectId, stored) {
   const ids = new Map(stored.map(({ id, alertId, hash }) => [alertId + hash, id]));
@@ -29,7 +36,7 @@ export function shareStacks(projectId, stored) {
     const key = alertId + stack.hash;
     if (!ids.has(key)) {
       ids.set(key, randomUUID());
-      added.push({ id: ids.get(key), projectId, alertId, hash: stack.hash, body: stack.body });
+      added.push({ id: ids.get(key), projectId, alertId, ...storedStack(stack) });
     }
     return ids.get(key);
   }

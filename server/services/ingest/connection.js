@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { prepareEvent } from '../../sources/event.js';
 import { readProject } from '../scope/projects.js';
+import { readLastUpload, uploadView } from '../sourceMaps/uploads.js';
 import { time } from '../views.js';
 import { senderOf } from './keys.js';
 import { listRefusals } from './refusals.js';
@@ -10,6 +11,7 @@ export const connectionView = z.object({
   publicUrl: z.string(),
   lastEventAt: time.nullable(),
   oldKeyUsedAt: time.nullable(),
+  lastUpload: uploadView.nullable(),
   refusals: z.array(z.object({ reason: z.string(), count: z.number() })),
 });
 
@@ -17,7 +19,8 @@ export const connectionView = z.object({
 export async function readConnection(ctx, projectId) {
   const { lastEventAt, oldKeyUsedAt } = await readProject(ctx, projectId);
   const refusals = await listRefusals(ctx, projectId);
-  return { publicUrl: ctx.settings.publicUrl, lastEventAt, oldKeyUsedAt, refusals };
+  const lastUpload = await readLastUpload(ctx, projectId);
+  return { publicUrl: ctx.settings.publicUrl, lastEventAt, oldKeyUsedAt, lastUpload, refusals };
 }
 
 /**

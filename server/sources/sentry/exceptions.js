@@ -13,7 +13,15 @@ const DEPENDENCY_FOLDERS = new Map([
   ['php', '/vendor/'],
 ]);
 
-function readFrames(stacktrace, platform) {
+/** The debug id of each script that has one, by the script's address. */
+const readDebugIds = ({ debug_meta: meta }) =>
+  new Map(
+    recordsIn(asRecord(meta).images)
+      .filter(({ type }) => type === 'sourcemap')
+      .map((image) => [image.code_file, image.debug_id]),
+  );
+
+function readFrames(stacktrace, { platform, debugIds }) {
   const dependencies = DEPENDENCY_FOLDERS.get(platform);
   const frames = recordsIn(asRecord(stacktrace).frames);
   const marksInApp = frames.some((frame) => typeof frame.in_app === 'boolean');
@@ -21,11 +29,14 @@ function readFrames(stacktrace, platform) {
     const name = firstText(frame.function, frame.raw_function, frame.symbol);
     const file = firstText(frame.filename, frame.abs_path, frame.module, frame.package);
     const isDependency = dependencies && file?.includes(dependencies);
+    const url = firstText(frame.abs_path, frame.filename);
     return {
       function: name ?? frame.instruction_addr,
       file,
       line: frame.lineno,
       column: frame.colno,
+      url: frame.colno && url !== file ? url : undefined,
+      debugId: debugIds.get(url),
       inApp: marksInApp
         ? frame.in_app && !isDependency
         : looksInApp(firstText(frame.module, name), file),
@@ -37,14 +48,14 @@ function readFrames(stacktrace, platform) {
 }
 
 /** Where the stack is when the exception has none, or there is only a message. */
-function framesElsewhere(event, threadId) {
+function framesElsewhere(event, threadId, origin) {
   const threads = valuesOf(event.threads);
   const thread =
     threads.find(({ id }) => threadId !== undefined && id === threadId) ??
     threads.find(({ crashed }) => crashed) ??
     threads.find(({ current }) => current) ??
     (threads.length === 1 ? threads[0] : undefined);
-  return readFrames(event.stacktrace ?? thread?.stacktrace, event.platform);
+  return readFrames(event.stacktrace ?? thread?.stacktrace, origin);
 }
 
 const saysAnything = ({ type, value, stacktrace }) =>
@@ -62,13 +73,14 @@ function thrownFirst(values, platform) {
 /** An event's `exceptions`, the thrown one first, and the `mechanism` that caught it. */
 export function readExceptions(event) {
   const values = thrownFirst(valuesOf(event.exception), event.platform);
+  const origin = { platform: event.platform, debugIds: readDebugIds(event) };
   const exceptions = values.map(({ type, value, stacktrace }) => ({
     type,
     value,
-    frames: readFrames(stacktrace, event.platform),
+    frames: readFrames(stacktrace, origin),
   }));
   if (!exceptions[0]?.frames.length) {
-    const frames = framesElsewhere(event, values[0]?.thread_id);
+    const frames = framesElsewhere(event, values[0]?.thread_id, origin);
     if (frames.length > 0) exceptions[0] = { ...exceptions[0], frames };
   }
   return { exceptions, mechanism: asRecord(values[0]?.mechanism) };

@@ -44,6 +44,9 @@ export const OWNER_ONLY = [
   'POST /projects/:id/restore',
   'POST /projects/:id/rotate-key',
   'POST /projects/:id/end-old-keys',
+  'GET /projects/:id/deploy-tokens',
+  'POST /projects/:id/deploy-tokens',
+  'DELETE /deploy-tokens/:id',
   'POST /projects/:id/monitors',
   'POST /monitors/:id',
   'POST /monitors/:id/rotate',
@@ -62,6 +65,7 @@ export const AUTHOR_ONLY = {
 
 /** The only writes that an archived project takes. */
 export const EVEN_IF_ARCHIVED = [
+  'DELETE /deploy-tokens/:id',
   'DELETE /projects/:id',
   'POST /projects/:id/archive',
   'POST /projects/:id/restore',
@@ -99,6 +103,7 @@ export const PROJECT_RECORDS = {
     value: 1,
     day: '2027-03-10',
   })),
+  deploy_tokens: (team) => inProject('deploy-tokens', () => ({ name: SECRET }))(team, team.owner),
   monitors: (team) =>
     inProject('monitors', (n) => ({
       kind: 'heartbeat',

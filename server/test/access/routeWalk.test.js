@@ -74,7 +74,7 @@ async function startWalk(t) {
 
 test('every route declares a rule, and only the known ones are open to anyone', async (t) => {
   const { routes, ofKind } = await startWalk(t);
-  const walked = ['anyone', 'signedIn', 'member', 'ingestKey'].flatMap(ofKind);
+  const walked = ['anyone', 'signedIn', 'member', 'ingestKey', 'deployToken'].flatMap(ofKind);
   const namesOf = (some) => some.map(({ name }) => name).sort();
   assert.deepEqual(namesOf(walked), namesOf(routes));
   assert.deepEqual(namesOf(ofKind('anyone')), [...OPEN_ROUTES].sort());
@@ -199,6 +199,26 @@ test('the ingest routes take a current key, and no session', async (t) => {
       assert.ok([401, 403].includes(reply.status), summary(route, who, reply));
     }
     assertLetIn(route, 'the key', await send(ingestKey));
+  }
+});
+
+test('the build tools’ routes take a deploy token, and nothing else', async (t) => {
+  const { server, ofKind, newTeam, owner } = await startWalk(t);
+  const team = await newTeam();
+  const [current, revoked] = await Promise.all([1, 2].map(() => RECORDS.deploy_tokens(team)));
+  await owner.delete(`/deploy-tokens/${revoked.id}`);
+  const params = { org: 'acme', project: 'web', version: '1.0.0' };
+  for (const route of ofKind('deployToken')) {
+    const send = (token) => call(server.client(token), route, params);
+    for (const [who, token] of Object.entries({
+      nobody: undefined,
+      session: owner.token,
+      key: team.ingestKey,
+      revoked: revoked.token,
+    })) {
+      assertStatus(route, who, await send(token), 401);
+    }
+    assertLetIn(route, 'the token', await send(current.token));
   }
 });
 

@@ -7,6 +7,7 @@ import { tableNamed } from '../../db/catalog.js';
 import { listTables } from '../../db/schema.js';
 import { unpack } from '../../sources/packing.js';
 import { addWebhook } from '../push/support.js';
+import { buildAndDeploy } from '../sourceMaps/support.js';
 import { eventually } from '../support/waiting.js';
 
 const readable = (_key, value) =>
@@ -143,6 +144,7 @@ export async function useEverything(t, team, { user, teammate, word }) {
   await leaver.post(`/invites/${token}/accept`);
   await leaver.post(`${path}/leave`);
   await user.post(`/projects/${project.id}/rotate-key`, { graceHours: 24 });
+  await buildAndDeploy(team, user, word);
   const hook = await addWebhook(t, user);
 
   const alertId = await sendFromEverySource(team, word);

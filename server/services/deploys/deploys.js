@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import { MINUTE } from '../../../rules/time.js';
+import { notFound } from '../../core/errors.js';
+import { readPage } from '../../db/paging.js';
+import { lockProject } from '../scope/locks.js';
+import { publishRecord, time } from '../views.js';
+
+// The tools send no id, and repeat a call whose reply was lost.
+const SAME_DEPLOY_WITHIN = MINUTE;
+
+export const deployView = z.object({
+  id: z.string(),
+  workspaceId: z.string(),
+  projectId: z.string(),
+  release: z.string(),
+  environment: z.string(),
+  at: time,
+});
+
+/** Locks a project for a build's write, unless it was deleted while the build was at work. */
+export async function lockForBuild(tx, projectId) {
+  const project = await lockProject(tx, projectId);
+  if (!project || project.deletedAt) throw notFound('That project');
+}
+
+export async function recordDeploy(tx, { workspaceId, projectId }, { release, environment, at }) {
+  await lockForBuild(tx, projectId);
+  const repeated = await tx.db
+    .selectFrom('deploys')
+    .selectAll()
+    .where((eb) => eb.and({ projectId, release, environment }))
+    .where((eb) => eb.between('at', at - SAME_DEPLOY_WITHIN, at + SAME_DEPLOY_WITHIN))
+    .executeTakeFirst();
+  if (repeated) return repeated;
+  const deploy = { id: randomUUID(), workspaceId, projectId, release, environment, at };
+  await tx.db.insertInto('deploys').values(deploy).execute();
+  publishRecord(tx, workspaceId, 'deploy:new', deployView, deploy);
+  return deploy;
+}
+
+/** Newest first. */
+export function listDeploys({ db }, projectIds, { environment, before, ...paging }) {
+  if (projectIds.length === 0) return { data: [], nextCursor: null };
+  const deploys = db
+    .selectFrom('deploys')
+    .selectAll()
+    .where('projectId', 'in', projectIds)
+    .$if(Boolean(environment), (query) => query.where('environment', '=', environment))
+    .$if(Boolean(before), (query) => query.where('at', '<=', Date.parse(before)));
+  return readPage(
+    deploys,
+    [
+      ['at', 'desc'],
+      ['id', 'desc'],
+    ],
+    paging,
+  );
+}

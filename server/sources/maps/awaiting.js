@@ -1,0 +1,54 @@
+import { LRUCache } from 'lru-cache';
+import { MINUTE } from '../../../rules/time.js';
+import { cleanExceptions } from '../details.js';
+import { unpack } from '../packing.js';
+import { forgettable } from '../remembering.js';
+import { parseStack } from '../stacks/parseStack.js';
+import { keysOfFrame } from './keys.js';
+
+// A real stack runs through a few files, and a made-up one must not cost a query for each frame.
+const MAX_KEYS = 60;
+const SCRIPT = /(?:\.[cm]?js|bundle|\.hbc)\b/;
+
+const recent = forgettable(
+  new LRUCache({ max: 2000, maxSize: 4_000_000, ttl: MINUTE, ttlAutopurge: true }),
+);
+
+/** A frame of JavaScript that no map has been asked about. */
+export const awaitsMap = ({ mapped, line, column, debugId, file }) =>
+  mapped === undefined && line && column && (debugId || SCRIPT.test(file));
+
+/** A stack's lists of frames, also if it came as text. */
+export function framesOf({ text, frames }) {
+  if (frames.length > 0 || !SCRIPT.test(text)) return frames;
+  return cleanExceptions(parseStack(text)).map((thrown) => thrown.frames);
+}
+
+/** The keys under which an upload could still make some of these frames readable. */
+export function awaitedKeys(frames, build) {
+  const keys = frames
+    .flat()
+    .filter(awaitsMap)
+    .flatMap((frame) => keysOfFrame(frame, build));
+  return keys.length > 0 ? [...new Set(keys)].slice(0, MAX_KEYS) : undefined;
+}
+
+/**
+ * What to store for a sent stack, as `{stack, packed}`, where `packed` has its `awaitedKeys`. Maps
+ * are in the database, so the caller applies them and sends the event again with a `mappedStack`.
+ * That is kept for the stack's later events, for as long as they name the same `mapsVersion`.
+ */
+export function withMaps(sent, { build, mapsVersion, mappedStack }) {
+  if (!sent.packed) return sent;
+  const key = `${sent.packed.hash} ${mapsVersion} ${build.release}\n${build.dist}`;
+  let known = !mappedStack && recent.get(key);
+  if (known) return known;
+  if (mappedStack) known = { stack: unpack(mappedStack.body), packed: mappedStack };
+  else {
+    const keys = awaitedKeys(framesOf(sent.stack), build);
+    known = keys ? { ...sent, packed: { ...sent.packed, awaitedKeys: keys, build } } : sent;
+  }
+  // Packed, a stack is about a fifth of its size.
+  recent.set(key, known, { size: 5 * known.packed.body.length });
+  return known;
+}
