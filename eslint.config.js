@@ -19,6 +19,7 @@ const SUBJECTS = [
   'scope',
   'search',
   'deploys',
+  'rota',
   'delivery',
   'paging',
   'alerts',

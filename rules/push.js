@@ -44,7 +44,7 @@ function tidyTimeOfDay(text) {
   return `${String(hours).padStart(2, '0')}:${minutes}`.replace('24:00', '00:00');
 }
 
-function timeOfDay(label) {
+export function timeOfDay(label) {
   const message = `${label} must be a time such as 22:00`;
   return z
     .string(message)

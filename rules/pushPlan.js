@@ -20,15 +20,25 @@ export const hasOptedOut = ({ optOuts }, { workspaceId, projectId, environment }
         foldCase(optOut.environment) === foldCase(environment),
   );
 
-/** Why this member is not, or no longer, to be told of a page. Null if they are. */
-export function reasonToSkip(member, { alert, causeAt, wasAcknowledged }) {
-  if (!alert || alert.isRetired) return 'archived';
+/** Why a member's own rules keep an alert from them. Null if they do not. */
+export function reasonToLeaveOut(member, alert) {
   if (isWorse(member.preferences.minSeverity, alert.severity)) return 'below_minimum';
-  if (hasOptedOut(member, alert)) return 'opted_out';
+  return hasOptedOut(member, alert) ? 'opted_out' : null;
+}
+
+/** Why nobody is to be told of a page any longer. Null while it is unanswered. */
+export function reasonItIsOver({ alert, causeAt, wasAcknowledged }) {
+  if (!alert || alert.isRetired) return 'archived';
   if (['muted', 'resolved'].includes(alert.status)) return alert.status;
   const actedSince = alert.actedAt !== null && alert.actedAt > causeAt;
   if (alert.status === 'open') return actedSince ? 'muted' : null;
   return actedSince || !wasAcknowledged ? 'acknowledged' : null;
+}
+
+/** Why this member is not, or no longer, to be told of a page. Null if they are. */
+export function reasonToSkip(member, page) {
+  const over = reasonItIsOver(page);
+  return over === 'archived' ? over : (reasonToLeaveOut(member, page.alert) ?? over);
 }
 
 function deservesReminder({ preferences }, page, remindersSent) {

@@ -15,6 +15,7 @@ import { sendTestPush } from '../../services/delivery/requestedPushes.js';
 import * as views from '../../services/delivery/views.js';
 import { readCoverage } from '../../services/paging/coverage.js';
 import { readDeliveryLog } from '../../services/paging/deliveryLog.js';
+import { escalationView, readEscalationLog } from '../../services/paging/escalationLog.js';
 import * as preferences from '../../services/paging/preferences.js';
 import { transact } from '../../services/transact.js';
 import { pageOf, wholeList } from '../../services/views.js';
@@ -141,6 +142,13 @@ export default [
     access: onProjectRecord('alerts', 'read'),
     reply: pageOf(views.logEntryView),
     read: async (ctx, call) => wholeList(await readDeliveryLog(ctx, call.id)),
+  },
+  {
+    route: 'GET /alerts/:id/escalation',
+    summary: 'Each step that an alert has taken through the rota, and those to come',
+    access: onProjectRecord('alerts', 'read'),
+    reply: escalationView,
+    read: (ctx, call) => readEscalationLog(ctx, call.id),
   },
   {
     route: 'GET /workspaces/:id/push-coverage',

@@ -16,11 +16,14 @@ const SHUTDOWN_GRACE = SECOND;
 const REST = { fromPages: 200, perPage: 0.1, longest: 100 };
 
 async function hasWork({ db, clock }) {
-  const due = (table) => db.selectFrom(table).select('dueAt').where('dueAt', '<=', clock.now());
+  const due = (table, time = 'dueAt') =>
+    db.selectFrom(table).select(time).where(time, '<=', clock.now());
   const queries = [
     db.selectFrom('push_causes').select('at'),
     due('push_pages'),
     due('push_deliveries'),
+    due('escalations', 'checkAt'),
+    due('rotas', 'checkAt'),
   ];
   const found = await db
     .selectNoFrom((eb) => eb.or(queries.map((query) => eb.exists(query))).as('any'))

@@ -18,9 +18,10 @@ export function forDevice({ message, deliveries }) {
     title,
     escalatedAt: new Date(escalatedAt).toISOString(),
   });
+  const { pages, subject } = deliveries[0].content;
   return {
     ...message,
-    ...(message.count === 1 && { alert: forButtons(deliveries[0].content.pages[0].alert) }),
+    ...(message.count === 1 && { alert: forButtons(pages?.[0].alert ?? subject.alerts[0]) }),
     deliveryIds: deliveries.map(({ id }) => id),
   };
 }

@@ -3,6 +3,7 @@ import { reasonToSkip } from '../../../rules/pushPlan.js';
 import { quietUntil } from '../../../rules/quietHours.js';
 import { sha256 } from '../../core/tokens.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { readHandover } from './handoverNews.js';
 import { changeDeliveries, distinct, readPushesInFlight } from './outbox.js';
 import { readRecipients, recipientIdOf } from './recipients.js';
 import { readAlertSubjectsToWord, readItemSubjects } from './subjects.js';
@@ -58,6 +59,11 @@ async function readContents(tx, pushIds, recipients) {
     subject: items[push.itemId] ?? alerts[push.alertId],
     actorName: actors[push.actorId]?.displayName,
   }));
+  for (const content of contents.filter(({ kind }) => kind === 'handover')) {
+    content.subject = await readHandover(tx, content, recipients[content.userId]);
+    // Its pages stand for the same alerts as its subject, and say nothing without it.
+    content.pages = undefined;
+  }
   const hasNews = ({ kind, subject, ...content }) =>
     REQUESTED_KINDS.includes(kind) ||
     (recipients[recipientIdOf(content)].workspaceIds.includes(content.workspaceId) &&
@@ -65,8 +71,12 @@ async function readContents(tx, pushIds, recipients) {
   return byId(contents.filter(hasNews));
 }
 
-const breaksQuiet = ({ kind, pages = [] }) =>
-  REQUESTED_KINDS.includes(kind) || pages.some(({ alert }) => alert.severity === 'critical');
+const isCritical = ({ severity }) => severity === 'critical';
+
+const breaksQuiet = ({ kind, pages = [], subject }) =>
+  REQUESTED_KINDS.includes(kind) ||
+  pages.some(({ alert }) => isCritical(alert)) ||
+  subject?.alerts?.some((alert) => isCritical(alert) && alert.status === 'open');
 
 /**
  * Looks again at deliveries just before they go, with the outbox locked. Drops those with nothing
@@ -120,9 +130,8 @@ export function wordAttempts(ctx, deliveries, { isLate, isCatchUp }) {
       ? delivery.destinationId + delivery.workspaceId
       : delivery.id,
   );
-  const isCritical = ({ message }) => Number(message.severity === 'critical');
   return Object.values(groups)
     .flatMap((group) => (isCatchUp(group) ? [group] : group.map((one) => [one])))
     .map((group) => attemptOf(ctx, group))
-    .sort((a, b) => isCritical(b) - isCritical(a));
+    .sort((a, b) => isCritical(b.message) - isCritical(a.message));
 }

@@ -24,7 +24,15 @@ async function readWithProject({ db }, table, columns, ids) {
   return keyBy(subjects, ({ id }) => id);
 }
 
-const ALERT_COLUMNS = ['title', 'status', 'severity', 'environment', 'actedAt', 'escalatedAt'];
+const ALERT_COLUMNS = [
+  'title',
+  'status',
+  'severity',
+  'environment',
+  'actedAt',
+  'escalatedAt',
+  'assigneeId',
+];
 const FLOOD_COLUMNS = ['severity', 'environment', 'openedAt'];
 
 // What pushes are about, as it is now, by id. `isRetired` marks an archived or deleted project.

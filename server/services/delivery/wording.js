@@ -1,6 +1,7 @@
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { PUSH } from '../../../rules/push.js';
 import { severityRank } from '../../../rules/severity.js';
+import { wordHandover } from './handoverNews.js';
 import { countOf, labelOf, placeOf, short, wordSummary } from './summaryWording.js';
 
 /** The kinds of push that announce pages, and count against a member's allowance. */
@@ -13,6 +14,7 @@ const CAUSES = {
   regression: 'Came back after it was resolved',
   rise: 'Severity rose',
   unmute: 'Kept happening while muted',
+  escalation: 'Nobody has responded, so it has come to you',
   still_failing: 'Still failing after it was resolved',
 };
 const NOTICES = { mention: 'mentioned you', assignment: 'assigned this to you' };
@@ -55,6 +57,7 @@ const aboutNotice = ({ kind, itemId, subject, actorName = FORMER_MEMBER }) => ({
 
 const WORDINGS = {
   ...Object.fromEntries(ALERT_KINDS.map((kind) => [kind, aboutPages])),
+  handover: wordHandover,
   mention: aboutNotice,
   assignment: aboutNotice,
   test: () => ({

@@ -30,6 +30,7 @@ export async function prunePushes(ctx, signal) {
   const logs = [
     { table: 'push_pages', key: ['alertId', 'userId'], time: 'causeAt' },
     { table: 'push_flood_alerts', key: ['alertId'], time: 'causeAt' },
+    { table: 'escalations', key: ['id'], time: 'causeAt' },
     { table: 'push_floods', key: ['id'], time: 'openedAt' },
     { table: 'push_deliveries', key: ['id'], time: 'createdAt' },
     { table: 'pushes', key: ['id'], time: 'createdAt' },

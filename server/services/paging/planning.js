@@ -9,7 +9,9 @@ import { readAlertSubjects } from '../delivery/subjects.js';
 import { ALERT_KINDS } from '../delivery/wording.js';
 import { chooseAudience } from './audience.js';
 import { takeCauses } from './causes.js';
+import { escalateDue } from './escalating.js';
 import { closeFloods, foldFloods } from './floods.js';
+import { handOverDue } from './handovers.js';
 import { savePages } from './savePages.js';
 
 // These bound how long one transaction keeps ingest, and the next critical alert, waiting.
@@ -20,9 +22,9 @@ const keyOf = ({ alertId, userId }) => alertId + userId;
 const byUser = (rows) => groupBy(rows, ({ userId }) => userId);
 const allPages = ({ db }) => db.selectFrom('push_pages').selectAll();
 
-/** A page for each of the causes' audience. Past pushes carry over from an earlier page. */
-async function pagesCausedBy(tx, causes) {
-  const audience = await chooseAudience(tx, causes);
+/** A page for each `{cause, userId}`. Past pushes carry over from an earlier page. */
+async function pagesFor(tx, audience) {
+  const causes = audience.map(({ cause }) => cause);
   const earlierIds = [...distinct(causes, 'alertId'), ...distinct(causes, 'follows')];
   const earlier = keyBy(await rowsWhereIn(allPages(tx), 'alertId', earlierIds), keyOf);
   return audience.map(({ cause, userId }) => {
@@ -63,10 +65,16 @@ async function duePages(tx, userIds, now) {
 async function nextBatch(tx, now) {
   const take = (critical) => takeCauses(tx, { critical, limit: ALERTS_PER_BATCH });
   const causes = [...(await take(true)), ...(await take(false))];
-  const fresh = await pagesCausedBy(tx, await foldFloods(tx, causes));
+  const handovers = await handOverDue(tx);
+  const chosen = await chooseAudience(tx, await foldFloods(tx, causes));
+  const escalated = await escalateDue(tx);
+  const fresh = await pagesFor(tx, [...chosen, ...escalated.audience]);
   const due = await duePages(tx, distinct(fresh, 'userId'), now);
   // A newer cause replaces the page of an older one.
-  return { causes, pages: uniqBy([...fresh, ...due], keyOf) };
+  return {
+    size: causes.length + handovers + escalated.looked,
+    pages: uniqBy([...fresh, ...due], keyOf),
+  };
 }
 
 const readRecentPushes = ({ db }, userIds, now) =>
@@ -83,8 +91,8 @@ const readRecentPushes = ({ db }, userIds, now) =>
 /** Decides on one batch of causes and pages, with the outbox locked. Resolves to its size. */
 export async function planBatch(tx) {
   const now = tx.clock.now();
-  const { causes, pages } = await nextBatch(tx, now);
-  if (pages.length === 0) return causes.length;
+  const { size, pages } = await nextBatch(tx, now);
+  if (pages.length === 0) return size;
   const userIds = distinct(pages, 'userId');
   const alerts = await readAlertSubjects(tx, distinct(pages, 'alertId'));
   const recipients = await readRecipients(tx, userIds);
@@ -113,5 +121,5 @@ export async function planBatch(tx) {
   // The plan's own time, so that all of a storm's pages come due together, in one summary.
   await addPushes(tx, newPushes, now);
   announceLogChange(tx, pages);
-  return Math.max(causes.length, pages.length);
+  return Math.max(size, pages.length);
 }

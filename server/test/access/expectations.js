@@ -20,6 +20,7 @@ export const OPEN_ROUTES = [
   'GET /heartbeats/:token/:outcome',
   'POST /heartbeats/:token',
   'POST /heartbeats/:token/:outcome',
+  'GET /calendars/:token/on-call.ics',
   'POST /push/acknowledge/:token',
 ];
 
@@ -37,6 +38,8 @@ export const OWNER_ONLY = [
   'POST /workspaces/:id/members/:userId',
   'DELETE /workspaces/:id/members/:userId',
   'POST /workspaces/:id/transfer',
+  'POST /workspaces/:id/rota',
+  'DELETE /workspaces/:id/rota',
   'POST /workspaces/:id/projects',
   'POST /projects/:id',
   'DELETE /projects/:id',
@@ -116,6 +119,12 @@ export const RECORDS = {
   ...PROJECT_RECORDS,
   workspaces: (team) => team.workspace,
   invites: ({ owner, path }) => owner.post(`${path}/invites`, { role: 'qa' }),
+  rota_overrides: ({ path }, author) =>
+    author.post(`${path}/rota/overrides`, {
+      userId: author.id,
+      from: '2027-03-11T00:00Z',
+      to: '2027-03-12T00:00Z',
+    }),
   reports: ({ path }, author) => author.post(`${path}/reports`, { periodDays: 7 }),
   erasures: ({ owner, path }) =>
     owner.post(`${path}/erasures`, { identifier: 'someone@example.com' }),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addRoute } from '../../api/plumbing/route.js';
+import { WEEKLY } from '../onCall/support.js';
 import { startServer } from '../support/server.js';
 import {
   AUTHOR_ONLY,
@@ -64,6 +65,7 @@ async function startWalk(t) {
       await user.post(`/invites/${token}/accept`);
     }
     await owner.delete(`${team.path}/members/${removed.id}`);
+    await owner.post(`${team.path}/rota`, { ...WEEKLY, memberIds: [owner.id] });
     return team;
   }
 

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { MINUTE } from '../../../rules/time.js';
+import { DAY, MINUTE } from '../../../rules/time.js';
 import { tableNamed } from '../../db/catalog.js';
 import { listTables } from '../../db/schema.js';
 import { unpack } from '../../sources/packing.js';
+import { WEEKLY } from '../onCall/support.js';
 import { addWebhook } from '../push/support.js';
 import { buildAndDeploy } from '../sourceMaps/support.js';
 import { eventually } from '../support/waiting.js';
@@ -146,6 +147,10 @@ export async function useEverything(t, team, { user, teammate, word }) {
   await user.post(`/projects/${project.id}/rotate-key`, { graceHours: 24 });
   await buildAndDeploy(team, user, word);
   const hook = await addWebhook(t, user);
+  await user.post(`${path}/rota`, { ...WEEKLY, memberIds: [user.id, teammate.id] });
+  const [from, to] = [0, DAY].map((later) => new Date(server.clock.now() + later));
+  await user.post(`${path}/rota/overrides`, { userId: user.id, from, to });
+  await user.post(`${path}/calendar-feed`);
 
   const alertId = await sendFromEverySource(team, word);
   await eventually(() => assert.ok(hook.taken.some(({ alertIds }) => alertIds.includes(alertId))));

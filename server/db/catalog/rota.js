@@ -1,0 +1,48 @@
+export default {
+  rotas: {
+    ownedBy: ['workspaceId'],
+    inWorkspaceExport: 'rotas',
+    plain: ['workspaceId', 'timeZone', 'firstHandover', 'shiftDays', 'escalateAfterMinutes'],
+    internal: ['id', 'holderId', 'checkAt', 'version'],
+    people: ['holderId'],
+  },
+  rota_members: {
+    ownedBy: ['workspaceId', 'userId'],
+    parent: { table: 'rotas', by: 'workspaceId' },
+    order: ['userId'],
+    inWorkspaceExport: 'rotaMembers',
+    plain: ['workspaceId', 'userId', 'position'],
+  },
+  rota_overrides: {
+    ownedBy: ['workspaceId', 'userId'],
+    parent: { table: 'rotas', by: 'workspaceId' },
+    inWorkspaceExport: 'rotaOverrides',
+    inAccountExport: 'rotaOverrides',
+    plain: ['id', 'workspaceId', 'userId', 'position'],
+    times: ['from', 'to'],
+    flags: ['isKept'],
+  },
+  escalations: {
+    ownedBy: ['projectId', 'workspaceId'],
+    parent: { table: 'alerts', by: 'id' },
+    internal: [
+      'id',
+      'workspaceId',
+      'projectId',
+      'cause',
+      'causeAt',
+      'wasAcknowledged',
+      'isFirstCritical',
+      'progress',
+      'checkAt',
+    ],
+    textsWithPeople: ['progress'],
+  },
+  calendar_feeds: {
+    ownedBy: ['workspaceId', 'userId'],
+    inAccountExport: 'calendarFeeds',
+    plain: ['id', 'workspaceId', 'userId'],
+    times: ['createdAt'],
+    secret: ['tokenHash'],
+  },
+};
