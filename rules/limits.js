@@ -27,6 +27,11 @@ export const INGEST = {
   eventBytes: MIB,
   // After decompression, so that a small body cannot grow to fill memory.
   requestBytes: 20 * MIB,
+  // Nearly every event is smaller. A larger body waits its turn for memory.
+  smallBodyBytes: 128 * KIB,
+  waitForTurn: 10 * SECOND,
+  // Per project.
+  waitingBodies: 64,
   messageLength: 8192,
   stackLength: 64 * KIB,
   releaseLength: 200,
@@ -48,11 +53,23 @@ export const INGEST = {
   metricPoints: 100,
   // Far deeper than real payloads, and far from the call stack's end.
   depth: 20,
+  // Of one object or list, and of a payload, a request's part or the breadcrumbs' data in all.
+  entries: 1000,
+  values: 5000,
+  // A webhook is parsed at once, which for more than this would stall other requests.
+  webhookValues: 250_000,
   // Per project, so that one project's storm leaves room for the others.
   queuedEvents: 5000,
   // Bounds how long one transaction keeps other writers waiting.
   batchEvents: 500,
 };
+
+// For any request to arrive whole, or uploads that trickle would hold connections and memory.
+export const UPLOAD_TIME = MINUTE;
+// Longer than a burst, and with gaps longer than any pause that a refusal asks for.
+export const LASTING_REFUSALS = { after: 15 * SECOND, longestGap: 10 * SECOND };
+// Of a project, beside those of raw events that are kept. A retry comes within minutes.
+export const REMEMBERED_EVENT_IDS = 200_000;
 
 export const REGRESSION_WINDOW = 14 * DAY;
 export const SESSION_LIFETIME = 90 * DAY;

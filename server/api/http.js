@@ -1,14 +1,15 @@
 import cors from '@fastify/cors';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { MAX_API_BODY_BYTES } from '../../rules/limits.js';
+import { MAX_API_BODY_BYTES, UPLOAD_TIME } from '../../rules/limits.js';
 import { SECOND } from '../../rules/time.js';
-import { invalid, notFound } from '../core/errors.js';
+import { invalid } from '../core/errors.js';
 import { importFolder } from '../core/importFolder.js';
 import { sendError } from './plumbing/errors.js';
 import { describeApi } from './plumbing/openapi.js';
 import { withPaging } from './plumbing/paging.js';
 import { addRoute } from './plumbing/route.js';
+import { refuseUnknownRoute } from './plumbing/unknownRoute.js';
 import { webApp } from './plumbing/webApp.js';
 
 // Within the 10 seconds that Docker gives before it kills.
@@ -57,6 +58,8 @@ export async function createHttp(ctx) {
     // Request lines would hold keys and tokens from the address.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_API_BODY_BYTES,
+    requestTimeout: UPLOAD_TIME,
+    http: { connectionsCheckingInterval: 5 * SECOND },
     trustProxy: trustProxy.length > 0 && trustProxy,
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: (_error, request, reply) =>
@@ -71,7 +74,7 @@ export async function createHttp(ctx) {
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError);
-  http.setNotFoundHandler((request, reply) => sendError(notFound('That route'), request, reply));
+  http.setNotFoundHandler((request) => refuseUnknownRoute(ctx, request));
 
   const definitions = (await importFolder(new URL('routes/', import.meta.url))).flat();
   await http.register(cors, crossOrigin);

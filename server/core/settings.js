@@ -44,7 +44,7 @@ const schema = z.object({
   signUp: choice('', ['open', 'invited']).default('open'),
   signUpDomains: list,
   outboundAllow: list,
-  ingestRate: wholeNumber(0, 1_000_000).default(2000),
+  ingestRate: wholeNumber(0, 1_000_000).default(10_000),
   keepEvents: wholeNumber(1, 1_000_000).default(1000),
   keepEventDays: wholeNumber(1, 3650).default(30),
   smtpUrl: address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').optional(),

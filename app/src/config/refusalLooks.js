@@ -20,6 +20,16 @@ export const REFUSAL_LOOKS = {
     icon: 'key-outline',
     detail: 'A source still has a key that was rotated. Give it the new one.',
   },
+  unsupported_encoding: {
+    label: 'Unknown compression',
+    icon: 'file-tray-full-outline',
+    detail: 'Send gzip. For zstd, the server needs Node 22.15 or later.',
+  },
+  not_served: {
+    label: 'Not supported',
+    icon: 'close-circle-outline',
+    detail: 'Minidumps, CSP reports and OpenTelemetry are not read.',
+  },
   archived: {
     label: 'Project archived',
     icon: 'archive-outline',

@@ -1,5 +1,7 @@
 import { bearerToken } from '../../core/tokens.js';
 import { ingestKey } from '../../services/access/rules.js';
+import { readBody } from './body.js';
+import { refusalFor } from './errors.js';
 
 /** A bearer token, or the password of Basic authentication with any user name. */
 export function keyInAuthorization(header) {
@@ -23,9 +25,9 @@ export const FROM_A_SOURCE = {
 };
 
 /**
- * Defines a route that a source calls with its ingest key. `receive(ctx, sender, request)` reads
- * the body with `readBody`, asks `ctx.ingest.admit` and makes the reply. What it refuses is counted
- * for the Connect screen, and then passed through `reword`.
+ * Defines a route that a source calls with its ingest key. `receive(ctx, sender, {read, headers})`
+ * gets the body from `read(limit)`, asks `ctx.ingest.admit` and makes the reply. What it refuses is
+ * counted for the Connect screen, and then passed through `reword`.
  */
 export const sourceRoute = ({ receive, reword = (refusal) => refusal, ...definition }) => ({
   ...FROM_A_SOURCE,
@@ -33,10 +35,14 @@ export const sourceRoute = ({ receive, reword = (refusal) => refusal, ...definit
   async handle(ctx, _call, request) {
     const sender = await ctx.findSender(keyInAuthorization(request.headers.authorization));
     try {
-      return await receive(ctx, sender, request);
+      return await ctx.ingest.withRoom(sender, (room) => {
+        const read = (limit) => readBody(request, limit, room);
+        return receive(ctx, sender, { read, headers: request.headers });
+      });
     } catch (error) {
-      ctx.ingest.countRefusal(sender.projectId, error);
-      throw reword(error);
+      const refusal = refusalFor(error, request);
+      ctx.ingest.countRefusal(sender.projectId, refusal);
+      throw reword(refusal);
     }
   },
 });

@@ -1,23 +1,24 @@
 import { INGEST } from '../../../rules/limits.js';
 import { unavailable } from '../../core/errors.js';
+import { pace } from '../../core/pacing.js';
 import { readWebhook } from '../../sources/alertmanager.js';
 import { prepareEvent } from '../../sources/event.js';
-import { parseJson } from '../../sources/values.js';
-import { readBody } from '../plumbing/body.js';
+import { parseUnlessBroad } from '../../sources/sizes.js';
 import { sourceRoute } from '../plumbing/sourceRoute.js';
 
 export default [
   sourceRoute({
     route: 'POST|PUT /ingest/alertmanager',
     summary: 'Send a webhook of Alertmanager or Grafana',
-    async receive(ctx, sender, request) {
-      const webhook = parseJson(await readBody(request, INGEST.requestBytes));
-      const { source, reports } = readWebhook(webhook);
+    async receive(ctx, sender, { read }) {
+      const bytes = await read(INGEST.requestBytes);
+      const webhook = await pace(() => parseUnlessBroad(bytes, INGEST.webhookValues));
+      const { source, reports } = await pace(() => readWebhook(webhook));
       // A lane of its own: a storm of errors is just when these must get through.
       ctx.ingest.admit(sender, reports.length, 'alert');
-      const submit = ({ draft, occurrence }) =>
+      const submit = async ({ draft, occurrence }) =>
         ctx.ingest.submit(sender, {
-          ...prepareEvent(draft, { source, receivedAt: ctx.clock.now() }),
+          ...(await pace(() => prepareEvent(draft, { source, receivedAt: ctx.clock.now() }))),
           occurrence,
         });
       // A batch at a time, or a group larger than the queue would be refused at every retry.

@@ -6,7 +6,6 @@ import { transactAsSender } from '../../services/ingest/keys.js';
 import { pointView, saveAutoPoint } from '../../services/metrics/points.js';
 import { pageOf, wholeList } from '../../services/views.js';
 import { readMetricPoints } from '../../sources/metrics.js';
-import { readBody } from '../plumbing/body.js';
 import { sourceRoute } from '../plumbing/sourceRoute.js';
 
 // For /openapi.json only. A field of another shape is repaired, not refused.
@@ -34,10 +33,10 @@ export default [
     route: 'POST /ingest',
     summary: 'Send an event',
     body: usualEvent,
-    async receive(ctx, sender, request) {
+    async receive(ctx, sender, { read, headers }) {
       ctx.ingest.admit(sender);
-      const bytes = await readBody(request, INGEST.eventBytes);
-      const idempotencyKey = request.headers['idempotency-key'];
+      const bytes = await read(INGEST.eventBytes);
+      const idempotencyKey = headers['idempotency-key'];
       const event = await ctx.ingest.prepare({
         source: 'api',
         bytes,
@@ -52,8 +51,8 @@ export default [
     summary: "Send a metric's value for a day, or a list of them",
     body: z.union([autoPoint, z.array(autoPoint)]),
     reply: pageOf(pointView),
-    async receive(ctx, sender, request) {
-      const points = readMetricPoints(await readBody(request, INGEST.eventBytes));
+    async receive(ctx, sender, { read }) {
+      const points = readMetricPoints(await read(INGEST.eventBytes));
       ctx.ingest.admit(sender, points.length, 'metric');
       const { workspaceId, projectId } = sender;
       return transactAsSender(ctx, sender, async (tx) => {

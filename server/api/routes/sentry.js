@@ -1,56 +1,78 @@
 import { INGEST } from '../../../rules/limits.js';
 import { forbidden } from '../../core/errors.js';
-import { acceptEnvelope } from '../../services/ingest/envelopes.js';
+import { pace } from '../../core/pacing.js';
+import { acceptEnvelope, isUsedItem } from '../../services/ingest/envelopes.js';
 import { readEnvelope } from '../../sources/sentry/envelope.js';
 import { agreedKey, keyInDsn, keyInRequest } from '../../sources/sentry/key.js';
 import { rateLimitsFor } from '../../sources/sentry/rateLimits.js';
 import { readStoreBody } from '../../sources/sentry/store.js';
-import { readBody } from '../plumbing/body.js';
+import { openBody, readBody } from '../plumbing/body.js';
 import { refusalFor } from '../plumbing/errors.js';
 import { FROM_A_SOURCE, keyInAuthorization } from '../plumbing/sourceRoute.js';
 
-const readEnvelopeRequest = async (request) =>
-  readEnvelope(await readBody(request, INGEST.requestBytes));
+const RATE_LIMITS = 'x-sentry-rate-limits';
 
-async function readStoreRequest(request) {
+/** Finds whose request it is, from no more of its body than an envelope's first line. */
+async function identify(ctx, request, room, dsn) {
+  const key =
+    agreedKey(keyInRequest(request), keyInDsn(dsn)) ??
+    keyInAuthorization(request.headers.authorization);
+  if (!key) throw forbidden("Send the key in X-Sentry-Auth, sentry_key or the envelope's dsn");
+  room.sender ??= await ctx.findSender(key);
+}
+
+const readEnvelopeRequest = async (ctx, request, room) =>
+  readEnvelope(await openBody(request, INGEST.requestBytes, room), {
+    onHeader: ({ dsn }) => identify(ctx, request, room, dsn),
+    isUsed: isUsedItem,
+    keep: room.keep,
+  });
+
+async function readStoreRequest(ctx, request, room) {
   const { method, query, raw } = request;
-  if (method !== 'POST') return readStoreBody(Buffer.from(String(query.sentry_data ?? '')));
   const isEnvelope = /x-sentry-envelope/i.test(raw.headersDistinct['content-type']);
-  return isEnvelope
-    ? readEnvelopeRequest(request)
-    : readStoreBody(await readBody(request, INGEST.eventBytes));
+  if (method === 'POST' && isEnvelope) return readEnvelopeRequest(ctx, request, room);
+  await identify(ctx, request, room);
+  const bytes =
+    method === 'POST'
+      ? await readBody(request, INGEST.eventBytes, room)
+      : Buffer.from(String(query.sentry_data ?? ''));
+  const envelope = await pace(() => readStoreBody(bytes));
+  // It may have been compressed with no header to say so.
+  await room.keep(Math.max(0, envelope.items[0].payload.length - bytes.length));
+  return envelope;
 }
 
 /** A key outside the body is checked first, so that a stranger's body is never read. */
-async function identify(ctx, request, read) {
+async function readAndAccept(ctx, request, room, read) {
   const outerKey = keyInRequest(request);
-  const known = outerKey && (await ctx.findSender(outerKey));
+  if (outerKey) room.sender = await ctx.findSender(outerKey);
   try {
-    const envelope = await read(request);
-    const key =
-      agreedKey(outerKey, keyInDsn(envelope.header.dsn)) ??
-      keyInAuthorization(request.headers.authorization);
-    if (!key) throw forbidden("Send the key in X-Sentry-Auth, sentry_key or the envelope's dsn");
-    return { envelope, sender: known ?? (await ctx.findSender(key)) };
+    const envelope = await read(ctx, request, room);
+    return await acceptEnvelope(ctx, room.sender, envelope);
   } catch (error) {
-    if (known) ctx.ingest.countRefusal(known.projectId, error);
-    throw error;
+    const refusal = refusalFor(error, request);
+    if (room.sender) ctx.ingest.countRefusal(room.sender.projectId, refusal);
+    throw refusal;
   }
 }
 
 async function receive(ctx, request, reply, read) {
-  const { sender, envelope } = await identify(ctx, request, read);
-  const { id, refused, failure } = await acceptEnvelope(ctx, sender, envelope);
-  for (const { refusal } of refused) ctx.ingest.countRefusal(sender.projectId, refusal);
+  const { id, refused, failure } = await ctx.ingest.withRoom(null, (room) =>
+    readAndAccept(ctx, request, room, read),
+  );
   const rateLimits = rateLimitsFor(refused);
-  if (rateLimits) reply.header('x-sentry-rate-limits', rateLimits);
+  if (rateLimits) reply.header(RATE_LIMITS, rateLimits);
   if (failure) throw failure;
   return { id };
 }
 
 /** SDKs log `detail` and the header. `error` is there as on every other route. */
 function refuseAsSentryDoes(error, request, reply) {
-  const { status, code, message, headers } = refusalFor(error, request);
+  const refusal = refusalFor(error, request);
+  const { status, code, message, headers } = refusal;
+  const rateLimits = reply.getHeader(RATE_LIMITS) ?? rateLimitsFor([{ refusal }]);
+  if (rateLimits) reply.header(RATE_LIMITS, rateLimits);
   return reply
     .code(status)
     .headers({ ...headers, 'x-sentry-error': message })

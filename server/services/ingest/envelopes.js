@@ -1,10 +1,14 @@
 import { Refusal } from '../../core/errors.js';
+import { pace } from '../../core/pacing.js';
 import { readCheckIn } from '../../sources/checkIn.js';
 import { readItem } from '../../sources/sentry/envelope.js';
 import { HEALTH_READERS } from '../../sources/sentry/health.js';
 import { firstText } from '../../sources/values.js';
 import { applyCheckIn } from '../monitors/checkIns.js';
 import { transactAsSender } from './keys.js';
+
+export const isUsedItem = (type) =>
+  type === 'event' || type === 'check_in' || HEALTH_READERS.has(type);
 
 async function acceptEvent(ctx, sender, item, header) {
   ctx.ingest.admit(sender);
@@ -21,14 +25,14 @@ async function acceptEvent(ctx, sender, item, header) {
 async function acceptHealth(ctx, sender, item) {
   const isSession = item.type.startsWith('session');
   ctx.ingest.admit(sender, 1, isSession ? 'session' : 'span');
-  const samples = HEALTH_READERS.get(item.type)(readItem(item), ctx.clock.now());
+  const samples = await pace(() => HEALTH_READERS.get(item.type)(readItem(item), ctx.clock.now()));
   await ctx.ingest.submitHealth(sender, samples);
 }
 
 /** One that cannot be used is skipped. */
 async function acceptCheckIn(ctx, sender, item) {
   ctx.ingest.admit(sender, 1, 'check-in');
-  const checkIn = readCheckIn(readItem(item));
+  const checkIn = await pace(() => readCheckIn(readItem(item)));
   if (!checkIn) return;
   await transactAsSender(ctx, sender, (tx, project) => applyCheckIn(tx, project, checkIn));
 }
@@ -64,11 +68,15 @@ export async function acceptEnvelope(ctx, sender, envelope) {
     return { type: started[index].type, id: value, refusal: reason };
   });
 
+  const refused = outcomes.filter(({ refusal }) => refusal);
+  for (const { type, refusal } of refused)
+    ctx.ingest.countRefusal(sender.projectId, refusal, { isOnlyFigures: HEALTH_READERS.has(type) });
+
   const errors = outcomes.filter(({ type }) => type === 'event');
   const deciding = errors.length > 0 ? errors : outcomes;
   return {
     id: firstText(envelope.header.event_id, errors[0]?.id),
-    refused: outcomes.filter(({ refusal }) => refusal),
+    refused,
     failure: deciding.every(({ refusal }) => refusal) ? deciding[0]?.refusal : undefined,
   };
 }

@@ -1,4 +1,6 @@
+import { INGEST } from '../../../rules/limits.js';
 import { Refusal } from '../../core/errors.js';
+import { pace } from '../../core/pacing.js';
 import { startThread } from '../../core/threads.js';
 import { forgetAll } from '../../sources/remembering.js';
 import { prepareSent } from '../../sources/sent.js';
@@ -34,7 +36,10 @@ export function createPreparer({ log }) {
   return {
     prepare(sent, isBusy) {
       if (isBusy) starting ??= start();
-      if (!thread || thread.backlog() >= MAX_BACKLOG) return prepareSent(sent);
+      // The thread answers in order, so every small event would wait behind the large ones.
+      const isLarge = sent.bytes.length > INGEST.smallBodyBytes;
+      if (!thread || isLarge || thread.backlog() >= MAX_BACKLOG)
+        return pace(() => prepareSent(sent));
       // The whole of a buffer is sent, however small a slice of it the bytes are.
       const { bytes } = sent;
       if (bytes.buffer.byteLength > 2 * bytes.length) sent.bytes = new Uint8Array(bytes);

@@ -7,6 +7,7 @@ import { readStored, storeEvents } from '../alerts/storeEvents.js';
 import { storeHealth } from '../health/storeHealth.js';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
+import { createBudget } from './budget.js';
 import { refusalOf } from './keys.js';
 import { createPreparer } from './preparer.js';
 import { createRateLimit } from './rateLimit.js';
@@ -111,6 +112,7 @@ export function createIngestQueue(ctx) {
 
   return {
     admit: createRateLimit(ctx),
+    withRoom: createBudget(),
     /** `sent` is described in sources/sent.js. */
     prepare: (sent) => preparer.prepare(sent, draining !== null),
     /** Empties every cache of senders' text, after an erasure. */

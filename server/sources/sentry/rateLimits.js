@@ -10,13 +10,15 @@ const CATEGORIES = new Map([
 
 /**
  * The value of X-Sentry-Rate-Limits for refused items, or empty. It names their categories, since
- * a bare 429 would make the SDK drop everything for a minute.
+ * a bare 429 would make the SDK drop everything for a minute, and a bare 503 would not slow it. A
+ * refusal with no `type` is of a whole envelope, and pauses every category.
  */
 export function rateLimitsFor(refused) {
   const limits = refused
-    .filter(({ refusal }) => refusal.status === 429)
+    .filter(({ refusal }) => refusal.headers?.['retry-after'])
     .map(
-      ({ type, refusal }) => `${refusal.headers['retry-after']}:${CATEGORIES.get(type)}:project`,
+      ({ type, refusal }) =>
+        `${refusal.headers['retry-after']}:${CATEGORIES.get(type) ?? ''}:project`,
     );
   return [...new Set(limits)].join(',');
 }

@@ -49,7 +49,7 @@ test('when one parallel step fails, a slower one writes nothing afterwards', asy
 test('a write that was not waited for still fails its transaction, with its own error', async (t) => {
   const { ctx } = await startServer(t);
   const insert = ({ db }, id) => insertRowsWithoutWaiting(db, 'due_wipes', [{ id }]);
-  const read = ({ db }) => db.selectFrom('due_wipes').selectAll().execute();
+  const read = ({ db }) => db.selectFrom('due_wipes').select('id').execute();
   const effects = [];
 
   for (const lastStep of [() => {}, (tx) => insert(tx, 'after'), read]) {

@@ -31,10 +31,10 @@ test('an envelope has limits on its size, its event and its items', async (t) =>
   const large = 'x'.repeat(2 * INGEST.eventBytes);
   const cause = ({ status, body }) => `${status} ${body.detail}`;
 
-  const bomb = gzipSync(Buffer.alloc(INGEST.requestBytes + 1));
+  const unannounced = envelope([['attachment', 'x'.repeat(INGEST.requestBytes)]]);
+  const bomb = gzipSync(unannounced);
   const compressed = await postRaw(envelopeUrl, bomb, { 'content-encoding': 'gzip' });
   assert.match(cause(compressed), /413 .* 20 MiB/);
-  const unannounced = Buffer.alloc(INGEST.requestBytes + 1);
   assert.match(cause(await postRaw(envelopeUrl, unannounced)), /413 .* 20 MiB/);
   assert.match(cause(await sendItems(['event', { message: large }])), /413 The event .* 1 MiB/);
   assert.match(cause(await sendItems(...Array(1001).fill(ERROR))), /413 .* 1000 items/);

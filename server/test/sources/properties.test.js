@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { chunk } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { INGEST, LENGTHS } from '../../../rules/limits.js';
 import { countCodePoints } from '../../../rules/text.js';
@@ -91,35 +92,42 @@ function assertStorable(draft) {
   );
 }
 
-function readOrRefuse(bytes) {
-  const readers = [readEnvelope, readStoreBody, readMetricPoints, (b) => prepare(readJsonEvent(b))];
+const checkInTurn = (arbitrary, holds) =>
+  fc.assert(fc.asyncProperty(arbitrary, holds), { seed: 20270310, numRuns: 1000 });
+
+function readInPieces(bytes, size = 7) {
+  const pieces = chunk([...bytes], size).map((piece) => Buffer.from(piece));
+  return readEnvelope(pieces.values(), { onHeader() {}, keep() {}, isUsed: () => true });
+}
+
+async function readOrRefuse(bytes) {
+  const readers = [readInPieces, readStoreBody, readMetricPoints, (b) => prepare(readJsonEvent(b))];
   for (const read of readers) {
     try {
-      read(Buffer.from(bytes));
+      await read(Buffer.from(bytes));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
     }
   }
 }
 
-test('any bytes are read or refused', () => {
-  check(fc.oneof(fc.uint8Array({ size: 'medium' }), oddText, fc.json()), readOrRefuse);
-});
+test('any bytes are read or refused', () =>
+  checkInTurn(fc.oneof(fc.uint8Array({ size: 'medium' }), oddText, fc.json()), readOrRefuse));
 
 test('a damaged envelope is read or refused', () => {
   const whole = `${envelope([['event', { message: 'a' }]])}\n{"type":"attachment","length":3}\na\nb\n`;
   const damage = fc.tuple(fc.nat(whole.length), fc.nat(5), oddText);
-  check(damage, ([at, lost, put]) =>
+  return checkInTurn(damage, ([at, lost, put]) =>
     readOrRefuse(whole.slice(0, at) + put + whole.slice(at + lost)),
   );
 });
 
-test('items come out of an envelope byte for byte', () => {
-  check(fc.array(fc.uint8Array()), (payloads) => {
+test('items come out of an envelope byte for byte, however it is split', () => {
+  const sent = fc.tuple(fc.array(fc.uint8Array()), fc.integer({ min: 1, max: 200 }));
+  return checkInTurn(sent, async ([payloads, size]) => {
     const parts = payloads.flatMap((bytes) => [`\n{"length":${bytes.length}}\n`, bytes]);
-    const { items } = readEnvelope(
-      Buffer.concat(['{}', ...parts].map((part) => Buffer.from(part))),
-    );
+    const whole = Buffer.concat(['{}', ...parts].map((part) => Buffer.from(part)));
+    const { items } = await readInPieces(whole, size);
     assert.deepEqual(
       items.map(({ payload }) => new Uint8Array(payload)),
       payloads,
