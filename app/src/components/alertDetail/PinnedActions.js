@@ -17,9 +17,9 @@ function AssignSheet({ alert, onClose }) {
   const members = [...(useMembers().data ?? [])].sort(
     (a, b) => (b.userId === ownId) - (a.userId === ownId),
   );
-  const options = members.map(({ userId, displayName }) => ({
+  const options = members.map(({ userId, displayName, label }) => ({
     value: userId,
-    label: userId === ownId ? `${displayName} (you)` : displayName,
+    label: userId === ownId ? `${displayName} (you)` : label,
     leading: <Avatar name={displayName} />,
   }));
   return (

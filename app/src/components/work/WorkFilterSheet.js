@@ -32,7 +32,7 @@ export function WorkFilterSheet({ filters, onApply, onClose }) {
     { value: me.id, label: 'Me' },
     ...members
       .filter(({ userId }) => userId !== me.id)
-      .map(({ userId, displayName }) => ({ value: userId, label: displayName })),
+      .map(({ userId, label }) => ({ value: userId, label })),
     { value: NONE, label: 'Unassigned' },
   ];
   const releaseOptions = [

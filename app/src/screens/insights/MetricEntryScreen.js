@@ -1,9 +1,11 @@
+import { ArchivedNotice } from '../../components/common/ArchivedNotice';
 import { StackScreen } from '../../components/common/Screen';
 import { Loaded, NotLoaded } from '../../components/common/States';
 import { NoProjects } from '../../components/dashboard/NoProjects';
 import { MetricForm } from '../../components/insights/MetricForm';
+import { MetricRow } from '../../components/insights/MetricRow';
 import { useMetricPoint } from '../../hooks/data/metrics';
-import { useActiveProjects, useFollowWorkspace } from '../../hooks/data/workspaces';
+import { useActiveProjects, useFollowWorkspace, useProject } from '../../hooks/data/workspaces';
 import { useLastKnown } from '../../hooks/ui/useLastKnown';
 
 function MetricEntry({ id }) {
@@ -11,6 +13,14 @@ function MetricEntry({ id }) {
   const known = useLastKnown(point.data);
   const projects = useActiveProjects();
   useFollowWorkspace(point.data?.workspaceId);
+  if (useProject(point.data?.projectId)?.archived) {
+    return (
+      <StackScreen title="Metric entry">
+        <ArchivedNotice />
+        <MetricRow point={point.data} />
+      </StackScreen>
+    );
+  }
   if (projects.data?.length > 0 && (!id || known)) {
     return (
       <MetricForm
