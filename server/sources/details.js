@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import { INGEST } from '../../rules/limits.js';
 import { cut } from '../../rules/text.js';
+import { readDebugId } from './maps/keys.js';
 import { remembering } from './remembering.js';
 import { asText, cleanData, cleanLine, cleanText, makeStorable } from './repair.js';
 import { isSecretParameter } from './scrub/links.js';
@@ -35,11 +36,15 @@ function position(value) {
   return Number.isSafeInteger(number) && number > 0 ? number : undefined;
 }
 
-const cleanFrame = (frame) => ({
+export const cleanFrame = (frame) => ({
   function: usualLine(frame.function),
   file: usualLine(frame.file),
   line: position(frame.line),
   column: position(frame.column),
+  // What a source map is found by, and whether one knew the frame.
+  url: usualLine(frame.url) ?? undefined,
+  debugId: readDebugId(frame.debugId),
+  mapped: typeof frame.mapped === 'boolean' ? frame.mapped : undefined,
   inApp: frame.inApp === true || undefined,
   code: typeof frame.code === 'string' ? codeLine(frame.code) : undefined,
   before: codeLines(frame.before, -INGEST.contextLines),
@@ -74,7 +79,7 @@ export const cleanBreadcrumbs = (breadcrumbs) =>
     }));
 
 function withDefaults(defaults, record) {
-  const full = { ...defaults };
+  const full = { ...defaults, ...record };
   for (const key in defaults) full[key] = record[key] ?? defaults[key];
   return full;
 }

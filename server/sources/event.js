@@ -10,8 +10,9 @@ import {
   cleanUser,
 } from './details.js';
 import { groupOf } from './grouping/keys.js';
-import { pack, unpack } from './packing.js';
-import { asText, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
+import { withMaps } from './maps/awaiting.js';
+import { pack } from './packing.js';
+import { asText, cleanData, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
 import { scrubText } from './scrub/text.js';
 import { severityNamed } from './severityWords.js';
 import { parseStack } from './stacks/parseStack.js';
@@ -24,7 +25,7 @@ const USUAL_ENVIRONMENT =
   /^(?:prod(?:uction)?|stag(?:e|ing)|dev(?:elopment)?|test(?:ing)?|qa|local)$/i;
 const UUID = /^[\da-f]{8}(?:-?[\da-f]{4}){3}-?[\da-f]{12}$/i;
 
-function cleanEnvironment(value) {
+export function cleanEnvironment(value) {
   const name = cleanLine(value, LENGTHS.environment.max) ?? 'production';
   return USUAL_ENVIRONMENT.test(name) ? name.toLowerCase() : name;
 }
@@ -44,15 +45,24 @@ function describeThrown(exceptions, stack) {
   return heading || top?.function || top?.file || stack?.split('\n', 1)[0];
 }
 
-/** What was `thrown`, whole, and the same in two parts: its `packedStack` and the `rest`. */
-function cleanThrown(draft, mappedStack) {
+/**
+ * What was `thrown`, whole, and the same in two parts: its `packedStack` and the `rest`. If source
+ * maps changed it, it was `unmapped` as sent.
+ */
+function cleanThrown(draft, maps) {
   const { lines, around } = splitStackText(cleanText(draft.stack, INGEST.stackLength));
   const headings = recordsIn(draft.exceptions).map(({ type, value }) => ({ type, value }));
   const rest = { stack: around, exceptions: cleanExceptions(headings) };
-  const { stack, packed } = mappedStack
-    ? { stack: unpack(mappedStack.body), packed: mappedStack }
-    : cleanStack(draft, lines);
-  return { thrown: joinStack(rest, stack), rest, packedStack: packed };
+  const sent = cleanStack(draft, lines);
+  const { stack, packed } = withMaps(sent, maps);
+  const unmapped = packed?.hash === sent.packed?.hash ? undefined : joinStack(rest, sent.stack);
+  return { thrown: joinStack(rest, stack), unmapped, rest, packedStack: packed };
+}
+
+/** What else decides an event's group, kept for a map that comes later. Most events have none. */
+function groupingHints({ fingerprint, template, errorCode }, packedStack) {
+  const hasHints = packedStack?.awaitedKeys && (fingerprint ?? template ?? errorCode);
+  return hasHints ? cleanData({ fingerprint, template, errorCode }) : undefined;
 }
 
 /**
@@ -64,17 +74,20 @@ function cleanThrown(draft, mappedStack) {
  * - `template`: what to group by in place of the message;
  * - `errorCode`: a number that tells errors of one type apart, and so must not be masked;
  * - `exceptions`: `[{type, value, frames}]`, the thrown one first and then its causes. A frame is
- *   `{function, file, line, column, inApp, code, before, after}`, innermost first;
+ *   `{function, file, url, debugId, line, column, inApp, code, before, after}`, innermost first;
  * - `breadcrumbs`: `[{timestamp, category, level, message, data}]`, oldest first;
  * - `request`: `{method, url, headers, query, data}`; `user`: `{id, email, username, ip}`;
  * - `links`: `[{label, url}]`, back to the source.
  *
- * A `mappedStack`, as `packStack` makes it, takes the place of the draft's frames.
+ * `mapsVersion` and `mappedStack` are described in maps/awaiting.js.
  */
-export function prepareEvent(draft, { source, receivedAt, mappedStack }) {
+export function prepareEvent(draft, { source, receivedAt, mapsVersion, mappedStack }) {
   const statedSeverity = severityNamed(asText(draft.severity));
   const timestamp = readTime(draft.timestamp);
-  const { thrown, rest, packedStack } = cleanThrown(draft, mappedStack);
+  const release = cleanLine(draft.release, INGEST.releaseLength);
+  const tags = cleanTags(draft.tags);
+  const maps = { build: { release, dist: tags.dist }, mapsVersion, mappedStack };
+  const { thrown, unmapped, rest, packedStack } = cleanThrown(draft, maps);
   const { stack, exceptions } = thrown;
   const givenTitle = cleanLine(draft.title, LENGTHS.title.max);
   const message =
@@ -88,7 +101,7 @@ export function prepareEvent(draft, { source, receivedAt, mappedStack }) {
     message,
     severity: statedSeverity ?? 'error',
     environment: cleanEnvironment(draft.environment),
-    release: cleanLine(draft.release, INGEST.releaseLength),
+    release,
     timestamp: timestamp && new Date(timestamp).toISOString(),
     stack,
     exceptions,
@@ -96,10 +109,9 @@ export function prepareEvent(draft, { source, receivedAt, mappedStack }) {
     request: cleanRequest(draft.request),
     user: cleanUser(draft.user),
     links: cleanLinks(draft.links),
-    tags: cleanTags(draft.tags),
+    tags,
     payload: cleanPayload(draft.payload),
   };
-  const unmapped = mappedStack && cleanThrown(draft).thrown;
   const { fingerprint, ...group } = groupOf(record, draft, unmapped);
   return {
     source,
@@ -116,7 +128,7 @@ export function prepareEvent(draft, { source, receivedAt, mappedStack }) {
     // This copy is only shown. The group key is made from the fingerprint as it came.
     fingerprint: makeStorable(cut(scrubText(fingerprint), INGEST.stackLength)),
     ...group,
-    body: pack({ ...record, ...rest }),
+    body: pack({ ...record, ...rest, groupedBy: groupingHints(draft, packedStack) }),
     stack: packedStack,
   };
 }

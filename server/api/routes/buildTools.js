@@ -7,6 +7,7 @@ import { deployToken } from '../../services/access/rules.js';
 import { recordDeploy } from '../../services/deploys/deploys.js';
 import { CHUNKS_AN_ARCHIVE, saveChunks } from '../../services/sourceMaps/chunks.js';
 import { transact } from '../../services/transact.js';
+import { cleanEnvironment } from '../../sources/event.js';
 import { cleanLine } from '../../sources/repair.js';
 import { overLimit } from '../../sources/sizes.js';
 import { readTime } from '../../sources/values.js';
@@ -44,7 +45,11 @@ async function announceDeploy(ctx, call) {
   if (finished === null) throw invalid('dateFinished must be a time, such as 2027-03-10T09:30:00Z');
   const release = spell(call.params.version);
   if (!release) throw invalid('The address must name a version');
-  const deploy = { release, environment, at: Math.min(finished, now) };
+  const deploy = {
+    release,
+    environment: cleanEnvironment(environment),
+    at: Math.min(finished, now),
+  };
   const { id, at } = await transact(ctx, (tx) => recordDeploy(tx, call, deploy));
   return { id, environment: deploy.environment, dateFinished: iso(at) };
 }

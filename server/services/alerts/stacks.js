@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit/array';
 import { runReusing } from '../../db/reuse.js';
-import { packStack } from '../../sources/packing.js';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 
@@ -44,8 +43,8 @@ export function shareStacks(projectId, stored) {
 }
 
 /** Changes a stack for every event that has it. */
-export const replaceStack = ({ db }, id, stack) =>
-  db.updateTable('stacks').set(packStack(stack)).where('id', '=', id).execute();
+export const replaceStack = ({ db }, id, packed) =>
+  db.updateTable('stacks').set(storedStack(packed)).where('id', '=', id).execute();
 
 export const isUnused = ({ not, exists, selectFrom }) =>
   not(exists(selectFrom('events').select('stackId').whereRef('stackId', '=', 'stacks.id')));

@@ -2,9 +2,10 @@ import { MINUTE } from '../../../rules/time.js';
 import { readPage } from '../../db/paging.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { unpack } from '../../sources/packing.js';
-import { storedStack } from '../alerts/stacks.js';
+import { replaceStack } from '../alerts/stacks.js';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
+import { keepOneAlert } from './regrouping.js';
 
 const PAGE_ROWS = 200;
 // Far longer than another server takes to notice an upload, and to store what it read before that.
@@ -49,7 +50,8 @@ export async function mapEarlierStacks(ctx, projectId, mapStack, signal) {
       const row = await readStack(tx, id);
       // Another server, an erasure or a deletion came first.
       if (row?.hash !== sent.hash) return;
-      await tx.db.updateTable('stacks').set(storedStack(mapped)).where('id', '=', id).execute();
+      await replaceStack(tx, id, mapped);
+      await keepOneAlert(tx, row);
       tx.announceAlerts(project.workspaceId, [{ id: row.alertId, urgent: true }]);
     });
   }

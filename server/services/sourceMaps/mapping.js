@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { HOUR, MINUTE } from '../../../rules/time.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
-import { cleanExceptions } from '../../sources/details.js';
+import { cleanFrame } from '../../sources/details.js';
 import { awaitedKeys, awaitsMap, framesOf } from '../../sources/maps/awaiting.js';
 import { keysOfFrame } from '../../sources/maps/keys.js';
 import { locate, PART_READERS } from '../../sources/maps/locate.js';
@@ -61,9 +61,7 @@ export function createStackMapper(ctx, thread) {
   async function mapFrame(frame, mapId) {
     const readPart = (name) => parts.fetch(mapId + name, { context: { mapId, name } });
     const original = await locate(frame, { readPart, findMarks });
-    return original
-      ? { ...cleanExceptions([{ frames: [original] }])[0].frames[0], mapped: true }
-      : { ...frame, mapped: false };
+    return original ? { ...cleanFrame(original), mapped: true } : { ...frame, mapped: false };
   }
 
   return async function mapStack(projectId, stack, build) {

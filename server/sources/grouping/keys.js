@@ -51,8 +51,8 @@ function textAtFirst(text, sent) {
  * What makes two events the same problem. What the sender supplied is used exactly, with version 0.
  * In a list, `{{ default }}` stands for the derived fingerprint.
  *
- * `earlierKeys` are `{key, codes}`: where the event would have gone before this version, or before
- * its frames were mapped. With `codes`, only an alert that states them will do.
+ * `earlierKeys` are `{key, codes}`: where the event would have gone before this version, which had no
+ * source maps and so saw what was thrown unmapped. With `codes`, only an alert that states them will do.
  */
 export function groupOf(record, draft, unmappedThrown) {
   const given = (Array.isArray(draft.fingerprint) ? draft.fingerprint : [draft.fingerprint]).map(
@@ -84,7 +84,6 @@ export function groupOf(record, draft, unmappedThrown) {
   const text = textAtFirst(template ?? record.message, template ? draft.template : draft.message);
   const earlierKeys = [
     { key: keyOf(hashOf(type, maskNumbers(text), ...frames)), codes: codesOf(record.message) },
-    ...(unmapped ? [{ key: keyOf(derive(basisOf(record, unmapped, template))) }] : []),
   ].filter(({ key }) => key !== groupKey);
 
   // The guard compares only events that say the same in everything but plain words.

@@ -74,7 +74,7 @@ test('a mapped stack decides the group, and a stored one can be replaced for all
   const id = await ingest(event);
   await ingest(event);
   const [row] = await stacksOf(server);
-  await replaceStack(server.ctx, row.id, { ...unpack(row.body), frames: mapped.frames });
+  await replaceStack(server.ctx, row.id, packStack({ ...unpack(row.body), frames: mapped.frames }));
   assert.deepEqual(
     (await eventsOf(id)).map((read) => topFrame(read).file),
     ['cart.ts', 'cart.ts'],
