@@ -7,6 +7,7 @@ import {
 import { DAY } from '../../../rules/time.js';
 import { deleteInBatches } from '../../db/deleteInBatches.js';
 import { isUnused, removeUnusedStacks } from '../alerts/stacks.js';
+import { forgetOldEventIds } from './eventIds.js';
 
 /** For each table, what makes a row old. */
 function lifetimes({ clock, settings }) {
@@ -57,6 +58,7 @@ async function trimBusyAlerts(ctx, signal) {
     .selectFrom('alerts')
     .select(({ selectFrom }) => [
       'id',
+      'projectId',
       selectFrom('events')
         .select('seq')
         .whereRef('alertId', '=', 'alerts.id')
@@ -67,11 +69,13 @@ async function trimBusyAlerts(ctx, signal) {
     ])
     .where('eventCount', '>', keepEvents)
     .execute();
-  for (const { id, newestSurplus } of alerts) {
-    if (newestSurplus === null) continue;
+  const trimmed = alerts.filter(({ newestSurplus }) => newestSurplus !== null);
+  for (const { id, newestSurplus } of trimmed) {
     const isSurplus = (eb) => eb('alertId', '=', id).and('seq', '<=', newestSurplus);
     await deleteInBatches(ctx, 'events', isSurplus, signal);
   }
+  for (const projectId of new Set(trimmed.map((alert) => alert.projectId)))
+    await forgetOldEventIds(ctx, projectId, signal);
 }
 
 async function trimStacks(ctx, signal) {
