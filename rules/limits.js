@@ -53,9 +53,10 @@ export const INGEST = {
   metricPoints: 100,
   // Far deeper than real payloads, and far from the call stack's end.
   depth: 20,
-  // Of one object or list, and of a payload, a request's part or the breadcrumbs' data in all.
+  // Of one object or list, and at every depth of a payload or of a part of a request.
   entries: 1000,
   values: 5000,
+  breadcrumbValues: 200,
   // A webhook is parsed at once, which for more than this would stall other requests.
   webhookValues: 250_000,
   // Per project, so that one project's storm leaves room for the others.

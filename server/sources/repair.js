@@ -35,41 +35,58 @@ const isSecretName = (name) =>
 
 const isSecretOption = (item) => typeof item === 'string' && item[0] === '-' && isSecretName(item);
 
-function cleanList(list, depth) {
-  // Headers and query strings often come as pairs.
-  if (list.length === 2 && isSecretName(list[0])) return [list[0], FILTERED];
-  // Python's SDK sends the command line.
-  return list.map((item, at) =>
-    at > 0 && (isSecretOption(list[at - 1]) || isPasswordArgument(list, at))
-      ? FILTERED
-      : cleanData(item, depth),
-  );
+/** As many of `entries` as there is room for. Taking them all at once spares a wide one's siblings. */
+function fitting(entries, room) {
+  const count = Math.min(entries.length, INGEST.entries, room.left);
+  room.left -= count;
+  return count < entries.length ? entries.slice(0, count) : entries;
 }
 
-function cleanRecord(record, depth) {
+function cleanList(list, depth, room) {
+  // Headers and query strings often come as pairs.
+  if (list.length === 2 && isSecretName(list[0])) return [list[0], FILTERED];
+  const kept = fitting(list, room);
+  // Python's SDK sends the command line.
+  const cleaned = kept.map((item, at) =>
+    at > 0 && (isSecretOption(list[at - 1]) || isPasswordArgument(list, at))
+      ? FILTERED
+      : cleanValue(item, depth, room),
+  );
+  if (kept !== list) cleaned.push(`${CUT_MARK} ${list.length - kept.length} more`);
+  return cleaned;
+}
+
+function cleanRecord(record, depth, room) {
   const cleaned = {};
   const holdsNamedSecret = 'value' in record && isSecretName(record.name ?? record.key);
-  for (const key of Object.keys(record)) {
+  const keys = Object.keys(record);
+  const kept = fitting(keys, room);
+  for (const key of kept) {
     const value = record[key];
     if (value === undefined) continue;
     const { name, isSecret } = judgeKey(key);
     const isHidden = (isSecret || (holdsNamedSecret && key === 'value')) && couldBeSecret(value);
     if (isHidden) cleaned[name] = FILTERED;
-    else cleaned[name] = isIdUnder(name, value) ? value : cleanData(value, depth);
+    else cleaned[name] = isIdUnder(name, value) ? value : cleanValue(value, depth, room);
   }
+  if (kept !== keys) cleaned[CUT_MARK] = `${keys.length - kept.length} more`;
   return cleaned;
 }
 
-/** A clean copy of any JSON value. */
-export function cleanData(value, depth = 0) {
+function cleanValue(value, depth, room) {
   if (typeof value === 'string') return cleanString(value, INGEST.messageLength);
   if (typeof value === 'number' && value >= SMALLEST_CARD_NUMBER) {
     return scrubText(String(value)) === FILTERED ? FILTERED : value;
   }
   if (typeof value !== 'object' || value === null) return value;
   if (depth >= INGEST.depth) return CUT_MARK;
-  return Array.isArray(value) ? cleanList(value, depth + 1) : cleanRecord(value, depth + 1);
+  return Array.isArray(value)
+    ? cleanList(value, depth + 1, room)
+    : cleanRecord(value, depth + 1, room);
 }
+
+/** A clean copy of any JSON value, cut to so many `values` within it. */
+export const cleanData = (value, values = INGEST.values) => cleanValue(value, 0, { left: values });
 
 /** Any value as text, not yet scrubbed. A structure becomes JSON. */
 export function asText(value) {
