@@ -24,6 +24,7 @@ const SUBJECTS = [
   'paging',
   'alerts',
   'items',
+  'merging',
   'comments',
   'releases',
   'metrics',

@@ -1,6 +1,8 @@
-import { ACTIVE_STATUSES } from './alerts.js';
+import { maxBy, minBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import { ACTIVE_STATUSES, ALERT_STATUSES } from './alerts.js';
 import { REGRESSION_WINDOW } from './limits.js';
-import { isWorse, oneStepWorse } from './severity.js';
+import { isWorse, oneStepWorse, severityRank } from './severity.js';
 import { HOUR } from './time.js';
 
 // Every way in which an alert's state changes. What happened is `{type, at, actorId, ...}`, and its
@@ -19,6 +21,8 @@ export const LIFECYCLE_TIMES = [
 
 /** The history's kinds that make an alert worse than a member last saw it. */
 export const ESCALATIONS = ['regression', 'rise', 'still_failing'];
+
+const STATE = ['status', 'acknowledgedBy', 'firedInMuteUntil', ...LIFECYCLE_TIMES];
 
 const REOPENED = { status: 'open', resolvedAt: null, acknowledgedBy: null };
 
@@ -49,6 +53,18 @@ const BY_MEMBERS = {
     kind: 'reopened',
   }),
   resolve: (_alert, { at }) => ({ changes: { ...resolved(at), actedAt: at }, kind: 'resolved' }),
+  /** The alert keeps its state, unless that would close a part that is still going on. */
+  merge(alert, { parts }) {
+    const all = [alert, ...parts];
+    const unresolved = all.filter(({ status }) => status !== 'resolved');
+    const { severity } = maxBy(unresolved.length > 0 ? unresolved : all, (one) =>
+      severityRank(one.severity),
+    );
+    const liveliest = minBy(all, ({ status }) => ALERT_STATUSES.indexOf(status));
+    const state = alert.status === 'resolved' ? pick(liveliest, STATE) : {};
+    const details = { count: parts.length, titles: parts.slice(0, 3).map(({ title }) => title) };
+    return { changes: { ...state, severity }, kind: 'merged', details };
+  },
   setSeverity(alert, { at, severity }) {
     const details = { from: alert.severity, severity };
     if (!isWorse(severity, alert.severity))

@@ -6,6 +6,8 @@ import { importFolder } from '../core/importFolder.js';
 //   it. The first says whose data they are. It is empty for the server's own, and for the owners.
 // - `parent`: `{table, by, within}`, the record that they go with. `within` is a column that the two
 //   share, for a table with no index on `by`.
+//   A child of alerts adds `onMerge`: its rows `'move'` to the surviving alert, or they `'drop'`, or
+//   they combine by `{key, sum, min, max}`, where `key` is the rest of their unique key.
 // - `order`: the columns of an index to page by after the owner, unless that is `id`.
 // - `inWorkspaceExport`, `inAccountExport`: the name of their list there. An account's export has
 //   the rows that it owns, or those whose `author` column names it.

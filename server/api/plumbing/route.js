@@ -50,7 +50,7 @@ function sharingReplies(ctx, { read }) {
 
 async function answer(ctx, definition, request, reply) {
   const { params, query, body, caller } = request;
-  const call = { ...caller, id: params.id?.toLowerCase(), params, query, body };
+  const call = { id: params.id?.toLowerCase(), ...caller, params, query, body };
   if (definition.handle) return definition.handle(ctx, call, request, reply);
   await definition.before?.(ctx, call);
   const written = definition.write && (await runWrite(ctx, definition, call, request));

@@ -42,7 +42,7 @@ export default {
   },
   alert_history: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'alertId' },
+    parent: { table: 'alerts', by: 'alertId', onMerge: 'move' },
     order: ['alertId', 'id'],
     inWorkspaceExport: 'alertHistory',
     inAccountExport: 'alertHistory',
@@ -56,7 +56,7 @@ export default {
   },
   alert_counts: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'alertId' },
+    parent: { table: 'alerts', by: 'alertId', onMerge: { key: ['hour'], sum: ['count'] } },
     order: ['hour', 'alertId'],
     inWorkspaceExport: 'alertCounts',
     plain: ['alertId', 'projectId', 'count'],
@@ -64,7 +64,7 @@ export default {
   },
   alert_entries: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'id' },
+    parent: { table: 'alerts', by: 'id', onMerge: 'drop' },
     internal: [
       'seq',
       'id',

@@ -1,7 +1,7 @@
 export default {
   events: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'alertId' },
+    parent: { table: 'alerts', by: 'alertId', onMerge: 'move' },
     order: ['receivedAt', 'seq'],
     inWorkspaceExport: 'events',
     plain: ['alertId', 'projectId'],
@@ -12,14 +12,14 @@ export default {
   // Exported and searched for customers as part of each event that has it.
   stacks: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'alertId' },
+    parent: { table: 'alerts', by: 'alertId', onMerge: 'move' },
     order: ['hash', 'id'],
     packed: ['body'],
     internal: ['id', 'projectId', 'alertId', 'hash', 'awaitedMaps'],
   },
   event_ids: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'alertId', within: 'projectId' },
+    parent: { table: 'alerts', by: 'alertId', within: 'projectId', onMerge: 'move' },
     internal: ['projectId', 'eventId', 'alertId', 'receivedAt'],
   },
   project_counts: {

@@ -19,7 +19,7 @@ export default {
   },
   push_flood_alerts: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'alertId' },
+    parent: { table: 'alerts', by: 'alertId', onMerge: 'drop' },
     internal: ['alertId', 'floodId', 'projectId', 'causeAt', 'wasAcknowledged'],
   },
 };

@@ -25,7 +25,7 @@ export default {
   },
   push_causes: {
     ownedBy: ['projectId', 'workspaceId'],
-    parent: { table: 'alerts', by: 'alertId' },
+    parent: { table: 'alerts', by: 'alertId', onMerge: 'drop' },
     internal: [
       'id',
       'workspaceId',
@@ -39,7 +39,7 @@ export default {
   },
   push_pages: {
     ownedBy: ['projectId', 'workspaceId', 'userId'],
-    parent: { table: 'alerts', by: 'alertId' },
+    parent: { table: 'alerts', by: 'alertId', onMerge: 'drop' },
     internal: [
       'alertId',
       'userId',

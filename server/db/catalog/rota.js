@@ -24,7 +24,7 @@ export default {
   },
   escalations: {
     ownedBy: ['projectId', 'workspaceId'],
-    parent: { table: 'alerts', by: 'id' },
+    parent: { table: 'alerts', by: 'id', onMerge: 'drop' },
     internal: [
       'id',
       'workspaceId',

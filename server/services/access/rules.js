@@ -2,6 +2,7 @@ import { can } from '../../../rules/permissions.js';
 import { archived, forbidden, notFound } from '../../core/errors.js';
 import { bearerToken } from '../../core/tokens.js';
 import { authenticate } from '../accounts/sessions.js';
+import { survivorOf } from '../alerts/parts.js';
 import { authenticateBuild } from '../deploys/tokens.js';
 import {
   findMembership,
@@ -58,11 +59,19 @@ export const onWorkspaceRecord = (table, permission) =>
     findMembershipByRecord(ctx, userId, table, id),
   );
 
-/** `:id` is a row of a table that has a `projectId`. An archived project can only be read. */
+/**
+ * `:id` is a row of a table that has a `projectId`. An archived project can only be read. A merged
+ * alert's id stands for the alert that took it in.
+ */
 export const onProjectRecord = (table, permission, options) =>
-  memberRule({ table, permission, ...options }, (ctx, userId, id) =>
-    findMembershipByProject(ctx, userId, table, id),
-  );
+  memberRule({ table, permission, ...options }, async (ctx, userId, id) => {
+    const membership = await findMembershipByProject(ctx, userId, table, id);
+    // Whoever deletes a merged id means less than the alert that it now stands for.
+    if (membership || table !== 'alerts' || permission === 'deleteAlert') return membership;
+    const survivorId = await survivorOf(ctx, id);
+    const ofSurvivor = await findMembershipByProject(ctx, userId, table, survivorId);
+    return ofSurvivor && { ...ofSurvivor, id: survivorId };
+  });
 
 /** `:id` is a project. */
 export const inProject = (permission, options) => onProjectRecord('projects', permission, options);

@@ -4,6 +4,7 @@ import { ALERT_ACTIONS, isOffered } from '../../../rules/alerts.js';
 import { archived, conflict, notFound } from '../../core/errors.js';
 import { readButtonToken } from '../delivery/buttons.js';
 import { findMembershipByProject } from '../scope/membership.js';
+import { survivorOf } from './parts.js';
 import { lockAlert } from './records.js';
 import { reopenable } from './reopening.js';
 import { stepAlerts } from './steps.js';
@@ -48,7 +49,8 @@ export async function triageAlert(tx, call, action, { hours, seenEscalatedAt } =
 }
 
 export async function acknowledgeByButton(tx, token) {
-  const { id, userId } = await readButtonToken(tx, token);
+  const { id: pushedId, userId } = await readButtonToken(tx, token);
+  const id = await survivorOf(tx, pushedId);
   const membership = await findMembershipByProject(tx, userId, 'alerts', id);
   if (!membership) throw notFound('That alert');
   if (membership.archived) throw archived();

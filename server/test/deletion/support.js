@@ -155,6 +155,8 @@ export async function useEverything(t, team, { user, teammate, word }) {
   const alertId = await sendFromEverySource(team, word);
   await eventually(() => assert.ok(hook.taken.some(({ alertIds }) => alertIds.includes(alertId))));
   await user.post(`/alerts/${alertId}/acknowledge`);
+  const twin = await team.ingest({ message: `Lost touch with ${word}` });
+  await user.post(`/alerts/${alertId}/merge`, { ids: [twin] });
   await teammate.post(`/alerts/${alertId}`, { changes: { assigneeId: user.id } });
   await user.post(`/alerts/${alertId}/notes`, { body: `Seen ${word} before` });
   await user.post(`/projects/${project.id}/alerts`, { title: `Raised ${word}`, severity: 'info' });
