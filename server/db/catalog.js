@@ -11,6 +11,7 @@ import { importFolder } from '../core/importFolder.js';
 // - `order`: the columns of an index to page by after the owner, unless that is `id`.
 // - `inWorkspaceExport`, `inAccountExport`: the name of their list there. An account's export has
 //   the rows that it owns, or those whose `author` column names it.
+// - `inErasure`: `[noun, plural]` for an erasure's findings, where the table's name would not do.
 // - `isDerived`, and nothing else, for a table that empties by itself and is never copied.
 
 /** Every column is in exactly one of these lists. `packed` is an event, as sources/packing.js stores it. */

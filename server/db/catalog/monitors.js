@@ -31,6 +31,7 @@ export default {
     flags: ['paused'],
     internal: ['asleep', 'keyVersion'],
     secret: ['tokenHash'],
+    customerTexts: ['name'],
   },
   monitor_results: {
     ownedBy: ['projectId'],

@@ -1,5 +1,6 @@
 import { upperFirst } from 'es-toolkit/string';
 import { CUT_MARK, cut, oneLine } from '../../../rules/text.js';
+import { tableNamed } from '../../db/catalog.js';
 
 const EXAMPLES_A_KIND = 2;
 const EXAMPLE_LENGTH = 100;
@@ -14,15 +15,18 @@ function excerpt({ before, after }) {
   return { before: part(old), after: part(fresh) };
 }
 
+function labelOf(table) {
+  const [noun, nouns = noun && `${noun}s`] = tableNamed(table).inErasure ?? [];
+  return upperFirst(nouns ?? table.replaceAll('_', ' '));
+}
+
 /** Gathers `kinds`, each `{kind, label, count, examples}`, from the records that hold a customer. */
 export function createFindings() {
   const kinds = new Map();
   return {
     add(table, [change]) {
-      if (!kinds.has(table)) {
-        const label = upperFirst(table.replaceAll('_', ' '));
-        kinds.set(table, { kind: table, label, count: 0, examples: [] });
-      }
+      if (!kinds.has(table))
+        kinds.set(table, { kind: table, label: labelOf(table), count: 0, examples: [] });
       const found = kinds.get(table);
       found.count += 1;
       if (found.examples.length === EXAMPLES_A_KIND) return;

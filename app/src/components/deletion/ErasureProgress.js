@@ -42,7 +42,7 @@ export function ErasureProgress({ id, identifier }) {
     return (
       <>
         <Notice tone="green" icon="checkmark-circle">
-          {identifier} was erased from {workspaceName}. Counts are unchanged.
+          “{identifier}” was erased from {workspaceName}. Counts are unchanged.
         </Notice>
         {kinds.length > 0 && (
           <ErasureFindings title={`What changed in ${workspaceName}`} kinds={kinds} />
@@ -53,14 +53,14 @@ export function ErasureProgress({ id, identifier }) {
   if (kinds.length === 0) {
     return (
       <Notice tone="grey">
-        Nothing in {workspaceName} names {identifier} as a customer.
+        Nothing in {workspaceName} names “{identifier}” as a customer.
       </Notice>
     );
   }
 
   async function askThenErase() {
     const counts = kinds.map(({ label, count }) => `${label.toLowerCase()}: ${count}`).join(', ');
-    const title = `Erase ${identifier} from ${workspaceName}?`;
+    const title = `Erase “${identifier}” from ${workspaceName}?`;
     const message = `${upperFirst(counts)}. This cannot be undone.`;
     if (await confirm({ title, message, action: 'Erase', danger: true })) erase.run();
   }

@@ -7,7 +7,7 @@ const UNKNOWN =
   'The server did not answer. If it deleted your data, this device is wiped at its next contact. Otherwise nothing has changed';
 
 /** With no reply, the session tells: the deletion ends it, and a refused call then wipes it. */
-async function receiptAfterSilence(deletionRequestedAt) {
+async function receiptAfterSilence(askedAt) {
   const isStillThere = await api.get('/me').then(
     () => true,
     () => false,
@@ -16,7 +16,10 @@ async function receiptAfterSilence(deletionRequestedAt) {
     throw new Error('Nothing was deleted, as the call did not go through. Try again');
   const { token, lapsed } = useSession.getState();
   if (token || lapsed) throw new Error(UNKNOWN);
-  return { deletionRequestedAt, goneBy: deletionRequestedAt + ACCOUNT_GONE_WITHIN };
+  return {
+    deletionRequestedAt: new Date(askedAt).toISOString(),
+    goneBy: new Date(askedAt + ACCOUNT_GONE_WITHIN).toISOString(),
+  };
 }
 
 /** Ends in a receipt, or in an error that says what became of the data. */
