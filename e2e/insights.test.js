@@ -28,7 +28,7 @@ test('Insights are shared as a frozen report, which a teammate downloads', async
   await errors.getByLabel('up, 67%, worse than the period before').waitFor();
   await auditScreen(page, 'insights');
   await tap(page, '30 days', 'radio');
-  await see(errors, 'new');
+  await see(errors, '72');
   await tap(page, 'Share report');
   await see(page, 'All projects, 30 days');
 
@@ -75,6 +75,7 @@ test('a metric value is typed, drafted by AI, found, edited and deleted', async 
   assert.equal(await page.getByLabel('Value (%)').inputValue(), '42');
   await auditScreen(page, 'metric-draft');
   await tap(page, 'Use this draft');
+  await tap(page, 'Replace');
   await tap(page, 'Save value');
   await see(page.getByTestId('metric-row'), 'Build time');
   await auditScreen(page, 'metrics');

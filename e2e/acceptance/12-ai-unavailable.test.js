@@ -34,6 +34,7 @@ test('an AI draft fills in an item only once accepted, and is stored only by Sav
   await see(page, draft.title);
   assert.equal(await page.getByLabel('Title', { exact: true }).inputValue(), 'My own words');
   await tap(page, 'Use this draft');
+  await tap(page, 'Replace');
   assert.deepEqual((await owner.get(`${path}/items`)).data, []);
 
   const saved = page.waitForResponse(

@@ -146,6 +146,11 @@ test('clients agree in the end, with no write applied twice and none lost in sil
     for (const device of devices) device.met.forEach((outcome) => met.add(outcome));
   });
 
-  await fc.assert(property, { seed: SEED, numRuns: RUNS, endOnFailure: true });
+  await fc.assert(property, {
+    seed: SEED,
+    numRuns: RUNS,
+    endOnFailure: true,
+    includeErrorInReport: true,
+  });
   assert.deepEqual([...met].sort(), [...FATES, 'conflict', 'refused'].sort());
 });
