@@ -9,7 +9,7 @@ import { WorkFilterSheet } from '../../components/work/WorkFilterSheet';
 import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
 import { useItems } from '../../hooks/data/items';
 import { useAllReleases } from '../../hooks/data/releases';
-import { useProject } from '../../hooks/data/workspaces';
+import { useMembers, useProject } from '../../hooks/data/workspaces';
 import { useWorkFilters } from '../../hooks/ui/workFilters';
 
 /** The filters in use that only the sheet shows. */
@@ -44,8 +44,9 @@ export function WorkScreen({ navigation }) {
   const [filters, setFilters] = useWorkFilters();
   const [isFiltering, setFiltering] = useState(false);
   const items = useItems(filters);
-  // Fetched here, so that the form and the filters can offer releases offline.
+  // Fetched here, so that the form and the filters can offer releases and members offline.
   useAllReleases();
+  useMembers();
   const { type, sort, projectId } = filters;
   const isArchived = useProject(projectId)?.archived;
   const change = (changes) => setFilters({ ...filters, ...changes });

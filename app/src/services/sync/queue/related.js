@@ -1,3 +1,6 @@
+import { uniqWith } from 'es-toolkit/array';
+import { isSameValue } from '../../../../../rules/edits.js';
+
 // How stored writes bear on one another.
 
 const pathOf = ({ url }) => url.split('?')[0];
@@ -25,12 +28,13 @@ export const blockerOf = (writes, write) =>
   writes.find((parent) => parent.problem && dependsOn(write, parent));
 
 /** The values that the user's own other edits have, or may have, given to a field of this edit. */
-export const ownValuesOf = (writes, edit, field) => [
-  ...(edit.ownValues?.[field] ?? []),
-  ...writes
-    .filter((other) => isFellowEdit(edit, other) && fieldsOf(other).includes(field))
-    .map((other) => other.body.changes[field]),
-];
+export function ownValuesOf(writes, edit, field) {
+  const others = writes.filter(
+    (other) => isFellowEdit(edit, other) && fieldsOf(other).includes(field),
+  );
+  const remembered = [edit, ...others].flatMap(({ ownValues }) => ownValues?.[field] ?? []);
+  return uniqWith([...remembered, ...others.map(({ body }) => body.changes[field])], isSameValue);
+}
 
 /** The edits that share a field with one that leaves the queue, each with its values as `ownValues`. */
 export const remembering = (writes, leaving) =>
