@@ -63,7 +63,7 @@ test('a bulk action says what it left out, and closing the tab sends every held 
   await untilStored(page, '/bulk');
   await ingest({ message: 'Disk full', severity: 'critical' });
   await goOnline(page);
-  await see(page, 'Resolve 2 alerts: 1 left out');
+  await see(page, '1 alert resolved, 1 left unchanged');
   await see(rowOf('Disk full'), 'Critical');
   await seeNo(page, 'Cache cold');
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAlerts } from '../../hooks/data/alerts';
 import { useProject } from '../../hooks/data/workspaces';
+import { describeSelection, useAlertSelection } from '../../hooks/ui/useAlertSelection';
 import { useHandling } from '../../hooks/ui/useHandling';
-import { useSelection } from '../../hooks/ui/useSelection';
 import { useSteadyRows } from '../../hooks/ui/useSteadyRows';
 import { placeNewAlerts } from '../../services/sync/newAlerts';
 import { hideToast } from '../../services/ui/toast';
@@ -14,29 +14,18 @@ import { AlertRow } from './AlertRow';
 import { BulkBar } from './BulkBar';
 import { ListHeading, ListLinks, SelectionLinks } from './ListHeading';
 
-/** What is selected, as `BulkBar` takes it. "All" means all that the user has been shown or told of. */
-function describeSelection({ picked, has }, steady, hasMore, { sort: _sort, ...filter }) {
-  const selectable = steady.rows.filter(({ hasLeft }) => !hasLeft);
-  const chosen = selectable.filter(({ id }) => has(id)).map(({ alert }) => alert);
-  const total = hasMore ? steady.total : selectable.length;
-  if (!picked.isAll || !hasMore) return { chosen, total, count: chosen.length };
-  const count = total - picked.ids.size;
-  const beyond = { filter, except: [...picked.ids], asOf: steady.asOf };
-  return { chosen, total, count, beyond };
-}
-
 /** The alerts that pass `filters`. Give it a new `key` when they change. */
 export function AlertList({ filters, empty, onSort }) {
   const navigation = useNavigation();
   const scroller = useRef(null);
   const list = useAlerts(filters);
   useEffect(placeNewAlerts, []);
-  const selection = useSelection();
+  const selection = useAlertSelection();
   const { isHandled, inputs, onScroll } = useHandling();
   const steady = useSteadyRows(list, filters, isHandled || Boolean(selection.picked));
   const isReadOnly = useProject(filters.projectId)?.archived;
   const selected =
-    selection.picked && steady.rows && describeSelection(selection, steady, list.hasMore, filters);
+    selection.picked && steady.rows && describeSelection(selection.picked, steady, filters);
   const open = useCallback((id) => navigation.navigate('AlertDetail', { id }), [navigation]);
 
   function startSelecting() {
@@ -48,6 +37,11 @@ export function AlertList({ filters, empty, onSort }) {
   function catchUp() {
     steady.catchUp();
     scroller.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function scrolled(event) {
+    onScroll(event);
+    steady.lookAt(scroller.current.getFirstVisibleIndex());
   }
 
   async function refetch() {
@@ -64,7 +58,7 @@ export function AlertList({ filters, empty, onSort }) {
         onCatchUp={catchUp}
       >
         {selected ? (
-          <SelectionLinks {...selected} selection={selection} />
+          <SelectionLinks count={selected.count} steady={steady} selection={selection} />
         ) : (
           <ListLinks sort={filters.sort} onSort={onSort} onSelect={!isReadOnly && startSelecting} />
         )}
@@ -73,21 +67,23 @@ export function AlertList({ filters, empty, onSort }) {
         <PagedList
           ref={scroller}
           list={{ ...list, data: steady.rows, refetch }}
-          onScroll={onScroll}
+          onScroll={scrolled}
           empty={empty}
           renderRecord={({ alert, hasLeft }) => (
             <AlertRow
               alert={alert}
               hasLeft={hasLeft}
               isReadOnly={isReadOnly}
-              isSelected={selected ? !hasLeft && selection.has(alert.id) : undefined}
+              isSelected={selected ? selection.has(alert) : undefined}
               onOpen={open}
               onToggle={selection.toggle}
             />
           )}
         />
       </GestureHandlerRootView>
-      {selected && steady.rows.length > 0 && <BulkBar {...selected} onDone={selection.end} />}
+      {selected && steady.rows.length > 0 && (
+        <BulkBar selection={selected} onDone={selection.end} />
+      )}
     </>
   );
 }

@@ -29,7 +29,7 @@ export const AlertRow = memo(function Row({
 
   function perform(action) {
     if (!actions.includes(action)) return;
-    if (action === 'select') onToggle(alert.id);
+    if (action === 'select') onToggle(alert);
     else triageWithUndo(alert, action);
   }
 
@@ -53,7 +53,7 @@ export const AlertRow = memo(function Row({
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         selected={isSelected}
-        onPress={() => swipe.isSwiping() || (isSelecting ? onToggle : onOpen)(alert.id)}
+        onPress={() => swipe.isSwiping() || (isSelecting ? onToggle(alert) : onOpen(alert.id))}
         onLongPress={() => swipe.isSwiping() || perform('select')}
         onKeyDown={onKeyDown}
         aria-keyshortcuts={actions.map((action) => KEYS[action]).join(' ')}

@@ -1,83 +1,84 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { canApply, isOffered } from '../../../../rules/alerts';
-import { plural } from '../../../../rules/text';
-import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
-import { triageMatching, triageSeveral } from '../../hooks/data/alerts';
 import { lightHaptic } from '../../services/platform/haptics';
-import { confirm } from '../../services/ui/confirm';
 import { SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
+import { OptionSheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { MuteSheet } from './MuteSheet';
+import { useSelectionActions } from './selectionActions';
 
-/**
- * Acts on the `chosen` rows. When the selection reaches beyond the loaded pages, `beyond` is
- * `{filter, except, asOf}`, and a question takes the place of Undo.
- */
-export function BulkBar({ count, chosen, beyond, onDone }) {
+/** Acts on a `selection`, from `describeSelection`. */
+export function BulkBar({ selection, onDone }) {
   const { colors } = useTheme();
-  const [isMuting, setMuting] = useState(false);
-  const applies = (action) =>
-    beyond
-      ? count > 0 && beyond.filter.status.some((status) => canApply(action, status))
-      : chosen.some((alert) => isOffered(action, alert));
+  const actions = useSelectionActions();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const applies = (name) => actions[name].applies(selection);
+  const usualOr = (usual, other) => (applies(other) && !applies(usual) ? other : usual);
+  const onBar = [usualOr('mute', 'unmute'), 'acknowledge', usualOr('resolve', 'reopen')];
+  const more = Object.entries(actions)
+    .filter(([name]) => !onBar.includes(name) && applies(name))
+    .map(([value, { label, icon, danger }]) => ({ value, label, icon, danger }));
+  const ChoiceSheet = actions[sheet]?.Sheet;
 
-  async function perform(action, hours) {
-    if (beyond) {
-      const { label } = ALERT_ACTION_LOOKS[action];
-      const agreed = await confirm({
-        title: `${label} ${plural(count, 'alert')}?`,
-        message: 'Any that has opened or got worse since you looked is left as it is.',
-        action: `${label} all`,
-      });
-      if (!agreed) return;
-      await triageMatching({ ...beyond, loaded: chosen }, action, hours);
-    } else {
-      await triageSeveral(chosen, action, hours);
-    }
+  async function run(name, choice) {
+    if (!(await actions[name].run(selection, choice))) return;
     lightHaptic();
     onDone();
   }
+  const begin = (name) => (actions[name].Sheet ? setSheet(name) : run(name));
+  const title = `${selection.count.toLocaleString('en')} selected`;
 
-  const button = (action, props) => (
-    <Button
-      small
-      kind="secondary"
-      label={ALERT_ACTION_LOOKS[action].label}
-      disabled={!applies(action)}
-      onPress={() => perform(action)}
-      style={styles.button}
-      {...props}
-    />
-  );
   return (
     <Column
-      gap={8}
+      gap={0}
       style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
-      <Text
-        variant="label"
-        color="secondary"
-        aria-live="polite"
-      >{`${count.toLocaleString('en')} selected`}</Text>
-      <Row wrap>
-        {applies('unmute') && !applies('mute')
-          ? button('unmute')
-          : button('mute', { onPress: () => setMuting(true) })}
-        {button('acknowledge')}
-        {button('resolve', { kind: 'primary' })}
+      <Row spread>
+        <Text variant="label" color="secondary" aria-live="polite">
+          {title}
+        </Text>
+        <Button
+          small
+          kind="plain"
+          label="More"
+          icon="ellipsis-horizontal"
+          disabled={more.length === 0}
+          onPress={() => setSheet('more')}
+          style={styles.more}
+        />
       </Row>
-      {isMuting && (
-        <MuteSheet onChoose={(hours) => perform('mute', hours)} onClose={() => setMuting(false)} />
+      <Row wrap>
+        {onBar.map((name) => (
+          <Button
+            key={name}
+            small
+            kind={name === onBar.at(-1) ? 'primary' : 'secondary'}
+            label={actions[name].label}
+            disabled={!applies(name)}
+            onPress={() => begin(name)}
+            style={styles.button}
+          />
+        ))}
+      </Row>
+      {sheet === 'more' && (
+        <OptionSheet title={title} options={more} onChoose={begin} onClose={close} />
+      )}
+      {ChoiceSheet && (
+        <ChoiceSheet
+          selection={selection}
+          onChoose={(choice) => run(sheet, choice)}
+          onClose={close}
+        />
       )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.gutter, paddingVertical: 10, borderTopWidth: 1 },
+  bar: { paddingHorizontal: SPACE.gutter, paddingBottom: 10, borderTopWidth: 1 },
+  more: { marginRight: -12 },
   button: { flexGrow: 1 },
 });

@@ -72,11 +72,17 @@ export function ListLinks({ sort, onSort, onSelect }) {
   );
 }
 
-export function SelectionLinks({ count, total, selection }) {
+export function SelectionLinks({ count, steady, selection }) {
+  const present = steady.rows.filter(({ hasLeft }) => !hasLeft);
+  const total = steady.hasMore ? steady.total : present.length;
+  const lacksSome = count < total || present.some(({ alert }) => !selection.has(alert));
   return (
     <>
-      {count < total ? (
-        <Link label={`Select all ${total.toLocaleString('en')}`} onPress={selection.selectAll} />
+      {lacksSome ? (
+        <Link
+          label={`Select all ${total.toLocaleString('en')}`}
+          onPress={() => selection.selectAll(steady)}
+        />
       ) : (
         <Link label="Select none" onPress={selection.selectNone} />
       )}

@@ -1,9 +1,8 @@
 import { mapValues } from 'es-toolkit/object';
 import { useShallow } from 'zustand/react/shallow';
 import { LIFECYCLE_TIMES, stepOf } from '../../../../rules/alertLifecycle';
-import { isOffered, matchesFilters } from '../../../../rules/alerts';
+import { matchesFilters } from '../../../../rules/alerts';
 import { UNDO_WINDOW } from '../../../../rules/limits';
-import { plural } from '../../../../rules/text';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
 import { useSession } from '../../services/session/session';
 import { isWaiting } from '../../services/sync/queue/plans';
@@ -42,33 +41,43 @@ export function useAlerts(filters) {
   };
 }
 
+/** The alerts with some `ids`, a page of them at most, by id. One that is gone is null. */
+export function useAlertsById(ids, { projectId, sort }) {
+  const { data, firstPage } = useRecordList('alert', `${useWorkspacePath()}/alerts`, {
+    params: { ids, projectId, sort },
+    enabled: ids.length > 0,
+    isLookup: true,
+    memoryOnly: true,
+  });
+  if (!firstPage) return undefined;
+  return new Map(ids.map((id) => [id, data.find((alert) => alert.id === id) ?? null]));
+}
+
 export const useAlert = (id) => useRecord('alert', id, `/alerts/${id}`);
 
 export const useEnvironments = () =>
   useRead(`${useWorkspacePath()}/alerts/environments`).data?.data;
 
-const idsOf = (alerts) => alerts.map(({ id }) => id);
-
 /** How alerts look until the server answers. A member's action changes them all alike. */
-function triagePatch(alerts, type, hours) {
+export function triagePatch(alerts, type, hours) {
   const actorId = useSession.getState().profile.id;
   const { changes } = stepOf(alerts[0], { type, at: Date.now(), actorId, hours });
   const asSent = (value, field) =>
     value && LIFECYCLE_TIMES.includes(field) ? new Date(value).toISOString() : value;
-  return { ids: idsOf(alerts), values: mapValues(changes, asSent) };
+  return { ids: alerts.map(({ id }) => id), values: mapValues(changes, asSent) };
 }
 
-const doneText = (action, hours) =>
+export const doneText = (action, hours) =>
   ALERT_ACTION_LOOKS[action].done + (hours ? ` for ${hours} h` : '');
 
-async function enqueueWithUndo(writes, message) {
+export async function enqueueWithUndo(writes, message) {
   const ids = await Promise.all(
     writes.map((write) => enqueueWrite({ ...write, holdFor: UNDO_WINDOW })),
   );
   showToast(message, { label: 'Undo', onPress: () => ids.forEach(cancelWrite) });
 }
 
-const triageWrite = (alert, action, hours) => ({
+export const triageWrite = (alert, action, hours) => ({
   label: `${ALERT_ACTION_LOOKS[action].label} “${alert.title}”`,
   url: `/alerts/${alert.id}/${action}`,
   workspaceId: alert.workspaceId,
@@ -83,54 +92,6 @@ export const triageAlert = (alert, action, hours) =>
 
 export const triageWithUndo = (alert, action) =>
   enqueueWithUndo([triageWrite(alert, action)], doneText(action));
-
-const bulkWrite = (alerts, what, body) => ({
-  label: `${ALERT_ACTION_LOOKS[body.action].label} ${what}`,
-  url: `/workspaces/${useSession.getState().workspaceId}/alerts/bulk`,
-  body,
-  kind: 'alert',
-  patch: triagePatch(alerts, body.action, body.hours),
-});
-
-const idsRaisedBy = ({ create, patch }) =>
-  create ? [create.id] : (patch?.values.severity && patch.ids) || [];
-
-/**
- * Those of some alerts that an action applies to. The `own` are those that this device's queue has
- * yet to open or to give a severity. A bulk call would leave them out, as worse than when they were
- * seen, so they go by the call for one alert, which holds no member's own change against them.
- */
-function splitForBulk(chosen, action) {
-  const raisedIds = useWriteQueue.getState().writes.filter(isWaiting).flatMap(idsRaisedBy);
-  const alerts = chosen.filter((alert) => isOffered(action, alert));
-  const isOwn = ({ id }) => raisedIds.includes(id);
-  return { own: alerts.filter(isOwn), others: alerts.filter((alert) => !isOwn(alert)) };
-}
-
-/** Acts on those of some alerts that the action applies to, with Undo. */
-export function triageSeveral(chosen, action, hours) {
-  const { own, others } = splitForBulk(chosen, action);
-  const writes = own.map((alert) => triageWrite(alert, action, hours));
-  if (others.length > 0) {
-    const asOf = others
-      .map(({ escalatedAt }) => escalatedAt)
-      .sort()
-      .at(-1);
-    const body = { action, hours, ids: idsOf(others), asOf };
-    writes.push(bulkWrite(others, plural(others.length, 'alert'), body));
-  }
-  const what = plural(own.length + others.length, 'alert');
-  return enqueueWithUndo(writes, `${what} ${doneText(action, hours).toLowerCase()}`);
-}
-
-/** Acts on all that passed `filter` at `asOf`, of which this device has only the `loaded`. */
-export async function triageMatching({ loaded, ...choice }, action, hours) {
-  const { own, others } = splitForBulk(loaded, action);
-  for (const alert of own) await triageAlert(alert, action, hours);
-  const body = { action, hours, ...choice, except: [...choice.except, ...idsOf(own)] };
-  await enqueueWrite(bulkWrite(others, 'all matching alerts', body));
-  showToast(doneText(action, hours));
-}
 
 export const editAlert = (alert, values) =>
   enqueueEdit({

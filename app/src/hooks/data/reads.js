@@ -107,7 +107,7 @@ function useNextPage(queryKey, list) {
 export function useRecordList(
   kind,
   url,
-  { params, includes, watches, enabled = true, isLookup } = {},
+  { params, includes, watches, enabled = true, isLookup, memoryOnly } = {},
 ) {
   const workspaceId = useSession((session) => session.workspaceId);
   const waiting = useWaitingWrites(kind);
@@ -118,7 +118,7 @@ export function useRecordList(
   const { data, error, refetch } = useQuery({
     queryKey,
     queryFn: fetchList,
-    meta: { watches: watches ?? [kind], workspaceId },
+    meta: { watches: watches ?? [kind], workspaceId, memoryOnly },
     shownOn: isLookup ? undefined : screenKey,
     enabled: enabled && !isOnlyQueued,
   });

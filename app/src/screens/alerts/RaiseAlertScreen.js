@@ -11,6 +11,7 @@ import { raiseAlert } from '../../hooks/data/alerts';
 import { useAlertFilters } from '../../hooks/ui/useAlertFilters';
 import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { useSaveAndLeave } from '../../hooks/ui/useSaveAndLeave';
+import { useConnection } from '../../services/sync/connection';
 import { showToast } from '../../services/ui/toast';
 
 const TITLE = 'Raise an alert';
@@ -23,7 +24,8 @@ function RaiseForm({ projectId }) {
   const submit = useSaveAndLeave(form);
   const raise = submit(async (fields) => {
     await raiseAlert(fields);
-    showToast('Alert raised');
+    if (!useConnection.getState().online)
+      showToast('Not raised yet. Nobody is told until it is sent');
   });
 
   return (

@@ -6,6 +6,7 @@ import { useSession } from '../session/session';
 import { hideToast, showToast } from '../ui/toast';
 import { request } from './http';
 import { applySentWrite, refreshWatchers, storeRecord } from './liveCache';
+import { describeOutcome } from './outcomes';
 import { createQueue } from './queue/createQueue';
 import { ApiError } from './queue/failures';
 import { editOfRecord, isRefused } from './queue/plans';
@@ -52,9 +53,8 @@ function onSent(write, reply) {
   // it reports nothing. Neither reply says which, so only the server may show them as handled.
   if (reply?.skipped > 0 || reply?.changed === 0) refreshWatchers(write.kind);
   else applySentWrite(write, reply);
-  if (write.sentMessage) showToast(write.sentMessage);
-  if (reply?.skipped > 0)
-    showToast(`${write.label}: ${reply.skipped} left out, as already handled or since worse`);
+  const outcome = describeOutcome(write, reply);
+  if (outcome) showToast(outcome);
 }
 
 function onSetAside({ id, kind, label }, { message, data }) {
@@ -101,7 +101,7 @@ export async function startWriteQueue(storage) {
  * - `kind` is the kind of record, and one of these is the overlay: `patch: {ids, values}`,
  *   `create: record` or `remove: id`;
  * - `holdFor` delays it, in milliseconds, so that it can be undone;
- * - `sentMessage` is shown once the server has it;
+ * - `sentMessage` is shown once the server has it, and `tally` words a bulk call's figures;
  * - `reapplyBody` or `reapplyUrl` is used if the server answers 409 and the user insists, on a
  *   button that says `reapplyLabel` or else "Reapply".
  */

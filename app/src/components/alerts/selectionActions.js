@@ -1,0 +1,46 @@
+import { canApply, isOffered } from '../../../../rules/alerts';
+import { plural } from '../../../../rules/text';
+import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
+import { triageSelection } from '../../hooks/data/alertSelection';
+import { confirm } from '../../services/ui/confirm';
+import { MuteSheet } from './MuteSheet';
+
+/** Where a selection reaches beyond the loaded pages, a question takes the place of Undo. */
+function triage(action, more) {
+  const { label, icon } = ALERT_ACTION_LOOKS[action];
+  const askFirst = (count) =>
+    confirm({
+      title: `${label} ${plural(count, 'alert')}?`,
+      message: 'Any that has joined the list or got worse since you chose is left as it is.',
+      action: `${label} all`,
+    });
+  return {
+    label,
+    icon,
+    applies: ({ count, alerts, beyond }) =>
+      beyond
+        ? count > 0 && beyond.filter.status.some((status) => canApply(action, status))
+        : alerts.some((alert) => isOffered(action, alert)),
+    async run(selection, hours) {
+      if (selection.beyond && !(await askFirst(selection.count))) return false;
+      await triageSelection(selection, action, hours);
+      return true;
+    },
+    ...more,
+  };
+}
+
+/**
+ * What can be done to a selection, by name: `{label, icon, danger, applies(selection), Sheet,
+ * run(selection, choice)}`. A `Sheet` first asks for the choice, and `run` resolves to whether it
+ * went ahead. Those that have no button on the bar are under More.
+ */
+export function useSelectionActions() {
+  return {
+    acknowledge: triage('acknowledge'),
+    resolve: triage('resolve'),
+    mute: triage('mute', { Sheet: MuteSheet }),
+    unmute: triage('unmute'),
+    reopen: triage('reopen'),
+  };
+}
