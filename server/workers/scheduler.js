@@ -4,9 +4,10 @@ import { importFolder } from '../core/importFolder.js';
 const RETRY_AFTER_FAILURE = 5 * SECOND;
 
 /**
- * Runs each file of jobs/, `{name, every, run(ctx, signal)}`, at start, then `every` milliseconds
+ * Runs each file of jobs/, `{name, every, run(ctx, signal, reportWell)}`, at start, then `every` milliseconds
  * and whenever it is woken. A job never overlaps itself, and runs on one server at a time unless
- * it says `onEveryServer`. `signal` aborts at shutdown.
+ * it says `onEveryServer`. `signal` aborts at shutdown. A run that may go on for long calls
+ * `reportWell`, so that the failure of the one before does not count all that time.
  */
 export async function createScheduler(ctx) {
   const definitions = await importFolder(new URL('jobs/', import.meta.url));
@@ -17,7 +18,8 @@ export async function createScheduler(ctx) {
   function attempt(job) {
     job.next = null;
     if (shutdown.signal.aborted) return undefined;
-    const work = () => job.run(ctx, shutdown.signal);
+    const reportWell = () => void (job.failing = false);
+    const work = () => job.run(ctx, shutdown.signal, reportWell);
     return job.onEveryServer ? work() : ctx.engine.exclusively(job.name, work);
   }
 

@@ -1,14 +1,12 @@
-import { setMaxListeners } from 'node:events';
+import { EventEmitter, once, setMaxListeners } from 'node:events';
 import { STATUS_CODES } from 'node:http';
 import { HTTP_CHECK_TIMEOUT } from '../../../rules/monitors.js';
 import { cut, oneLine } from '../../../rules/text.js';
 import { MINUTE, SECOND } from '../../../rules/time.js';
 import { transact } from '../transact.js';
+import { chooseChecks } from './checkTurns.js';
 import { lockIfWatched, watchedMonitors } from './records.js';
 import { recordResult } from './results.js';
-
-// Enough for a project whose every address hangs to take under a minute.
-const AT_ONCE = 50;
 
 const FAILURES = {
   ABORT_ERR: `No answer within ${HTTP_CHECK_TIMEOUT / SECOND} seconds`,
@@ -42,23 +40,60 @@ export const recordCheck = (ctx, checked, result) =>
     await recordResult(tx, monitor, result, { dueAt: tx.clock.now() + wait });
   });
 
-export async function runDueChecks(ctx, signal) {
-  const due = await watchedMonitors(ctx)
-    .select(['monitors.id', 'projectId', 'url'])
+const readDue = (ctx) =>
+  watchedMonitors(ctx)
+    .select(['monitors.id', 'monitors.workspaceId', 'projectId', 'url'])
     .where('kind', '=', 'http')
     .where('dueAt', '<=', ctx.clock.now())
     .orderBy('dueAt')
     .execute();
+
+/**
+ * Makes checks until none is due or under way. It looks for newly due ones every second, since a
+ * run may last for as long as some sites hang.
+ */
+export async function runDueChecks(ctx, signal, reportWell) {
+  const underWay = new Map();
+  const failures = [];
+  const changes = new EventEmitter();
+  let due = new Set();
+  let isStale = true;
+  const ticker = setInterval(() => {
+    isStale = true;
+    changes.emit('change');
+  }, SECOND);
   // Every check in flight listens for the shutdown.
   setMaxListeners(0, signal);
-  async function work() {
-    while (due.length > 0 && !signal.aborted) {
-      const monitor = due.shift();
-      const result = await probe(ctx, monitor.url, signal);
-      if (!signal.aborted) await recordCheck(ctx, monitor, result);
-    }
+
+  async function check(monitor) {
+    const result = await probe(ctx, monitor.url, signal);
+    if (!signal.aborted)
+      await recordCheck(ctx, monitor, result).catch((error) => failures.push(error));
+    underWay.delete(monitor);
+    changes.emit('change');
   }
-  const outcomes = await Promise.allSettled(Array.from({ length: AT_ONCE }, work));
-  const failed = outcomes.find(({ status }) => status === 'rejected');
-  if (failed) throw failed.reason;
+
+  async function refresh() {
+    isStale = false;
+    // Taken first: a check that ends during the read may still be read as due.
+    const taken = new Set([...underWay.keys()].map(({ id }) => id));
+    due = new Set((await readDue(ctx)).filter(({ id }) => !taken.has(id)));
+    reportWell();
+  }
+
+  try {
+    while (!signal.aborted && failures.length === 0) {
+      if (isStale) await refresh();
+      for (const monitor of chooseChecks([...due], [...underWay.keys()])) {
+        due.delete(monitor);
+        underWay.set(monitor, check(monitor));
+      }
+      if (underWay.size === 0) break;
+      await once(changes, 'change');
+    }
+  } finally {
+    clearInterval(ticker);
+    await Promise.all(underWay.values());
+  }
+  if (failures.length > 0) throw failures[0];
 }
