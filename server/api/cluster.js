@@ -35,6 +35,8 @@ export async function joinCluster({ engine, log }, io, { deliver, onGap }) {
   };
   io.adapter(
     createAdapter(connections, {
+      // NOTIFY takes under 8,000 bytes, and by default the adapter sends exactly 8,000 that way.
+      payloadThreshold: 7999,
       errorHandler: (err) => log.warn({ err }, 'could not reach the other servers'),
     }),
   );
