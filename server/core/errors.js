@@ -14,6 +14,7 @@ export const forbidden = (message) => new Refusal(403, 'forbidden', message);
 export const archived = () => new Refusal(403, 'archived', 'This project is archived');
 export const notFound = (what) => new Refusal(404, 'not_found', `${what} was not found`);
 export const conflict = (message, extra) => new Refusal(409, 'conflict', message, { extra });
+export const overLimit = (message) => new Refusal(409, 'over_limit', message);
 export const tooLarge = (message) => new Refusal(413, 'too_large', message);
 export const tooFast = (message, seconds) =>
   new Refusal(429, 'too_fast', message, retryAfter(seconds));

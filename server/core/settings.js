@@ -52,6 +52,10 @@ const schema = z.object({
   aiUrl: webAddress('http://127.0.0.1:11434/v1').optional(),
   aiModel: z.string().optional(),
   aiKey: z.string().optional(),
+  metricsToken: z
+    .string()
+    .regex(/^[!-~]{16,}$/, 'must be at least 16 characters, with no spaces')
+    .optional(),
   heartbeatUrl: address(/^https?$/, 'https://status.example.com/ping/watchpost').optional(),
 });
 

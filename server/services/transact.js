@@ -1,4 +1,5 @@
 import { isOutage } from '../db/failures.js';
+import { listAsOpen } from '../db/openWrites.js';
 import { inPipelinedTransaction } from '../db/pipeline.js';
 
 const DEFERRED = ['publish', 'announceAlerts', 'wake'];
@@ -16,7 +17,9 @@ export async function transact(ctx, work) {
 
   let result;
   try {
-    result = await inPipelinedTransaction(ctx.engine, (db) => work(Object.assign(tx, { db })));
+    result = await listAsOpen(ctx, () =>
+      inPipelinedTransaction(ctx.engine, (db) => work(Object.assign(tx, { db }))),
+    );
   } catch (error) {
     if (isOutage(error)) ctx.outages.seen = true;
     throw error;

@@ -30,6 +30,11 @@ export const REFUSAL_LOOKS = {
     icon: 'close-circle-outline',
     detail: 'Minidumps, CSP reports and OpenTelemetry are not read.',
   },
+  over_limit: {
+    label: 'Over an allowance',
+    icon: 'layers-outline',
+    detail: 'A new monitor or metric found no room. Delete those that you do not need.',
+  },
   archived: {
     label: 'Project archived',
     icon: 'archive-outline',

@@ -28,6 +28,6 @@ export default [
     access: signedIn,
     body: draftRequest,
     reply: draftView,
-    read: (ctx, { userId, body }) => withinShare(userId, () => draftFromText(ctx, body)),
+    read: (ctx, { userId, body }) => withinShare(ctx, userId, () => draftFromText(ctx, body)),
   },
 ];

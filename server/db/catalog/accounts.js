@@ -3,6 +3,7 @@ export default {
     ownedBy: [],
     plain: ['id', 'displayName', 'email', 'googleId'],
     times: ['createdAt', 'deletionRequestedAt'],
+    internal: ['draftDay', 'drafts'],
   },
   sessions: {
     ownedBy: ['userId'],

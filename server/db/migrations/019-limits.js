@@ -41,4 +41,15 @@ async function defineFloods(db) {
   await defineIndex(db, 'push_flood_alerts', ['floodId', 'causeAt']).execute();
 }
 
-export default { name: '019-limits', up: defineFloods };
+/** How many AI drafts a person has asked for on `draftDay`, which is a day's start in UTC. */
+async function countDrafts(db) {
+  await db.schema.alterTable('users').addColumn('draftDay', 'bigint').execute();
+  await db.schema.alterTable('users').addColumn('drafts', 'integer').execute();
+}
+
+async function up(db) {
+  await defineFloods(db);
+  await countDrafts(db);
+}
+
+export default { name: '019-limits', up };

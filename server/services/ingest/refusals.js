@@ -17,6 +17,7 @@ const REASONS = new Set([
   'unsupported_encoding',
   'not_served',
   'rotated_key',
+  'over_limit',
 ]);
 
 async function noteRefusedKey(tx, { id, workspaceId, oldKeyRefusedAt }) {
@@ -50,6 +51,7 @@ export function createRefusalCounter(ctx) {
   let unsaved = new Map();
   let timer = null;
   let saving = Promise.resolve();
+  const sinceStart = Object.fromEntries([...REASONS].map((reason) => [reason, 0]));
 
   function unsavedOf(projectId) {
     if (!unsaved.has(projectId)) unsaved.set(projectId, { counts: {}, overload: null });
@@ -84,11 +86,12 @@ export function createRefusalCounter(ctx) {
   function count(projectId, refusal, { isOnlyFigures } = {}) {
     const { code, reason = code } = refusal;
     if (!REASONS.has(reason)) return;
+    sinceStart[reason] += 1;
     const isDue = !isOnlyFigures && isOverloadDue(projectId, refusal);
     add(projectId, { counts: { [reason]: 1 }, overload: isDue ? refusal : null });
   }
 
-  return { count, save };
+  return { count, save, sinceStart };
 }
 
 /** What a project's sources were refused lately, as `[{reason, count}]`, commonest first. */

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { ALLOWANCES } from '../../../rules/allowances.js';
 import { dayOf } from '../../../rules/days.js';
 import { manualPoint, metricLabel, seriesOf, settledPoint } from '../../../rules/metrics.js';
-import { conflict, invalid, notFound } from '../../core/errors.js';
+import { conflict, invalid, notFound, overLimit } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { acceptedChanges } from '../edits.js';
 import { timeZoneOf } from '../scope/calendar.js';
@@ -37,10 +38,24 @@ function columnsOf({ clock }, fields) {
   return { ...settledPoint(fields), series: seriesOf(fields) };
 }
 
+async function assertRoomForName({ db }, projectId, series) {
+  const sent = db.selectFrom('metric_points').where((eb) => eb.and({ projectId, source: 'auto' }));
+  if (await sent.select('id').where('series', '=', series).limit(1).executeTakeFirst()) return;
+  const { count } = await sent
+    .select(({ fn }) => fn.count('series').distinct().as('count'))
+    .where('series', 'like', 'custom:%')
+    .executeTakeFirstOrThrow();
+  if (count < ALLOWANCES.metricNames) return;
+  throw overLimit(
+    `Sources can send at most ${ALLOWANCES.metricNames} custom metrics to a project. Use a name that it has`,
+  );
+}
+
 /** Stores what `autoPoint` accepted, in place of that day's earlier automatic value. */
 export async function saveAutoPoint(tx, { workspaceId, projectId, ...fields }) {
   const day = fields.day ?? dayOf(tx.clock.now(), await timeZoneOf(tx, workspaceId));
   const columns = columnsOf(tx, { ...fields, day });
+  if (fields.name === 'custom') await assertRoomForName(tx, projectId, columns.series);
   const point = await tx.db
     .insertInto('metric_points')
     .values({ ...columns, id: randomUUID(), workspaceId, projectId, source: 'auto', version: 1 })

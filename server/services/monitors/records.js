@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { ALLOWANCES } from '../../../rules/allowances.js';
 import { MAX_MONITORS, MONITOR_KINDS, MONITOR_STATES } from '../../../rules/monitors.js';
 import { SEVERITIES } from '../../../rules/severity.js';
-import { conflict, notFound } from '../../core/errors.js';
+import { notFound, overLimit } from '../../core/errors.js';
 import { lockProject } from '../scope/locks.js';
 import { flag, publishRecord, time } from '../views.js';
 
@@ -77,14 +78,24 @@ export async function lockIfWatched(tx, { id, projectId }) {
   return watchedMonitors(tx).selectAll('monitors').where('monitors.id', '=', id).executeTakeFirst();
 }
 
-/** Adds a monitor to a locked project. */
-export async function insertMonitor(tx, project, fields) {
-  const { count } = await tx.db
+async function assertRoomFor({ db }, projectId, { fromCheckIn = 0 }) {
+  const { count } = await db
     .selectFrom('monitors')
     .select((eb) => eb.fn.countAll().as('count'))
-    .where('projectId', '=', project.id)
+    .where((eb) => eb.and({ projectId, fromCheckIn }))
     .executeTakeFirstOrThrow();
-  if (count >= MAX_MONITORS) throw conflict(`A project can have at most ${MAX_MONITORS} monitors`);
+  const most = fromCheckIn ? ALLOWANCES.monitorsFromCheckIns : MAX_MONITORS;
+  if (count < most) return;
+  throw overLimit(
+    fromCheckIn
+      ? `Check-ins can make at most ${most} monitors in a project. Delete some, or add this one in the app`
+      : `A project can have at most ${most} monitors`,
+  );
+}
+
+/** Adds a monitor to a locked project. */
+export async function insertMonitor(tx, project, fields) {
+  await assertRoomFor(tx, project.id, fields);
   const now = tx.clock.now();
   const monitor = await tx.db
     .insertInto('monitors')

@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { INGEST } from '../../../rules/limits.js';
+import { MINUTE, SECOND } from '../../../rules/time.js';
 import { unavailable } from '../../core/errors.js';
+import { readOpenWrites } from '../../db/openWrites.js';
+import { readOutboxDelay } from '../delivery/backlog.js';
 import { transact } from '../transact.js';
+
+// Each normally takes well under a second, in a storm too.
+const STUCK_AFTER = { write: 10 * SECOND, push: MINUTE };
+
+function assertMoving(what, age) {
+  if (age <= STUCK_AFTER[what]) return;
+  throw unavailable(`A ${what} has been waiting for ${Math.round(age / SECOND)} seconds`);
+}
 
 /** A full disk still answers reads, so after a failed write only another write shows recovery. */
 const proveWritable = (ctx) =>
@@ -15,7 +26,10 @@ const proveWritable = (ctx) =>
   });
 
 export async function checkHealth(ctx) {
+  // First, since whatever holds up a write may hold up a read too.
+  assertMoving('write', readOpenWrites(ctx).age);
   await ctx.db.selectFrom('secrets').select('id').limit(1).execute();
+  assertMoving('push', await readOutboxDelay(ctx));
   if (ctx.outages.seen) {
     await proveWritable(ctx);
     ctx.outages.seen = false;

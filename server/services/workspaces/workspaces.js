@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { ACTIVE_STATUSES } from '../../../rules/alerts.js';
+import { ALLOWANCES } from '../../../rules/allowances.js';
 import { ROLES } from '../../../rules/permissions.js';
 import { severityRank } from '../../../rules/severity.js';
-import { notFound } from '../../core/errors.js';
+import { notFound, overLimit } from '../../core/errors.js';
 import { acceptedChanges } from '../edits.js';
 import { createProject } from '../projects/projects.js';
 import { lockAsOwner } from '../scope/locks.js';
@@ -57,11 +58,30 @@ export const readWorkspace = ({ db }, userId, id) =>
     .where('workspaces.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('That workspace'));
 
+async function assertMayOwnMore({ db }, userId) {
+  // An update, so that this person's other creates wait for the transaction.
+  await db
+    .updateTable('users')
+    .set(({ ref }) => ({ createdAt: ref('createdAt') }))
+    .where('id', '=', userId)
+    .execute();
+  const owned = await liveMemberships(db)
+    .select('workspaces.id')
+    .where('memberships.userId', '=', userId)
+    .where('memberships.role', '=', 'owner')
+    .execute();
+  if (owned.length < ALLOWANCES.ownedWorkspaces) return;
+  throw overLimit(
+    `You can own at most ${ALLOWANCES.ownedWorkspaces} workspaces. Add a project to one of them, or delete one`,
+  );
+}
+
 export async function createWorkspace(
   tx,
   userId,
   { id = randomUUID(), name, timeZone, projectName },
 ) {
+  await assertMayOwnMore(tx, userId);
   await tx.db
     .insertInto('workspaces')
     .values({ id, name, timeZone, ownerId: userId, createdAt: tx.clock.now(), version: 1 })

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { AI_UNAVAILABLE, draftRequest } from '../../../../rules/ai';
+import { draftRequest } from '../../../../rules/ai';
 import { useDraft } from '../../hooks/data/ai';
 import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
@@ -44,7 +44,7 @@ export function AiAssist({ form, kind, labels = [], valuesOf = (draft) => draft,
     name: 'aiText',
   }).field;
   const [textError, setTextError] = useState();
-  const { ask, draft, busy, failed, discard } = useDraft(kind, labels);
+  const { ask, draft, busy, failure, discard } = useDraft(kind, labels);
 
   function submit() {
     const { data, error } = draftRequest.shape.text.safeParse(text);
@@ -73,7 +73,7 @@ export function AiAssist({ form, kind, labels = [], valuesOf = (draft) => draft,
         error={textError}
         style={styles.box}
       />
-      {failed && <ErrorText error={{ message: AI_UNAVAILABLE }} />}
+      {failure && <ErrorText error={failure} />}
       {draft ? (
         <>
           <DraftPreview kind={kind} draft={draft} />
