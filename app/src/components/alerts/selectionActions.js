@@ -2,7 +2,9 @@ import { canApply, isOffered } from '../../../../rules/alerts';
 import { plural } from '../../../../rules/text';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
 import { triageSelection } from '../../hooks/data/alertSelection';
+import { mergeAlerts } from '../../hooks/data/merging';
 import { confirm } from '../../services/ui/confirm';
+import { MergeSheet } from './MergeSheet';
 import { MuteSheet } from './MuteSheet';
 
 /** Where a selection reaches beyond the loaded pages, a question takes the place of Undo. */
@@ -30,6 +32,17 @@ function triage(action, more) {
   };
 }
 
+const MERGE = {
+  label: 'Merge',
+  icon: 'git-merge',
+  applies: ({ count }) => count > 1,
+  Sheet: MergeSheet,
+  async run({ alerts }, kept) {
+    await mergeAlerts(alerts, kept);
+    return true;
+  },
+};
+
 /**
  * What can be done to a selection, by name: `{label, icon, danger, applies(selection), Sheet,
  * run(selection, choice)}`. A `Sheet` first asks for the choice, and `run` resolves to whether it
@@ -42,5 +55,6 @@ export function useSelectionActions() {
     mute: triage('mute', { Sheet: MuteSheet }),
     unmute: triage('unmute'),
     reopen: triage('reopen'),
+    merge: MERGE,
   };
 }

@@ -41,6 +41,8 @@ export const useTagSummary = (id) => useAboutEvents(id, 'tags', { memoryOnly: tr
 export const useAlertCounts = (id, period) =>
   useAboutEvents(id, 'counts', { params: { period }, select: rowsOf });
 
+export const useGrouping = (id) => useRead(`/alerts/${id}/grouping`, { watches: [historyOf(id)] });
+
 export const useAlertHistory = (id) =>
   useRecordList('alertEntry', `/alerts/${id}/history`, {
     watches: ['alertEntry', historyOf(id)],

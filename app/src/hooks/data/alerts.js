@@ -20,11 +20,13 @@ import { useWorkspacePath } from './workspaces';
 const idsChangedBy = ({ kind, patch, remove }) =>
   kind === 'alert' ? (patch?.ids ?? remove ?? []) : [];
 
+const isBeingMerged = ({ id, mergedInto = id }) => mergedInto !== id;
+
 /** Also gives `total`, the server's `asOf`, and the `ownIds` that unsent writes are about. */
 export function useAlerts(filters) {
   const list = useRecordList('alert', `${useWorkspacePath()}/alerts`, {
     params: filters,
-    includes: (alert) => matchesFilters(alert, filters),
+    includes: (alert) => !isBeingMerged(alert) && matchesFilters(alert, filters),
   });
   const ownIds = new Set(
     useWriteQueue(useShallow(({ writes }) => writes.filter(isWaiting).flatMap(idsChangedBy))),

@@ -59,7 +59,10 @@ async function fetchRecord(queryKey, url) {
   return record;
 }
 
-/** One record, kept current by its socket events, with queued writes laid over it. */
+/**
+ * One record, kept current by its socket events, with queued writes laid over it. One that was
+ * merged into another gives that one's id as `movedTo`.
+ */
 export function useRecord(kind, givenId, url, { watches } = {}) {
   const id = givenId?.toLowerCase();
   const writes = useWaitingWrites(kind);
@@ -84,7 +87,8 @@ export function useRecord(kind, givenId, url, { watches } = {}) {
     (queue) => id && queue.writes.find(({ create }) => create?.id === id)?.problem?.message,
   );
   if (refusal && !record) return { error: notSentError(refusal), refetch };
-  return { data: record, error: isRemoved ? goneError() : error, refetch };
+  const movedTo = held && held.id !== id ? held.id : undefined;
+  return { data: record, movedTo, error: isRemoved ? goneError() : error, refetch };
 }
 
 function useNextPage(queryKey, list) {

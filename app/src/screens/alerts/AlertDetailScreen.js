@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { noteBody } from '../../../../rules/alerts';
 import { AlertMenu } from '../../components/alertDetail/AlertMenu';
@@ -68,8 +68,12 @@ function AlertDetail({ alert }) {
   );
 }
 
-export function AlertDetailScreen({ route }) {
+export function AlertDetailScreen({ route, navigation }) {
   const query = useAlert(route.params.id);
+  const { movedTo } = query;
+  useEffect(() => {
+    if (movedTo) navigation.setParams({ id: movedTo });
+  }, [movedTo, navigation]);
   useFollowWorkspace(query.data?.workspaceId);
   // A push can bring another alert to this same screen.
   if (query.data) return <AlertDetail key={query.data.id} alert={query.data} />;
