@@ -73,6 +73,30 @@ test('a bug that is refused for its assignee is edited and sent, with its commen
   assert.equal((await owner.get(`/items/${id}/comments`)).data[0].body, 'In a tunnel');
 });
 
+test('an item whose release was refused is edited and sent in another', async (t) => {
+  const { server, owner, project, path } = await startLiveTeam(t);
+  const page = await openPhone(t, server, { as: owner, path: 'releases' });
+  await tap(page, 'Plan a release');
+  await goOffline(page);
+  await fill(page, 'Version', '1.4.0');
+  await tap(page, 'Save');
+  await page.getByTestId('release-row').click();
+  await tap(page, 'Add item');
+  await fill(page, 'Title', 'Write the notes');
+  await tap(page, 'Save');
+  await see(page, '2 waiting');
+  const theirs = await owner.post(`/projects/${project.id}/releases`, { version: '1.4.0' });
+  await goOnline(page);
+
+  await tap(page, '2 not sent');
+  await tap(cards(page).last(), 'Edit');
+  await page.getByRole('combobox', { name: 'Release' }).selectOption(theirs.id);
+  await tap(page, 'Send');
+  await eventually(async () =>
+    assert.equal((await owner.get(`${path}/items`)).data[0]?.releaseId, theirs.id),
+  );
+});
+
 test('discarding a waiting bug takes its comments with it', async (t) => {
   const page = await fileOffline(t, await startLiveTeam(t));
   await comment(page, 'In a tunnel');

@@ -45,7 +45,7 @@ export function NotLoaded({ query: { error, refetch }, what = 'This' }) {
     return <EmptyState icon="help" title={`${what} is gone`} message={message} />;
   }
   if (error.code === 'not_sent') {
-    const message = `${error.message}. It is kept under “not sent”, above.`;
+    const message = `${error.message}. Your text is kept under “not sent”, above.`;
     return <EmptyState icon="alert" tone="rose" title={`${what} was not sent`} message={message} />;
   }
   if (!error.code) {

@@ -15,11 +15,11 @@ export function ConflictSheet({ navigate }) {
   const leaveFor = (...route) => close().then(() => navigate(...route));
   return (
     <Sheet
-      title="Changed in the meantime"
+      title="Needs your decision"
       onClose={close}
       footer={<Button label="Decide later" kind="secondary" onPress={close} />}
     >
-      <Text color="secondary">The server’s version stays unless you reapply.</Text>
+      <Text color="secondary">The server’s version stays unless you choose yours.</Text>
       {conflicts.map((write) => (
         <WriteCard key={write.id} write={write} navigate={leaveFor} />
       ))}
