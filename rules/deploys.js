@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { id, line } from './fields.js';
 import { LENGTHS } from './limits.js';
+import { cut } from './text.js';
 import { DAY, HOUR, MINUTE } from './time.js';
 
 const KIB = 1024;
@@ -42,14 +43,22 @@ export function isOfVersion(release, version) {
 export const releaseLabel = (release) =>
   versionOf(release) ?? (/^[\da-f]{32,}$/i.test(release) ? release.slice(0, 7) : release);
 
-/** Of `deploys`, the last that reached an environment in the hour before a time. */
-export const deployBefore = (deploys, environment, time) =>
-  deploys
-    .filter((deploy) => deploy.environment.toLowerCase() === environment.toLowerCase())
-    .filter(({ at }) => at <= time && time - at <= BLAME_WINDOW)
-    .sort((a, b) => b.at - a.at)[0];
+/** When an alert's present trouble started. */
+export const onsetOf = ({ regressedAt, firstSeen }) => +new Date(regressedAt ?? firstSeen);
 
-export function afterDeploy({ release, at }, time) {
-  const minutes = Math.floor((time - at) / MINUTE);
-  return `${minutes === 0 ? 'under 1' : minutes} min after deploy ${releaseLabel(release)}`;
+/**
+ * "Began 4 min after deploy 2.8.0", if one of `deploys` reached the alert's project and environment
+ * in the hour before it began or came back. Times may be text or milliseconds.
+ */
+export function blameDeploy(alert, deploys) {
+  const [last] = deploys
+    .filter(({ projectId }) => projectId === alert.projectId)
+    .filter(({ environment }) => environment.toLowerCase() === alert.environment.toLowerCase())
+    .map(({ release, at }) => ({ release, delay: onsetOf(alert) - new Date(at) }))
+    .filter(({ delay }) => delay >= 0 && delay <= BLAME_WINDOW)
+    .sort((a, b) => a.delay - b.delay);
+  if (!last) return undefined;
+  const minutes = Math.floor(last.delay / MINUTE) || 'under 1';
+  const release = cut(releaseLabel(last.release), 40);
+  return `${alert.regressedAt ? 'Came back' : 'Began'} ${minutes} min after deploy ${release}`;
 }

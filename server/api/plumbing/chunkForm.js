@@ -18,9 +18,9 @@ async function inflate(bytes) {
 }
 
 /** The `{checksum, bytes}` in a multipart request, where each file is named by its SHA-1. */
-export async function readChunks(request) {
+export async function readChunks(request, room) {
   // One chunk's worth of room for the form's own lines, and for gzip where it gains nothing.
-  const body = await readBody(request, (chunksPerRequest + 1) * chunkBytes);
+  const body = await readBody(request, (chunksPerRequest + 1) * chunkBytes, room);
   const headers = { 'content-type': request.headers['content-type'] };
   const form = await new Response(body, { headers }).formData().catch(() => []);
   const files = [...form].filter(([, value]) => typeof value !== 'string');

@@ -107,8 +107,10 @@ const ROUTES = [
     route: `POST ${ORGANIZATION}/chunk-upload/`,
     summary: 'Upload chunks of an archive of source maps',
     rawBody: true,
-    async handle(ctx, { projectId }, request) {
-      await saveChunks(ctx, projectId, await readChunks(request));
+    async handle(ctx, call, request) {
+      await ctx.ingest.withRoom(call, async (room) =>
+        saveChunks(ctx, call.projectId, await readChunks(request, room)),
+      );
       return {};
     },
   },

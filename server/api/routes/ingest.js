@@ -37,7 +37,7 @@ export default [
       ctx.ingest.admit(sender);
       const bytes = await read(INGEST.eventBytes);
       const idempotencyKey = headers['idempotency-key'];
-      const event = await ctx.ingest.prepare({
+      const event = await ctx.ingest.prepare(sender, {
         source: 'api',
         bytes,
         idempotencyKey,

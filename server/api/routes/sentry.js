@@ -8,6 +8,7 @@ import { rateLimitsFor } from '../../sources/sentry/rateLimits.js';
 import { readStoreBody } from '../../sources/sentry/store.js';
 import { openBody, readBody } from '../plumbing/body.js';
 import { refusalFor } from '../plumbing/errors.js';
+import { refuseAsSentryDoes } from '../plumbing/sentryRefusal.js';
 import { FROM_A_SOURCE, keyInAuthorization } from '../plumbing/sourceRoute.js';
 
 const RATE_LIMITS = 'x-sentry-rate-limits';
@@ -67,16 +68,11 @@ async function receive(ctx, request, reply, read) {
   return { id };
 }
 
-/** SDKs log `detail` and the header. `error` is there as on every other route. */
-function refuseAsSentryDoes(error, request, reply) {
+function refuseWithPause(error, request, reply) {
   const refusal = refusalFor(error, request);
-  const { status, code, message, headers } = refusal;
   const rateLimits = reply.getHeader(RATE_LIMITS) ?? rateLimitsFor([{ refusal }]);
   if (rateLimits) reply.header(RATE_LIMITS, rateLimits);
-  return reply
-    .code(status)
-    .headers({ ...headers, 'x-sentry-error': message })
-    .send({ detail: message, error: { code, message } });
+  return refuseAsSentryDoes(refusal, request, reply);
 }
 
 // Hand-written clients and some proxies leave off the last slash.
@@ -85,7 +81,7 @@ const sentryRoutes = (route, summary, read) =>
     ...FROM_A_SOURCE,
     route: spelling,
     summary,
-    options: { ...FROM_A_SOURCE.options, errorHandler: refuseAsSentryDoes },
+    options: { ...FROM_A_SOURCE.options, errorHandler: refuseWithPause },
     handle: (ctx, _call, request, reply) => receive(ctx, request, reply, read),
   }));
 

@@ -1,5 +1,6 @@
 import { keyBy } from 'es-toolkit/array';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { noteDeploys } from '../deploys/deploys.js';
 import { countFlood, floodSubject } from './floodSubjects.js';
 
 // Under both engines' limit on parameters.
@@ -31,6 +32,8 @@ const ALERT_COLUMNS = [
   'environment',
   'actedAt',
   'escalatedAt',
+  'firstSeen',
+  'regressedAt',
   'assigneeId',
 ];
 const FLOOD_COLUMNS = ['severity', 'environment', 'openedAt'];
@@ -46,12 +49,16 @@ export async function readAlertSubjects(ctx, ids) {
   return subjects;
 }
 
-/** The same, with all that wording needs of a flood. */
+/** The same, with all that wording needs of a flood, and of the deploy before an alert. */
 export async function readAlertSubjectsToWord(ctx, ids) {
   const subjects = await readAlertSubjects(ctx, ids);
   for (const [id, subject] of Object.entries(subjects)) {
     if (subject.alertIds?.length > 1) subjects[id] = await countFlood(ctx, id, subject);
   }
+  await noteDeploys(
+    ctx,
+    Object.values(subjects).filter(({ firstSeen }) => firstSeen),
+  );
   return subjects;
 }
 

@@ -27,7 +27,7 @@ function aboutOneAlert({ alert, cause, remindersSent }) {
   return {
     kind: remindersSent > 0 ? 'reminder' : 'alert',
     title: `${labelOf(alert)} ${short(alert.title, 120)}`,
-    body: `${placeOf(alert)}\n${why}`,
+    body: [placeOf(alert), why, alert.afterDeploy].filter(Boolean).join('\n'),
     path: `alerts/${alert.id}`,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { BLAME_WINDOW, blameDeploy, onsetOf } from '../../../rules/deploys.js';
 import { MINUTE } from '../../../rules/time.js';
 import { notFound } from '../../core/errors.js';
 import { readPage } from '../../db/paging.js';
@@ -37,6 +38,19 @@ export async function recordDeploy(tx, { workspaceId, projectId }, { release, en
   await tx.db.insertInto('deploys').values(deploy).execute();
   publishRecord(tx, workspaceId, 'deploy:new', deployView, deploy);
   return deploy;
+}
+
+/** Gives each alert its `afterDeploy`, the words of `blameDeploy`. */
+export async function noteDeploys({ db }, alerts) {
+  if (alerts.length === 0) return;
+  const onsets = alerts.map(onsetOf).sort((a, b) => a - b);
+  const deploys = await db
+    .selectFrom('deploys')
+    .selectAll()
+    .where('projectId', 'in', [...new Set(alerts.map(({ projectId }) => projectId))])
+    .where((eb) => eb.between('at', onsets[0] - BLAME_WINDOW, onsets.at(-1)))
+    .execute();
+  for (const alert of alerts) alert.afterDeploy = blameDeploy(alert, deploys);
 }
 
 /** Newest first. */

@@ -12,7 +12,7 @@ export const isUsedItem = (type) =>
 
 async function acceptEvent(ctx, sender, item, header) {
   ctx.ingest.admit(sender);
-  const event = await ctx.ingest.prepare({
+  const event = await ctx.ingest.prepare(sender, {
     source: 'sentry',
     bytes: item.payload,
     header,

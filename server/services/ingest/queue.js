@@ -58,6 +58,8 @@ export function createIngestQueue(ctx) {
   const preparer = createPreparer(ctx);
   let draining = null;
 
+  const prepare = (sent) => preparer.prepare(sent, draining !== null);
+
   function takeBatch() {
     const share = Math.ceil(INGEST.batchEvents / waiting.size);
     // In the order of their ids, so that two servers never wait for each other's locks.
@@ -114,7 +116,7 @@ export function createIngestQueue(ctx) {
     admit: createRateLimit(ctx),
     withRoom: createBudget(),
     /** `sent` is described in sources/sent.js. */
-    prepare: (sent) => preparer.prepare(sent, draining !== null),
+    prepare: ({ projectId }, sent) => ctx.sourceMaps.prepareMapped(projectId, sent, prepare),
     /** Empties every cache of senders' text, after an erasure. */
     forgetCached: preparer.forget,
     submit: (sender, event) => enqueue(sender, event, null),

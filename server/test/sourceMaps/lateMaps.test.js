@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR } from '../../../rules/time.js';
+import { bundleOf, cartSource, minify, startBuildTeam } from './support.js';
+
+const checkOut = (shop) => shop.checkOut({});
+const quote = (shop) => shop.quote({});
+
+for (const [grouping, fields] of Object.entries({
+  'by default': {},
+  'with a part of the sender’s': { fingerprint: ['{{ default }}', 'eu'] },
+  'by the sender': { fingerprint: ['cart'] },
+})) {
+  test(`a late map makes earlier stacks readable, and splits no alert grouped ${grouping}`, async (t) => {
+    const { owner, upload, send, alerts, eventsOf, clock } = await startBuildTeam(t);
+    const [first, next] = [0, 1].map((number) => minify(cartSource(number)));
+    await send(first.crash(checkOut, fields));
+    const [{ id }] = await alerts();
+    const filesOf = async () =>
+      (await eventsOf(id)).map(({ exceptions }) => exceptions[0].frames[0].file);
+    assert.deepEqual(await filesOf(), ['https://shop.example/app.js']);
+
+    clock.advance(HOUR);
+    await upload(bundleOf(first));
+    assert.deepEqual(await filesOf(), ['src/cart.js']);
+    await upload(bundleOf(next));
+    for (const build of [next, first]) await send(build.crash(checkOut, fields));
+
+    assert.deepEqual(
+      (await alerts()).map((alert) => [alert.id, alert.eventCount]),
+      [[id, 3]],
+    );
+    assert.deepEqual(await filesOf(), Array(3).fill('src/cart.js'));
+    // Every push has its cause in the history.
+    assert.deepEqual(
+      (await owner.get(`/alerts/${id}/history`)).data.map(({ kind }) => kind),
+      ['new'],
+    );
+  });
+}
+
+test('after a late map, another bug with the same message gets an alert of its own', async (t) => {
+  const { upload, send, alerts } = await startBuildTeam(t);
+  const build = minify(cartSource());
+  // As in a large bundle, where every name is minified.
+  const nameless = (event) => JSON.parse(JSON.stringify(event).replace(/"function":"[^"]*",/g, ''));
+  await send(nameless(build.crash(checkOut)));
+  await upload(bundleOf(build));
+  await send(nameless(build.crash(quote)));
+  assert.equal((await alerts()).length, 2);
+});
+
+test('events that race their map end up readable, in one alert', async (t) => {
+  const { server, upload, send, alerts, eventsOf } = await startBuildTeam(t);
+  const build = minify(cartSource());
+  const event = build.crash(checkOut);
+  let isUploaded = false;
+  await Promise.all([
+    upload(bundleOf(build)).then(() => (isUploaded = true)),
+    ...[1, 2, 3].map(async () => {
+      while (!isUploaded) await send(event);
+      await send(event);
+    }),
+  ]);
+  await server.runJob('late-maps');
+
+  const [alert, ...others] = await alerts();
+  assert.deepEqual(others, []);
+  const stacks = await server.ctx.db.selectFrom('stacks').select('awaitedMaps').execute();
+  assert.ok(stacks.every(({ awaitedMaps }) => awaitedMaps === null));
+  assert.equal((await eventsOf(alert.id))[0].exceptions[0].frames[0].file, 'src/cart.js');
+});
