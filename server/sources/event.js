@@ -45,18 +45,13 @@ function describeThrown(exceptions, stack) {
   return heading || top?.function || top?.file || stack?.split('\n', 1)[0];
 }
 
-/**
- * What was `thrown`, whole, and the same in two parts: its `packedStack` and the `rest`. If source
- * maps changed it, it was `unmapped` as sent.
- */
+/** What was `thrown`, whole, and the same in two parts: its `packedStack` and the `rest`. */
 function cleanThrown(draft, maps) {
   const { lines, around } = splitStackText(cleanText(draft.stack, INGEST.stackLength));
   const headings = recordsIn(draft.exceptions).map(({ type, value }) => ({ type, value }));
   const rest = { stack: around, exceptions: cleanExceptions(headings) };
-  const sent = cleanStack(draft, lines);
-  const { stack, packed } = withMaps(sent, maps);
-  const unmapped = packed?.hash === sent.packed?.hash ? undefined : joinStack(rest, sent.stack);
-  return { thrown: joinStack(rest, stack), unmapped, rest, packedStack: packed };
+  const { stack, packed } = withMaps(cleanStack(draft, lines), maps);
+  return { thrown: joinStack(rest, stack), rest, packedStack: packed };
 }
 
 /** What else decides an event's group, kept for a map that comes later. Most events have none. */
@@ -87,7 +82,7 @@ export function prepareEvent(draft, { source, receivedAt, mapsVersion, mappedSta
   const release = cleanLine(draft.release, INGEST.releaseLength);
   const tags = cleanTags(draft.tags);
   const maps = { build: { release, dist: tags.dist }, mapsVersion, mappedStack };
-  const { thrown, unmapped, rest, packedStack } = cleanThrown(draft, maps);
+  const { thrown, rest, packedStack } = cleanThrown(draft, maps);
   const { stack, exceptions } = thrown;
   const givenTitle = cleanLine(draft.title, LENGTHS.title.max);
   const message =
@@ -112,7 +107,7 @@ export function prepareEvent(draft, { source, receivedAt, mapsVersion, mappedSta
     tags,
     payload: cleanPayload(draft.payload),
   };
-  const { fingerprint, ...group } = groupOf(record, draft, unmapped);
+  const { fingerprint, ...group } = groupOf(record, draft);
   return {
     source,
     receivedAt,

@@ -51,10 +51,10 @@ function textAtFirst(text, sent) {
  * What makes two events the same problem. What the sender supplied is used exactly, with version 0.
  * In a list, `{{ default }}` stands for the derived fingerprint.
  *
- * `earlierKeys` are `{key, codes}`: where the event would have gone before this version, which had no
- * source maps and so saw what was thrown unmapped. With `codes`, only an alert that states them will do.
+ * `earlierKeys` are `{key, codes}`: where the event would have gone before this version. With
+ * `codes`, only an alert that states them will do.
  */
-export function groupOf(record, draft, unmappedThrown) {
+export function groupOf(record, draft) {
   const given = (Array.isArray(draft.fingerprint) ? draft.fingerprint : [draft.fingerprint]).map(
     asText,
   );
@@ -75,12 +75,11 @@ export function groupOf(record, draft, unmappedThrown) {
 
   const place = placeOf(record, draft.errorCode);
   const template = cleanText(draft.template, INGEST.messageLength);
-  const unmapped = unmappedThrown && placeOf(unmappedThrown, draft.errorCode);
   const basis = basisOf(record, place, template);
   const derived = derive(basis);
   const groupKey = keyOf(derived);
 
-  const { type, frames } = unmapped || place;
+  const { type, frames } = place;
   const text = textAtFirst(template ?? record.message, template ? draft.template : draft.message);
   const earlierKeys = [
     { key: keyOf(hashOf(type, maskNumbers(text), ...frames)), codes: codesOf(record.message) },
