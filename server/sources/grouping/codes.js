@@ -20,7 +20,7 @@ export const CODES = {
   ),
   'a numbered error': rule(String.raw`(?:\berr(?:or)?(?: #?|[=(#]| = )|^Msg )(${NUMBER})`),
   'an HTTP status that is not called one': rule(
-    String.raw`(?:\b(?:HTTP(?:/[\d.]{1,3})?|response|respon(?:ded|ds)|returned|replied|answered|got|received|failed|rejected)(?: with)?(?: an?)?|error|exception|\b(?:GET|POST|PUT|PATCH|DELETE) \S{1,300})[ :=(["'>→-]{1,4}([45]\d\d)${ENDS}`,
+    String.raw`(?:\b(?:HTTP(?:/[\d.]{1,3})?|response|respon(?:ded|ds)|returned|replied|answered|got|received|failed|rejected|occurred)(?: with)?(?: an?)?|error|exception|\b(?:GET|POST|PUT|PATCH|DELETE) \S{1,300})[ :=(["'>→-]{1,4}([45]\d\d)${ENDS}`,
   ),
   'an HTTP status that comes first': rule(
     String.raw`(?:^|\b(?=\d{3} (?:error|response|status|from)\b))([45]\d\d)${ENDS}(?! [a-z]+(?<!statu)s\b)`,

@@ -7,10 +7,10 @@ const QUOTE = '["\'`]?';
 
 /** Where they put the address, as a host and perhaps a port. The first that is found counts. */
 const ADDRESSES = [
-  String.raw`(?:ENOTFOUND|EAI_AGAIN|UnknownHostException:|\blookup|resolve host:|translate host name) ${QUOTE}(${HOST})`,
-  String.raw`\bE(?:CONNREFUSED|TIMEDOUT|HOSTUNREACH|NETUNREACH) ([\da-f:]{2,40}|${HOST}):(\d{2,5})\b`,
+  String.raw`(?:ENOTFOUND|EAI_AGAIN|UnknownHostException:|\blookup(?= \S{1,200}(?: on \S{1,60})?: no such host)|resolve host:|translate host name) ${QUOTE}(${HOST})`,
+  String.raw`\b(?:E(?:CONNREFUSED|TIMEDOUT|HOSTUNREACH|NETUNREACH)|dial tcp) ([\da-f:]{2,40}|${HOST}):(\d{2,5})\b`,
   String.raw`\b(?:host=|to |at |host )${QUOTE}(${HOST})${QUOTE}(?: \([\da-f.:]{2,40}\))?,? port[ =](\d{2,5})\b`,
-  String.raw`(?:\b(?:to|at|on|tcp|refused|refused it)[:.]? [("'\x60[]?|://)/?(\[[\da-f:]{2,40}\]|(?!\d+:)${HOST})(?:/[\d.]{7,15})?\x60?:\x60?(\d{2,5})\b`,
+  String.raw`(?:\b(?:to|at|on|tcp|refused|refused it)[:.]? [("'\x60[]?|://)/?(\[[\da-f:]{2,40}\]|(?!\d+:)${HOST})(?<!\.(?:[cm]?js|ts|py|rb|go|php|java))(?:/[\d.]{7,15})?\x60?:\x60?(\d{2,5})\b`,
   String.raw`server on '(${HOST})'`,
 ].map((source) => new RegExp(source, 'i'));
 

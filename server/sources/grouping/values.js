@@ -1,4 +1,4 @@
-import { isValue } from './words.js';
+import { isValue, NUMBERED_NAME } from './words.js';
 
 // What differs between occurrences of one problem. Each rule is `[pattern, replacement]`, and they
 // apply in order. A pattern starts at a word's edge or has bounded reach, so time stays linear.
@@ -19,6 +19,10 @@ const REST_OF_PATH = String.raw`(?:[^\s"'<>,;()[\]]*[^\s"'<>,;()[\].:])?`;
 // Under these keys is what went wrong, not whom it happened to.
 const TELLING_KEYS =
   '(?:err(?:or)?|exception|reason|cause|status|msg|message)(?:[_.]?(?:code|type|message|msg|description))?|code|errno|signal|detail|desc|type|kind|event|op';
+const COUNTED =
+  'argument|attempt|block|character|connection|element|error|event|failure|field|file|item|job|line|message|node|order|packet|page|record|request|result|row|task|thread|time|user|warning';
+const PARTS_OF_AN_ACCOUNT =
+  'account|address|config|data|email|file|group|id|key|name|password|plan|profile|record|role|session|setting|table|token|was|is';
 const SPEAKS_OF_FAILURE =
   /\b(?:error|fail(?:ed|ure)|refused|denied|not|no|cannot|can't|unable|invalid|missing|time(?:d )?out|reset|closed|lost|exceeded|expired|unknown|too many)\b/i;
 const QUOTED = String.raw`(?<![\w¤])[bu]?(?:"([^"]{0,500})"|['\x60]((?:[^'\x60]|(?<=\w)'(?=\w)){0,500})['\x60](?!\w)|[“‘«]([^“‘«”’»]{0,500})[”’»])`;
@@ -26,6 +30,8 @@ const QUOTED = String.raw`(?<![\w¤])[bu]?(?:"([^"]{0,500})"|['\x60]((?:[^'\x60]
 /** A quoted sentence about a failure is an error inside an error. */
 function maskQuoted(_match, double, single, typographic) {
   const inside = double ?? single ?? typographic;
+  const method = /^(?:GET|POST|PUT|PATCH|DELETE|HEAD) /.exec(inside)?.[0];
+  if (method) return method + MASK;
   if (!inside.includes(' ') || !SPEAKS_OF_FAILURE.test(inside)) return MASK;
   return inside.replace(/(?<!\w)(?:'[^']*'|"[^"]*")/g, MASK);
 }
@@ -38,6 +44,7 @@ function maskUrl(_match, authority) {
 
 /** Before codes and names are set aside, since these may hold anything. */
 export const DUMPS = {
+  'a secret': rule(String.raw`\[Filtered\]`),
   'a record that Ruby or a database prints': rule(
     String.raw`(#<[A-Z]\w*(?:::\w+)*)(?: |:0x)[^<]*>|(?:\((?:Connection: \w+, )?SQL: |\[parameters: |(?:DETAIL|Detail): (?:Key \(|Failing row)).*`,
     '$1',
@@ -49,7 +56,7 @@ export const DUMPS = {
     'g',
   ),
   'a minified name': rule(
-    String.raw`(?<![\w$.])[a-z_$][\w$]?(?=(?:\.[\w$]{1,40}|\(\.\.\.\)){0,5}['"]? is (?:not (?:a function|a constructor|defined|iterable)|undefined|null))|(?<=evaluating '|Cannot access ')[\w$]{1,2}(?=[.'[])`,
+    String.raw`(?<![\w$.])(?!it )[a-z_$][\w$]?(?=(?:\.[\w$]{1,40}|\(\.\.\.\)){0,5}['"]? is (?:not (?:a function|a constructor|defined|iterable)|undefined|null))|(?<=evaluating '|Cannot access ')[\w$]{1,2}(?=[.'[])`,
   ),
 };
 
@@ -68,6 +75,9 @@ export const VALUES = {
   ),
   'a quoted value': rule(QUOTED, maskQuoted, 'g'),
   'an e-mail address': rule(String.raw`(?<![\w.+-])[\w.+-]+@[\w.-]*\w`),
+  base64: rule(String.raw`(?<![\w+/.-])[a-z\d][a-z\d+/]{19,}={0,2}(?![\w.-])`, (text) =>
+    /[+/]/.test(text) && /[A-Z]/.test(text) && /\d/.test(text) ? MASK : text,
+  ),
   'a path': rule(
     String.raw`(?<![\w/\\.~-])(?:[a-z]:[\\/]|\\\\|(?:~|\.\.?)?/(?=[\w.~%@¤/-])|[\w.-]+/[\w.-]+(?:/|\.[a-z]{2,4}\b))${REST_OF_PATH}`,
   ),
@@ -87,13 +97,28 @@ export const VALUES = {
   ),
   'a number, id, host or file': rule(
     String.raw`[\w$]+(?:(?:\.|-{1,2})[\w$]+)*`,
-    (word) => (isValue(word) ? MASK : word),
+    (word) => (isValue(word) ? (NUMBERED_NAME.exec(word)?.[1] ?? '') + MASK : word),
     'g',
   ),
-  "a person's name": rule(
-    String.raw`\b((?:for|by|as|from|to) (?:invalid |illegal )?user(?:name)?:?|user(?:name| ?id):|named)( )(?!(?:with|in|on|at|is|was|not|and|because)\b)[\p{L}_][\p{L}\w.-]*|\b(user|(?:password|publickey|none|failures) for)( )(?!(?:not|is|was)\b)[\p{L}_][\p{L}\w.-]*(?= from ¤| \[preauth| logged | not allowed)`,
+  "a person's or a host's name": rule(
+    String.raw`\b((?:for|by|as|from|to) (?:invalid |illegal )?user(?:name)?:?|user(?:name| ?id):|named|(?:on|from) (?:host|node|pod))( )(?!(?:with|in|on|at|is|was|not|and|because|failed)\b)[\p{L}_][\p{L}\w.-]*|\b(user|(?:password|publickey|none|failures) for)( )(?!(?:not|is|was)\b)[\p{L}_][\p{L}\w.-]*(?= from ¤| \[preauth| logged | not allowed)`,
     `$1$3 ${MASK}`,
     'giu',
+  ),
+  'a name that was not found': rule(
+    String.raw`\b(user|customer|tenant) (?!(?:${PARTS_OF_AN_ACCOUNT})s? )[\p{L}_][\p{L}\w.-]*(?= (?:not found|does not exist|doesn't exist|already exists|is locked|has no)\b)`,
+    `$1 ${MASK}`,
+    'giu',
+  ),
+  'a value after its label': rule(
+    String.raw`((?:^|[,;({[:] ?|¤ )(?:user|tenant|customer|host(?:name)?|node|pod|file(?:name)?|name|id)): ?[\p{L}_][\p{L}\w.-]*(?=$|[,;)}\]]| \w+[:=])`,
+    `$1: ${MASK}`,
+    'giu',
+  ),
+  'an id that is called one, and is no word': rule(
+    String.raw`\b(id|order|invoice|session|request|job|task|payment|account|transaction|booking|key) (?=[a-z]{0,30}[b-df-hj-np-tv-xz]{5})[a-z]+\b`,
+    `$1 ${MASK}`,
+    'g',
   ),
   'a flag': rule(String.raw`(?<=: ?)(?:true|false)\b`),
   'a date in words': rule(
@@ -104,7 +129,7 @@ export const VALUES = {
   "a quantity's sign and unit": rule(
     String.raw`(?:(?<![\w¤])[-+<~#€£]|\B-)?¤(?: ?(?:%|(?:${UNIT})\b))?`,
   ),
-  'a plural': rule(String.raw`(¤ [a-z]{2,20}?)(?:\(s\)|(?<![sui])s\b)`, '$1', 'g'),
+  'a plural': rule(String.raw`(¤ (?:more |other )?(?:${COUNTED}))s\b`, '$1', 'g'),
   'several values in a row': rule(
     String.raw`¤(?:(?:[-:.,;/+_|@*# ]{0,3}|,? (?:and|or) )¤| ?\(¤(?:[:, ]{1,2}¤)*\))+`,
   ),

@@ -1,7 +1,7 @@
 // Whether one word, with its dots, hyphens and underscores, is a value.
 
 const TERM_WITH_DIGIT =
-  /^(?:[A-Z]{1,4}\d|(?:utf|sha|md|ipv|ssh|tlsv?|http|oauth|base|u?int|float|log|win|x|h|mp|s|ec)-?(?:[1-6]|8|16|32|64|256|509|512)|k8s|i18n|log4j|2fa|3ds|psycopg2|urllib3|sqlite3|boto3|mysql2)$/;
+  /^(?:S3|EC2|R2|V8|(?:utf|sha|md|ipv|ssh|tlsv?|http|oauth|base|u?int|float|log|win|x|h|mp|s|ec)-?(?:[1-6]|8|16|32|64|256|509|512)|k8s|i18n|log4j|2fa|3ds|psycopg2|urllib3|sqlite3|boto3|mysql2)$/;
 const CLASS_NAME =
   /^(?:[a-z]\w*\.)*[A-Za-z]+\d{1,3}(?:[A-Z][a-z]{2,})+$|^[\w.]+(?:Error|Exception)$/;
 
@@ -16,22 +16,40 @@ const PREFIXED_ID = /^[a-z]{2,8}_(?=[A-Za-z]{10,}$)/;
 
 const SYLLABLE = /[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g;
 const SHORT_WORD = /^(?:a[st]|b[ey]|d[bo]|i[dfnost]|m[sy]|no|o[fknrs]|to|u[ip])$/i;
-const isOdd = (part) => (part.length <= 2 ? !SHORT_WORD.test(part) : !/[aeiouy]/i.test(part));
+const VOWEL_OR_ACRONYM = /[aeiouy]|^(?:https?|html|xml|sql|css|ssl|tls|dns|pdf|jwt|sms|smtp)$/i;
+const isOdd = (part) => !(part.length <= 2 ? SHORT_WORD : VOWEL_OR_ACRONYM).test(part);
+
+const UNLIKE_WORDS =
+  /[Qq](?![ulLU])|[JjVv][b-df-hj-np-rtv-z]|[b-df-hj-np-tv-xz]{4}|[BDFGHLMNRXZ][b-dfgj-np-tv-xz]/g;
+const MIN_SIGNS = 3;
 
 /** `NffrFeUfNVHib` falls into pieces that are no words, and `getUserById` does not. */
 function isRandom(word) {
   if (word.length < 8) return false;
   if (HEX.test(word) || /^[a-z]*[bcdfghj-np-tv-xz]{7}[a-z]*$/.test(word.slice(0, 40))) return true;
   if (!/[a-z][A-Z]/.test(word)) return false;
-  const odd = word.match(SYLLABLE).filter(isOdd);
-  if (PREFIXED_ID.test(word)) return odd.length >= 2;
-  return odd.length >= 3 && odd.join('').length >= word.length / 3;
+  const count = (pattern) => word.match(pattern)?.length ?? 0;
+  const signs =
+    word.match(SYLLABLE).filter(isOdd).length + count(UNLIKE_WORDS) + count(/[jqxz]/gi) / 2;
+  const letters = word.length - (PREFIXED_ID.exec(word)?.[0].length ?? 0);
+  return signs >= Math.max(MIN_SIGNS, letters / 4.5) || (letters < word.length && signs >= 2);
+}
+
+// Of a numbered job or queue, the words say which one it is.
+export const NUMBERED_NAME = /^((?:[a-z]{4,}[-_]){2,}|[A-Z]{3,4}(?=\d\d?$))v?\d{1,3}$/;
+
+/** `sha256_verify` and `S3UploadFailed` are names, though they have digits. */
+function isNameWithDigits(word) {
+  if (TERM_WITH_DIGIT.test(word) || CLASS_NAME.test(word)) return true;
+  const parts = word.split(/[._-]/);
+  const isPlain = (part) => /^[A-Za-z]{3,}$/.test(part) || TERM_WITH_DIGIT.test(part);
+  return parts.every(isPlain) && !HOST.test(word) && !FILE.test(word) && !POD.test(word);
 }
 
 const LONGEST_NAME = 120;
 
 export function isValue(word) {
   if (word.length > LONGEST_NAME) return /\d/.test(word) || isRandom(word);
-  if (/\d/.test(word)) return !TERM_WITH_DIGIT.test(word) && !CLASS_NAME.test(word);
+  if (/\d/.test(word)) return !isNameWithDigits(word);
   return HOST.test(word) || FILE.test(word) || POD.test(word) || isRandom(word);
 }

@@ -65,6 +65,11 @@ Block broadcast_9 stored in memory (estimated size «9.2 KB|384.0 B», free 1.2 
 Start proc for «com.example.mail|org.example.camera»
 screen is on: «true|false»
 could not resize «holiday.png|cv.pdf»
+User «ana|Zoë|1841» not found
+quota reached (tenant: «north|south|7», plan=a)
+disk is slow on host «alpha|web-3|bravo»
+session «xkqzwa|4411|qwrtpl» has ended
+Job nightly-backup-«2|31» failed
 no route for «/a|/shop/garden-hose?x=1»
 `;
 
@@ -124,6 +129,12 @@ Missing environment variable '«DATABASE_URL|REDIS_URL»'
 «getUserById|getOrderById|XMLHttpRequest|loadHTMLFromURL» failed
 «S3|EC2|GCS2» upload failed
 user «login|signup» failed
+User «profile|session» not found
+Job «nightly-backup-2|send-mails-2» failed
+«sha256_verify|md5_check|s3.putObject» failed
+"«GET|POST» /a HTTP/1.1" was slow
+user lookup failed: connect ECONNREFUSED 10.0.0.«5|9»:5432
+«mail|search»: connection refused at client.js:12
 «disk full|login refused»
 «read/write|input/output» error
 Ошибка «оплаты|входа» 1
