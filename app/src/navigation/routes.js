@@ -4,6 +4,7 @@ import { connectRoutes } from './routes/connect';
 import { deletionRoutes } from './routes/deletion';
 import { insightRoutes } from './routes/insights';
 import { monitorRoutes } from './routes/monitors';
+import { onCallRoutes } from './routes/onCall';
 import { pushRoutes } from './routes/push';
 import { syncRoutes } from './routes/sync';
 import { workRoutes } from './routes/work';
@@ -19,6 +20,7 @@ export const ROUTES = [
   connectRoutes,
   monitorRoutes,
   pushRoutes,
+  onCallRoutes,
   workRoutes,
   insightRoutes,
   syncRoutes,

@@ -5,6 +5,7 @@ import { onProjectRecord } from '../../services/access/rules.js';
 import { readCounts } from '../../services/alerts/counts.js';
 import { listEvents } from '../../services/alerts/events.js';
 import { addNote, deleteNote, listHistory, readNote } from '../../services/alerts/history.js';
+import { readResponseTimes, responseTimesView } from '../../services/alerts/responseTimes.js';
 import { readTagSummary } from '../../services/alerts/tagSummary.js';
 import { countView, eventView, historyView, tagSummaryView } from '../../services/alerts/views.js';
 import { pageOf, wholeList } from '../../services/views.js';
@@ -20,6 +21,13 @@ export default [
     query: pagedQuery({}, 20),
     reply: pageOf(eventView),
     read: (ctx, call) => listEvents(ctx, call.id, call.query),
+  },
+  {
+    route: 'GET /alerts/:id/response-times',
+    summary: 'How long an alert took to acknowledge and to resolve',
+    access: mayRead,
+    reply: responseTimesView,
+    read: (ctx, call) => readResponseTimes(ctx, call.id),
   },
   {
     route: 'GET /alerts/:id/counts',

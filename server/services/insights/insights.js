@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { meanTimeToResolve, totalOf, trendOf } from '../../../rules/insights.js';
+import { medianResponseTimes, responseTimesView } from '../alerts/responseTimes.js';
 import { workspaceDays } from '../scope/calendar.js';
 import { bugsByDay, bugsWatchedSince } from './bugs.js';
 import { customMetrics } from './customMetrics.js';
@@ -36,6 +37,7 @@ export const insightsView = z.object({
       value,
     }),
   ),
+  responseTimes: responseTimesView,
   riskAreas: z.array(
     z.object({
       label: z.string(),
@@ -88,7 +90,7 @@ export async function readInsights(ctx, workspaceId, { periodDays, projectId }) 
   const bothPeriods = await workspaceDays(ctx, workspaceId, 2 * periodDays);
   const days = bothPeriods.slice(periodDays);
   const daysBefore = bothPeriods.slice(0, periodDays);
-  const [current, before, since, custom, areas] = await Promise.all([
+  const [current, before, since, custom, areas, responseTimes] = await Promise.all([
     measurePeriod(ctx, projectIds, days),
     // The period before is not drawn, so it is counted in one piece.
     measurePeriod(ctx, projectIds, daysBefore, [
@@ -97,6 +99,7 @@ export async function readInsights(ctx, workspaceId, { periodDays, projectId }) 
     countedSince(ctx, projectIds),
     customMetrics(ctx, projectIds, days),
     riskAreas(ctx, projectIds, days[0].start),
+    medianResponseTimes(ctx, projectIds, days[0].start),
   ]);
   const figures = Object.entries(current).map(([name, { points, overall }]) => {
     const previous = since[name] >= daysBefore[0].end ? null : before[name].overall;
@@ -107,6 +110,7 @@ export async function readInsights(ctx, workspaceId, { periodDays, projectId }) 
     days: days.map(({ day }) => day),
     ...Object.fromEntries(figures),
     customMetrics: custom,
+    responseTimes,
     riskAreas: areas,
   };
 }

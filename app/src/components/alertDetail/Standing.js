@@ -2,15 +2,18 @@ import { StyleSheet } from 'react-native';
 import { hasOutgrownAcknowledgement } from '../../../../rules/alerts';
 import { FORMER_MEMBER } from '../../../../rules/permissions';
 import { ALERT_STATUS_LOOKS } from '../../config/alertLooks';
+import { useEscalation, useResponseTimes } from '../../hooks/data/onCall';
 import { useIsSolo, useMemberName, useProfile } from '../../hooks/data/workspaces';
+import { useNow } from '../../hooks/ui/useNow';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { formatMoment } from '../../utils/format';
+import { formatDuration, formatMoment } from '../../utils/format';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
+import { describePaging } from '../onCall/describeStep';
 
-function describeStanding(alert, { nameOf, isSolo }) {
+function describeStanding(alert, { nameOf, isSolo, paging }) {
   const { status, acknowledgedBy, assigneeId } = alert;
   const assigned = assigneeId && `Assigned to ${nameOf(assigneeId)}`;
   if (status === 'resolved') return { text: `Resolved ${formatMoment(alert.resolvedAt)}` };
@@ -23,9 +26,18 @@ function describeStanding(alert, { nameOf, isSolo }) {
       ? { text, more: 'It has got worse since then', tone: 'amber' }
       : { text, more: assigned };
   }
+  if (paging) return { ...paging, icon: 'notifications', tone: 'amber' };
   const waiting = 'Not acknowledged yet';
   if (assigned) return { text: assigned, more: waiting, icon: 'person', tone: 'amber' };
   return { text: isSolo ? waiting : 'Nobody has this yet', icon: 'hand-left', tone: 'amber' };
+}
+
+function describeTimes({ acknowledgeMs, resolveMs } = {}) {
+  const parts = [
+    Number.isFinite(acknowledgeMs) && `${formatDuration(acknowledgeMs)} to acknowledge`,
+    Number.isFinite(resolveMs) && `${formatDuration(resolveMs)} to resolve`,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** Whether anyone has the alert, in one line. */
@@ -34,10 +46,15 @@ export function Standing({ alert }) {
   const memberName = useMemberName();
   const ownId = useProfile()?.id;
   const nameOf = (userId) => (userId === ownId ? 'you' : memberName(userId));
+  const now = useNow();
+  const escalation = useEscalation(alert.id);
+  const paging = escalation?.isUnanswered && describePaging(escalation, nameOf, now);
+  const times = useResponseTimes(alert);
   const { text, more, icon, tone } = {
     ...ALERT_STATUS_LOOKS[alert.status],
-    ...describeStanding(alert, { nameOf, isSolo: useIsSolo() }),
+    ...describeStanding(alert, { nameOf, isSolo: useIsSolo(), paging }),
   };
+  const notes = [more, alert.status !== 'open' && describeTimes(times)].filter(Boolean);
   return (
     <Row gap={10} aria-live="polite" style={[styles.strip, { backgroundColor: tones[tone].fill }]}>
       <Icon name={icon} size={18} tone={tone} />
@@ -45,11 +62,11 @@ export function Standing({ alert }) {
         <Text variant="strong" tone={tone}>
           {text}
         </Text>
-        {Boolean(more) && (
-          <Text variant="small" tone={tone}>
-            {more}
+        {notes.map((note) => (
+          <Text key={note} variant="small" tone={tone}>
+            {note}
           </Text>
-        )}
+        ))}
       </Column>
     </Row>
   );

@@ -1,6 +1,7 @@
 import { CHARTS } from '../../config/figures';
 import { ChartCard } from './ChartCard';
 import { CustomMetricCard } from './CustomMetricCard';
+import { ResponseTimes } from './ResponseTimes';
 import { RiskAreas } from './RiskAreas';
 
 /** The charts and risk areas of live Insights, or of a report's snapshot. */
@@ -16,6 +17,7 @@ export function InsightCards({ insights }) {
       {insights.customMetrics?.map((metric, position) => (
         <CustomMetricCard key={position} metric={metric} days={insights.days} />
       ))}
+      <ResponseTimes times={insights.responseTimes} />
       <RiskAreas areas={insights.riskAreas} />
     </>
   );

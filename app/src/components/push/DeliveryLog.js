@@ -10,6 +10,7 @@ import { Column, Row } from '../common/Layout';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
+import { EscalationSteps } from '../onCall/EscalationSteps';
 import { describeDelivery, describeEntry } from './describeDelivery';
 
 const SHOWN_AT_FIRST = 5;
@@ -86,6 +87,7 @@ export function DeliveryLog({ alertId }) {
   const log = useDeliveryLog(alertId);
   return (
     <Card title="Who was told" testID="delivery-log">
+      <EscalationSteps alertId={alertId} />
       {log.data ? <Entries entries={log.data} /> : <SectionNotLoaded query={log} />}
     </Card>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { can } from '../../../../rules/permissions';
+import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { GroupRow, RowGroup } from '../common/RowGroup';
-import { Avatar } from '../common/Avatar';
 import { describeWorkspace, WorkspaceSwitcher } from './WorkspaceSwitcher';
 
 export function WorkspaceRows({ workspace }) {
@@ -22,6 +22,9 @@ export function WorkspaceRows({ workspace }) {
         />
         <GroupRow icon="cube-outline" label="Projects" onPress={() => navigate('Projects')} />
         <GroupRow icon="people-outline" label="Members" onPress={() => navigate('Members')} />
+        {workspace.memberCount > 1 && (
+          <GroupRow icon="calendar-outline" label="On call" onPress={() => navigate('OnCall')} />
+        )}
         {can(workspace.role, 'manageWorkspace') && (
           <GroupRow
             icon="globe-outline"

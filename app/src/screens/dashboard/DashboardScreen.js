@@ -7,6 +7,7 @@ import { ProjectHealth } from '../../components/dashboard/ProjectHealth';
 import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { SwitchWorkspace } from '../../components/dashboard/SwitchWorkspace';
 import { Tiles } from '../../components/dashboard/Tiles';
+import { OnCallCard } from '../../components/onCall/OnCallNow';
 import { PushNotices } from '../../components/push/PushNotices';
 import { useDashboard, useShownProject } from '../../hooks/data/insights';
 import { useActiveProjects, useWorkspace } from '../../hooks/data/workspaces';
@@ -23,6 +24,7 @@ function Overview({ projects }) {
         {(dashboard) => (
           <>
             <Tiles dashboard={dashboard} lists={lists} />
+            <OnCallCard />
             {shown.map((project) => (
               <ConnectCard key={project.id} project={project} />
             ))}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { onCallAt } from '../../../../rules/onCall';
+import { useOnCall } from '../../hooks/data/onCall';
+import { useIsSolo, useMemberName, useProfile } from '../../hooks/data/workspaces';
+import { formatUntil } from '../../utils/shiftWords';
+import { Avatar } from '../common/Avatar';
+import { Column } from '../common/Layout';
+import { Notice } from '../common/Notice';
+import { GroupRow, RowGroup } from '../common/RowGroup';
+
+const WARNINGS = {
+  never: {
+    tone: 'rose',
+    words: (who) => `Nothing can reach ${who}, so pages go to the next person.`,
+  },
+  whileOpen: { tone: 'amber', words: (who) => `Pages reach ${who} only while Watchpost is open.` },
+};
+
+/** Who is on call and until when, with a warning if they are hard to reach. */
+export function OnCallNow({ rota, reach, now, onPress }) {
+  const navigation = useNavigation();
+  const { userId, until } = onCallAt(rota, now);
+  const name = useMemberName()(userId);
+  const isOwn = userId === useProfile()?.id;
+  const warning = WARNINGS[reach[userId]];
+  const addChannel = { label: 'Add a channel', onPress: () => navigation.navigate('AddChannel') };
+  return (
+    <Column gap={10} testID="on-call-now">
+      <RowGroup>
+        <GroupRow
+          leading={<Avatar name={name} />}
+          label={isOwn ? 'You are on call' : `${name} is on call`}
+          detail={formatUntil(until)}
+          onPress={onPress}
+        />
+      </RowGroup>
+      {warning && (
+        <Notice tone={warning.tone} icon="warning" action={isOwn ? addChannel : undefined}>
+          {warning.words(isOwn ? 'you' : name)}
+        </Notice>
+      )}
+    </Column>
+  );
+}
+
+/** For the Dashboard. Nothing for a team with no rota. */
+export function OnCallCard() {
+  const navigation = useNavigation();
+  const { data, now } = useOnCall();
+  if (useIsSolo() || !data?.rota) return null;
+  return <OnCallNow {...data} now={now} onPress={() => navigation.navigate('OnCall')} />;
+}
