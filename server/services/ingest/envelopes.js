@@ -29,11 +29,14 @@ async function acceptHealth(ctx, sender, item) {
   await ctx.ingest.submitHealth(sender, samples);
 }
 
-/** One that cannot be used is skipped. */
+/** One that cannot be used is counted and skipped. */
 async function acceptCheckIn(ctx, sender, item) {
   ctx.ingest.admit(sender, 1, 'check-in');
   const checkIn = await pace(() => readCheckIn(readItem(item)));
-  if (!checkIn) return;
+  if (!checkIn) {
+    ctx.ingest.countRefusal(sender.projectId, { code: 'invalid' });
+    return;
+  }
   await transactAsSender(ctx, sender, (tx, project) => applyCheckIn(tx, project, checkIn));
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { INGEST } from '../../../rules/limits.js';
 import { unavailable } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
@@ -57,6 +58,7 @@ export function createIngestQueue(ctx) {
   const refusals = createRefusalCounter(ctx);
   const preparer = createPreparer(ctx);
   let draining = null;
+  let taken = 0;
 
   const prepare = (sent) => preparer.prepare(sent, draining !== null);
 
@@ -79,6 +81,7 @@ export function createIngestQueue(ctx) {
           all.push(...(await storeForProject(tx, part.projectId, part.entries)));
         return all;
       });
+      taken += entries.filter(({ event }, at) => event && !(outcomes[at] instanceof Error)).length;
       // A turn later, so that the database is at work on the next batch while replies are written.
       setImmediate(() =>
         entries.forEach(({ resolve, reject }, index) =>
@@ -123,6 +126,12 @@ export function createIngestQueue(ctx) {
     submitHealth: (sender, samples) => enqueue(sender, null, samples),
     countRefusal: refusals.count,
     saveRefusals: refusals.save,
+    /** Events `taken` and `refused` by reason since the start, and how many are `queued` now. */
+    figures: () => ({
+      taken,
+      refused: refusals.sinceStart,
+      queued: sumBy([...waiting.values()], ({ length }) => length),
+    }),
     async stop() {
       await draining;
       await refusals.save();
