@@ -4,6 +4,7 @@ import {
   ALERT_ACTIONS,
   alertEdit,
   alertFilters,
+  alertSelection,
   alertSort,
   bulkTriage,
   newAlert,
@@ -17,11 +18,21 @@ import { raiseAlert } from '../../services/alerts/raise.js';
 import { readAlert } from '../../services/alerts/records.js';
 import { triageAlert } from '../../services/alerts/triage.js';
 import { alertView, listedAlertView, raisedAlertView } from '../../services/alerts/views.js';
-import { deleteAlert } from '../../services/privacy/deleteAlert.js';
+import { beginDeletionOfMany, deleteAlert } from '../../services/privacy/deleteAlert.js';
 import { pageOf, time, wholeList } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
 
 const theAlert = { reply: alertView, read: (ctx, call) => readAlert(ctx, call.id) };
+
+const onSelection = (begin) => ({
+  async before(ctx, call) {
+    call.finish = await begin(ctx, call);
+  },
+  write: (tx, call) => call.finish(tx),
+  reply: z.object({ changed: z.number(), skipped: z.number() }),
+  // What a repeat of an Idempotency-Key answers. The first reply has the write's own figures.
+  read: () => ({ changed: 0, skipped: 0 }),
+});
 
 export default [
   {
@@ -46,13 +57,14 @@ export default [
     summary: 'Acknowledge, resolve, reopen, mute or unmute many alerts',
     access: inWorkspace('triage'),
     body: bulkTriage,
-    async before(ctx, call) {
-      call.finish = await beginTriageOfMany(ctx, call);
-    },
-    write: (tx, call) => call.finish(tx),
-    reply: z.object({ changed: z.number(), skipped: z.number() }),
-    // What a repeat of an Idempotency-Key answers. The first reply has the write's own figures.
-    read: () => ({ changed: 0, skipped: 0 }),
+    ...onSelection(beginTriageOfMany),
+  },
+  {
+    route: 'POST /workspaces/:id/alerts/deletion',
+    summary: 'Delete many alerts, with their events and history',
+    access: inWorkspace('deleteAlert'),
+    body: alertSelection,
+    ...onSelection(beginDeletionOfMany),
   },
   {
     route: 'POST /projects/:id/alerts',

@@ -57,6 +57,7 @@ export default {
   alert_counts: {
     ownedBy: ['projectId'],
     parent: { table: 'alerts', by: 'alertId', onMerge: { key: ['hour'], sum: ['count'] } },
+    isBulky: true,
     order: ['hour', 'alertId'],
     inWorkspaceExport: 'alertCounts',
     plain: ['alertId', 'projectId', 'count'],

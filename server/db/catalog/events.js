@@ -2,6 +2,7 @@ export default {
   events: {
     ownedBy: ['projectId'],
     parent: { table: 'alerts', by: 'alertId', onMerge: 'move' },
+    isBulky: true,
     order: ['receivedAt', 'seq'],
     inWorkspaceExport: 'events',
     plain: ['alertId', 'projectId'],
@@ -13,6 +14,7 @@ export default {
   stacks: {
     ownedBy: ['projectId'],
     parent: { table: 'alerts', by: 'alertId', onMerge: 'move' },
+    isBulky: true,
     order: ['hash', 'id'],
     packed: ['body'],
     internal: ['id', 'projectId', 'alertId', 'hash', 'awaitedMaps'],
@@ -20,6 +22,7 @@ export default {
   event_ids: {
     ownedBy: ['projectId'],
     parent: { table: 'alerts', by: 'alertId', within: 'projectId', onMerge: 'move' },
+    isBulky: true,
     internal: ['projectId', 'eventId', 'alertId', 'receivedAt'],
   },
   project_counts: {

@@ -3,6 +3,10 @@ export default {
     ownedBy: [],
     internal: ['id', 'bytesOnly'],
   },
+  deleted_alerts: {
+    ownedBy: ['projectId'],
+    internal: ['id', 'projectId'],
+  },
   erasures: {
     ownedBy: ['workspaceId'],
     internal: ['id', 'workspaceId', 'state', 'events', 'records', 'updatedAt'],

@@ -47,9 +47,16 @@ async function countDrafts(db) {
   await db.schema.alterTable('users').addColumn('drafts', 'integer').execute();
 }
 
+/** A deleted alert whose bulky rows are still to go. */
+async function defineDeletedAlerts(db) {
+  await defineTable(db, 'deleted_alerts', { id: 'text', projectId: 'text' }).execute();
+  await defineIndex(db, 'deleted_alerts', ['projectId']).execute();
+}
+
 async function up(db) {
   await defineFloods(db);
   await countDrafts(db);
+  await defineDeletedAlerts(db);
 }
 
 export default { name: '019-limits', up };

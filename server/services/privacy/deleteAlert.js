@@ -1,12 +1,47 @@
 import { rooms } from '../../core/rooms.js';
-import { deleteRecord } from '../../db/deleteRecord.js';
+import { childrenOf } from '../../db/catalog.js';
+import { insertRows } from '../../db/insertRows.js';
 import { lockAlert } from '../alerts/records.js';
+import { beginOnSelection } from '../alerts/selection.js';
 import { unlinkBug } from '../items/alertLink.js';
 
-/** Its bug stays, and so do the project's totals: the events did happen. */
-export async function deleteAlert(tx, { id, projectId, workspaceId }) {
-  const alert = await lockAlert(tx, { id, projectId });
-  await deleteRecord(tx, 'alerts', alert);
-  if (alert.linkedItemId) await unlinkBug(tx, id);
-  tx.publish(rooms.workspace(workspaceId), 'alert:delete', { id, workspaceId });
+// Past this, open screens fetch their lists again instead of hearing of each alert.
+const MOST_ANNOUNCED = 50;
+
+function announceDeleted(tx, workspaceId, ids) {
+  const room = rooms.workspace(workspaceId);
+  if (ids.length > MOST_ANNOUNCED) tx.publish(room, 'alert:changed', { workspaceId });
+  else for (const id of ids) tx.publish(room, 'alert:delete', { id, workspaceId });
 }
+
+/**
+ * Deletes alerts of one workspace, whose projects are locked, and leaves their bulky rows to a job.
+ * Their bugs stay, and so do the projects' totals: the events did happen.
+ */
+async function deleteAlerts(tx, alerts) {
+  if (alerts.length === 0) return 0;
+  const { db } = tx;
+  const ids = alerts.map(({ id }) => id);
+  for (const { name, parent, isBulky } of childrenOf('alerts')) {
+    if (!isBulky) await db.deleteFrom(name).where(parent.by, 'in', ids).execute();
+  }
+  const deleted = await db
+    .deleteFrom('alerts')
+    .where('id', 'in', ids)
+    .returning(['id', 'projectId', 'linkedItemId'])
+    .execute();
+  for (const { id, linkedItemId } of deleted) if (linkedItemId) await unlinkBug(tx, id);
+  const marks = deleted.map(({ id, projectId }) => ({ id, projectId }));
+  await insertRows(db, 'deleted_alerts', marks, (insert) =>
+    insert.onConflict((clash) => clash.doNothing()),
+  );
+  tx.wake('deleted-alerts');
+  announceDeleted(tx, alerts[0].workspaceId, ids);
+  return deleted.length;
+}
+
+export async function deleteAlert(tx, { id, projectId }) {
+  await deleteAlerts(tx, [await lockAlert(tx, { id, projectId })]);
+}
+
+export const beginDeletionOfMany = (ctx, call) => beginOnSelection(ctx, call, deleteAlerts);

@@ -7,6 +7,7 @@ export const OPEN_ROUTES = [
   'GET /app',
   'GET /app/*',
   'GET /health',
+  'GET /metrics',
   'GET /openapi.json',
   'GET /auth/options',
   'GET /auth/google/return',
@@ -55,6 +56,7 @@ export const OWNER_ONLY = [
   'POST /monitors/:id/rotate',
   'DELETE /monitors/:id',
   'DELETE /alerts/:id',
+  'POST /workspaces/:id/alerts/deletion',
 ];
 
 /** Refused to a teammate who is neither the record's author nor the owner, with a valid body. */

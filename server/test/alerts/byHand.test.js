@@ -87,6 +87,7 @@ test('only the owner deletes an alert, and nothing of it stays', async (t) => {
   await watcher.heard('alert:delete', (gone) => gone.id === id);
   assert.equal((await owner.send('GET', `/alerts/${id}`)).status, 404);
   assert.equal((await owner.get(`${path}/alerts?q=leaked`)).total, 0);
+  await server.runJob('deleted-alerts');
   for (const table of ['events', 'event_ids', 'alert_counts', 'alert_history']) {
     assert.deepEqual(await rowsOf(server, table, id), [], table);
   }

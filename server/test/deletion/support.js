@@ -100,7 +100,7 @@ async function sendIntoFlood({ server, project, ingest }, word) {
     .set({ floodsUntil: server.clock.now() + 1 })
     .where('projectId', '=', project.id)
     .execute();
-  await ingest({ message: `One of many ${word}` });
+  await ingest({ message: 'One of many', payload: { word } });
 }
 
 async function workOn({ project, path }, { user, teammate, word, alertId }) {
@@ -176,10 +176,12 @@ export async function useEverything(t, team, { user, teammate, word }) {
   await user.post(`${path}/erasures`, { identifier: `${word}@example.com` });
   for (const job of ['erasures', 'push', 'push-attempts']) await server.runJob(job);
 
-  // With nothing woken, this alert's push is still owed when the deletion comes.
+  // With nothing woken, this alert's push is still owed when the deletion comes, and the
+  // deleted alert's events are still to go.
   const { wake } = server.ctx;
   server.ctx.wake = () => {};
   await ingest({ message: `Last ${word}`, severity: 'critical' });
+  await user.delete(`/alerts/${await ingest({ message: `Junk ${word}`, severity: 'info' })}`);
   server.ctx.wake = wake;
   return { ...work, alertId, hook };
 }

@@ -36,7 +36,7 @@ test('events of an alert share a stack, and each reads and exports whole', async
   assert.deepEqual((await owner.get(`${path}/export`)).events.map(summary).sort(), expected);
 
   await owner.delete(`/alerts/${id}`);
-  await server.runJob('purge');
+  await server.runJob('deleted-alerts');
   assert.deepEqual(await stacksOf(server), []);
 });
 

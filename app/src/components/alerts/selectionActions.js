@@ -1,7 +1,8 @@
 import { canApply, isOffered } from '../../../../rules/alerts';
 import { plural } from '../../../../rules/text';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
-import { triageSelection } from '../../hooks/data/alertSelection';
+import { deleteSelection, triageSelection } from '../../hooks/data/alertSelection';
+import { useCan } from '../../hooks/data/workspaces';
 import { mergeAlerts } from '../../hooks/data/merging';
 import { confirm } from '../../services/ui/confirm';
 import { MergeSheet } from './MergeSheet';
@@ -43,12 +44,30 @@ const MERGE = {
   },
 };
 
+const DELETE = {
+  label: 'Delete',
+  icon: 'trash-outline',
+  danger: true,
+  applies: ({ count, alerts, beyond }) => (beyond ? count : alerts.length) > 0,
+  async run(selection) {
+    const agreed = await confirm({
+      title: `Delete ${plural(selection.count, 'alert')}?`,
+      message: 'Events and history go too, for good. A later event opens a new alert.',
+      action: 'Delete for good',
+      danger: true,
+    });
+    if (agreed) await deleteSelection(selection);
+    return agreed;
+  },
+};
+
 /**
  * What can be done to a selection, by name: `{label, icon, danger, applies(selection), Sheet,
  * run(selection, choice)}`. A `Sheet` first asks for the choice, and `run` resolves to whether it
  * went ahead. Those that have no button on the bar are under More.
  */
 export function useSelectionActions() {
+  const mayDelete = useCan('deleteAlert');
   return {
     acknowledge: triage('acknowledge'),
     resolve: triage('resolve'),
@@ -56,5 +75,6 @@ export function useSelectionActions() {
     unmute: triage('unmute'),
     reopen: triage('reopen'),
     merge: MERGE,
+    ...(mayDelete && { delete: DELETE }),
   };
 }

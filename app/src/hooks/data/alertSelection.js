@@ -7,7 +7,7 @@ import { tallyText } from '../../services/sync/outcomes';
 import { isWaiting } from '../../services/sync/queue/plans';
 import { enqueueWrite, useWriteQueue } from '../../services/sync/writeQueue';
 import { showToast } from '../../services/ui/toast';
-import { doneText, enqueueWithUndo, triagePatch, triageWrite } from './alerts';
+import { deleteAlert, doneText, enqueueWithUndo, triagePatch, triageWrite } from './alerts';
 
 const idsOf = (alerts) => alerts.map(({ id }) => id);
 
@@ -53,4 +53,19 @@ export async function triageSelection({ count, beyond, ...selection }, action, h
     return enqueueWithUndo(writes, tallyText(done, alerts.length, count - alerts.length));
   showToast(`${label}: waiting for the server`);
   for (const write of writes) await enqueueWrite(write);
+}
+
+export async function deleteSelection({ count, alerts, beyond }) {
+  const [own, others] = partOwn(alerts);
+  for (const alert of own) await deleteAlert(alert);
+  if (!beyond && others.length === 0) return;
+  const label = `Delete ${plural(count - own.length, 'alert')}`;
+  showToast(`${label}: waiting for the server`);
+  await enqueueWrite({
+    label,
+    url: `/workspaces/${useSession.getState().workspaceId}/alerts/deletion`,
+    body: selectionBody({ alerts, beyond }, own),
+    kind: 'alert',
+    tally: { done: 'deleted', count, besides: own.length },
+  });
 }
