@@ -75,7 +75,7 @@ export const cleanBreadcrumbs = (breadcrumbs) =>
       category: usualLine(category) ?? undefined,
       level: usualLine(level) ?? undefined,
       message: cleanText(message, INGEST.messageLength) ?? undefined,
-      data: isRecord(data) ? cleanData(data) : undefined,
+      data: isRecord(data) ? cleanData(data, INGEST.breadcrumbValues) : undefined,
     }));
 
 function withDefaults(defaults, record) {

@@ -47,4 +47,5 @@ export const SOURCE_LABELS = {
   monitor: 'Monitor',
   manual: 'By hand',
   test: 'Test event',
+  watchpost: 'Watchpost',
 };

@@ -11,12 +11,13 @@ const MAX_BACKLOG = 64;
 const CALLS_AT_ONCE = 4;
 
 /**
- * Parsing, scrubbing and compressing are most of an event's cost. In a storm a second thread does
- * them, so that the main one keeps answering. A quiet server never starts it.
+ * Parsing, scrubbing and compressing are most of an event's cost. In a storm, and for large events,
+ * a second thread does them, so that the main one keeps answering. A quiet server never starts it.
  */
 export function createPreparer({ log }) {
   let starting;
   let thread;
+  let largeOnes = 0;
 
   async function start() {
     try {
@@ -33,17 +34,33 @@ export function createPreparer({ log }) {
     throw error.status ? new Refusal(error.status, error.code, error.message, error) : error;
   }
 
+  const prepareHere = (sent) => pace(() => prepareSent(sent));
+
+  function prepareThere(sent) {
+    // The whole of a buffer is sent, however small a slice of it the bytes are.
+    const { bytes } = sent;
+    if (bytes.buffer.byteLength > 2 * bytes.length) sent.bytes = new Uint8Array(bytes);
+    return thread.call(sent).catch(rethrow);
+  }
+
+  /** One of these can take long enough to stall every other request. */
+  async function prepareLarge(sent) {
+    largeOnes += 1;
+    try {
+      await (starting ??= start());
+      return await (thread ? prepareThere(sent) : prepareHere(sent));
+    } finally {
+      largeOnes -= 1;
+    }
+  }
+
   return {
     prepare(sent, isBusy) {
+      if (sent.bytes.length > INGEST.smallBodyBytes) return prepareLarge(sent);
       if (isBusy) starting ??= start();
-      // The thread answers in order, so every small event would wait behind the large ones.
-      const isLarge = sent.bytes.length > INGEST.smallBodyBytes;
-      if (!thread || isLarge || thread.backlog() >= MAX_BACKLOG)
-        return pace(() => prepareSent(sent));
-      // The whole of a buffer is sent, however small a slice of it the bytes are.
-      const { bytes } = sent;
-      if (bytes.buffer.byteLength > 2 * bytes.length) sent.bytes = new Uint8Array(bytes);
-      return thread.call(sent).catch(rethrow);
+      // The thread answers in order, so a small event would wait behind the large ones.
+      const hasRoom = thread && largeOnes === 0 && thread.backlog() < MAX_BACKLOG;
+      return hasRoom ? prepareThere(sent) : prepareHere(sent);
     },
     async forget() {
       forgetAll();
