@@ -15,6 +15,7 @@ test('an old key is kept for a time, ended, and its refusals reach the Dashboard
   await see(page, 'Nothing has used it since the rotation');
   assert.equal(await sendWithOldKey(), 200);
   await see(page, 'It was last used just now');
+  await page.getByText('Copy the key now').last().scrollIntoViewIfNeeded();
   await auditScreen(page, 'connect-old-key');
 
   await tap(page, 'End it now');
