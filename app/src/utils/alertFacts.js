@@ -20,3 +20,7 @@ export const shortRelease = (release) =>
 
 /** To the second, since events often share a minute. */
 export const formatExactMoment = (time) => format(time, 'd MMM, HH:mm:ss');
+
+/** Such as "10 Mar, 09:30:12 · 2.4.1". */
+export const describeEventTime = ({ receivedAt, release }) =>
+  formatExactMoment(receivedAt) + (release ? ` · ${shortRelease(release)}` : '');

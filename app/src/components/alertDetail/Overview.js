@@ -11,13 +11,14 @@ import { FoldedText } from '../events/FoldedText';
 import { StackCard } from '../events/StackCard';
 import { CountChart } from './CountChart';
 import { NoRawEvents } from './NoRawEvents';
+import { ShownEvent } from './ShownEvent';
 import { TagShares } from './TagShares';
 
-/** The alert keeps the message of its first event, and the latest may say something else. */
-function LatestMessage({ event, alert }) {
+/** The alert keeps the message of its first event, and a later one may say something else. */
+function EventMessage({ event, alert }) {
   if (['', alert.message].includes(event.message)) return null;
   return (
-    <Card title="Latest message">
+    <Card title="Its message">
       <FoldedText text={event.message} />
     </Card>
   );
@@ -35,17 +36,25 @@ function MonitorLink({ alert: { source, fingerprint } }) {
   );
 }
 
-/** The latest event around the alert's figures. It stops following once someone is reading it. */
+/** The latest event around the alert's figures. Once someone is reading it, a newer one is only offered. */
 export function Overview({ alert }) {
   const latest = useLatestEvent(alert.id);
   const [held, setHeld] = useState();
-  const event = held ?? latest.data?.[0];
+  const newest = latest.data?.[0];
+  const event = held ?? newest;
   const hold = () => setHeld(event);
   return (
     <Column gap={SPACE.cards} onTouchStart={hold} onPointerDown={hold}>
       {!latest.data && <SectionNotLoaded query={latest} />}
       {latest.data && !event && <NoRawEvents alert={alert} />}
-      {event && <LatestMessage event={event} alert={alert} />}
+      {event && (
+        <ShownEvent
+          event={event}
+          newer={newest && newest.id !== event.id}
+          onShowNewer={() => setHeld(newest)}
+        />
+      )}
+      {event && <EventMessage event={event} alert={alert} />}
       <MonitorLink alert={alert} />
       {event && <SourceLinks links={event.links} />}
       {event && <StackCard event={event} known={event.message} />}

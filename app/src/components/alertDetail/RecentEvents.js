@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { cut, oneLine } from '../../../../rules/text';
 import { useAlertEvents } from '../../hooks/data/alertDetails';
-import { formatExactMoment, shortRelease } from '../../utils/alertFacts';
+import { describeEventTime } from '../../utils/alertFacts';
 import { GroupRow, RowGroup } from '../common/RowGroup';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { NoRawEvents } from './NoRawEvents';
@@ -19,7 +19,7 @@ export function RecentEvents({ alert }) {
         <GroupRow
           key={id}
           testID="event-row"
-          label={formatExactMoment(receivedAt) + (release ? ` · ${shortRelease(release)}` : '')}
+          label={describeEventTime({ receivedAt, release })}
           detail={cut(oneLine(message || title), EXCERPT_LENGTH)}
           onPress={() => navigation.navigate('AlertEvent', { id: alert.id, eventId: id })}
         />

@@ -42,8 +42,8 @@ function ReleaseFigure({ alert }) {
     return <Figure label="Source" value={SOURCE_LABELS[alert.source] ?? alert.source} />;
   const onset = releaseOfOnset(alert);
   const others = [
-    regressedAt && firstRelease && `first ${shortRelease(firstRelease)}`,
-    lastRelease === onset ? 'still the latest' : `latest ${shortRelease(lastRelease)}`,
+    regressedAt && firstRelease && `first seen in ${shortRelease(firstRelease)}`,
+    lastRelease !== onset && `latest ${shortRelease(lastRelease)}`,
   ];
   return (
     <Figure

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWhileFocused } from '../../hooks/ui/useWhileFocused';
 import { COLUMN, SPACE } from '../../theme/tokens';
 import { PartialNotice } from './PartialNotice';
 import { NotLoaded, Skeleton } from './States';
@@ -30,7 +31,8 @@ export function PagedList({ list, renderRecord, empty, ...props }) {
     await list.refetch();
     setRefreshing(false);
   }
-  return (
+  // A covered screen has no size in a browser, and rows measured then would stay blank.
+  return useWhileFocused(
     <View style={styles.frame}>
       <FlashList
         data={list.data ?? []}
@@ -51,7 +53,7 @@ export function PagedList({ list, renderRecord, empty, ...props }) {
         contentContainerStyle={styles.content}
         {...props}
       />
-    </View>
+    </View>,
   );
 }
 

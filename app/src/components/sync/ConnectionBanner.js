@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useProfile } from '../../hooks/data/workspaces';
 import { useFetchTime } from '../../hooks/ui/useFetchTime';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useConnection } from '../../services/sync/connection';
 import { isWaiting } from '../../services/sync/queue/plans';
 import { useWriteQueue } from '../../services/sync/writeQueue';
@@ -50,8 +51,9 @@ function queueLooks(writes, { isHeldUp, screen }) {
   const stuck = writes.length - waiting;
   const label = `${waiting} waiting${COUNTING_SCREENS.includes(screen) ? ', not counted here' : ''}`;
   return [
-    stuck > 0 && { label: `${stuck} not sent`, icon: 'alert-circle', tone: 'rose' },
-    isHeldUp && waiting > 0 && { label, icon: 'cloud-upload-outline', tone: 'blue' },
+    stuck > 0 && { label: `${stuck} not sent`, count: stuck, icon: 'alert-circle', tone: 'rose' },
+    isHeldUp &&
+      waiting > 0 && { label, count: waiting, icon: 'cloud-upload-outline', tone: 'blue' },
   ].filter(Boolean);
 }
 
@@ -63,18 +65,21 @@ export function ConnectionBanner() {
   const offline = useConnection(({ online }) => !online);
   const { writes, isStalled } = useWriteQueue(useShallow((queue) => queue));
   const unsent = queueLooks(writes, { isHeldUp: offline || isStalled, screen });
+  // A second line would take the place of an alert, so the queue's pills shrink to their counts.
+  const room = useIsNarrow() ? 0 : 1;
+  const isCrowded = offline && unsent.length > room;
   if (!isSignedIn || (!offline && unsent.length === 0)) return null;
   return (
-    <Row gap={0} wrap style={styles.row}>
+    <Row gap={0} wrap={!isCrowded || !unsent[0].count} style={styles.row}>
       {offline && <OfflinePill />}
-      {unsent.map((look) => (
+      {unsent.map(({ count, ...look }) => (
         <Touchable
           key={look.icon}
           aria-label={look.label}
           onPress={() => navigation.navigate('NotSent')}
           style={styles.target}
         >
-          <Pill {...look} leadsOn />
+          {isCrowded && count ? <Pill {...look} label={count} /> : <Pill {...look} leadsOn />}
         </Touchable>
       ))}
     </Row>

@@ -13,6 +13,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { EmptyState } from '../../components/common/States';
 import { useActiveProjects, useWorkspaceId } from '../../hooks/data/workspaces';
 import { useAlertFilters } from '../../hooks/ui/useAlertFilters';
+import { useOpenings } from '../../hooks/ui/useCountedLists';
 import { SPACE } from '../../theme/tokens';
 
 function NoAlerts({ status, isNarrowed, onClear }) {
@@ -47,6 +48,7 @@ export function AlertsScreen({ navigation }) {
   const workspaceId = useWorkspaceId();
   const { filters, change, replace } = useAlertFilters();
   const [isFiltering, setFiltering] = useState(false);
+  const opening = useOpenings((openings) => openings.Alerts);
   const inUse = useFiltersInUse(filters);
   const hasProjects = useActiveProjects().data?.length > 0;
   const search = useCallback((q) => change({ q }), [change]);
@@ -76,7 +78,7 @@ export function AlertsScreen({ navigation }) {
       <StatusPills status={filters.status} onChange={(status) => change({ status })} />
       <FiltersInUse inUse={inUse} onChange={change} />
       <AlertList
-        key={JSON.stringify([workspaceId, filters])}
+        key={JSON.stringify([workspaceId, filters, opening])}
         filters={filters}
         onSort={(sort) => change({ sort })}
         empty={

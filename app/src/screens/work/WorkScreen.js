@@ -10,6 +10,7 @@ import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
 import { useItems } from '../../hooks/data/items';
 import { useAllReleases } from '../../hooks/data/releases';
 import { useMembers, useProject } from '../../hooks/data/workspaces';
+import { useOpenings } from '../../hooks/ui/useCountedLists';
 import { useWorkFilters } from '../../hooks/ui/workFilters';
 
 /** The filters in use that only the sheet shows. */
@@ -43,6 +44,7 @@ function NoItems({ filters, onClear, onAdd }) {
 export function WorkScreen({ navigation }) {
   const [filters, setFilters] = useWorkFilters();
   const [isFiltering, setFiltering] = useState(false);
+  const opening = useOpenings((openings) => openings.Work);
   const items = useItems(filters);
   // Fetched here, so that the form and the filters can offer releases and members offline.
   useAllReleases();
@@ -67,6 +69,7 @@ export function WorkScreen({ navigation }) {
     <TabScreen title="Work" actions={actions} still>
       <WorkControls filters={filters} onChange={change} />
       <PagedList
+        key={opening}
         list={items}
         ListHeaderComponent={<CountAndSort items={items} filters={filters} onChange={change} />}
         renderRecord={(item) => <ItemRow item={item} />}
