@@ -50,6 +50,10 @@ test('a rota is set up, a critical passes the first person, and the second ackno
   await text(bens, 'Paged Ben Okafor, since nobody had answered').scrollIntoViewIfNeeded();
   await auditScreen(bens, 'escalation-log');
   await tap(bens, 'Back');
+  await openTab(bens, 'Alerts');
+  for (const name of ['Select', 'Select all 1', 'More']) await tap(bens, name);
+  for (const words of ['Assign', 'Cy Tanaka']) await text(bens.getByRole('dialog'), words).click();
+  await see(bens, '1 alert assigned');
   await openTab(bens, 'Insights');
   await see(bens, 'Median time to acknowledge');
 });

@@ -65,6 +65,11 @@ const BY_MEMBERS = {
     const details = { count: parts.length, titles: parts.slice(0, 3).map(({ title }) => title) };
     return { changes: { ...state, severity }, kind: 'merged', details };
   },
+  assign: (_alert, { assigneeId }) => ({
+    changes: { assigneeId },
+    kind: 'assigned',
+    details: { assigneeId },
+  }),
   setSeverity(alert, { at, severity }) {
     const details = { from: alert.severity, severity };
     if (!isWorse(severity, alert.severity))

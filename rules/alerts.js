@@ -123,6 +123,10 @@ export const bulkTriage = alertSelection
   })
   .refine((body) => body.action !== 'mute' || body.hours, 'hours must be 1, 8 or 24');
 
+export const bulkAssignment = alertSelection.safeExtend({
+  assigneeId: id('assigneeId').nullable(),
+});
+
 /** An event can give a title too short to type, which must not block a change of severity. */
 export const alertFormOf = (alert) =>
   z.object({ title: z.union([z.literal(alert.title), title]), severity });

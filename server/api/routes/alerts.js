@@ -6,11 +6,13 @@ import {
   alertFilters,
   alertSelection,
   alertSort,
+  bulkAssignment,
   bulkTriage,
   newAlert,
 } from '../../../rules/alerts.js';
 import { filterList, id } from '../../../rules/fields.js';
 import { inProject, inWorkspace, onProjectRecord } from '../../services/access/rules.js';
+import { beginAssigningMany } from '../../services/alerts/assign.js';
 import { beginTriageOfMany } from '../../services/alerts/bulk.js';
 import { editAlert } from '../../services/alerts/edit.js';
 import { listAlerts, listEnvironments } from '../../services/alerts/list.js';
@@ -58,6 +60,13 @@ export default [
     access: inWorkspace('triage'),
     body: bulkTriage,
     ...onSelection(beginTriageOfMany),
+  },
+  {
+    route: 'POST /workspaces/:id/alerts/assign',
+    summary: 'Assign many alerts to a member, or to nobody',
+    access: inWorkspace('triage'),
+    body: bulkAssignment,
+    ...onSelection(beginAssigningMany),
   },
   {
     route: 'POST /workspaces/:id/alerts/deletion',

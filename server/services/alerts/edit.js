@@ -1,8 +1,6 @@
-import { invalid } from '../../core/errors.js';
 import { acceptedChanges } from '../edits.js';
-import { notifyMembers } from '../paging/notices.js';
-import { findMembership } from '../scope/membership.js';
 import { replaceInSearch } from '../search/entries.js';
+import { assignAlert } from './assign.js';
 import { changeAlert, lockAlert, searchEntryOf } from './records.js';
 import { stepAlerts } from './steps.js';
 import { alertView } from './views.js';
@@ -19,18 +17,7 @@ async function setSeverity(tx, alert, severity, actorId) {
   return changed;
 }
 
-async function assign(tx, alert, assigneeId, actorId) {
-  if (assigneeId && !(await findMembership(tx, assigneeId, alert.workspaceId))) {
-    throw invalid('The assignee must be a member of this workspace');
-  }
-  const { id: alertId, workspaceId, projectId } = alert;
-  const about = { alertId, workspaceId, projectId, actorId };
-  await notifyMembers(tx, { ...about, userIds: [assigneeId], reason: 'assignment' });
-  const entry = { kind: 'assigned', actorId, details: { assigneeId } };
-  return changeAlert(tx, alert, { assigneeId }, entry);
-}
-
-const SETTERS = { title: retitle, severity: setSeverity, assigneeId: assign };
+const SETTERS = { title: retitle, severity: setSeverity, assigneeId: assignAlert };
 
 export async function editAlert(tx, call, edit) {
   let alert = await lockAlert(tx, call);

@@ -16,6 +16,7 @@ const SELECTED_COLUMNS = [
   'lastSeen',
   'escalatedAt',
   'actedAt',
+  'assigneeId',
   'version',
 ];
 

@@ -17,7 +17,11 @@ const CAUSES = {
   escalation: 'Nobody has responded, so it has come to you',
   still_failing: 'Still failing after it was resolved',
 };
-const NOTICES = { mention: 'mentioned you', assignment: 'assigned this to you' };
+const NOTICES = {
+  mention: 'mentioned you',
+  assignment: 'assigned this to you',
+  several: 'assigned this and other alerts to you',
+};
 
 function aboutOneAlert({ alert, cause, remindersSent }) {
   const why =
@@ -48,10 +52,10 @@ function aboutPages({ pages, bundle }) {
   };
 }
 
-const aboutNotice = ({ kind, itemId, subject, actorName = FORMER_MEMBER }) => ({
+const aboutNotice = ({ kind, bundle, itemId, subject, actorName = FORMER_MEMBER }) => ({
   kind: 'mention',
   title: short(subject.title, 120),
-  body: `${actorName} ${NOTICES[kind]} in ${subject.projectName}`,
+  body: `${actorName} ${NOTICES[bundle ?? kind]} in ${subject.projectName}`,
   path: `${itemId ? 'items' : 'alerts'}/${subject.id}`,
 });
 

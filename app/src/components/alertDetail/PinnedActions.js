@@ -4,34 +4,12 @@ import { StyleSheet } from 'react-native';
 import { isOffered } from '../../../../rules/alerts';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
 import { editAlert, triageAlert, triageWithUndo } from '../../hooks/data/alerts';
-import { useIsSolo, useMembers, useProfile } from '../../hooks/data/workspaces';
+import { useIsSolo } from '../../hooks/data/workspaces';
 import { lightHaptic } from '../../services/platform/haptics';
+import { AssignSheet } from '../alerts/AssignSheet';
 import { MuteSheet } from '../alerts/MuteSheet';
-import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
-import { OptionSheet } from '../common/Sheet';
-
-function AssignSheet({ alert, onClose }) {
-  const ownId = useProfile()?.id;
-  const members = [...(useMembers().data ?? [])].sort(
-    (a, b) => (b.userId === ownId) - (a.userId === ownId),
-  );
-  const options = members.map(({ userId, displayName, label }) => ({
-    value: userId,
-    label: userId === ownId ? `${displayName} (you)` : label,
-    leading: <Avatar name={displayName} />,
-  }));
-  return (
-    <OptionSheet
-      title="Assign to"
-      options={[...options, { value: null, label: 'Nobody', icon: 'person-remove-outline' }]}
-      value={alert.assigneeId ?? null}
-      onChoose={(assigneeId) => editAlert(alert, { assigneeId })}
-      onClose={onClose}
-    />
-  );
-}
 
 /** Mute or unmute, take back an acknowledgement, assign, and the way to a bug. */
 export function LesserActions({ alert, hasBug }) {
@@ -61,7 +39,13 @@ export function LesserActions({ alert, hasBug }) {
       {sheet === 'mute' && (
         <MuteSheet onChoose={(hours) => triageAlert(alert, 'mute', hours)} onClose={close} />
       )}
-      {sheet === 'assign' && <AssignSheet alert={alert} onClose={close} />}
+      {sheet === 'assign' && (
+        <AssignSheet
+          value={alert.assigneeId ?? null}
+          onChoose={(assigneeId) => editAlert(alert, { assigneeId })}
+          onClose={close}
+        />
+      )}
     </Row>
   );
 }

@@ -1,10 +1,11 @@
 import { canApply, isOffered } from '../../../../rules/alerts';
 import { plural } from '../../../../rules/text';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
-import { deleteSelection, triageSelection } from '../../hooks/data/alertSelection';
-import { useCan } from '../../hooks/data/workspaces';
+import { assignSelection, deleteSelection, triageSelection } from '../../hooks/data/alertSelection';
 import { mergeAlerts } from '../../hooks/data/merging';
+import { useCan, useIsSolo } from '../../hooks/data/workspaces';
 import { confirm } from '../../services/ui/confirm';
+import { AssignSheet } from './AssignSheet';
 import { MergeSheet } from './MergeSheet';
 import { MuteSheet } from './MuteSheet';
 
@@ -33,6 +34,8 @@ function triage(action, more) {
   };
 }
 
+const hasAny = ({ count, alerts, beyond }) => (beyond ? count : alerts.length) > 0;
+
 const MERGE = {
   label: 'Merge',
   icon: 'git-merge',
@@ -44,11 +47,22 @@ const MERGE = {
   },
 };
 
+const ASSIGN = {
+  label: 'Assign',
+  icon: 'person-add-outline',
+  applies: hasAny,
+  Sheet: AssignSheet,
+  async run(selection, assigneeId) {
+    await assignSelection(selection, assigneeId);
+    return true;
+  },
+};
+
 const DELETE = {
   label: 'Delete',
   icon: 'trash-outline',
   danger: true,
-  applies: ({ count, alerts, beyond }) => (beyond ? count : alerts.length) > 0,
+  applies: hasAny,
   async run(selection) {
     const agreed = await confirm({
       title: `Delete ${plural(selection.count, 'alert')}?`,
@@ -68,12 +82,14 @@ const DELETE = {
  */
 export function useSelectionActions() {
   const mayDelete = useCan('deleteAlert');
+  const isSolo = useIsSolo();
   return {
     acknowledge: triage('acknowledge'),
     resolve: triage('resolve'),
     mute: triage('mute', { Sheet: MuteSheet }),
     unmute: triage('unmute'),
     reopen: triage('reopen'),
+    ...(!isSolo && { assign: ASSIGN }),
     merge: MERGE,
     ...(mayDelete && { delete: DELETE }),
   };

@@ -7,7 +7,14 @@ import { tallyText } from '../../services/sync/outcomes';
 import { isWaiting } from '../../services/sync/queue/plans';
 import { enqueueWrite, useWriteQueue } from '../../services/sync/writeQueue';
 import { showToast } from '../../services/ui/toast';
-import { deleteAlert, doneText, enqueueWithUndo, triagePatch, triageWrite } from './alerts';
+import {
+  deleteAlert,
+  doneText,
+  editAlert,
+  enqueueWithUndo,
+  triagePatch,
+  triageWrite,
+} from './alerts';
 
 const idsOf = (alerts) => alerts.map(({ id }) => id);
 
@@ -55,17 +62,37 @@ export async function triageSelection({ count, beyond, ...selection }, action, h
   for (const write of writes) await enqueueWrite(write);
 }
 
-export async function deleteSelection({ count, alerts, beyond }) {
+/** Posts a selection to `route`, but for this device's own alerts, each of which gets `actOnOne`. */
+async function postSelection({ count, alerts, beyond }, { verb, done, route, values, actOnOne }) {
   const [own, others] = partOwn(alerts);
-  for (const alert of own) await deleteAlert(alert);
+  for (const alert of own) await actOnOne(alert);
   if (!beyond && others.length === 0) return;
-  const label = `Delete ${plural(count - own.length, 'alert')}`;
+  const label = `${verb} ${plural(count - own.length, 'alert')}`;
   showToast(`${label}: waiting for the server`);
   await enqueueWrite({
     label,
-    url: `/workspaces/${useSession.getState().workspaceId}/alerts/deletion`,
-    body: selectionBody({ alerts, beyond }, own),
+    url: `/workspaces/${useSession.getState().workspaceId}/alerts/${route}`,
+    body: { ...values, ...selectionBody({ alerts, beyond }, own) },
     kind: 'alert',
-    tally: { done: 'deleted', count, besides: own.length },
+    patch: values && { ids: idsOf(others), values },
+    tally: { done, count, besides: own.length },
   });
 }
+
+export const deleteSelection = (selection) =>
+  postSelection(selection, {
+    verb: 'Delete',
+    done: 'deleted',
+    route: 'deletion',
+    actOnOne: deleteAlert,
+  });
+
+export const assignSelection = (selection, assigneeId) =>
+  postSelection(selection, {
+    ...(assigneeId
+      ? { verb: 'Assign', done: 'assigned' }
+      : { verb: 'Unassign', done: 'unassigned' }),
+    route: 'assign',
+    values: { assigneeId },
+    actOnOne: (alert) => editAlert(alert, { assigneeId }),
+  });
