@@ -28,18 +28,21 @@ export const CHARTS = [
   {
     title: 'Error frequency',
     figures: ['errors'],
+    marksDeploys: true,
     bars: true,
     source: 'Every event that a project sends counts here.',
   },
   {
     title: 'Crash-free rate',
     figures: ['crashFreeRate'],
+    marksDeploys: true,
     range: nearFull,
     source: 'It comes from the sessions of a Sentry SDK, or from values that you add.',
   },
   {
     title: 'p95 response time',
     figures: ['p95Ms'],
+    marksDeploys: true,
     source: 'It comes from the traces of a Sentry SDK, or from values that you add.',
   },
   {

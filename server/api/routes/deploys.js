@@ -13,7 +13,6 @@ import {
   revokeDeployToken,
 } from '../../services/deploys/tokens.js';
 import { listReleaseAlerts } from '../../services/releases/alerts.js';
-import { projectIdsInScope } from '../../services/scope/projects.js';
 import { pageOf, wholeList } from '../../services/views.js';
 import { pagedQuery } from '../plumbing/paging.js';
 
@@ -51,8 +50,7 @@ export default [
       before: filter(z.iso.datetime({ offset: true, error: 'before must be an ISO 8601 time' })),
     }),
     reply: pageOf(deployView),
-    read: async (ctx, { workspaceId, query }) =>
-      listDeploys(ctx, await projectIdsInScope(ctx, workspaceId, query.projectId), query),
+    read: (ctx, { workspaceId, query }) => listDeploys(ctx, workspaceId, query),
   },
   {
     route: 'GET /releases/:id/alerts',

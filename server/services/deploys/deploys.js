@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
+import { dayOf } from '../../../rules/days.js';
 import { BLAME_WINDOW, blameDeploy, onsetOf } from '../../../rules/deploys.js';
 import { MINUTE } from '../../../rules/time.js';
 import { notFound } from '../../core/errors.js';
+import { rooms } from '../../core/rooms.js';
 import { readPage } from '../../db/paging.js';
+import { timeZoneOf } from '../scope/calendar.js';
 import { lockProject } from '../scope/locks.js';
-import { publishRecord, time } from '../views.js';
+import { projectIdsInScope } from '../scope/projects.js';
+import { time, wholeList } from '../views.js';
 
 // The tools send no id, and repeat a call whose reply was lost.
 const SAME_DEPLOY_WITHIN = MINUTE;
@@ -17,6 +21,7 @@ export const deployView = z.object({
   release: z.string(),
   environment: z.string(),
   at: time,
+  day: z.string(),
 });
 
 /** Locks a project for a build's write, unless it was deleted while the build was at work. */
@@ -36,7 +41,7 @@ export async function recordDeploy(tx, { workspaceId, projectId }, { release, en
   if (repeated) return repeated;
   const deploy = { id: randomUUID(), workspaceId, projectId, release, environment, at };
   await tx.db.insertInto('deploys').values(deploy).execute();
-  publishRecord(tx, workspaceId, 'deploy:new', deployView, deploy);
+  tx.publish(rooms.workspace(workspaceId), 'deploy:changed', {});
   return deploy;
 }
 
@@ -53,21 +58,25 @@ export async function noteDeploys({ db }, alerts) {
   for (const alert of alerts) alert.afterDeploy = blameDeploy(alert, deploys);
 }
 
-/** Newest first. */
-export function listDeploys({ db }, projectIds, { environment, before, ...paging }) {
-  if (projectIds.length === 0) return { data: [], nextCursor: null };
-  const deploys = db
+/** Newest first, each with the workspace's `day` that it fell on. */
+export async function listDeploys(ctx, workspaceId, { projectId, environment, before, ...paging }) {
+  const projectIds = await projectIdsInScope(ctx, workspaceId, projectId);
+  if (projectIds.length === 0) return wholeList([]);
+  const isThere = ({ eb, fn, val }) =>
+    eb(fn('lower', ['environment']), '=', fn('lower', [val(environment)]));
+  const deploys = ctx.db
     .selectFrom('deploys')
     .selectAll()
     .where('projectId', 'in', projectIds)
-    .$if(Boolean(environment), (query) => query.where('environment', '=', environment))
+    .$if(Boolean(environment), (query) => query.where(isThere))
     .$if(Boolean(before), (query) => query.where('at', '<=', Date.parse(before)));
-  return readPage(
-    deploys,
-    [
-      ['at', 'desc'],
-      ['id', 'desc'],
-    ],
-    paging,
-  );
+  const order = ['at', 'id'].map((column) => [column, 'desc']);
+  const [page, timeZone] = await Promise.all([
+    readPage(deploys, order, paging),
+    timeZoneOf(ctx, workspaceId),
+  ]);
+  return {
+    ...page,
+    data: page.data.map((deploy) => ({ ...deploy, day: dayOf(deploy.at, timeZone) })),
+  };
 }

@@ -1,4 +1,5 @@
 import { MINUTE } from '../../../rules/time.js';
+import { rooms } from '../../core/rooms.js';
 import { readPage } from '../../db/paging.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { unpack } from '../../sources/packing.js';
@@ -52,7 +53,7 @@ export async function mapEarlierStacks(ctx, projectId, mapStack, signal) {
       if (row?.hash !== sent.hash) return;
       await replaceStack(tx, id, mapped);
       await keepOneAlert(tx, row);
-      tx.announceAlerts(project.workspaceId, [{ id: row.alertId, urgent: true }]);
+      tx.publish(rooms.workspace(project.workspaceId), 'stack:changed', {});
     });
   }
 }

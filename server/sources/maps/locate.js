@@ -49,7 +49,8 @@ export async function locate(frame, { readPart, findMarks }) {
   const found = await trace(readPart, frame.line - 1, frame.column - firstColumn);
   if (!found) return null;
   const { source, line, column } = found;
-  const marks = await (source.marks ??= source.content && findMarks(source));
+  // The source itself comes first, so that a function has one name whatever bundled it.
+  const marks = (await (source.parsed ??= source.content && findMarks(source))) || source.marks;
   return {
     function: marks
       ? marks[lastAtOrBefore(marks, line, column)]?.[2]

@@ -70,3 +70,27 @@ test('events that race their map end up readable, in one alert', async (t) => {
   assert.ok(stacks.every(({ awaitedMaps }) => awaitedMaps === null));
   assert.equal((await eventsOf(alert.id))[0].exceptions[0].frames[0].file, 'src/cart.js');
 });
+
+test('a known bug that came ahead of its next map goes back into its alert, with no new push', async (t) => {
+  const { owner, upload, send, alerts, clock } = await startBuildTeam(t);
+  const [first, next] = [0, 1].map((number) => minify(cartSource(number)));
+  await upload(bundleOf(first));
+  await send(first.crash(checkOut));
+  const [{ id }] = await alerts();
+  await owner.post(`/alerts/${id}/acknowledge`);
+  clock.advance(HOUR);
+  await send(next.crash(checkOut));
+  assert.equal((await alerts()).length, 2);
+
+  await upload(bundleOf(next));
+  await send(next.crash(checkOut));
+
+  assert.deepEqual(
+    (await alerts()).map((one) => [one.id, one.eventCount, one.status]),
+    [[id, 3, 'acknowledged']],
+  );
+  assert.equal(
+    (await owner.get(`/alerts/${id}/history`)).data.filter(({ kind }) => kind === 'new').length,
+    2,
+  );
+});

@@ -4,10 +4,12 @@ import { plural } from '../../../../rules/text';
 import { DAY } from '../../../../rules/time';
 import { CHART_PERIOD_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { useAlertCounts } from '../../hooks/data/alertDetails';
+import { useAlertDeploys } from '../../hooks/data/deploys';
 import { formatShortDay, formatTime } from '../../utils/format';
 import { optionsOf } from '../../utils/options';
 import { Card } from '../common/Card';
 import { Chart } from '../common/Chart';
+import { DeployLegend } from '../common/ChartMarks';
 import { Segmented } from '../common/Chips';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { Skeleton } from '../common/States';
@@ -21,9 +23,20 @@ function periodFor({ lastSeen }) {
   return days < 6 ? '7d' : '30d';
 }
 
+const pointsOf = (counts, deploys) =>
+  counts.map(({ start, day, count }, position) => {
+    const end = counts[position + 1]?.start;
+    return {
+      label: day ? formatShortDay(day) : formatTime(start),
+      count,
+      deploys: deploys.filter(({ at }) => at >= start && (!end || at < end)),
+    };
+  });
+
 export function CountChart({ alert }) {
   const [period, setPeriod] = useState(() => periodFor(alert));
   const counts = useAlertCounts(alert.id, period);
+  const points = pointsOf(counts.data ?? [], useAlertDeploys(alert).deploys);
   const { span } = CHART_PERIOD_LOOKS[period];
   const total = counts.data && sumBy(counts.data, ({ count }) => count);
   const title = `${counts.data ? plural(total, 'event') : 'Events'} in ${span}`;
@@ -39,15 +52,13 @@ export function CountChart({ alert }) {
           bars
           height={HEIGHT}
           description={`Bar chart of ${title}`}
-          points={counts.data.map(({ start, day, count }) => ({
-            label: day ? formatShortDay(day) : formatTime(start),
-            count,
-          }))}
+          points={points}
           series={[{ key: 'count', label: 'Events', tone: SEVERITY_LOOKS[alert.severity].tone }]}
         />
       ) : (
         missing
       )}
+      <DeployLegend points={points} />
       <Segmented
         label="Period"
         options={optionsOf(CHART_PERIOD_LOOKS)}

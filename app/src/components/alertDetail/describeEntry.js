@@ -68,8 +68,11 @@ const WORDINGS = {
   assigned: (details) => plain('person', assignment(details)),
   linked: ({ who }) => plain('bug', `${who} created a bug from it`),
   unlinked: ({ who }) => plain('bug-outline', `${who} deleted its bug`),
-  merged: ({ who, count, titles }) => ({
-    ...plain('git-merge', `${who} merged ${plural(count, 'alert')} into it`),
+  merged: ({ who, actorId, count, titles }) => ({
+    ...plain(
+      'git-merge',
+      `${actorId ? who : 'A late source map'} merged ${plural(count, 'alert')} into it`,
+    ),
     body: titles.join('\n') + (count > titles.length ? '\n…' : ''),
   }),
   split: ({ who, title }) => ({ ...plain('git-branch', `${who} split a part off`), body: title }),

@@ -4,6 +4,7 @@ import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 import { fontFamily } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';
 import { formatCount } from '../../utils/format';
+import { markDeploys } from './ChartMarks';
 
 // Up to 4 at least, so that the ticks of a quiet chart are whole numbers.
 const fromZero = (values) => ({ min: 0, max: Math.max(4, ...values), nice: true });
@@ -29,7 +30,8 @@ const chartTheme = (colors) => ({
 
 /**
  * A line chart, or with `bars` a bar chart, as wide as its card. `points` is `[{label, …values}]`,
- * where a null value is a gap; `series` is `[{key, label, tone}]`. `description` is what a screen
+ * where a null value is a gap, and one with `deploys` is marked;
+ * `series` is `[{key, label, tone}]`. `description` is what a screen
  * reader hears. `range(values)` gives the axis, which otherwise starts at zero. A tap shows a value,
  * except on a `spark`, which has only its shape and its labels.
  */
@@ -48,6 +50,7 @@ export function Chart({
   const [width, setWidth] = useState(0);
   const values = points.flatMap((point) => series.flatMap(({ key }) => point[key] ?? []));
   const hasGaps = values.length < points.length * series.length;
+  const dots = hasGaps || points.length <= 14;
   const shared = {
     // By position, since two points may have one label, as the hour that is repeated in autumn.
     data: points.map((point, position) => ({ ...point, position: `#${position}` })),
@@ -63,6 +66,7 @@ export function Chart({
     interaction: 'tap',
     tooltip: true,
     theme: chartTheme(colors),
+    ...markDeploys(points, { bars, dots, color: colors.text }),
     ...(spark && SPARK),
     ...chart,
   };
@@ -83,7 +87,7 @@ export function Chart({
             labelStrategy="skip"
             area={series.length === 1 && !hasGaps}
             // A value between two gaps has no line, so only its dot shows it.
-            showDots={hasGaps || points.length <= 14}
+            showDots={dots}
             dots={{ radius: points.length <= 14 ? 3 : 2 }}
             {...shared}
           />

@@ -10,6 +10,7 @@ import { IconButton } from '../common/IconButton';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { FoldedText } from './FoldedText';
+import { MissingMap } from './MissingMap';
 import { StackFrame } from './StackFrame';
 
 const FRAMES_AT_FIRST = 6;
@@ -81,6 +82,7 @@ export function StackCard({ event, known }) {
       <View style={styles.title}>
         <SectionLabel action={copy}>Stack</SectionLabel>
       </View>
+      <MissingMap exceptions={exceptions} />
       {isStructured ? (
         exceptions.map((exception, index) => (
           <Exception

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   hasEnoughDays,
@@ -11,9 +12,13 @@ import { useTheme } from '../../theme/useTheme';
 import { formatMeasure, formatShortDay, timeUnitFor } from '../../utils/format';
 import { Card } from '../common/Card';
 import { Chart } from '../common/Chart';
+import { DeployLegend } from '../common/ChartMarks';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Figure } from './Figure';
+
+/** The deploys that the charts within mark. A saved report has none. */
+export const ChartedDeploys = createContext([]);
 
 /** Durations are drawn in one unit, so that the ticks fall on whole days, hours or minutes. */
 function axisFor({ timeAxis, figures: [name] }, insights, looks) {
@@ -32,7 +37,11 @@ function describeSeries(name, insights, looks) {
 function FigureChart({ chart, insights, looks }) {
   const { figures, bars, range, adding } = chart;
   const { size, format } = axisFor(chart, insights, looks);
-  const points = insights.days.map((day) => ({ label: formatShortDay(day) }));
+  const deploys = useContext(ChartedDeploys);
+  const points = insights.days.map((day) => ({
+    label: formatShortDay(day),
+    deploys: chart.marksDeploys ? deploys.filter((deploy) => deploy.day === day) : [],
+  }));
   for (const name of figures) {
     const values = adding ? runningTotals(insights[name].points) : insights[name].points;
     values.forEach((value, day) => (points[day][name] = value === null ? null : value / size));
@@ -52,6 +61,7 @@ function FigureChart({ chart, insights, looks }) {
         height={figures.length > 1 ? 200 : 170}
         formatValue={format}
       />
+      <DeployLegend points={points} style={styles.legend} />
     </View>
   );
 }
@@ -97,5 +107,6 @@ const styles = StyleSheet.create({
   card: { padding: 16, gap: 8, borderRadius: RADIUS.sheet },
   figures: { alignItems: 'flex-start' },
   chart: { marginHorizontal: -10, marginBottom: -8 },
+  legend: { marginHorizontal: 10, marginBottom: 8 },
   notEnough: { padding: 12, borderRadius: RADIUS.row },
 });

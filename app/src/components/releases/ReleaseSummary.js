@@ -1,5 +1,6 @@
 import { isPastDue } from '../../../../rules/items';
 import { UPCOMING_STATES } from '../../../../rules/releases';
+import { plural } from '../../../../rules/text';
 import { RELEASE_STATE_LOOKS } from '../../config/workLooks';
 import { formatDay } from '../../utils/format';
 import { localDay } from '../../utils/localDay';
@@ -10,10 +11,12 @@ import { NotSentTag, Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 
 /** Version, state, progress and dates, for a card. `variant` is the version's type. */
-export function ReleaseSummary({ release, variant = 'heading' }) {
+export function ReleaseSummary({ release, variant = 'heading', activeAlerts = 0 }) {
   const { version, state, targetDate, releasedAt, progress, doneCount, itemCount } = release;
   const isLate = UPCOMING_STATES.includes(state) && isPastDue({ dueDate: targetDate }, localDay());
-  const tone = state === 'cancelled' ? 'grey' : progress === 100 ? 'green' : 'blue';
+  // Nothing is green while the release is failing.
+  const isFailing = activeAlerts > 0;
+  const tone = state === 'cancelled' || isFailing ? 'grey' : progress === 100 ? 'green' : 'blue';
   return (
     <Column gap={10}>
       <Row spread wrap>
@@ -23,7 +26,8 @@ export function ReleaseSummary({ release, variant = 'heading' }) {
         <Row wrap gap={6}>
           <NotSentTag record={release} />
           {isLate && <Tag label="Overdue" icon="alarm" tone="rose" />}
-          <Tag {...RELEASE_STATE_LOOKS[state]} />
+          {isFailing && <Tag label={plural(activeAlerts, 'open alert')} icon="flame" tone="rose" />}
+          <Tag {...RELEASE_STATE_LOOKS[state]} {...(isFailing && { tone: 'grey' })} />
         </Row>
       </Row>
       <Progress label={`Progress of ${version}`} percent={progress} tone={tone} />

@@ -24,7 +24,7 @@ export function useFollowAlert({ id, eventCount, version }) {
 }
 
 const useAboutEvents = (id, part, options) =>
-  useRead(`/alerts/${id}/${part}`, { watches: [eventsOf(id)], ...options });
+  useRead(`/alerts/${id}/${part}`, { watches: [eventsOf(id), 'stack'], ...options });
 
 const rowsOf = (reply) => reply.data;
 

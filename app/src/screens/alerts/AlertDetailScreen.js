@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { noteBody } from '../../../../rules/alerts';
+import { AfterDeploy } from '../../components/alertDetail/AfterDeploy';
 import { AlertMenu } from '../../components/alertDetail/AlertMenu';
 import { Grouping } from '../../components/alertDetail/Grouping';
 import { History } from '../../components/alertDetail/History';
@@ -59,6 +60,7 @@ function AlertDetail({ alert }) {
     >
       {isReadOnly && <ArchivedNotice />}
       <Summary alert={alert} />
+      <AfterDeploy alert={alert} />
       {bug && <ItemRow item={bug} />}
       <Segmented label="Section" options={PANELS} value={panel} onChange={setPanel} />
       {panel === 'overview' && <Overview alert={alert} />}

@@ -1,6 +1,7 @@
 import { GroupRow, RowGroup } from '../../components/common/RowGroup';
 import { StackScreen } from '../../components/common/Screen';
 import { Loaded } from '../../components/common/States';
+import { BuildsCard } from '../../components/connect/BuildsCard';
 import { GuideCard } from '../../components/connect/GuideCard';
 import { KeyCard } from '../../components/connect/KeyCard';
 import { Refusals } from '../../components/connect/Refusals';
@@ -10,7 +11,7 @@ import { useProjectById } from '../../hooks/data/projects';
 import { useFollowWorkspace } from '../../hooks/data/workspaces';
 
 function Connection({ project, connection, onMonitors }) {
-  const { publicUrl, lastEventAt, oldKeyUsedAt, refusals } = connection;
+  const { publicUrl, lastEventAt, oldKeyUsedAt, lastUpload, refusals } = connection;
   const hasRefusals = refusals.length > 0;
   return (
     <>
@@ -28,6 +29,7 @@ function Connection({ project, connection, onMonitors }) {
               onPress={onMonitors}
             />
           </RowGroup>
+          <BuildsCard projectId={project.id} publicUrl={publicUrl} lastUpload={lastUpload} />
         </>
       )}
       {!hasRefusals && <Refusals refusals={refusals} />}

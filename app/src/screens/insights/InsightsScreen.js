@@ -8,7 +8,9 @@ import { Loaded } from '../../components/common/States';
 import { Text } from '../../components/common/Text';
 import { NoProjects } from '../../components/dashboard/NoProjects';
 import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
+import { ChartedDeploys } from '../../components/insights/ChartCard';
 import { InsightCards } from '../../components/insights/InsightCards';
+import { useDeploys } from '../../hooks/data/deploys';
 import { useInsights, usePeriod, useSaveReport, useShownProject } from '../../hooks/data/insights';
 import { useActiveProjects } from '../../hooks/data/workspaces';
 import { useConnection } from '../../services/sync/connection';
@@ -21,6 +23,7 @@ export function InsightsScreen({ navigation }) {
   const [periodDays, setPeriod] = usePeriod();
   const [projectId] = useShownProject();
   const insights = useInsights(periodDays, projectId);
+  const deploys = useDeploys(projectId);
   const saveReport = useSaveReport();
   const hasNoProjects = useActiveProjects().data?.length === 0;
 
@@ -77,7 +80,9 @@ export function InsightsScreen({ navigation }) {
             <Text variant="meta" color="secondary">
               {`${formatDayRange(data.days)}, against the ${periodDays} days before`}
             </Text>
-            <InsightCards insights={data} />
+            <ChartedDeploys value={deploys}>
+              <InsightCards insights={data} />
+            </ChartedDeploys>
           </>
         )}
       </Loaded>

@@ -9,8 +9,10 @@ import { Row } from '../../components/common/Layout';
 import { StackScreen } from '../../components/common/Screen';
 import { EmptyState, NotLoaded } from '../../components/common/States';
 import { OpenBugs } from '../../components/releases/OpenBugs';
+import { ReleaseAlerts } from '../../components/releases/ReleaseAlerts';
 import { ReleaseSummary } from '../../components/releases/ReleaseSummary';
 import { StatusGroup } from '../../components/releases/StatusGroup';
+import { useReleaseAlerts } from '../../hooks/data/deploys';
 import { useItems } from '../../hooks/data/items';
 import { editRelease, useRelease } from '../../hooks/data/releases';
 import { useFollowWorkspace, useProject } from '../../hooks/data/workspaces';
@@ -39,6 +41,7 @@ function ReleaseDetail({ release, navigation }) {
   const readOnly = project?.archived ?? false;
   // The release's own count lacks items that are not sent yet.
   const anyItem = useItems({ projectId, releaseId: id, status: ITEM_STATUSES, limit: 1 }).data;
+  const alerts = useReleaseAlerts(id);
   const { to, ...nextMove } = NEXT_MOVES[release.state] ?? {};
   const edit = () => navigation.navigate('ReleaseEdit', { id });
   const addItem = () => navigation.navigate('ItemEdit', { type: 'task', projectId, releaseId: id });
@@ -56,8 +59,13 @@ function ReleaseDetail({ release, navigation }) {
     >
       {readOnly && <ArchivedNotice />}
       <Card title={project?.name}>
-        <ReleaseSummary release={release} variant="detailTitle" />
+        <ReleaseSummary
+          release={release}
+          variant="detailTitle"
+          activeAlerts={alerts.firstPage?.active}
+        />
       </Card>
+      <ReleaseAlerts alerts={alerts} isReleased={release.state === 'released'} />
       <OpenBugs bySeverity={release.openBugsBySeverity} />
       {ITEM_STATUSES.map((status) => (
         <StatusGroup key={status} release={release} status={status} />
