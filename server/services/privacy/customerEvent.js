@@ -58,8 +58,10 @@ export function createEventEraser(customer, texts) {
   }
 
   return (row) => {
+    const unchanged = { event: row.event, changes: [] };
+    if (!texts.mayName(JSON.stringify(row.event))) return unchanged;
     const own = peopleIn(row).filter(isThem);
     const isAboutThem = own.length > 0 || erase(row, texts.anywhere, own).changes.length > 0;
-    return isAboutThem ? erase(row, texts.aboutThem, own) : { event: row.event, changes: [] };
+    return isAboutThem ? erase(row, texts.aboutThem, own) : unchanged;
   };
 }

@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { maxBy } from 'es-toolkit/array';
 import { CUT_MARK } from '../../../rules/text.js';
 
 export const ERASED = '[erased]';
@@ -47,6 +48,13 @@ function cutName(name) {
 
 const joinedName = (name) => wholeName(name, { ...neighboursOf(name), before: LETTER });
 
+/** Rules out most texts quickly, by the longest piece of each name that no encoding changes. */
+function hintOf(names) {
+  const pieces = names.map((name) => maxBy(name.split(/[^a-z\d]+/), ({ length }) => length));
+  const hint = new RegExp(pieces.join('|'), 'i');
+  return (text) => hint.test(text);
+}
+
 function eraserOf(names, ...forms) {
   if (names.length === 0) return (text) => text;
   // The longest first, or the id "ann12345" would leave the rest of ann12345@x.io.
@@ -62,12 +70,17 @@ function eraserOf(names, ...forms) {
  * - `anywhere` takes only what identifies them beyond doubt;
  * - `aboutThem`, for a record that is known to concern them, also their full name and a cut name;
  * - `inKey`, for such a record's key, also a name that is joined to a word, as in cart-ann@x.io.
+ *
+ * `mayName` is false for a text, JSON too, that surely holds none of their names.
  */
 export function createTextEraser({ names, fullNames }) {
-  const distinctive = names.map(({ value }) => value).filter(isDistinctive);
+  const values = names.map(({ value }) => value);
+  const distinctive = values.filter(isDistinctive);
+  const [mayHold, eraseWhole] = [hintOf(distinctive), eraserOf(distinctive, wholeName)];
   const all = [...distinctive, ...fullNames];
   return {
-    anywhere: eraserOf(distinctive, wholeName),
+    mayName: hintOf(values),
+    anywhere: (text) => (mayHold(text) ? eraseWhole(text) : text),
     aboutThem: eraserOf(all, wholeName, cutName),
     inKey: eraserOf(all, joinedName, cutName),
   };
