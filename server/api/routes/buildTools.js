@@ -54,6 +54,12 @@ async function announceDeploy(ctx, call) {
   return { id, environment: deploy.environment, dateFinished: iso(at) };
 }
 
+/** A build that came by another address than the public one may reach only that, and puts it first. */
+function chunkAddress({ settings: { publicUrl } }, { host, params }) {
+  const base = new URL(publicUrl).host === host ? `${publicUrl}/api/0/` : '';
+  return `${base}organizations/${encodeURIComponent(params.org)}/chunk-upload/`;
+}
+
 const ROUTES = [
   ...[ORGANIZATION, PROJECT].flatMap((owner) => [
     {
@@ -90,9 +96,8 @@ const ROUTES = [
   {
     route: `GET ${ORGANIZATION}/chunk-upload/`,
     summary: 'How to upload source maps',
-    handle: (_ctx, { params }) => ({
-      // The tools put their own address for this server before it.
-      url: `/organizations/${encodeURIComponent(params.org)}/chunk-upload/`,
+    handle: (ctx, _call, request) => ({
+      url: chunkAddress(ctx, request),
       chunkSize: SOURCE_MAPS.chunkBytes,
       chunksPerRequest: SOURCE_MAPS.chunksPerRequest,
       maxRequestSize: SOURCE_MAPS.chunksPerRequest * SOURCE_MAPS.chunkBytes,

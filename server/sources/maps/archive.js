@@ -1,5 +1,4 @@
 import { posix } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
 import { SOURCE_MAPS } from '../../../rules/deploys.js';
 import { invalid, Refusal } from '../../core/errors.js';
@@ -14,6 +13,14 @@ const MANIFEST = 'manifest.json';
 
 const unreadable = (error) =>
   error instanceof Refusal ? error : invalid(`The archive cannot be read: ${error.message}`);
+
+/** Into one buffer from the start, since joining the pieces would hold a large map twice. */
+async function inflate(zip, entry) {
+  const bytes = Buffer.allocUnsafe(entry.uncompressedSize);
+  let size = 0;
+  for await (const piece of await zip.openReadStreamPromise(entry)) size += piece.copy(bytes, size);
+  return bytes;
+}
 
 /** yauzl refuses a path that leads outside the archive, and a file longer than it says it is. */
 async function listFiles(bytes) {
@@ -30,10 +37,9 @@ async function listFiles(bytes) {
     if (inflated > SOURCE_MAPS.inflatedBytes) {
       throw overLimit('The inflated archive', SOURCE_MAPS.inflatedBytes);
     }
-    const read = async () => buffer(await zip.openReadStreamPromise(entry));
     files.set(fileName, {
       size: uncompressedSize,
-      read: () => read().catch((error) => Promise.reject(unreadable(error))),
+      read: () => inflate(zip, entry).catch((error) => Promise.reject(unreadable(error))),
     });
   }
   return files;
