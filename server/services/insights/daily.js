@@ -30,33 +30,35 @@ export async function quartersByDay({ db }, { quarters, blocks, column }, projec
   return whole.map((total, day) => total - upToMidnight(day) + upToMidnight(day + 1));
 }
 
-/** The earliest `column` of the projects' `rows`, or Infinity. By project, it is one index step. */
-export async function earliest(db, projectIds, rows, column) {
+/** The projects that have `rows`, each with its earliest `column` as `time`: one index step. */
+export async function firstByProject(db, projectIds, rows, column) {
   const ofOneProject = rows
     .select(({ fn }) => fn.min(column).as('time'))
     .whereRef('projectId', '=', 'projects.id');
   const firsts = await db
     .selectFrom('projects')
-    .select(ofOneProject.as('time'))
+    .select(['createdAt', ofOneProject.as('time')])
     .where('id', 'in', projectIds)
     .execute();
-  return Math.min(...firsts.map(({ time }) => time ?? Infinity));
+  return firsts.filter(({ time }) => time !== null);
 }
 
 /** Days that ended before anything was recorded are gaps. Later days with nothing are zeros. */
-export const withGapsBefore = (first, days, totals) =>
-  totals.map((total, position) => (days[position].end > first ? total : null));
+export function withGapsBefore(firsts, days, totals) {
+  const first = Math.min(...firsts.map(({ time }) => time));
+  return totals.map((total, position) => (days[position].end > first ? total : null));
+}
 
 const EVENTS = { quarters: 'project_counts', blocks: 'event_tallies', column: 'count' };
 
-export const firstEventAt = ({ db }, projectIds) =>
-  earliest(db, projectIds, db.selectFrom(EVENTS.quarters), 'quarter');
+export const firstEvents = ({ db }, projectIds) =>
+  firstByProject(db, projectIds, db.selectFrom(EVENTS.quarters), 'quarter');
 
 /** Events by day, from the totals that ingest keeps. */
 export async function eventsByDay(ctx, projectIds, days) {
-  const [first, totals] = await Promise.all([
-    firstEventAt(ctx, projectIds),
+  const [firsts, totals] = await Promise.all([
+    firstEvents(ctx, projectIds),
     quartersByDay(ctx, EVENTS, projectIds, days),
   ]);
-  return withGapsBefore(first, days, totals);
+  return withGapsBefore(firsts, days, totals);
 }

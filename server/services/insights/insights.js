@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { meanTimeToResolve, totalOf, trendOf } from '../../../rules/insights.js';
 import { medianResponseTimes, responseTimesView } from '../alerts/responseTimes.js';
 import { workspaceDays } from '../scope/calendar.js';
-import { bugsByDay, bugsWatchedSince } from './bugs.js';
+import { bugsByDay, firstBugs } from './bugs.js';
 import { customMetrics } from './customMetrics.js';
-import { eventsByDay, firstEventAt } from './daily.js';
+import { eventsByDay, firstEvents } from './daily.js';
 import { metricByDay } from './measures.js';
 import { riskAreas } from './risk.js';
 import { countedProjectIds } from './scope.js';
@@ -76,13 +76,22 @@ async function measurePeriod(ctx, projectIds, days, spans = days) {
   };
 }
 
-/** When each count began. The days before are not zeros, so a period that has any is no measure. */
+/**
+ * Since when each count has covered every project that adds to it. The days before are not zeros,
+ * so a period that has any is no measure. Bugs need nothing connected, and count from the start.
+ */
 async function countedSince(ctx, projectIds) {
-  const [errors, bugs] = await Promise.all([
-    firstEventAt(ctx, projectIds),
-    bugsWatchedSince(ctx, projectIds),
+  const [events, bugs] = await Promise.all([
+    firstEvents(ctx, projectIds),
+    firstBugs(ctx, projectIds),
   ]);
-  return { errors, bugsOpened: bugs, bugsClosed: bugs };
+  const latest = (times) => (times.length > 0 ? Math.max(...times) : Infinity);
+  const bugsSince = latest(bugs.map(({ createdAt, time }) => Math.min(createdAt, time)));
+  return {
+    errors: latest(events.map(({ time }) => time)),
+    bugsOpened: bugsSince,
+    bugsClosed: bugsSince,
+  };
 }
 
 export async function readInsights(ctx, workspaceId, { periodDays, projectId }) {

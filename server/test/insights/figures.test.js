@@ -14,7 +14,10 @@ async function start(t, now) {
 }
 
 test('a count has a trend only once both periods were watched from their first day', async (t) => {
-  const { clock, owner, project, ingest, insights } = await start(t, '2027-03-01T10:00Z');
+  const { server, clock, owner, path, project, ingest, insights } = await start(
+    t,
+    '2027-03-01T10:00Z',
+  );
   const trends = [];
   for (let day = 1; day <= 14; day += 1) {
     await ingest({ message: 'Timeout' });
@@ -24,6 +27,11 @@ test('a count has a trend only once both periods were watched from their first d
     clock.advance(DAY);
   }
   assert.deepEqual(trends, [...Array(13).fill([null, null, null]), [7, 0, 0]]);
+
+  const added = await owner.post(`${path}/projects`, { name: 'API' });
+  assert.equal((await insights()).errors.previous, 7);
+  await server.client(added.ingestKey).post('/ingest', { message: 'Timeout' });
+  assert.equal((await insights()).errors.previous, null);
 });
 
 test('a value from a member who is already in tomorrow counts as today’s', async (t) => {
