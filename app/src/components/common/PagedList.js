@@ -31,10 +31,12 @@ export function PagedList({ list, renderRecord, empty, ...props }) {
     await list.refetch();
     setRefreshing(false);
   }
-  // A covered screen has no size in a browser, and rows measured then would stay blank.
+  // A covered screen has no size in a browser, so the list learns there that rows have no height,
+  // and would never draw its first again. So it stands still there, and starts anew after empty.
   return useWhileFocused(
     <View style={styles.frame}>
       <FlashList
+        key={list.data?.length > 0 ? 'rows' : 'empty'}
         data={list.data ?? []}
         keyExtractor={(record) => record.id}
         renderItem={({ item }) => renderRecord(item)}
