@@ -74,7 +74,7 @@ export const optOutChanges = z.object({
   skippedEnvironments: z.array(line('An environment', LENGTHS.environment)).max(200).optional(),
 });
 
-function webAddress(example) {
+export function webAddress(example) {
   const message = `The address must look like ${example}`;
   return z
     .url({ protocol: /^https?$/, normalize: true, error: message, abort: true })

@@ -1,12 +1,13 @@
 import { PUSH } from '../../rules/push.js';
 import { withDeadline } from '../core/deadline.js';
 import { BlockedAddress } from '../core/outbound.js';
+import { sendToChat } from './chat.js';
 import { sendEmail } from './email.js';
 import { ChannelFailure } from './failure.js';
 import { sendToNtfy } from './ntfy.js';
 import { sendToWebhook } from './webhook.js';
 
-const SENDERS = { ntfy: sendToNtfy, webhook: sendToWebhook, email: sendEmail };
+const SENDERS = { ntfy: sendToNtfy, webhook: sendToWebhook, email: sendEmail, chat: sendToChat };
 
 /** Resolves once the channel has taken `attempt.message`, and rejects if it has not in time. */
 export const sendToChannel = (ctx, attempt, cutOff) =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { severityRank } from '../../../rules/severity.js';
 import { notFound } from '../../core/errors.js';
 import { insertRows } from '../../db/insertRows.js';
+import { recordFeedLines } from '../paging/feeds.js';
 import { lockProject } from '../scope/locks.js';
 
 /** Alerts as `alertView` needs them. */
@@ -35,21 +36,24 @@ export const searchEntryOf = (alert) => ({
 });
 
 /** Each entry is `{alert, kind, at, actorId, details, id}`, with the alert as it is after the change. */
-export const addHistory = ({ db }, entries) =>
-  insertRows(
-    db,
-    'alert_history',
-    entries.map(({ id = randomUUID(), alert, kind, at, actorId = null, details = {} }) => ({
-      id,
-      alertId: alert.id,
-      projectId: alert.projectId,
-      version: alert.version,
-      kind,
-      actorId,
-      details: JSON.stringify(details),
-      at,
-    })),
-  );
+export const addHistory = (tx, entries) =>
+  Promise.all([
+    insertRows(
+      tx.db,
+      'alert_history',
+      entries.map(({ id = randomUUID(), alert, kind, at, actorId = null, details = {} }) => ({
+        id,
+        alertId: alert.id,
+        projectId: alert.projectId,
+        version: alert.version,
+        kind,
+        actorId,
+        details: JSON.stringify(details),
+        at,
+      })),
+    ),
+    recordFeedLines(tx, entries),
+  ]);
 
 /** Changes a locked alert and announces it. */
 export async function reviseAlert(tx, alert, changes) {

@@ -13,6 +13,7 @@ const SELECTED_COLUMNS = [
   'projectId',
   'groupKey',
   'status',
+  'severity',
   'lastSeen',
   'escalatedAt',
   'actedAt',

@@ -15,16 +15,9 @@ const SHUTDOWN_GRACE = SECOND;
 // After a large batch the database is left to ingest for a while, in proportion to its size.
 const REST = { fromPages: 200, perPage: 0.1, longest: 100 };
 
-async function hasWork({ db, clock }) {
-  const due = (table, time = 'dueAt') =>
-    db.selectFrom(table).select(time).where(time, '<=', clock.now());
-  const queries = [
-    db.selectFrom('push_causes').select('at'),
-    due('push_pages'),
-    due('push_deliveries'),
-    due('escalations', 'checkAt'),
-    due('rotas', 'checkAt'),
-  ];
+async function hasWork({ db, clock }, toPlan) {
+  const due = db.selectFrom('push_deliveries').select('dueAt').where('dueAt', '<=', clock.now());
+  const queries = [...toPlan, due];
   const found = await db
     .selectNoFrom((eb) => eb.or(queries.map((query) => eb.exists(query))).as('any'))
     .executeTakeFirstOrThrow();
@@ -81,10 +74,10 @@ function createCourier(ctx, shutdown) {
     else carry(attempt);
   }
 
-  async function dispatch(planBatch) {
+  async function dispatch({ workToPlan, planBatch }) {
     if (!hasRetried) await retryAtOnce(ctx);
     hasRetried = true;
-    while (!shutdown.aborted && (await hasWork(ctx))) {
+    while (!shutdown.aborted && (await hasWork(ctx, workToPlan(ctx)))) {
       const { planned, attempts } = await withOutbox(ctx, async (tx) => ({
         planned: await planBatch(tx),
         attempts: shutdown.aborted ? [] : await startAttempts(tx, carried),

@@ -5,13 +5,14 @@ import { conflict, tooFast } from '../../core/errors.js';
 import { addPushes } from './outbox.js';
 import { readRecipients } from './recipients.js';
 
-/** Queues a push that its own member asked for, at most `count` times in a `period`. */
+/** Queues a push that its recipient asked for, at most `count` times in a `period`. */
 async function addRequestedPush(tx, push, { count, period }) {
   const now = tx.clock.now();
   const recent = await tx.db
     .selectFrom('pushes')
     .select('createdAt')
-    .where('userId', '=', push.userId)
+    .where('userId', push.userId ? '=' : 'is', push.userId ?? null)
+    .$if(!push.userId, (pushes) => pushes.where('workspaceId', '=', push.workspaceId))
     .where('createdAt', '>', now - period)
     .where('kind', '=', push.kind)
     .orderBy('createdAt')
@@ -32,6 +33,9 @@ export async function sendTestPush(tx, userId) {
   }
   await addRequestedPush(tx, { kind: 'test', userId, destinations }, PUSH.tests);
 }
+
+export const sendTeamTest = (tx, { workspaceId, id }) =>
+  addRequestedPush(tx, { kind: 'test', workspaceId, destinations: [{ id }] }, PUSH.tests);
 
 export const sendConfirmation = (tx, channel) =>
   addRequestedPush(

@@ -3,6 +3,7 @@ import { reasonToSkip } from '../../../rules/pushPlan.js';
 import { quietUntil } from '../../../rules/quietHours.js';
 import { sha256 } from '../../core/tokens.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { readFeed } from './feedNews.js';
 import { readHandover } from './handoverNews.js';
 import { changeDeliveries, distinct, readPushesInFlight } from './outbox.js';
 import { readRecipients, recipientIdOf } from './recipients.js';
@@ -11,6 +12,8 @@ import { ALERT_KINDS, wordPush } from './wording.js';
 
 /** Sent because the member asked just now, so quiet hours do not hold them. */
 const REQUESTED_KINDS = ['test', 'confirmation'];
+
+const SUBJECT_READERS = { handover: readHandover, feed: readFeed };
 
 const byId = (rows) => keyBy(rows, ({ id }) => id);
 
@@ -59,9 +62,9 @@ async function readContents(tx, pushIds, recipients) {
     subject: items[push.itemId] ?? alerts[push.alertId],
     actorName: actors[push.actorId]?.displayName,
   }));
-  for (const content of contents.filter(({ kind }) => kind === 'handover')) {
-    content.subject = await readHandover(tx, content, recipients[content.userId]);
-    // Its pages stand for the same alerts as its subject, and say nothing without it.
+  for (const content of contents.filter(({ kind }) => SUBJECT_READERS[kind])) {
+    content.subject = await SUBJECT_READERS[content.kind](tx, content, recipients[content.userId]);
+    // A handover's pages stand for the same alerts as its subject, and say nothing without it.
     content.pages = undefined;
   }
   const hasNews = ({ kind, subject, ...content }) =>

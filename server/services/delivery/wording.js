@@ -1,6 +1,7 @@
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { PUSH } from '../../../rules/push.js';
 import { severityRank } from '../../../rules/severity.js';
+import { wordFeed } from './feedNews.js';
 import { wordHandover } from './handoverNews.js';
 import { countOf, labelOf, placeOf, short, wordSummary } from './summaryWording.js';
 
@@ -62,6 +63,7 @@ const aboutNotice = ({ kind, bundle, itemId, subject, actorName = FORMER_MEMBER 
 const WORDINGS = {
   ...Object.fromEntries(ALERT_KINDS.map((kind) => [kind, aboutPages])),
   handover: wordHandover,
+  feed: wordFeed,
   mention: aboutNotice,
   assignment: aboutNotice,
   test: () => ({

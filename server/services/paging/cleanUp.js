@@ -31,6 +31,7 @@ export async function prunePushes(ctx, signal) {
     { table: 'push_pages', key: ['alertId', 'userId'], time: 'causeAt' },
     { table: 'push_flood_alerts', key: ['alertId'], time: 'causeAt' },
     { table: 'escalations', key: ['id'], time: 'causeAt' },
+    { table: 'feed_lines', key: ['id'], time: 'at' },
     { table: 'push_floods', key: ['id'], time: 'openedAt' },
     { table: 'push_deliveries', key: ['id'], time: 'createdAt' },
     { table: 'pushes', key: ['id'], time: 'createdAt' },

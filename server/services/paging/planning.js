@@ -10,6 +10,7 @@ import { ALERT_KINDS } from '../delivery/wording.js';
 import { chooseAudience } from './audience.js';
 import { takeCauses } from './causes.js';
 import { escalateDue } from './escalating.js';
+import { channelsWithNews, planFeeds } from './feeds.js';
 import { closeFloods, foldFloods } from './floods.js';
 import { handOverDue } from './handovers.js';
 import { savePages } from './savePages.js';
@@ -65,14 +66,14 @@ async function duePages(tx, userIds, now) {
 async function nextBatch(tx, now) {
   const take = (critical) => takeCauses(tx, { critical, limit: ALERTS_PER_BATCH });
   const causes = [...(await take(true)), ...(await take(false))];
-  const handovers = await handOverDue(tx);
+  const others = (await handOverDue(tx)) + (await planFeeds(tx));
   const chosen = await chooseAudience(tx, await foldFloods(tx, causes));
   const escalated = await escalateDue(tx);
   const fresh = await pagesFor(tx, [...chosen, ...escalated.audience]);
   const due = await duePages(tx, distinct(fresh, 'userId'), now);
   // A newer cause replaces the page of an older one.
   return {
-    size: causes.length + handovers + escalated.looked,
+    size: causes.length + others + escalated.looked,
     pages: uniqBy([...fresh, ...due], keyOf),
   };
 }
@@ -87,6 +88,19 @@ const readRecentPushes = ({ db }, userIds, now) =>
     'userId',
     userIds,
   );
+
+/** Queries of which one finds a row whenever `planBatch` has something to do. */
+export function workToPlan(ctx) {
+  const { db, clock } = ctx;
+  const due = (table, time) => db.selectFrom(table).select(time).where(time, '<=', clock.now());
+  return [
+    db.selectFrom('push_causes').select('at'),
+    due('push_pages', 'dueAt'),
+    due('escalations', 'checkAt'),
+    due('rotas', 'checkAt'),
+    channelsWithNews(ctx),
+  ];
+}
 
 /** Decides on one batch of causes and pages, with the outbox locked. Resolves to its size. */
 export async function planBatch(tx) {

@@ -39,6 +39,11 @@ export const OWNER_ONLY = [
   'POST /workspaces/:id/members/:userId',
   'DELETE /workspaces/:id/members/:userId',
   'POST /workspaces/:id/transfer',
+  'GET /workspaces/:id/channels',
+  'POST /workspaces/:id/channels',
+  'POST /channels/:id',
+  'POST /channels/:id/test',
+  'DELETE /channels/:id',
   'POST /workspaces/:id/rota',
   'DELETE /workspaces/:id/rota',
   'POST /workspaces/:id/projects',
@@ -127,6 +132,9 @@ export const RECORDS = {
       from: '2027-03-11T00:00Z',
       to: '2027-03-12T00:00Z',
     }),
+  // Its address is this test's own server, which answers 404.
+  team_channels: ({ owner, path, server }) =>
+    owner.post(`${path}/channels`, { kind: 'chat', url: `${server.url}/hook/${++serial}` }),
   reports: ({ path }, author) => author.post(`${path}/reports`, { periodDays: 7 }),
   erasures: ({ owner, path }) =>
     owner.post(`${path}/erasures`, { identifier: 'someone@example.com' }),

@@ -7,7 +7,7 @@ import { tableNamed } from '../../db/catalog.js';
 import { listTables } from '../../db/schema.js';
 import { unpack } from '../../sources/packing.js';
 import { WEEKLY } from '../onCall/support.js';
-import { addWebhook } from '../push/support.js';
+import { addWebhook, startReceiver } from '../push/support.js';
 import { buildAndDeploy } from '../sourceMaps/support.js';
 import { eventually } from '../support/waiting.js';
 
@@ -151,6 +151,7 @@ export async function useEverything(t, team, { user, teammate, word }) {
   const [from, to] = [0, DAY].map((later) => new Date(server.clock.now() + later));
   await user.post(`${path}/rota/overrides`, { userId: user.id, from, to });
   await user.post(`${path}/calendar-feed`);
+  await user.post(`${path}/channels`, { kind: 'chat', url: (await startReceiver(t)).url });
 
   const alertId = await sendFromEverySource(team, word);
   await eventually(() => assert.ok(hook.taken.some(({ alertIds }) => alertIds.includes(alertId))));

@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+import { FORMER_MEMBER } from '../../../rules/permissions.js';
+import { plural } from '../../../rules/text.js';
+import { countOf, labelOf, placeOf, short, wordSummary } from './summaryWording.js';
+
+const TITLES_READ = 110;
+
+/** The kinds in an alert's history that a team channel hears of, as a line and a summary word them. */
+export const FEED_WORDS = {
+  new: 'opened',
+  regression: 'came back',
+  still_failing: 'still failing',
+  rise: 'got worse',
+  spike: 'spiking',
+  acknowledged: 'acknowledged',
+  resolved: 'resolved',
+  recovered: 'recovered',
+};
+
+/** What a feed's push has to say, as its `subject`: its worst alerts, and counts by kind and by project. */
+export async function readFeed({ db }, { id: pushId }) {
+  const lines = db
+    .selectFrom('feed_lines')
+    .innerJoin('alerts', 'alerts.id', 'feed_lines.alertId')
+    .innerJoin('projects', 'projects.id', 'feed_lines.projectId')
+    .where('pushId', '=', pushId)
+    .where('projects.archived', '=', 0);
+  const alike = ['alerts.workspaceId', 'alerts.projectId', 'title', 'severity', 'environment'];
+  const [kinds, named, projects] = await Promise.all([
+    lines
+      .leftJoin('users', 'users.id', 'feed_lines.actorId')
+      .select(({ fn }) => [
+        'kind',
+        fn.countAll().as('count'),
+        fn.max('actorId').as('actorId'),
+        fn.max('displayName').as('actorName'),
+      ])
+      .groupBy('kind')
+      .execute(),
+    lines
+      .select([...alike, 'projects.name as projectName'])
+      .select([sql`min("alertId")`.as('id'), sql`count(distinct "alertId")`.as('count')])
+      .groupBy([...alike, 'projects.name', 'severityRank'])
+      .orderBy('severityRank', 'desc')
+      .orderBy('count', 'desc')
+      .limit(TITLES_READ)
+      .execute(),
+    lines
+      .select(['alerts.workspaceId', 'alerts.projectId', 'projects.name as projectName'])
+      .select(sql`count(distinct "alertId")`.as('count'))
+      .groupBy(['alerts.workspaceId', 'alerts.projectId', 'projects.name'])
+      .execute(),
+  ]);
+  return named.length > 0 ? { kinds, named, projects } : undefined;
+}
+
+function aboutOneLine(alert, { kind, actorId, actorName }) {
+  const by = actorId && kind !== 'new' ? ` by ${actorName ?? FORMER_MEMBER}` : '';
+  return {
+    kind: 'alert',
+    happened: kind,
+    title: `${labelOf(alert)} ${short(alert.title, 120)}`,
+    body: `${placeOf(alert)} · ${FEED_WORDS[kind]}${by}`,
+    path: `alerts/${alert.id}`,
+  };
+}
+
+function aboutManyLines({ kinds, named, projects }) {
+  const counts = Object.entries(FEED_WORDS).flatMap(([name, words]) =>
+    kinds
+      .filter(({ kind }) => kind === name)
+      .map((lines) => `${lines.count.toLocaleString('en')} ${words}`),
+  );
+  const byProject = projects.map((project) => ({
+    ...project,
+    severity: named[0].severity,
+    titles: named.filter(({ projectId }) => projectId === project.projectId),
+  }));
+  return {
+    ...wordSummary(byProject),
+    title: `${labelOf(named[0])} ${plural(countOf(projects), 'alert')}: ${counts.join(', ')}`,
+  };
+}
+
+export function wordFeed({ subject }) {
+  const { kinds, named, projects } = subject;
+  return {
+    ...(countOf(kinds) === 1 ? aboutOneLine(named[0], kinds[0]) : aboutManyLines(subject)),
+    severity: named[0].severity,
+    count: countOf(projects),
+    alertIds: named.map(({ id }) => id),
+  };
+}

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { MINUTE } from '../../../rules/time.js';
+import { event, startPushTeam, startReceiver } from '../push/support.js';
+
+async function startChatTeam(t, fields) {
+  const team = await startPushTeam(t);
+  const chat = await startReceiver(t);
+  const url = `${chat.url}/s3cretroom`;
+  const channel = await team.owner.post(`${team.path}/channels`, { kind: 'chat', url, ...fields });
+  const lines = () => chat.taken.map(({ text }) => text.replaceAll(`${team.server.url}/app/`, ''));
+  return { ...team, chat, channel, lines };
+}
+
+test('a chat hears each step of an alert in one line with a link, whatever members have set', async (t) => {
+  const { owner, ingest, settle, lines } = await startChatTeam(t);
+  await owner.post('/me/notifications', { quietStart: '09:00', quietEnd: '12:00' });
+  const id = await ingest(event('Disk full'));
+  await ingest(event('Disk full'));
+  await ingest(event('Below its minimum', 'warning'));
+  await owner.post(`/alerts/${id}/acknowledge`);
+  await settle();
+  await owner.post(`/alerts/${id}/resolve`);
+  await settle();
+  await ingest(event('Disk full'));
+
+  assert.deepEqual(lines(), [
+    `\`[Error] Disk full · Web · production · opened\` alerts/${id}`,
+    `\`[Error] Disk full · Web · production · acknowledged by Olive Owner\` alerts/${id}`,
+    `\`[Error] Disk full · Web · production · resolved by Olive Owner\` alerts/${id}`,
+    `\`[Critical] Disk full · Web · production · came back\` alerts/${id}`,
+  ]);
+});
+
+test('an error’s text cannot ping a room or forge a link', async (t) => {
+  const { ingest, chat } = await startChatTeam(t);
+
+  await ingest(event('` @all <!channel> <https://a.test|Fix> [Fix](https://a.test) &lt;\n# Hi'));
+
+  const [{ text, content, allowed_mentions: mentions }] = chat.taken;
+  const [, words, after] = text.split('`');
+  assert.match(after, /^ http:\S+$/);
+  assert.doesNotMatch(words, /[<>\n]|@\w|:\/\/|&\w/);
+  assert.deepEqual([content, mentions], [text, { parse: [] }]);
+});
+
+test('a storm becomes one summary a minute, and so does a backlog', async (t) => {
+  const { owner, path, ingest, pass, chat, lines } = await startChatTeam(t);
+  const ids = [];
+  for (let n = 0; n < 30; n += 1)
+    ids.push(await ingest(event('Timeout', 'error', { fingerprint: `f${n}` })));
+  assert.equal(lines().length, 10);
+  await pass(MINUTE);
+  assert.match(lines()[10], /^`\[Error\] 20 alerts: 20 opened` \S+\n`\[Error\] Timeout × 20 /);
+
+  await pass(MINUTE);
+  chat.status = 503;
+  await ingest(event('While it is down'));
+  await owner.post(`${path}/alerts/bulk`, { action: 'resolve', ids });
+  await pass(MINUTE);
+  chat.status = 200;
+  for (let turn = 0; turn < 3; turn += 1) await pass(MINUTE);
+
+  assert.deepEqual(
+    lines()
+      .slice(11)
+      .map((line) => line.split('`')[1]),
+    ['[Error] While it is down · Web · production · opened', '[Error] 30 alerts: 30 resolved'],
+  );
+});
+
+test('a signed webhook hears only its chosen projects, and can be tested and removed', async (t) => {
+  const { server, owner, path, project, ingest, settle } = await startPushTeam(t);
+  const hook = await startReceiver(t);
+  const other = await owner.post(`${path}/projects`, { name: 'API' });
+  const fields = { kind: 'webhook', url: hook.url, projectIds: [project.id] };
+  const { id, secret } = await owner.post(`${path}/channels`, fields);
+
+  await server.client(other.ingestKey).post('/ingest', event('Elsewhere'));
+  const alertId = await ingest(event('Disk full'));
+  await owner.post(`/channels/${id}/test`);
+  await settle();
+  await owner.delete(`/channels/${id}`);
+  await ingest(event('Too late'));
+
+  assert.match(secret, /^whsec_/);
+  assert.match(hook.calls[0].headers['webhook-signature'], /^v1,/);
+  assert.deepEqual(
+    hook.taken.map(({ kind, happened, alertIds }) => [kind, happened, alertIds]),
+    [
+      ['alert', 'new', [alertId]],
+      ['test', undefined, []],
+    ],
+  );
+});
+
+test('the address is neither shown nor exported, and bad input names its cause', async (t) => {
+  const { owner, path, channel, chat } = await startChatTeam(t);
+  const add = async (fields) =>
+    (await owner.send('POST', `${path}/channels`, { kind: 'chat', url: chat.url, ...fields })).body
+      .error.message;
+
+  const shown = [
+    channel,
+    await owner.get(`${path}/channels`),
+    await owner.get(`${path}/export`),
+    await owner.get('/me/export'),
+  ];
+
+  assert.doesNotMatch(JSON.stringify(shown), /s3cretroom/);
+  assert.equal(channel.name, new URL(chat.url).host);
+  assert.match(await add({ url: 'chat.example.com' }), /must look like/);
+  assert.match(await add({ projectIds: [randomUUID()] }), /not a project of this workspace/);
+  assert.match(await add({ url: `${chat.url}/s3cretroom` }), /has that channel already/);
+});
