@@ -3,6 +3,9 @@ import { sql } from 'kysely';
 // More than a push has room for, so that its titles are the commonest and its ids fill it.
 const SAMPLE = { titles: 50, alerts: 110 };
 
+// Every write waits while a push is worded, so only this many alerts of all its floods are read.
+const MOST_READ = 5000;
+
 /** A flood's alerts that nobody has dealt with since their cause, as `reasonToSkip` judges one. */
 const unanswered = ({ db }, floodId) =>
   db
@@ -35,12 +38,28 @@ export async function floodSubject(ctx, flood) {
   };
 }
 
+async function countJoined({ db }, floodId) {
+  const { count } = await db
+    .selectFrom('push_flood_alerts')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('floodId', '=', floodId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 /**
- * Adds a flood's `count` and its commonest `titles`, each `{title, environment, count}`. This reads
- * all of its alerts, so it is left until a push is worded.
+ * Adds a flood's `count` and its commonest `titles`, each `{title, environment, count}`. If it has
+ * more unanswered alerts than its share of `MOST_READ`, it `isSampled`: the titles are those of the
+ * first, and the count is of all that joined it.
  */
-export async function countFlood(ctx, floodId, subject) {
-  const titles = await unanswered(ctx, floodId)
+export async function countFlood(ctx, floodId, subject, floodCount) {
+  const share = Math.max(SAMPLE.alerts, Math.floor(MOST_READ / floodCount));
+  const first = unanswered(ctx, floodId)
+    .select(['title', 'environment', 'causeAt'])
+    .orderBy('causeAt')
+    .limit(share);
+  const titles = await ctx.db
+    .selectFrom(first.as('sample'))
     .select(['title', 'environment', sql`count(*)`.as('count')])
     .select(sql`sum(count(*)) over ()`.as('total'))
     .groupBy(['title', 'environment'])
@@ -48,5 +67,7 @@ export async function countFlood(ctx, floodId, subject) {
     .orderBy(sql`min("causeAt")`)
     .limit(SAMPLE.titles)
     .execute();
-  return { ...subject, count: titles[0]?.total ?? 0, titles };
+  const read = titles[0]?.total ?? 0;
+  const count = read < share ? read : await countJoined(ctx, floodId);
+  return { ...subject, count, titles, isSampled: count > read };
 }

@@ -52,9 +52,8 @@ export async function readAlertSubjects(ctx, ids) {
 /** The same, with all that wording needs of a flood, and of the deploy before an alert. */
 export async function readAlertSubjectsToWord(ctx, ids) {
   const subjects = await readAlertSubjects(ctx, ids);
-  for (const [id, subject] of Object.entries(subjects)) {
-    if (subject.alertIds?.length > 1) subjects[id] = await countFlood(ctx, id, subject);
-  }
+  const floods = Object.entries(subjects).filter(([, { alertIds }]) => alertIds?.length > 1);
+  for (const [id, flood] of floods) subjects[id] = await countFlood(ctx, id, flood, floods.length);
   await noteDeploys(
     ctx,
     Object.values(subjects).filter(({ firstSeen }) => firstSeen),

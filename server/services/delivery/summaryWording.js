@@ -17,6 +17,8 @@ export const placeOf = (alert) => `${projectOf(alert)} · ${short(alert.environm
 export const countOf = (subjects) => sumBy(subjects, ({ count = 1 }) => count);
 
 const figure = (count) => count.toLocaleString('en');
+const timesOf = ({ count, isSampled }) =>
+  count > 1 ? ` × ${figure(count)}${isSampled ? '+' : ''}` : '';
 const lineOf = (alert, times = '') =>
   `${labelOf(alert)} ${short(alert.title, 60)}${times} (${placeOf(alert)})`;
 const byProject = (subjects) => Object.values(groupBy(subjects, ({ projectId }) => projectId));
@@ -27,7 +29,11 @@ function foldTitles(subjects) {
     (subject.titles ?? [{}]).map((title) => ({ ...subject, ...title })),
   );
   const alike = groupBy(entries, (entry) => entry.projectId + lineOf(entry));
-  return Object.values(alike).map((group) => ({ ...group[0], count: countOf(group) }));
+  return Object.values(alike).map((group) => ({
+    ...group[0],
+    count: countOf(group),
+    isSampled: group.some(({ isSampled }) => isSampled),
+  }));
 }
 
 /** The worst come first. Within a severity projects take turns, each with its commonest titles. */
@@ -70,7 +76,7 @@ function restLine(subjects, named, room) {
 /** Words several alerts of one workspace, which come worst first. */
 export function wordSummary(subjects, bundle) {
   const named = chooseNamed(subjects);
-  const lines = named.map((one) => lineOf(one, one.count > 1 ? ` × ${figure(one.count)}` : ''));
+  const lines = named.map((one) => lineOf(one, timesOf(one)));
   const room = BODY_BYTES - Buffer.byteLength(JSON.stringify(lines));
   return {
     kind: 'summary',

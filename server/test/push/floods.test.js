@@ -136,3 +136,19 @@ test('quiet hours hold a flood, and made-up environments do not split it', async
   await pass(HOUR);
   assert.deepEqual(titlesOf(hook), ['[Error] 60 alerts from your quiet hours']);
 });
+
+test('a flood too large to read is still counted whole', async (t) => {
+  const { server, ingestKey, hook, pass } = await startFloodTeam(t);
+  const item = (n) => [{ type: 'event' }, { message: 'Timeout', fingerprint: [`${n}`] }];
+  for (const start of range(0, 5100, 100)) {
+    const lines = [{}, ...range(start, start + 100).flatMap(item)].map((one) =>
+      JSON.stringify(one),
+    );
+    await server.client().post(`/api/1/envelope/?sentry_key=${ingestKey}`, lines.join('\n'));
+  }
+  await pass(0);
+  await pass(MINUTE);
+
+  assert.deepEqual(countsOf(hook), [...FIRST_FIVE, 5095]);
+  assert.equal(hook.taken[5].body, '[Error] Timeout × 5,045+ (Web · production)\nand 50 more');
+});
