@@ -86,7 +86,7 @@ async function lockUnchanged(tx, call, projectIds, ids) {
  * Resolves to a function that does the last batch, for the transaction that spends the
  * Idempotency-Key: a request that was cut short can then be repeated.
  */
-export async function beginOnSelection(ctx, call, act) {
+export async function beginOnSelection(ctx, call, act, batchSize = ALERTS_PER_TRANSACTION) {
   const { workspaceId, body } = call;
   const projectIds = await projectIdsInScope(ctx, workspaceId, body.filter?.projectId);
   const ids = await findChosenIds(ctx, workspaceId, projectIds, body);
@@ -94,8 +94,8 @@ export async function beginOnSelection(ctx, call, act) {
   const actOn = async (tx, batch) =>
     batch.length === 0 ? 0 : act(tx, await lockUnchanged(tx, call, projectIds, batch));
   let changed = 0;
-  while (ids.length > ALERTS_PER_TRANSACTION) {
-    const batch = ids.splice(0, ALERTS_PER_TRANSACTION);
+  while (ids.length > batchSize) {
+    const batch = ids.splice(0, batchSize);
     changed += await transact(ctx, (tx) => actOn(tx, batch));
   }
   return async function finish(tx) {

@@ -8,6 +8,9 @@ import { unlinkBug } from '../items/alertLink.js';
 // Past this, open screens fetch their lists again instead of hearing of each alert.
 const MOST_ANNOUNCED = 50;
 
+// Fewer than for triage: an alert has rows in a dozen tables and indexes.
+const DELETED_PER_TRANSACTION = 100;
+
 function announceDeleted(tx, workspaceId, ids) {
   const room = rooms.workspace(workspaceId);
   if (ids.length > MOST_ANNOUNCED) tx.publish(room, 'alert:changed', { workspaceId });
@@ -44,4 +47,5 @@ export async function deleteAlert(tx, { id, projectId }) {
   await deleteAlerts(tx, [await lockAlert(tx, { id, projectId })]);
 }
 
-export const beginDeletionOfMany = (ctx, call) => beginOnSelection(ctx, call, deleteAlerts);
+export const beginDeletionOfMany = (ctx, call) =>
+  beginOnSelection(ctx, call, deleteAlerts, DELETED_PER_TRANSACTION);

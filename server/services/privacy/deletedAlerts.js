@@ -4,7 +4,8 @@ import { wipeSoon } from '../../db/wipeSoon.js';
 
 // Nothing is kept in memory: after a crash, `deleted_alerts` says what is left to do.
 
-const ROWS_A_READ = 20_000;
+// On SQLite, other reads wait for each.
+const ROWS_A_READ = 4000;
 // Each is a transaction of its own, and small enough that ingest never waits long for one.
 const ROWS_A_WRITE = 400;
 
