@@ -18,14 +18,19 @@ export const shortHash = remembering((text) => sha256(text).slice(0, 32));
 
 const hashOf = (...parts) => shortHash(parts.join('\n'));
 
-/** The codes, names and address that a message states, which version 1 masked if they had digits. */
+/**
+ * The codes, names or address that a message states, which version 1 masked if they had digits.
+ * Empty for none, and otherwise a hash, so that it can be stored with no customer's text in it.
+ */
 export function codesOf(message) {
-  const [firstLine] = message.split('\n', 1);
-  return /\d/.test(firstLine) ? (unreachableAddress(firstLine) ?? maskMessage(firstLine).kept) : '';
+  // After a blank line come hints, source, or what was logged beside an error.
+  const [summary] = message.split('\n\n', 1);
+  const codes = /\d/.test(summary) && (unreachableAddress(summary) ?? maskMessage(summary).kept);
+  return codes ? shortHash(codes) : '';
 }
 
 /** What an event's fingerprint is derived from: an `address`, or a `pattern` and its place. */
-export function basisOf({ message }, { type, frames, causes }, template) {
+function basisOf({ message }, { type, frames, causes }, template) {
   for (const text of [message, ...causes]) {
     const address = unreachableAddress(text);
     if (address) return { address };

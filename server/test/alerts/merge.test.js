@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY, HOUR } from '../../../rules/time.js';
 import { childrenOf } from '../../db/catalog.js';
+import { buttonUrlMaker } from '../../services/delivery/buttons.js';
 import { startSourceTeam } from '../sources/support.js';
 
 const DISK = { message: 'Disk full', severity: 'warning' };
@@ -91,6 +92,20 @@ test('a resolved alert takes the state of an unresolved part, and a merge outlas
   assert.equal(await ingest(DISK), next);
   assert.equal((await owner.get(`/alerts/${next}/grouping`)).parts[0].id, write);
   await assert.rejects(merge(disk, await ingest({ message: 'Cache cold' })), /newer alert/);
+});
+
+test('the button of a push about a merged alert acknowledges the one that took it in', async (t) => {
+  const { server, owner, disk, write, merge } = await startWithTwo(t);
+  const urlOf = await buttonUrlMaker(server.ctx);
+  const url = urlOf({
+    message: { count: 1, alertIds: [write] },
+    destination: { userId: owner.id },
+  });
+  await merge(disk, write);
+
+  await server.client().post(new URL(url).pathname);
+
+  assert.equal((await owner.get(`/alerts/${disk}`)).status, 'acknowledged');
 });
 
 test('a part is split off for its later events', async (t) => {

@@ -10,6 +10,7 @@ import { EventContext, SourceLinks } from '../events/EventContext';
 import { FoldedText } from '../events/FoldedText';
 import { StackCard } from '../events/StackCard';
 import { CountChart } from './CountChart';
+import { Grouping } from './Grouping';
 import { NoRawEvents } from './NoRawEvents';
 import { ShownEvent } from './ShownEvent';
 import { TagShares } from './TagShares';
@@ -60,6 +61,7 @@ export function Overview({ alert }) {
       {event && <StackCard event={event} known={event.message} />}
       <CountChart alert={alert} />
       <TagShares alert={alert} />
+      <Grouping alert={alert} />
       {event && <EventContext event={event} />}
     </Column>
   );

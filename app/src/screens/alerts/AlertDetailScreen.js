@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { noteBody } from '../../../../rules/alerts';
 import { AfterDeploy } from '../../components/alertDetail/AfterDeploy';
 import { AlertMenu } from '../../components/alertDetail/AlertMenu';
-import { Grouping } from '../../components/alertDetail/Grouping';
 import { History } from '../../components/alertDetail/History';
 import { Overview } from '../../components/alertDetail/Overview';
 import { LesserActions, MainActions } from '../../components/alertDetail/PinnedActions';
@@ -64,7 +63,6 @@ function AlertDetail({ alert }) {
       {bug && <ItemRow item={bug} />}
       <Segmented label="Section" options={PANELS} value={panel} onChange={setPanel} />
       {panel === 'overview' && <Overview alert={alert} />}
-      {panel === 'overview' && <Grouping alert={alert} />}
       {panel === 'events' && <RecentEvents alert={alert} />}
       {isHistory && <History alert={alert} isReadOnly={isReadOnly} />}
       {isHistory && <DeliveryLog alertId={alert.id} />}
