@@ -2,8 +2,8 @@
 const BATCH_ROWS = 400;
 
 /** Deletes the rows that `matches`, until `signal` aborts. Resolves to how many went. */
-export async function deleteInBatches({ db, engine }, table, matches, signal) {
-  const batch = db.selectFrom(table).select(engine.rowAddress).where(matches).limit(BATCH_ROWS);
+export async function deleteInBatches({ db, engine }, table, matches, signal, rows = BATCH_ROWS) {
+  const batch = db.selectFrom(table).select(engine.rowAddress).where(matches).limit(rows);
   let deleted = 0;
   while (!signal.aborted) {
     const { numDeletedRows } = await db
@@ -11,7 +11,7 @@ export async function deleteInBatches({ db, engine }, table, matches, signal) {
       .where(engine.rowAddress, 'in', batch)
       .executeTakeFirst();
     deleted += Number(numDeletedRows);
-    if (numDeletedRows < BATCH_ROWS) break;
+    if (numDeletedRows < rows) break;
   }
   return deleted;
 }

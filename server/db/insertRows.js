@@ -3,6 +3,10 @@ import { runReusing, sendWithoutWaiting } from './reuse.js';
 // Both engines take at most 32,766 parameters in a statement.
 const MAX_PARAMETERS = 30_000;
 
+// Each number of rows is another prepared statement, whose memory is freed only long after its last
+// use. So a storm's batches, which come in every size, go in parts of few sizes.
+export const ROWS_IN_A_PART = 50;
+
 // Plain loops: these two run for every event, and `flatMap` is several times slower.
 function columnsOf(rows) {
   const columns = new Set();
@@ -21,7 +25,8 @@ async function insertInParts(db, table, rows, { shape, finish = (insert) => inse
   const columns = columnsOf(rows);
   const filled = (row) =>
     Object.fromEntries(columns.map((column) => [column, row[column] ?? null]));
-  const perStatement = Math.floor(MAX_PARAMETERS / columns.length);
+  const perStatement =
+    run === sendWithoutWaiting ? ROWS_IN_A_PART : Math.floor(MAX_PARAMETERS / columns.length);
   for (let start = 0; start < rows.length; start += perStatement) {
     const part = rows.slice(start, start + perStatement);
     const build = () => finish(db.insertInto(table).values(part.map(filled)));

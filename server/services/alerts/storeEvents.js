@@ -1,6 +1,11 @@
+import { chunk } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import { floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
-import { addToTotalsWithoutWaiting, insertRowsWithoutWaiting } from '../../db/insertRows.js';
+import {
+  addToTotalsWithoutWaiting,
+  insertRowsWithoutWaiting,
+  ROWS_IN_A_PART,
+} from '../../db/insertRows.js';
 import { runReusing, sendWithoutWaiting } from '../../db/reuse.js';
 import { recordCauses } from '../paging/causes.js';
 import { addToSearch } from '../search/entries.js';
@@ -12,15 +17,16 @@ import { routeEvents } from './routing.js';
 import { findStacks, shareStacks } from './stacks.js';
 
 async function findKnownIds({ db }, projectId, events) {
-  const ids = events.map((event) => event.eventId).filter(Boolean);
-  if (ids.length === 0) return new Map();
-  const rows = await runReusing(db, 'known ids', [projectId, ...ids], () =>
-    db
-      .selectFrom('event_ids')
-      .select(['eventId', 'alertId'])
-      .where('projectId', '=', projectId)
-      .where('eventId', 'in', ids),
-  );
+  const given = events.map((event) => event.eventId).filter(Boolean);
+  const find = (ids) =>
+    runReusing(db, 'known ids', [projectId, ...ids], () =>
+      db
+        .selectFrom('event_ids')
+        .select(['eventId', 'alertId'])
+        .where('projectId', '=', projectId)
+        .where('eventId', 'in', ids),
+    );
+  const rows = (await Promise.all(chunk(given, ROWS_IN_A_PART).map(find))).flat();
   return new Map(rows.map(({ eventId, alertId }) => [eventId, alertId]));
 }
 

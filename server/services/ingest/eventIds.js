@@ -1,9 +1,10 @@
-import { REMEMBERED_EVENT_IDS } from '../../../rules/limits.js';
+import { INGEST, REMEMBERED_EVENT_IDS } from '../../../rules/limits.js';
 import { MINUTE } from '../../../rules/time.js';
 import { readPage } from '../../db/paging.js';
 
-// Each page is deleted in a transaction of its own, for which ingest never waits long.
-const PAGE_ROWS = 400;
+// Trimming takes turns with ingest, and has two rows to delete for each event. With smaller turns
+// than this it would fall ever further behind a storm.
+export const TRIMMED_AT_ONCE = 4 * INGEST.batchEvents;
 // Events are stored in nearly the order of their receipt, and never further out of it than this.
 const DISORDER = MINUTE;
 const ORDER = [
@@ -49,7 +50,7 @@ export async function forgetOldEventIds(ctx, projectId, signal) {
     .where('receivedAt', '<', lastRemembered.receivedAt);
   let cursor;
   do {
-    const page = await readPage(older, ORDER, { limit: PAGE_ROWS, cursor });
+    const page = await readPage(older, ORDER, { limit: TRIMMED_AT_ONCE, cursor });
     const forgotten = page.data.filter(isTrimmed).map(({ eventId }) => eventId);
     if (forgotten.length > 0) {
       await ctx.db

@@ -7,7 +7,7 @@ import {
 import { DAY } from '../../../rules/time.js';
 import { deleteInBatches } from '../../db/deleteInBatches.js';
 import { isUnused, removeUnusedStacks } from '../alerts/stacks.js';
-import { forgetOldEventIds } from './eventIds.js';
+import { forgetOldEventIds, TRIMMED_AT_ONCE } from './eventIds.js';
 
 /** For each table, what makes a row old. */
 function lifetimes({ clock, settings }) {
@@ -72,7 +72,7 @@ async function trimBusyAlerts(ctx, signal) {
   const trimmed = alerts.filter(({ newestSurplus }) => newestSurplus !== null);
   for (const { id, newestSurplus } of trimmed) {
     const isSurplus = (eb) => eb('alertId', '=', id).and('seq', '<=', newestSurplus);
-    await deleteInBatches(ctx, 'events', isSurplus, signal);
+    await deleteInBatches(ctx, 'events', isSurplus, signal, TRIMMED_AT_ONCE);
   }
   for (const projectId of new Set(trimmed.map((alert) => alert.projectId)))
     await forgetOldEventIds(ctx, projectId, signal);
