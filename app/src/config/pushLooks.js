@@ -1,6 +1,7 @@
 export const DESTINATION_LOOKS = {
   ntfy: { label: 'ntfy', icon: 'megaphone-outline' },
   webhook: { label: 'Webhook', icon: 'git-network-outline' },
+  chat: { label: 'Chat', icon: 'chatbubbles-outline' },
   email: { label: 'E-mail', icon: 'mail-outline' },
   device: { label: 'Device', icon: 'phone-portrait-outline' },
 };

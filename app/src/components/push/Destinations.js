@@ -1,36 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { DESTINATION_LOOKS, DESTINATION_TONES } from '../../config/pushLooks';
+import { DESTINATION_LOOKS } from '../../config/pushLooks';
 import { usePermission, useRemoveChannel } from '../../hooks/data/push';
 import { useNow } from '../../hooks/ui/useNow';
 import { confirm } from '../../services/ui/confirm';
-import { formatAgo } from '../../utils/format';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Layout';
 import { GroupRow, RowGroup } from '../common/RowGroup';
 import { Sheet } from '../common/Sheet';
 import { ConfirmAddress } from './ConfirmAddress';
+import { describeStatus, lookOf } from './destinationStatus';
 
 const THIS_DEVICE_IS_OFF = {
   denied: 'Notifications are blocked',
   unavailable: 'This browser shows notifications only over HTTPS, or once Watchpost is installed',
   undetermined: 'Notifications are not allowed yet',
 };
-
-function describeStatus({ kind, status, lastSuccessAt, lastError }, now) {
-  if (status === 'unconfirmed') return 'Waiting for its code';
-  const last = lastSuccessAt
-    ? `Last reached ${formatAgo(lastSuccessAt, now)}`
-    : 'Nothing delivered yet';
-  if (status === 'ready') return last;
-  return `${kind === 'device' ? 'Not answering' : `Failing: ${lastError}`}. ${last}`;
-}
-
-const lookOf = ({ kind, status }) => ({
-  icon: DESTINATION_LOOKS[kind].icon,
-  tone: DESTINATION_TONES[status],
-});
 
 function ChannelActions({ channel, onConfirm }) {
   const remove = useRemoveChannel();

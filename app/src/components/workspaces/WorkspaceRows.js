@@ -27,6 +27,13 @@ export function WorkspaceRows({ workspace }) {
         )}
         {can(workspace.role, 'manageWorkspace') && (
           <GroupRow
+            icon="chatbubbles-outline"
+            label="Team channels"
+            onPress={() => navigate('TeamChannels')}
+          />
+        )}
+        {can(workspace.role, 'manageWorkspace') && (
+          <GroupRow
             icon="globe-outline"
             label="Name and time zone"
             onPress={() => navigate('Workspace')}

@@ -3,12 +3,12 @@ import { CHANNEL_KINDS, newChannel } from '../../../../rules/push';
 import { LoopbackNotice } from '../../components/accounts/LoopbackNotice';
 import { Button } from '../../components/common/Button';
 import { Segmented } from '../../components/common/Chips';
-import { CopyBlock } from '../../components/common/CopyBlock';
-import { ErrorText, FormField, Labelled } from '../../components/common/Fields';
+import { ErrorText, FormField } from '../../components/common/Fields';
 import { Notice } from '../../components/common/Notice';
 import { StackScreen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { ConfirmAddress } from '../../components/push/ConfirmAddress';
+import { SigningSecret } from '../../components/push/SigningSecret';
 import { DESTINATION_LOOKS } from '../../config/pushLooks';
 import { useAddChannel, useDestinations, usePushPreferences } from '../../hooks/data/push';
 import { useGoBack } from '../../hooks/ui/useGoBack';
@@ -56,19 +56,6 @@ const FORMS = {
     ],
   },
 };
-
-function SigningSecret({ channel, onDone }) {
-  return (
-    <StackScreen title="Webhook added" footer={<Button label="Done" onPress={onDone} />}>
-      <Labelled
-        label="Signing secret"
-        hint="Shown only now. Your receiver can check each call with it, using any Standard Webhooks library."
-      >
-        <CopyBlock what="signing secret" text={channel.secret} />
-      </Labelled>
-    </StackScreen>
-  );
-}
 
 function AddressCode({ channel, onDone }) {
   const current = useDestinations().data?.find(({ id }) => id === channel.id);
