@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit/object';
 import { ACTIVE_STATUSES, ALERT_STATUSES } from './alerts.js';
 import { REGRESSION_WINDOW } from './limits.js';
 import { isWorse, oneStepWorse, severityRank } from './severity.js';
+import { mergeWatches, SPIKE } from './spikes.js';
 import { HOUR } from './time.js';
 
 // Every way in which an alert's state changes. What happened is `{type, at, actorId, ...}`, and its
@@ -20,18 +21,43 @@ export const LIFECYCLE_TIMES = [
 ];
 
 /** The history's kinds that make an alert worse than a member last saw it. */
-export const ESCALATIONS = ['regression', 'rise', 'still_failing'];
+export const ESCALATIONS = ['regression', 'rise', 'still_failing', 'spike'];
 
-const STATE = ['status', 'acknowledgedBy', 'firedInMuteUntil', ...LIFECYCLE_TIMES];
+const NOT_MUTED = { mutedUntil: null, muteEnd: null, muteReason: null };
 
-const REOPENED = { status: 'open', resolvedAt: null, acknowledgedBy: null };
+const NOT_RESOLVED = { resolvedAt: null, inNextRelease: 0, hasRecovered: 0 };
 
-const unmuted = (at) => ({ status: 'open', mutedUntil: null, reopenedAt: at });
+const REOPENED = { status: 'open', acknowledgedBy: null, ...NOT_RESOLVED };
 
-const resolved = (at) => ({ status: 'resolved', resolvedAt: at, mutedUntil: null });
+const STATE = [
+  ...Object.keys({ ...REOPENED, ...NOT_MUTED }),
+  'firedInMuteUntil',
+  ...LIFECYCLE_TIMES,
+];
+
+const unmuted = (at) => ({ status: 'open', ...NOT_MUTED, reopenedAt: at });
+
+const resolved = (at, how) => ({
+  ...NOT_MUTED,
+  ...NOT_RESOLVED,
+  status: 'resolved',
+  resolvedAt: at,
+  oldReleaseEvents: 0,
+  spikingSince: null,
+  ...how,
+});
+
+const recovered = (at) => resolved(at, { hasRecovered: 1 });
+
+const recoverAfterMute = (_alert, { at }) => ({
+  changes: recovered(at),
+  kind: 'recovered',
+  details: { afterMute: true },
+});
 
 const escalation = (cause, alert, { at, release }, changes, details) => ({
-  changes: { ...changes, escalatedAt: at },
+  // If the clock was set back, an earlier answer would seem to answer this too.
+  changes: { ...changes, escalatedAt: at, ...(alert.actedAt > at && { actedAt: at - 1 }) },
   kind: cause,
   details: { release, severity: changes.severity ?? alert.severity, ...details },
   cause,
@@ -42,17 +68,33 @@ const BY_MEMBERS = {
     changes: { status: 'acknowledged', actedAt: at, acknowledgedBy: actorId },
     kind: 'acknowledged',
   }),
-  mute: (_alert, { at, hours }) => ({
-    changes: { status: 'muted', actedAt: at, mutedUntil: at + hours * HOUR, acknowledgedBy: null },
+  mute: (_alert, { at, hours, until }) => ({
+    changes: {
+      ...NOT_MUTED,
+      ...(until ? { muteEnd: until } : { mutedUntil: at + hours * HOUR }),
+      status: 'muted',
+      actedAt: at,
+      acknowledgedBy: null,
+    },
     kind: 'muted',
-    details: { hours },
+    details: { hours, until },
   }),
-  unmute: (_alert, { at }) => ({ changes: unmuted(at), kind: 'unmuted' }),
+  unmute: (alert, { at }) =>
+    alert.hasRecovered
+      ? recoverAfterMute(alert, { at })
+      : { changes: unmuted(at), kind: 'unmuted' },
   reopen: (_alert, { at }) => ({
     changes: { ...REOPENED, actedAt: at, reopenedAt: at },
     kind: 'reopened',
   }),
-  resolve: (_alert, { at }) => ({ changes: { ...resolved(at), actedAt: at }, kind: 'resolved' }),
+  resolve(alert, { at, inNextRelease: isAsked }) {
+    const inNextRelease = Boolean(isAsked && alert.lastRelease);
+    return {
+      changes: resolved(at, { actedAt: at, inNextRelease: Number(inNextRelease) }),
+      kind: 'resolved',
+      details: inNextRelease ? { inNextRelease } : {},
+    };
+  },
   /** The alert keeps its state, unless that would close a part that is still going on. */
   merge(alert, { parts }) {
     const all = [alert, ...parts];
@@ -63,7 +105,10 @@ const BY_MEMBERS = {
     const liveliest = minBy(all, ({ status }) => ALERT_STATUSES.indexOf(status));
     const state = alert.status === 'resolved' ? pick(liveliest, STATE) : {};
     const details = { count: parts.length, titles: parts.slice(0, 3).map(({ title }) => title) };
-    return { changes: { ...state, severity }, kind: 'merged', details };
+    // One source's recovery during a mute no longer speaks for the whole alert.
+    const recovery = unresolved.length > 0 && { hasRecovered: 0 };
+    const changes = { ...state, ...recovery, ...mergeWatches(all), severity };
+    return { changes, kind: 'merged', details };
   },
   assign: (_alert, { assigneeId }) => ({
     changes: { assigneeId },
@@ -80,21 +125,37 @@ const BY_MEMBERS = {
 };
 
 const BY_EVENTS = {
-  open: (alert, event) =>
-    escalation('new', alert, event, { status: 'open', severity: event.severity }),
+  open(alert, event) {
+    const { severity, isFromExtension } = event;
+    if (!isFromExtension) return escalation('new', alert, event, { status: 'open', severity });
+    const changes = { status: 'muted', severity, muteEnd: 'spike', muteReason: 'extension' };
+    return { ...escalation('new', alert, event, changes, { isFromExtension }), cause: undefined };
+  },
+  /** The step in severity says that a member's fix failed, which a source's recovery was not. */
   regress(alert, event) {
+    const afterRecovery = Boolean(alert.hasRecovered);
     const changes = {
       ...REOPENED,
-      severity: oneStepWorse(alert.severity),
+      severity: afterRecovery ? event.severity : oneStepWorse(alert.severity),
       regressedAt: event.at,
       regressedRelease: event.release,
     };
     const predatesResolve = event.timestamp !== null && event.timestamp < alert.resolvedAt;
-    return escalation('regression', alert, event, changes, {
+    const details = {
       from: alert.severity,
       predatesResolve,
-    });
+      ...(afterRecovery && { afterRecovery }),
+    };
+    const step = escalation('regression', alert, event, changes, details);
+    return afterRecovery ? { ...step, cause: 'relapse' } : step;
   },
+  fireFromOldRelease: (alert) => ({ changes: { oldReleaseEvents: alert.oldReleaseEvents + 1 } }),
+  fireFromOwnCode: (_alert, { at }) => ({
+    changes: { ...unmuted(at), escalatedAt: at },
+    kind: 'own_code',
+    cause: 'new',
+  }),
+  failAgain: () => ({ changes: { hasRecovered: 0 } }),
   rise: (alert, event) =>
     escalation('rise', alert, event, { severity: event.severity }, { from: alert.severity }),
   raiseWhileMuted: (_alert, { at }) => ({
@@ -110,27 +171,48 @@ const BY_EVENTS = {
 const BY_REPORTS = {
   stillFailing: (alert, report) => escalation('still_failing', alert, report, REOPENED),
   /** With an `actorId`, a member has stopped the source, and nothing else would end its alert. */
-  recover(alert, { at, actorId }) {
-    if (alert.status === 'muted' && !actorId)
-      return { changes: { status: 'muted' }, kind: 'recovered', details: { stillMuted: true } };
-    return { changes: resolved(at), kind: actorId ? 'resolved' : 'recovered' };
+  recover(alert, { at, actorId, occurrence }) {
+    if (alert.status !== 'muted' || actorId)
+      return { changes: recovered(at), kind: actorId ? 'resolved' : 'recovered' };
+    // An occurrence keeps its own record of a recovery during a mute.
+    const changes = { hasRecovered: Number(!occurrence) };
+    return { changes, kind: 'recovered', details: { stillMuted: true } };
   },
+};
+
+function isSpikeNews(alert, at) {
+  if (alert.status === 'muted') return alert.muteEnd === 'spike';
+  if (alert.status === 'resolved') return alert.oldReleaseEvents > 0;
+  // One that has just come back or risen has paged for these same events.
+  const hasJustPaged =
+    at - alert.escalatedAt <= SPIKE.window && !(alert.actedAt >= alert.escalatedAt);
+  return !hasJustPaged;
+}
+
+const BY_THE_RATE = {
+  spike(alert, { at, count, usual }) {
+    const figures = { spikeCount: count, spikeUsual: usual };
+    const spiking = { ...figures, spikingSince: at };
+    if (isSpikeNews(alert, at))
+      return escalation('spike', alert, { at }, { ...REOPENED, ...NOT_MUTED, ...spiking }, figures);
+    const changes = alert.status === 'resolved' ? figures : spiking;
+    return { changes, kind: 'quiet_spike', details: figures };
+  },
+  spikeGrows: (_alert, { count }) => ({ changes: { spikeCount: count } }),
+  calmDown: () => ({ changes: { spikingSince: null } }),
 };
 
 const BY_THE_CLOCK = {
   endMute(alert, { at }) {
+    if (alert.hasRecovered) return recoverAfterMute(alert, { at });
     const hadEvents = alert.firedInMuteUntil === alert.mutedUntil;
     const cause = hadEvents ? 'unmute' : undefined;
     return { changes: unmuted(at), kind: 'mute_expired', details: { hadEvents }, cause };
   },
-  recoverAfterMute: (_alert, { at }) => ({
-    changes: resolved(at),
-    kind: 'recovered',
-    details: { afterMute: true },
-  }),
+  recoverAfterMute,
 };
 
-const STEPS = { ...BY_MEMBERS, ...BY_EVENTS, ...BY_REPORTS, ...BY_THE_CLOCK };
+const STEPS = { ...BY_MEMBERS, ...BY_EVENTS, ...BY_REPORTS, ...BY_THE_RATE, ...BY_THE_CLOCK };
 
 export const stepOf = (alert, happened) => STEPS[happened.type](alert, happened);
 
@@ -138,16 +220,32 @@ export const stepOf = (alert, happened) => STEPS[happened.type](alert, happened)
 export const takesEventAt = (alert, at) =>
   alert.status !== 'resolved' || at - alert.lastSeen <= REGRESSION_WINDOW;
 
+/** Whether an event only counts, since its alert was resolved in a later release. */
+export const isAlreadyFixed = (alert, event) =>
+  Boolean(alert.inNextRelease && event.isOfOldRelease);
+
 /** What an event may do to the alert that it joins, in order. Each test sees the steps before it. */
 export const EFFECTS_OF_AN_EVENT = [
-  { type: 'regress', applies: (alert) => alert.status === 'resolved' },
+  { type: 'fireFromOldRelease', applies: isAlreadyFixed },
+  {
+    type: 'regress',
+    applies: (alert, event) => alert.status === 'resolved' && !isAlreadyFixed(alert, event),
+  },
+  { type: 'failAgain', applies: (alert) => alert.hasRecovered },
+  {
+    type: 'fireFromOwnCode',
+    applies: (alert, event) => alert.muteReason === 'extension' && !event.isFromExtension,
+  },
   { type: 'raiseWhileMuted', applies: (alert, event) => alert.status === 'muted' && event.actorId },
   {
     type: 'rise',
-    applies: (alert, event) => event.statesSeverity && isWorse(event.severity, alert.severity),
+    applies: (alert, event) =>
+      alert.status !== 'resolved' &&
+      event.statesSeverity &&
+      isWorse(event.severity, alert.severity),
   },
   {
     type: 'fireWhileMuted',
-    applies: (alert) => alert.status === 'muted' && alert.firedInMuteUntil !== alert.mutedUntil,
+    applies: (alert) => alert.mutedUntil && alert.firedInMuteUntil !== alert.mutedUntil,
   },
 ];

@@ -21,6 +21,9 @@ export const ACTIVE_STATUSES = ['open', 'acknowledged'];
 
 export const MUTE_HOURS = [1, 8, 24];
 
+/** What `until` may be, for a mute with no time. */
+export const MUTE_ENDS = ['spike', 'forever'];
+
 export const ALERT_ACTIONS = {
   acknowledge: { from: ['open'], to: 'acknowledged' },
   mute: { from: ['open', 'acknowledged'], to: 'muted' },
@@ -35,9 +38,18 @@ export const canApply = (action, status) => ALERT_ACTIONS[action].from.includes(
 export const hasOutgrownAcknowledgement = ({ status, escalatedAt, actedAt }) =>
   status === 'acknowledged' && escalatedAt > actedAt;
 
+/** Whether an action, with these options, says more than the same one that was taken before. */
+const ADDS_TO_THE_LAST = {
+  acknowledge: hasOutgrownAcknowledgement,
+  mute: (alert, { until }) => until && (until !== alert.muteEnd || alert.muteReason),
+  resolve: (alert, { inNextRelease }) => inNextRelease && alert.lastRelease && !alert.inNextRelease,
+};
+
 /** Whether an action would do anything to this alert. */
-export const isOffered = (action, alert) =>
-  canApply(action, alert.status) || (action === 'acknowledge' && hasOutgrownAcknowledgement(alert));
+export const isOffered = (action, alert, options = {}) =>
+  canApply(action, alert.status) ||
+  (alert.status === ALERT_ACTIONS[action].to &&
+    Boolean(ADDS_TO_THE_LAST[action]?.(alert, options)));
 
 /** Whether an alert has neither opened, reopened nor got worse since an ISO time. */
 export const standsAsAt = ({ escalatedAt, reopenedAt }, time) =>
@@ -95,9 +107,18 @@ export const matchesFilters = (alert, filters) =>
   (!filters.environment || filters.environment === alert.environment) &&
   (!filters.assigneeId || filters.assigneeId === (alert.assigneeId ?? UNASSIGNED));
 
+const muteLength = {
+  hours: clearable(muteHours),
+  until: clearable(choice('until', MUTE_ENDS)),
+};
+const hasOneLength = ({ hours, until }) => Boolean(hours) !== Boolean(until);
+const MUTE_HELP = 'Send either hours (1, 8 or 24) or until (spike or forever)';
+
+const inNextRelease = z.boolean('inNextRelease must be true or false').nullish();
+
 export const ACTION_BODIES = {
-  mute: z.object({ hours: muteHours }),
-  resolve: z.object({ seenEscalatedAt: moment('seenEscalatedAt').optional() }),
+  mute: z.object(muteLength).refine(hasOneLength, MUTE_HELP),
+  resolve: z.object({ seenEscalatedAt: moment('seenEscalatedAt').optional(), inNextRelease }),
 };
 
 const idList = (label) =>
@@ -119,9 +140,10 @@ export const alertSelection = z
 export const bulkTriage = alertSelection
   .safeExtend({
     action: choice('action', Object.keys(ALERT_ACTIONS)),
-    hours: muteHours.optional(),
+    ...muteLength,
+    inNextRelease,
   })
-  .refine((body) => body.action !== 'mute' || body.hours, 'hours must be 1, 8 or 24');
+  .refine((body) => body.action !== 'mute' || hasOneLength(body), MUTE_HELP);
 
 export const bulkAssignment = alertSelection.safeExtend({
   assigneeId: id('assigneeId').nullable(),

@@ -43,6 +43,14 @@ export const insertRows = (db, table, rows, finish) =>
 export const insertRowsWithoutWaiting = (db, table, rows) =>
   insertInParts(db, table, rows, { shape: 'insert', run: sendWithoutWaiting });
 
+/** The same, leaving out those whose key is there already. */
+export const insertNewRowsWithoutWaiting = (db, table, rows) =>
+  insertInParts(db, table, rows, {
+    shape: 'insert new',
+    run: sendWithoutWaiting,
+    finish: (insert) => insert.onConflict((clash) => clash.doNothing()),
+  });
+
 const totalsAdder =
   (run) =>
   (db, table, rows, { key, amounts }) =>

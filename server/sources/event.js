@@ -15,6 +15,7 @@ import { pack } from './packing.js';
 import { asText, cleanData, cleanLine, cleanTags, cleanText, makeStorable } from './repair.js';
 import { scrubText } from './scrub/text.js';
 import { severityNamed } from './severityWords.js';
+import { isFromExtension } from './stacks/extensions.js';
 import { parseStack } from './stacks/parseStack.js';
 import { cleanStack } from './stacks/sharedStack.js';
 import { joinStack, splitStackText } from './stacks/splitting.js';
@@ -117,6 +118,7 @@ export function prepareEvent(draft, { source, receivedAt, mapsVersion, mappedSta
     message,
     severity: record.severity,
     statesSeverity: Boolean(statedSeverity),
+    isFromExtension: isFromExtension(thrown),
     environment: record.environment,
     release: record.release,
     component: record.tags.component || null,

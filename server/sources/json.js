@@ -24,6 +24,10 @@ function withExtras(payload, extras) {
 const isListOfLines = (value) =>
   Array.isArray(value) && value.every((line) => typeof line === 'string');
 
+/** Any other `status`, such as 500, belongs to the payload. */
+const saysResolved = ([key, value]) =>
+  /^status$/i.test(key) && typeof value === 'string' && /^\s*resolved\s*$/i.test(value);
+
 /** Reads the body of `POST /ingest` as a draft event. Unknown fields join its payload. */
 export function readJsonEvent(bytes) {
   const body = parseJson(bytes);
@@ -41,8 +45,11 @@ export function readJsonEvent(bytes) {
     else if (!isBlank(body[key])) draft[field] = body[key];
   }
   if (isListOfLines(draft.stack)) draft.stack = draft.stack.join('\n');
+  draft.isRecovery = extras.some(saysResolved);
   if ([draft.message, draft.title, draft.stack].every(isBlank)) {
-    throw invalid('An event needs a "message"');
+    if (!draft.isRecovery) throw invalid('An event needs a "message"');
+    if (isBlank(draft.fingerprint))
+      throw invalid('A recovery needs the "fingerprint" or the "message" of its failure');
   }
   draft.user = readUser(draft.user);
   draft.payload = withExtras(draft.payload, extras);

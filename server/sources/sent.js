@@ -15,5 +15,10 @@ const READERS = {
 /** From `{source, bytes, receivedAt}`, and what that source's reader needs, to what ingest stores. */
 export function prepareSent(sent) {
   const { buffer, byteOffset, length } = sent.bytes;
-  return prepareEvent(READERS[sent.source](Buffer.from(buffer, byteOffset, length), sent), sent);
+  const draft = READERS[sent.source](Buffer.from(buffer, byteOffset, length), sent);
+  const event = prepareEvent(draft, sent);
+  if (!draft.isRecovery) return event;
+  // A script may give its failure and its recovery the same id.
+  const eventId = event.eventId && `resolved:${event.eventId}`;
+  return { ...event, eventId, isRecovery: true, basis: null };
 }

@@ -19,6 +19,7 @@ const usualEvent = z
     release: z.string(),
     timestamp: z.iso.datetime({ offset: true }),
     eventId: z.string(),
+    status: z.literal('resolved'),
     tags: z.record(z.string(), z.string()),
     user: z
       .looseObject({ id: z.string(), email: z.string(), name: z.string(), ip: z.string() })
@@ -31,7 +32,7 @@ const usualEvent = z
 export default [
   sourceRoute({
     route: 'POST /ingest',
-    summary: 'Send an event',
+    summary: 'Send an event, or report its recovery',
     body: usualEvent,
     async receive(ctx, sender, { read, headers }) {
       ctx.ingest.admit(sender);

@@ -27,7 +27,7 @@ export default {
       'alertId',
       'version',
     ],
-    times: ['runningSince', 'stateSince', 'dueAt', 'lastSuccessAt', 'createdAt'],
+    times: ['runningSince', 'stateSince', 'dueAt', 'lastSuccessAt', 'excusedAt', 'createdAt'],
     flags: ['paused'],
     internal: ['asleep', 'keyVersion'],
     secret: ['tokenHash'],

@@ -5,11 +5,12 @@ import { stepAlerts } from './steps.js';
 
 /** Applies one action to those of a selection that it is offered for. */
 export function beginTriageOfMany(ctx, call) {
-  const { action, hours } = call.body;
+  const { action, hours, until, inNextRelease } = call.body;
+  const options = { hours, until, inNextRelease };
   return beginOnSelection(ctx, call, async (tx, selected) => {
-    const offered = selected.filter((alert) => isOffered(action, alert));
+    const offered = selected.filter((alert) => isOffered(action, alert, options));
     const alerts = action === 'reopen' ? await reopenable(tx, offered) : offered;
-    await stepAlerts(tx, alerts, { type: action, actorId: call.userId, hours });
+    await stepAlerts(tx, alerts, { ...options, type: action, actorId: call.userId });
     return alerts.length;
   });
 }

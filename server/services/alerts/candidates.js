@@ -14,6 +14,13 @@ const GROUPING_COLUMNS = [
   'resolvedAt',
   'mutedUntil',
   'firedInMuteUntil',
+  'muteReason',
+  'actedAt',
+  'inNextRelease',
+  'oldReleaseEvents',
+  'hasRecovered',
+  'pace',
+  'busySince',
   'source',
   'version',
 ];

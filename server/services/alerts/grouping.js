@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { EFFECTS_OF_AN_EVENT, stepOf, takesEventAt } from '../../../rules/alertLifecycle.js';
+import {
+  EFFECTS_OF_AN_EVENT,
+  isAlreadyFixed,
+  stepOf,
+  takesEventAt,
+} from '../../../rules/alertLifecycle.js';
 import { withRank } from './records.js';
 import { originOf } from './variants.js';
 
 /**
  * Applies one project's events to its alerts, in memory and in order of arrival. `candidates` are
  * the stored alerts of the group keys that the events lead to. What there is to write collects in
- * `touched` (by alert id: `{alert, isNew, changes}`), `history`, `causes` and `origins`.
+ * `touched` (by alert id: `{alert, isNew, changes, events}`), `history`, `causes`, `origins`, and
+ * the `sightings` of releases that an alert may not have had before.
  *
  * An event that a member caused has their `actorId`, and may name the `alertId` of a new alert.
  */
@@ -15,10 +21,11 @@ export function createGrouping(project, candidates) {
   const history = [];
   const causes = [];
   const origins = [];
+  const sightings = [];
   const matches = bestMatches(candidates);
 
   function touch(alert, isNew = false) {
-    if (!touched.has(alert.id)) touched.set(alert.id, { alert, isNew, changes: null });
+    if (!touched.has(alert.id)) touched.set(alert.id, { alert, isNew, changes: null, events: 0 });
     return touched.get(alert.id);
   }
 
@@ -33,6 +40,7 @@ export function createGrouping(project, candidates) {
     const { actorId, receivedAt: at } = event;
     const { changes, kind, details, cause } = stepOf(alert, { ...event, type, at });
     change(alert, withRank(changes));
+    if (type !== 'fireFromOldRelease') touch(alert).isUrgent = true;
     if (kind) {
       alert.version += 1;
       history.push({ alert: { ...alert }, kind, actorId, at, details });
@@ -58,6 +66,9 @@ export function createGrouping(project, candidates) {
       firstSeen: event.receivedAt,
       lastSeen: event.receivedAt,
       eventCount: 0,
+      inNextRelease: 0,
+      oldReleaseEvents: 0,
+      hasRecovered: 0,
       version: 0,
     };
     matches.set(alert.groupKey, alert);
@@ -70,11 +81,15 @@ export function createGrouping(project, candidates) {
   /** Returns the alert that the event now belongs to. */
   function add(event) {
     const match = matches.get(event.leadsTo);
-    const alert = match && takesEventAt(match, event.receivedAt) ? match : open(event);
+    const joins = match && (takesEventAt(match, event.receivedAt) || isAlreadyFixed(match, event));
+    const alert = joins ? match : open(event);
     for (const { type, applies } of EFFECTS_OF_AN_EVENT) {
       if (applies(alert, event)) step(alert, type, event);
     }
-    touch(alert);
+    const { release, receivedAt } = event;
+    if (release && (!joins || release !== alert.lastRelease))
+      sightings.push({ alertId: alert.id, release, firstSeen: receivedAt });
+    touch(alert).events += 1;
     alert.eventCount += 1;
     alert.version += 1;
     alert.lastSeen = Math.max(alert.lastSeen, event.receivedAt);
@@ -82,8 +97,18 @@ export function createGrouping(project, candidates) {
     return alert;
   }
 
+  /** Takes a script's word that all is well again. Returns the alert that it is about, if any. */
+  function recover(report) {
+    const alert = matches.get(report.leadsTo);
+    // A DSN may be public, so its key ends no alert that came by another way.
+    if (alert?.source !== report.source) return undefined;
+    if (alert.status !== 'resolved' && !alert.hasRecovered) step(alert, 'recover', report);
+    return alert;
+  }
+
   return {
     add,
+    recover,
     matchOf: (event) => matches.get(event.leadsTo),
     change,
     step,
@@ -91,6 +116,7 @@ export function createGrouping(project, candidates) {
     history,
     causes,
     origins,
+    sightings,
   };
 }
 

@@ -18,6 +18,11 @@ const SELECTED_COLUMNS = [
   'escalatedAt',
   'actedAt',
   'assigneeId',
+  'lastRelease',
+  'muteEnd',
+  'muteReason',
+  'inNextRelease',
+  'hasRecovered',
   'version',
 ];
 

@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { sql } from 'kysely';
+import { addToPace, SPIKE } from '../../../rules/spikes.js';
 import { floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
 import {
   addToTotalsWithoutWaiting,
@@ -12,6 +13,7 @@ import { addToSearch } from '../search/entries.js';
 import { findCandidates } from './candidates.js';
 import { createGrouping } from './grouping.js';
 import { trackOccurrences } from './occurrences.js';
+import { markOldReleases, saveSightings } from './oldReleases.js';
 import { addHistory, searchEntryOf } from './records.js';
 import { routeEvents } from './routing.js';
 import { findStacks, shareStacks } from './stacks.js';
@@ -38,16 +40,29 @@ function saveTallies({ db }, joined) {
     alert.lastSeen,
     alert.version,
     alert.lastRelease,
+    alert.pace,
   ]);
   const build = () => sql`
     update alerts set
       "eventCount" = cast(tally.column2 as bigint),
       "lastSeen" = cast(tally.column3 as bigint),
       version = cast(tally.column4 as bigint),
-      "lastRelease" = tally.column5
+      "lastRelease" = tally.column5,
+      pace = tally.column6
     from (values ${sql.join(rows.map((row) => sql`(${sql.join(row)})`))}) as tally
     where alerts.id = tally.column1`;
   return sendWithoutWaiting(db, 'tallies', [].concat(...rows), build);
+}
+
+/** Counts a batch towards each alert's last five minutes, and marks those that may be spiking. */
+function keepPace({ clock }, grouping) {
+  const now = clock.now();
+  for (const { alert, events } of grouping.touched.values()) {
+    if (events === 0) continue;
+    const { pace, count } = addToPace(alert.pace, now, events);
+    alert.pace = pace;
+    if (count >= SPIKE.fewest && !alert.busySince) grouping.change(alert, { busySince: now });
+  }
 }
 
 async function saveAlerts(tx, touched) {
@@ -108,15 +123,24 @@ export async function storeEvents(tx, project, prepared, stored) {
   const projectId = project.id;
   const [knownIds, candidates, knownStacks] = stored ?? (await readStored(tx, projectId, prepared));
   const { events, alerts } = await routeEvents(tx, projectId, prepared, candidates);
+  await markOldReleases(tx, events, alerts);
   const grouping = createGrouping(project, alerts);
   const occurrences = await trackOccurrences(tx, projectId, events, grouping);
   const stacks = shareStacks(projectId, knownStacks);
   const eventRows = [];
   const idRows = [];
 
+  function remember({ eventId, receivedAt }, alertId) {
+    if (!eventId || !alertId) return alertId;
+    knownIds.set(eventId, alertId);
+    idRows.push({ projectId, eventId, alertId, receivedAt });
+    return alertId;
+  }
+
   const alertIds = events.map((event) => {
     const { eventId, receivedAt, body } = event;
     if (knownIds.has(eventId)) return knownIds.get(eventId);
+    if (event.isRecovery) return remember(event, grouping.recover(event)?.id ?? null);
     if (event.occurrence && !occurrences.isNew(event)) return occurrences.follow(event);
     const alertId = grouping.add(event).id;
     if (event.occurrence) occurrences.begin(event, alertId);
@@ -127,13 +151,10 @@ export async function storeEvents(tx, project, prepared, stored) {
       body,
       stackId: stacks.idOf(alertId, event.stack),
     });
-    if (eventId) {
-      knownIds.set(eventId, alertId);
-      idRows.push({ projectId, eventId, alertId, receivedAt });
-    }
-    return alertId;
+    return remember(event, alertId);
   });
 
+  keepPace(tx, grouping);
   const touched = [...grouping.touched.values()];
   await Promise.all([
     saveAlerts(tx, touched),
@@ -143,12 +164,13 @@ export async function storeEvents(tx, project, prepared, stored) {
     insertRowsWithoutWaiting(tx.db, 'events', eventRows),
     insertRowsWithoutWaiting(tx.db, 'event_ids', idRows),
     saveCounts(tx, projectId, eventRows),
+    saveSightings(tx, projectId, grouping.sightings),
     addHistory(tx, grouping.history),
     recordCauses(tx, grouping.causes),
   ]);
   tx.announceAlerts(
     project.workspaceId,
-    touched.map(({ alert, isNew, changes }) => ({ id: alert.id, isNew, urgent: Boolean(changes) })),
+    touched.map(({ alert, isNew, isUrgent }) => ({ id: alert.id, isNew, urgent: isUrgent })),
   );
   return alertIds;
 }

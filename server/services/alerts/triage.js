@@ -26,9 +26,9 @@ const findUnseenEscalation = ({ db }, alert, userId, seenAt) =>
 const refusal = (alert, message, extra) =>
   conflict(message, { current: z.encode(alertView, alert), ...extra });
 
-export async function triageAlert(tx, call, action, { hours, seenEscalatedAt } = {}) {
+export async function triageAlert(tx, call, action, { seenEscalatedAt, ...options } = {}) {
   const alert = await lockAlert(tx, call);
-  if (!isOffered(action, alert)) {
+  if (!isOffered(action, alert, options)) {
     if (alert.status === ALERT_ACTIONS[action].to) return;
     throw refusal(alert, `This alert is ${alert.status}, so you cannot ${action} it`);
   }
@@ -42,10 +42,11 @@ export async function triageAlert(tx, call, action, { hours, seenEscalatedAt } =
     seenEscalatedAt &&
     (await findUnseenEscalation(tx, alert, call.userId, Date.parse(seenEscalatedAt)));
   if (unseen) {
-    const what = unseen.kind === 'rise' ? `risen to ${alert.severity}` : 'come back';
+    const what =
+      { rise: `risen to ${alert.severity}`, spike: 'spiked' }[unseen.kind] ?? 'come back';
     throw refusal(alert, `This alert has ${what} since you saw it`, { conflicts: ['status'] });
   }
-  await stepAlerts(tx, [alert], { type: action, actorId: call.userId, hours });
+  await stepAlerts(tx, [alert], { ...options, type: action, actorId: call.userId });
 }
 
 export async function acknowledgeByButton(tx, token) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { ALERT_STATUSES } from '../../../rules/alerts.js';
+import { ALERT_STATUSES, MUTE_ENDS } from '../../../rules/alerts.js';
 import { SEVERITIES } from '../../../rules/severity.js';
-import { storedJson, time } from '../views.js';
+import { flag, storedJson, time } from '../views.js';
 
 const optionalText = z.string().nullable();
 
@@ -29,6 +29,13 @@ export const alertView = z.object({
   reopenedAt: time.nullable(),
   resolvedAt: time.nullable(),
   mutedUntil: time.nullable(),
+  muteEnd: z.enum(MUTE_ENDS).nullable(),
+  muteReason: optionalText,
+  inNextRelease: flag,
+  oldReleaseEvents: z.number(),
+  spikingSince: time.nullable(),
+  spikeCount: z.number().nullable(),
+  spikeUsual: z.number().nullable(),
   acknowledgedBy: optionalText,
   assigneeId: optionalText,
   linkedItemId: optionalText,
