@@ -10,7 +10,7 @@ export SENTRY_PROJECT=app`;
 /** What a build runs, once it has those settings. */
 export const buildGuides = [
   {
-    name: 'Bundler plugin',
+    name: 'Plugin',
     label: 'Plugin settings',
     text: `// The plugins for webpack, Rollup and esbuild are alike.
 import { sentryVitePlugin } from '@sentry/vite-plugin';

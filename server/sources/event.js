@@ -57,7 +57,7 @@ function cleanThrown(draft, maps) {
 
 /** What else decides an event's group, kept for a map that comes later. Most events have none. */
 function groupingHints({ fingerprint, template, errorCode }, packedStack) {
-  const hasHints = packedStack?.awaitedKeys && (fingerprint ?? template ?? errorCode);
+  const hasHints = packedStack?.awaitedMaps && (fingerprint ?? template ?? errorCode);
   return hasHints ? cleanData({ fingerprint, template, errorCode }) : undefined;
 }
 

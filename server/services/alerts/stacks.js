@@ -20,11 +20,7 @@ export async function findStacks({ db }, projectId, events) {
 }
 
 /** A packed stack's columns. */
-export const storedStack = ({ hash, body, awaitedKeys: keys, build }) => ({
-  hash,
-  body,
-  awaitedMaps: keys ? JSON.stringify({ keys, build }) : null,
-});
+const storedStack = ({ hash, body, awaitedMaps = null }) => ({ hash, body, awaitedMaps });
 
 /** `idOf` names an alert's row for a packed stack. Those that are not `stored` collect in `added`. */
 export function shareStacks(projectId, stored) {

@@ -1,8 +1,9 @@
 import { LRUCache } from 'lru-cache';
+import { INGEST } from '../../../rules/limits.js';
 import { HOUR, MINUTE } from '../../../rules/time.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { cleanFrame } from '../../sources/details.js';
-import { awaitedKeys, awaitsMap, framesOf } from '../../sources/maps/awaiting.js';
+import { awaitedKeys, awaitedMapsOf, awaitsMap, framesOf } from '../../sources/maps/awaiting.js';
 import { keysOfFrame } from '../../sources/maps/keys.js';
 import { locate, PART_READERS } from '../../sources/maps/locate.js';
 import { unpackPart } from '../../sources/maps/parts.js';
@@ -32,7 +33,7 @@ async function findMaps({ db, clock }, projectId, keys) {
 
 /**
  * Makes `(projectId, stack, build)`, which resolves to that stack packed, with its frames as they
- * were written wherever a map knows them, and with the `awaitedKeys` of the rest.
+ * were written wherever a map knows them, and with the `awaitedMaps` of the rest.
  */
 export function createStackMapper(ctx, thread) {
   // A map's id comes from its content, so a cached part is never out of date.
@@ -66,18 +67,22 @@ export function createStackMapper(ctx, thread) {
 
   return async function mapStack(projectId, stack, build) {
     const sent = framesOf(stack);
-    const mapIds = await findMaps(ctx, projectId, awaitedKeys(sent, build) ?? []);
+    const mapIds = await findMaps(ctx, projectId, awaitedKeys(sent, build));
     const mapOf = (frame) =>
       awaitsMap(frame) && mapIds.get(keysOfFrame(frame, build).find((key) => mapIds.has(key)));
     // In turn, so that one stack never holds more of a map than the cache does.
     const frames = sent.map((list) => [...list]);
+    // Anyone with the public key can send thousands of frames, each in another file.
+    let allowance = INGEST.frames;
     for (const list of frames) {
       for (const [at, frame] of list.entries()) {
         const mapId = mapOf(frame);
-        if (mapId) list[at] = await mapFrame(frame, mapId);
+        if (!mapId) continue;
+        allowance -= 1;
+        list[at] = allowance < 0 ? { ...frame, mapped: false } : await mapFrame(frame, mapId);
       }
     }
     const packed = packStack(mapIds.size > 0 ? { ...stack, frames } : stack);
-    return { ...packed, awaitedKeys: awaitedKeys(frames, build), build };
+    return { ...packed, awaitedMaps: awaitedMapsOf(frames, build) };
   };
 }

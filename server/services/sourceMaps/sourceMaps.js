@@ -56,7 +56,7 @@ export function createSourceMaps(ctx) {
       ttlAutopurge: true,
       ignoreFetchAbort: true,
       fetchMethod: async (_key, _stale, { context: { projectId, stack, mapsVersion } }) => ({
-        ...(await mapStack(projectId, unpack(stack.body), stack.build)),
+        ...(await mapStack(projectId, unpack(stack.body), JSON.parse(stack.awaitedMaps).build)),
         mapsVersion,
       }),
     }),
@@ -65,7 +65,7 @@ export function createSourceMaps(ctx) {
   async function findMapped(projectId, stack) {
     const mapsVersion = await versions.fetch(projectId);
     if (!mapsVersion || mapsVersion === stack.mapsVersion) return null;
-    const key = JSON.stringify([mapsVersion, stack.hash, stack.build]);
+    const key = `${mapsVersion} ${stack.hash} ${stack.awaitedMaps}`;
     return mappings.fetch(key, { context: { projectId, stack, mapsVersion } });
   }
 
@@ -79,7 +79,7 @@ export function createSourceMaps(ctx) {
     async prepareMapped(projectId, sent, prepare) {
       const mapsVersion = versions.get(projectId, { allowStale: true });
       const event = await prepare({ ...sent, mapsVersion });
-      if (!event.stack?.awaitedKeys) return event;
+      if (!event.stack?.awaitedMaps) return event;
       const mappedStack = await findMapped(projectId, event.stack).catch((err) =>
         ctx.log.warn({ err }, 'a stack was stored unmapped'),
       );

@@ -2,11 +2,13 @@ import { parentPort } from 'node:worker_threads';
 import { attempt } from 'es-toolkit/util';
 import { Refusal } from '../../core/errors.js';
 import { marksOfCode } from '../../sources/maps/functions.js';
-import { readUpload } from '../../sources/maps/upload.js';
 
 const TASKS = {
-  readUpload: ({ archive, build }) =>
-    readUpload(Buffer.from(archive.buffer, archive.byteOffset, archive.length), build),
+  async readUpload({ archive, build }) {
+    // Not loaded for the other task, for which an event is waiting.
+    const { readUpload } = await import('../../sources/maps/upload.js');
+    return readUpload(Buffer.from(archive.buffer, archive.byteOffset, archive.length), build);
+  },
   findMarks: ({ content, path }) => attempt(() => marksOfCode(content, path))[1],
 };
 

@@ -11,7 +11,7 @@ const MAX_KEYS = 60;
 const SCRIPT = /(?:\.[cm]?js|bundle|\.hbc)\b/;
 
 const recent = forgettable(
-  new LRUCache({ max: 2000, maxSize: 4_000_000, ttl: MINUTE, ttlAutopurge: true }),
+  new LRUCache({ max: 5000, maxSize: 8_000_000, ttl: MINUTE, ttlAutopurge: true }),
 );
 
 /** A frame of JavaScript that no map has been asked about. */
@@ -30,25 +30,35 @@ export function awaitedKeys(frames, build) {
     .flat()
     .filter(awaitsMap)
     .flatMap((frame) => keysOfFrame(frame, build));
-  return keys.length > 0 ? [...new Set(keys)].slice(0, MAX_KEYS) : undefined;
+  return [...new Set(keys)].slice(0, MAX_KEYS);
+}
+
+/** The same as a stack's `awaitedMaps`: the JSON of `{keys, build}`, or null with no keys. */
+export function awaitedMapsOf(frames, build) {
+  const keys = awaitedKeys(frames, build);
+  return keys.length > 0 ? JSON.stringify({ keys, build }) : null;
 }
 
 /**
- * What to store for a sent stack, as `{stack, packed}`, where `packed` has its `awaitedKeys`. Maps
+ * What to store for a sent stack, as `{stack, packed}`, where `packed` has its `awaitedMaps`. Maps
  * are in the database, so the caller applies them and sends the event again with a `mappedStack`.
  * That is kept for the stack's later events, for as long as they name the same `mapsVersion`.
  */
 export function withMaps(sent, { build, mapsVersion, mappedStack }) {
-  if (!sent.packed) return sent;
+  // With no release, only a debug id finds a map, and text has none.
+  if (!sent.packed || (!build.release && sent.stack.frames.length === 0)) return sent;
   const key = `${sent.packed.hash} ${mapsVersion} ${build.release}\n${build.dist}`;
-  let known = !mappedStack && recent.get(key);
-  if (known) return known;
-  if (mappedStack) known = { stack: unpack(mappedStack.body), packed: mappedStack };
-  else {
-    const keys = awaitedKeys(framesOf(sent.stack), build);
-    known = keys ? { ...sent, packed: { ...sent.packed, awaitedKeys: keys, build } } : sent;
+  if (mappedStack) {
+    const mapped = { stack: unpack(mappedStack.body), packed: mappedStack };
+    // Packed, a stack is about a fifth of its size.
+    recent.set(key, { mapped }, { size: 5 * mappedStack.body.length });
+    return mapped;
   }
-  // Packed, a stack is about a fifth of its size.
-  recent.set(key, known, { size: 5 * known.packed.body.length });
-  return known;
+  let known = recent.get(key);
+  if (!known) {
+    known = { awaitedMaps: awaitedMapsOf(framesOf(sent.stack), build) };
+    recent.set(key, known, { size: key.length + (known.awaitedMaps?.length ?? 0) });
+  }
+  const { mapped, awaitedMaps } = known;
+  return mapped ?? (awaitedMaps ? { ...sent, packed: { ...sent.packed, awaitedMaps } } : sent);
 }

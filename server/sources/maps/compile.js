@@ -1,16 +1,10 @@
-import {
-  decodedMappings,
-  encodedMappings,
-  FlattenMap,
-  presortedDecodedMap,
-  traceSegment,
-} from '@jridgewell/trace-mapping';
+import { decodedMappings, FlattenMap, traceSegment } from '@jridgewell/trace-mapping';
 import { attempt } from 'es-toolkit/util';
 import { looksInApp } from '../stacks/inApp.js';
 import { byPosition, marksOfCode, marksOfMetro } from './functions.js';
+import { pagesOf } from './pages.js';
 import { MAX_PARSED_LENGTH, packPart } from './parts.js';
 
-const SEGMENTS_A_PAGE = 4096;
 const CHARACTERS_A_SHELF = 200_000;
 // A minified script's tree takes a hundred times its size in memory.
 const MAX_SCRIPT_BYTES = 3_000_000;
@@ -72,21 +66,6 @@ function markFromScript(map, sources, code) {
   });
 }
 
-function* pagesOf(lines) {
-  let page = null;
-  for (const [line, segments] of lines.entries()) {
-    for (const segment of segments) {
-      page ??= { start: [line, segment[0]], lines: [], size: 0 };
-      while (page.lines.length <= line - page.start[0]) page.lines.push([]);
-      page.lines.at(-1).push(segment.length > 4 ? segment.slice(0, 4) : segment);
-      if ((page.size += 1) < SEGMENTS_A_PAGE) continue;
-      yield page;
-      page = null;
-    }
-  }
-  if (page) yield page;
-}
-
 function* shelvesOf(sources) {
   let first = 0;
   let size = 0;
@@ -113,9 +92,8 @@ export async function compileMap(json, script) {
   const index = { pages: [], shelves: [] };
   const parts = [];
   const add = (name, value) => parts.push({ name, body: packPart(value) });
-  for (const { start, lines } of pagesOf(decodedMappings(map))) {
-    const page = presortedDecodedMap({ version: 3, sources: [], names: [], mappings: lines });
-    add(`page ${index.pages.push(start) - 1}`, encodedMappings(page));
+  for (const { start, mappings } of pagesOf(json, map)) {
+    add(`page ${index.pages.push(start) - 1}`, mappings);
   }
   for (const shelf of shelvesOf(sources)) {
     add(`shelf ${index.shelves.push(shelf.first) - 1}`, shelf.sources);

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { Refusal } from '../../core/errors.js';
+import { totalmem } from 'node:os';
+import { Refusal, tooLarge } from '../../core/errors.js';
 import { readArchive } from './archive.js';
 import { compileMap } from './compile.js';
 import { addressKey, readDebugId } from './keys.js';
@@ -7,7 +8,19 @@ import { addressKey, readDebugId } from './keys.js';
 /** A map may begin with a line that stops a browser from running it. */
 const parseMap = (bytes) => JSON.parse(bytes.toString().replace(/^\uFEFF?(?:\)\]\}.*)?/, ''));
 
+// Measured: its bytes, its text, its parsed form and their garbage are all held for a moment.
+const MEMORY_A_BYTE = 7;
+
+/** Running out would end the server, and with it the paging. */
+function refuseIfTooLarge({ path, size }) {
+  const limit = Math.min(process.constrainedMemory() || Infinity, totalmem());
+  if (process.memoryUsage.rss() + size * MEMORY_A_BYTE > limit) {
+    throw tooLarge(`${path} is too large to read in this server's memory`);
+  }
+}
+
 async function readMap(file) {
+  refuseIfTooLarge(file);
   const bytes = await file.read();
   return { checksum: hash('sha256', bytes), json: parseMap(bytes) };
 }

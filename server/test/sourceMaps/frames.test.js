@@ -79,6 +79,23 @@ for (const [shape, reshape] of Object.entries(MAP_SHAPES)) {
   });
 }
 
+test('a place deep in a map of many pages is found', async (t) => {
+  const { upload, send, frames } = await startBuildTeam(t);
+  const filler = Array.from({ length: 3000 }, (_, n) => `export const f${n} = (a) => a.b + ${n};`);
+  for (const minifyWhitespace of [true, false]) {
+    const build = minify(`${filler.join('\n')}\n${cartSource()}`, {
+      minify: false,
+      minifyWhitespace,
+    });
+    await upload(bundleOf(build));
+    await send(build.crash(checkOut));
+    assert.deepEqual(placesOf(await frames()), [
+      'total src/cart.js:3004',
+      'checkOut src/cart.js:3009',
+    ]);
+  }
+});
+
 test('a library’s frames are told by their folder, or by the map’s own list', async (t) => {
   const { upload, send, frames } = await startBuildTeam(t);
   const inFolder = minify(cartSource(), { file: 'node_modules/cart/index.js' });

@@ -58,7 +58,7 @@ export function CountChart({ alert }) {
       ) : (
         missing
       )}
-      <DeployLegend points={points} />
+      <DeployLegend points={points} isHourly={period === '24h'} />
       <Segmented
         label="Period"
         options={optionsOf(CHART_PERIOD_LOOKS)}

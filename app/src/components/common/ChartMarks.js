@@ -1,6 +1,7 @@
 import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { releaseLabel } from '../../../../rules/deploys';
 import { plural } from '../../../../rules/text';
+import { formatTime } from '../../utils/format';
 import { Text } from './Text';
 
 const TOP = 4;
@@ -37,10 +38,17 @@ export function markDeploys(points, { bars, dots, color }) {
   return { showDots: true, renderDot };
 }
 
+const placeOf = (environment) => (environment.startsWith('prod') ? '' : ` to ${environment}`);
+
 /** Says what the marks of a chart are. Nothing if it has none. */
-export function DeployLegend({ points, style }) {
+export function DeployLegend({ points, isHourly, style }) {
   const all = points.flatMap(({ label, deploys = [] }) =>
-    [...deploys].reverse().map(({ release }) => `${releaseLabel(release)} (${label})`),
+    [...deploys]
+      .reverse()
+      .map(
+        ({ release, environment, at }) =>
+          `${releaseLabel(release)}${placeOf(environment)} (${isHourly ? formatTime(at) : label})`,
+      ),
   );
   if (all.length === 0) return null;
   const heading = all.length > NAMED ? `${plural(all.length, 'deploy')}, the latest` : 'Deployed';
