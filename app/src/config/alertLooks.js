@@ -22,7 +22,17 @@ export const ALERT_ACTION_LOOKS = {
   unmute: { label: 'Unmute', done: 'Unmuted', icon: 'notifications', tone: 'grey' },
 };
 
+export const MUTE_END_LOOKS = {
+  spike: {
+    label: 'Until it spikes',
+    icon: 'trending-up',
+    detail: 'Pushes at ten times its usual rate',
+  },
+  forever: { label: 'For good', icon: 'infinite', detail: 'Until someone unmutes it' },
+};
+
 export const NOVELTY_LOOKS = {
+  spiking: { label: 'Spiking', icon: 'trending-up', tone: 'rose' },
   new: { label: 'New', icon: 'sparkles', tone: 'grey' },
   regressed: { label: 'Regressed', icon: 'arrow-undo', tone: 'rose' },
 };

@@ -1,14 +1,22 @@
 import { format } from 'date-fns/format';
 import { DAY } from '../../../rules/time';
+import { formatCount } from './format';
 
 const COMMIT_HASH = /\b([\da-f]{7})[\da-f]{25,}\b/i;
 
-/** Regressed until it is resolved again, new for its first day, and otherwise undefined. */
-export function noveltyOf({ status, regressedAt, firstSeen }, now) {
+/** Spiking while it is, regressed until it is resolved again, new for its first day, or undefined. */
+export function noveltyOf({ status, spikingSince, regressedAt, firstSeen }, now) {
   if (status === 'resolved') return undefined;
+  if (spikingSince) return 'spiking';
   if (regressedAt) return 'regressed';
   return status === 'open' && now - Date.parse(firstSeen) < DAY ? 'new' : undefined;
 }
+
+/** Such as "3 from old releases", for an alert that was resolved in the next release. */
+export const describeOldEvents = ({ inNextRelease, oldReleaseEvents }) =>
+  inNextRelease && oldReleaseEvents > 0
+    ? `${formatCount(oldReleaseEvents)} from old releases`
+    : undefined;
 
 /** The release that the present trouble began with: that of its return, if it has returned. */
 export const releaseOfOnset = (alert) =>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOffered } from '../../../../rules/alerts';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
-import { editAlert, triageAlert, triageWithUndo } from '../../hooks/data/alerts';
+import { editAlert, IN_NEXT_RELEASE, triageAlert, triageWithUndo } from '../../hooks/data/alerts';
 import { useIsSolo } from '../../hooks/data/workspaces';
 import { lightHaptic } from '../../services/platform/haptics';
 import { AssignSheet } from '../alerts/AssignSheet';
@@ -25,6 +25,11 @@ export function LesserActions({ alert, hasBug }) {
       onPress: () => triageAlert(alert, 'reopen'),
     },
     !isSolo && { label: 'Assign', onPress: () => setSheet('assign') },
+    Boolean(alert.lastRelease) &&
+      isOffered('resolve', alert, IN_NEXT_RELEASE) && {
+        label: 'Resolve in next release',
+        onPress: () => triageWithUndo(alert, 'resolve', IN_NEXT_RELEASE),
+      },
     !hasBug && {
       label: 'Create bug from alert',
       onPress: () => navigation.navigate('ItemEdit', { alertId: alert.id }),
@@ -37,7 +42,7 @@ export function LesserActions({ alert, hasBug }) {
         <Button key={button.label} small kind="secondary" style={styles.button} {...button} />
       ))}
       {sheet === 'mute' && (
-        <MuteSheet onChoose={(hours) => triageAlert(alert, 'mute', hours)} onClose={close} />
+        <MuteSheet onChoose={(length) => triageAlert(alert, 'mute', length)} onClose={close} />
       )}
       {sheet === 'assign' && (
         <AssignSheet

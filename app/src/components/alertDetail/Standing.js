@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { hasOutgrownAcknowledgement } from '../../../../rules/alerts';
 import { FORMER_MEMBER } from '../../../../rules/permissions';
-import { ALERT_STATUS_LOOKS } from '../../config/alertLooks';
+import { spikeFigures } from '../../../../rules/spikes';
+import { ALERT_STATUS_LOOKS, MUTE_END_LOOKS } from '../../config/alertLooks';
 import { useEscalation, useResponseTimes } from '../../hooks/data/onCall';
 import { useIsSolo, useMemberName, useProfile } from '../../hooks/data/workspaces';
 import { useNow } from '../../hooks/ui/useNow';
 import { RADIUS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { describeOldEvents } from '../../utils/alertFacts';
 import { formatDuration, formatMoment } from '../../utils/format';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
@@ -16,9 +18,17 @@ import { describePaging } from '../onCall/describeStep';
 function describeStanding(alert, { nameOf, isSolo, paging }) {
   const { status, acknowledgedBy, assigneeId } = alert;
   const assigned = assigneeId && `Assigned to ${nameOf(assigneeId)}`;
-  if (status === 'resolved') return { text: `Resolved ${formatMoment(alert.resolvedAt)}` };
+  if (status === 'resolved') {
+    if (!alert.inNextRelease) return { text: `Resolved ${formatMoment(alert.resolvedAt)}` };
+    const more = describeOldEvents(alert) ?? 'Events from old releases will not reopen it';
+    return { text: 'Resolved in next release', more };
+  }
   if (status === 'muted') {
-    return { text: `Muted until ${formatMoment(alert.mutedUntil)}`, more: assigned };
+    const end = MUTE_END_LOOKS[alert.muteEnd]?.label.toLowerCase();
+    return {
+      text: `Muted ${end ?? `until ${formatMoment(alert.mutedUntil)}`}`,
+      more: alert.muteReason === 'extension' ? 'It comes from a browser extension' : assigned,
+    };
   }
   if (status === 'acknowledged') {
     const text = `Acknowledged by ${acknowledgedBy ? nameOf(acknowledgedBy) : FORMER_MEMBER}`;
@@ -54,7 +64,8 @@ export function Standing({ alert }) {
     ...ALERT_STATUS_LOOKS[alert.status],
     ...describeStanding(alert, { nameOf, isSolo: useIsSolo(), paging }),
   };
-  const notes = [more, alert.status !== 'open' && describeTimes(times)].filter(Boolean);
+  const spike = alert.spikingSince && `Spiking: ${spikeFigures(alert)}`;
+  const notes = [spike, more, alert.status !== 'open' && describeTimes(times)].filter(Boolean);
   return (
     <Row gap={10} aria-live="polite" style={[styles.strip, { backgroundColor: tones[tone].fill }]}>
       <Icon name={icon} size={18} tone={tone} />

@@ -1,8 +1,10 @@
 import { FORMER_MEMBER } from '../../../../rules/permissions';
+import { spikeFigures } from '../../../../rules/spikes';
 import { plural } from '../../../../rules/text';
 import {
   ALERT_ACTION_LOOKS,
   ALERT_STATUS_LOOKS,
+  MUTE_END_LOOKS,
   NOVELTY_LOOKS,
   SEVERITY_LOOKS,
 } from '../../config/alertLooks';
@@ -21,18 +23,23 @@ function assignment({ who, actorId, assigneeId, nameOf }) {
   return assigneeId === actorId ? `${who} took it` : `${who} assigned it to ${nameOf(assigneeId)}`;
 }
 
+const spike = (figures) => ({ ...NOVELTY_LOOKS.spiking, text: `Spiked: ${spikeFigures(figures)}` });
+
 // An event or a member can cause "new", "regression" and "rise", so they ask for `actorId`.
 const WORDINGS = {
-  new: ({ who, actorId, severity, release }) => ({
+  new: ({ who, actorId, severity, release, isFromExtension }) => ({
     ...SEVERITY_LOOKS[severity],
+    body: isFromExtension && 'Muted until it spikes, since it comes from a browser extension.',
     text: actorId
       ? `${who} raised it as ${severity}`
       : `Opened as ${severity}${inRelease(release)}`,
   }),
-  regression: ({ who, actorId, severity, from, release, predatesResolve }) => ({
+  regression: ({ who, actorId, severity, from, release, predatesResolve, afterRecovery }) => ({
     ...NOVELTY_LOOKS.regressed,
     text:
-      (actorId ? `${who} raised it again` : `Came back${inRelease(release)}`) +
+      (actorId
+        ? `${who} raised it again`
+        : `${afterRecovery ? 'Failed again' : 'Came back'}${inRelease(release)}`) +
       (severity === from ? '' : `, now ${severity}`),
     body: predatesResolve && 'The event predates the resolve, so it may only have arrived late.',
   }),
@@ -45,6 +52,9 @@ const WORDINGS = {
     ...NOVELTY_LOOKS.regressed,
     text: 'Reopened, since the source still reports failure',
   }),
+  spike,
+  quiet_spike: spike,
+  own_code: () => plain('notifications', 'Unmuted, since it also comes from your own code'),
   recovered: (details) => ({ icon: 'pulse', tone: 'green', text: recovery(details) }),
   mute_expired: ({ hadEvents }) =>
     plain('notifications', `The mute ran out${hadEvents ? ', and events came meanwhile' : ''}`),
@@ -52,10 +62,13 @@ const WORDINGS = {
     ...ALERT_STATUS_LOOKS.acknowledged,
     text: `${who} acknowledged it`,
   }),
-  resolved: ({ who }) => ({ ...ALERT_STATUS_LOOKS.resolved, text: `${who} resolved it` }),
-  muted: ({ who, hours }) => ({
+  resolved: ({ who, inNextRelease }) => ({
+    ...ALERT_STATUS_LOOKS.resolved,
+    text: `${who} resolved it${inNextRelease ? ' in the next release' : ''}`,
+  }),
+  muted: ({ who, hours, until }) => ({
     ...ALERT_STATUS_LOOKS.muted,
-    text: `${who} muted it for ${plural(hours, 'hour')}`,
+    text: `${who} muted it ${MUTE_END_LOOKS[until]?.label.toLowerCase() ?? `for ${plural(hours, 'hour')}`}`,
   }),
   unmuted: ({ who, byRaising }) => ({
     ...ALERT_ACTION_LOOKS.unmute,

@@ -3,7 +3,7 @@ import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/
 import { useMemberName, useProject } from '../../hooks/data/workspaces';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useNow } from '../../hooks/ui/useNow';
-import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
+import { describeOldEvents, noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
 import { formatAgo, formatCount } from '../../utils/format';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
@@ -47,6 +47,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const isCrowded = useIsNarrow() && hasStanding;
   const isLargeText = useWindowDimensions().fontScale > 1.2;
   const release = releaseOfOnset(alert);
+  const since = describeOldEvents(alert) ?? (release && `since ${shortRelease(release)}`);
   const origin = [project?.name, alert.environment !== 'production' && alert.environment];
   return (
     <Column gap={5}>
@@ -75,9 +76,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
       <Row wrap>
         <Row gap={4} style={styles.source}>
           <Quiet style={styles.origin}>{origin.filter(Boolean).join(' · ')}</Quiet>
-          {Boolean(release) && (
-            <Quiet style={styles.release}>{`· since ${shortRelease(release)}`}</Quiet>
-          )}
+          {Boolean(since) && <Quiet style={styles.release}>{`· ${since}`}</Quiet>}
         </Row>
         <Quiet color="text" style={styles.whole}>
           {`${formatCount(alert.eventCount)} ${alert.eventCount === 1 ? 'event' : 'events'}`}

@@ -1,6 +1,7 @@
 import { canApply, isOffered } from '../../../../rules/alerts';
 import { plural } from '../../../../rules/text';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
+import { IN_NEXT_RELEASE } from '../../hooks/data/alerts';
 import { assignSelection, deleteSelection, triageSelection } from '../../hooks/data/alertSelection';
 import { mergeAlerts } from '../../hooks/data/merging';
 import { useCan, useIsSolo } from '../../hooks/data/workspaces';
@@ -25,14 +26,24 @@ function triage(action, more) {
       beyond
         ? count > 0 && beyond.filter.status.some((status) => canApply(action, status))
         : alerts.some((alert) => isOffered(action, alert)),
-    async run(selection, hours) {
+    async run(selection, options) {
       if (selection.beyond && !(await askFirst(selection.count))) return false;
-      await triageSelection(selection, action, hours);
+      await triageSelection(selection, action, options);
       return true;
     },
     ...more,
   };
 }
+
+const RESOLVE = triage('resolve');
+
+const RESOLVE_IN_NEXT_RELEASE = {
+  label: 'Resolve in next release',
+  icon: 'checkmark-done',
+  applies: (selection) =>
+    RESOLVE.applies(selection) && selection.alerts.some(({ lastRelease }) => lastRelease),
+  run: (selection) => RESOLVE.run(selection, IN_NEXT_RELEASE),
+};
 
 const hasAny = ({ count, alerts, beyond }) => (beyond ? count : alerts.length) > 0;
 
@@ -85,7 +96,8 @@ export function useSelectionActions() {
   const isSolo = useIsSolo();
   return {
     acknowledge: triage('acknowledge'),
-    resolve: triage('resolve'),
+    resolve: RESOLVE,
+    resolveInNextRelease: RESOLVE_IN_NEXT_RELEASE,
     mute: triage('mute', { Sheet: MuteSheet }),
     unmute: triage('unmute'),
     reopen: triage('reopen'),

@@ -40,19 +40,19 @@ function partOwn(alerts) {
 }
 
 /** Acts on those of a selection that the action applies to, with Undo if all of them are loaded. */
-export async function triageSelection({ count, beyond, ...selection }, action, hours) {
-  const alerts = selection.alerts.filter((alert) => isOffered(action, alert));
+export async function triageSelection({ count, beyond, ...selection }, action, options) {
+  const alerts = selection.alerts.filter((alert) => isOffered(action, alert, options));
   const [own, others] = partOwn(alerts);
-  const done = doneText(action, hours).toLowerCase();
+  const done = doneText(action, options).toLowerCase();
   const label = `${ALERT_ACTION_LOOKS[action].label} ${plural(beyond ? count : others.length, 'alert')}`;
-  const writes = own.map((alert) => triageWrite(alert, action, hours));
+  const writes = own.map((alert) => triageWrite(alert, action, options));
   if (beyond || others.length > 0) {
     writes.push({
       label,
       url: `/workspaces/${useSession.getState().workspaceId}/alerts/bulk`,
-      body: { action, hours, ...selectionBody({ alerts, beyond }, own) },
+      body: { action, ...options, ...selectionBody({ alerts, beyond }, own) },
       kind: 'alert',
-      patch: triagePatch(others, action, hours),
+      patch: triagePatch(others, action, options),
       tally: { done, count, besides: own.length, isTold: !beyond },
     });
   }

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { LIFECYCLE_TIMES, stepOf } from '../../../../rules/alertLifecycle';
 import { matchesFilters } from '../../../../rules/alerts';
 import { UNDO_WINDOW } from '../../../../rules/limits';
-import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
+import { ALERT_ACTION_LOOKS, MUTE_END_LOOKS } from '../../config/alertLooks';
 import { useSession } from '../../services/session/session';
 import { isWaiting } from '../../services/sync/queue/plans';
 import {
@@ -60,40 +60,68 @@ export const useAlert = (id) => useRecord('alert', id, `/alerts/${id}`);
 export const useEnvironments = () =>
   useRead(`${useWorkspacePath()}/alerts/environments`).data?.data;
 
+// An action's `options` are `{hours}` or `{until}` for a mute, and `{inNextRelease}` for a resolve.
+
 /** How alerts look until the server answers. A member's action changes them all alike. */
-export function triagePatch(alerts, type, hours) {
+export function triagePatch(alerts, type, options) {
   const actorId = useSession.getState().profile.id;
-  const { changes } = stepOf(alerts[0], { type, at: Date.now(), actorId, hours });
+  const { changes } = stepOf(alerts[0] ?? {}, { ...options, type, at: Date.now(), actorId });
   const asSent = (value, field) =>
     value && LIFECYCLE_TIMES.includes(field) ? new Date(value).toISOString() : value;
   return { ids: alerts.map(({ id }) => id), values: mapValues(changes, asSent) };
 }
 
-export const doneText = (action, hours) =>
-  ALERT_ACTION_LOOKS[action].done + (hours ? ` for ${hours} h` : '');
+export function doneText(action, { hours, until, inNextRelease } = {}) {
+  const how = [
+    hours && `for ${hours} h`,
+    until && MUTE_END_LOOKS[until].label.toLowerCase(),
+    inNextRelease && 'in next release',
+  ];
+  return [ALERT_ACTION_LOOKS[action].done, ...how].filter(Boolean).join(' ');
+}
 
-export async function enqueueWithUndo(writes, message) {
+/** `instead` is `{label, onPress}`, another action that takes the place of these writes. */
+export async function enqueueWithUndo(writes, message, instead) {
   const ids = await Promise.all(
     writes.map((write) => enqueueWrite({ ...write, holdFor: UNDO_WINDOW })),
   );
-  showToast(message, { label: 'Undo', onPress: () => ids.forEach(cancelWrite) });
+  const undo = () => ids.forEach(cancelWrite);
+  showToast(
+    message,
+    { label: 'Undo', onPress: undo },
+    instead && { ...instead, onPress: () => instead.onPress().then(undo) },
+  );
 }
 
-export const triageWrite = (alert, action, hours) => ({
+export const triageWrite = (alert, action, options = {}) => ({
   label: `${ALERT_ACTION_LOOKS[action].label} “${alert.title}”`,
   url: `/alerts/${alert.id}/${action}`,
   workspaceId: alert.workspaceId,
-  body: { hours },
-  ...(action === 'resolve' && { body: { seenEscalatedAt: alert.escalatedAt }, reapplyBody: {} }),
+  body: options,
+  ...(action === 'resolve' && {
+    body: { ...options, seenEscalatedAt: alert.escalatedAt },
+    reapplyBody: options,
+  }),
   kind: 'alert',
-  patch: triagePatch([alert], action, hours),
+  patch: triagePatch([alert], action, options),
 });
 
-export const triageAlert = (alert, action, hours) =>
-  enqueueWrite(triageWrite(alert, action, hours));
+export const triageAlert = (alert, action, options) =>
+  enqueueWrite(triageWrite(alert, action, options));
 
-export const triageWithUndo = (alert, action) =>
-  enqueueWithUndo([triageWrite(alert, action)], doneText(action));
+export const IN_NEXT_RELEASE = { inNextRelease: true };
+
+export function triageWithUndo(alert, action, options) {
+  const offersNextRelease = action === 'resolve' && !options && Boolean(alert.lastRelease);
+  return enqueueWithUndo(
+    [triageWrite(alert, action, options)],
+    doneText(action, options),
+    offersNextRelease && {
+      label: 'In next release',
+      onPress: () => triageWithUndo(alert, action, IN_NEXT_RELEASE),
+    },
+  );
+}
 
 export const editAlert = (alert, values) =>
   enqueueEdit({
