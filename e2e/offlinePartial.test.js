@@ -68,8 +68,10 @@ test('a list that never loaded shows what the device knows of it, and says that 
   await seeNo(page, 'Queue stalls');
   await auditScreen(page, 'offline-partial');
   await goOnline(page);
-  await seeNo(page, PARTIAL);
   await see(page, /^1 alert$/);
+  await openTab(page, 'Work');
+  await see(page, /^1 task$/);
+  await seeNo(page, PARTIAL);
 });
 
 test('a list that was saved in part keeps its whole count', async (t) => {
