@@ -65,6 +65,7 @@ export const ALERT_ORDERS = {
   severity: [['severityRank', 'desc'], ...NEWEST_FIRST],
   lastSeen: NEWEST_FIRST,
   eventCount: [['eventCount', 'desc'], ...NEWEST_FIRST],
+  userCount: [['userCount', 'desc'], ...NEWEST_FIRST],
 };
 
 export const TREND_HOURS = 24;
@@ -94,12 +95,17 @@ export const alertFilters = {
   assigneeId: filter(
     z.union([z.literal(UNASSIGNED), id('assigneeId')], 'assigneeId must be a UUID or "none"'),
   ),
+  user: filter(line('Customer', { min: 1, max: INGEST.lineLength })),
+  release: filter(line('Release', { min: 1, max: INGEST.releaseLength })),
   q: searchText,
 };
 
 export const alertSort = filter(choice('sort', Object.keys(ALERT_ORDERS)));
 
-/** Whether an alert passes the filters. Search text is left to the server. */
+/** Whether only the server can say which alerts pass. */
+export const needsServer = ({ q, user, release } = {}) => Boolean(q || user || release);
+
+/** Whether an alert passes those of the filters that its own fields answer. */
 export const matchesFilters = (alert, filters) =>
   (!filters.status?.length || filters.status.includes(alert.status)) &&
   (!filters.severity?.length || filters.severity.includes(alert.severity)) &&

@@ -8,7 +8,7 @@ const COMBINE = {
 };
 
 /** Copies one record's rows to another, combining those whose `key` it has already. */
-function combineRows(db, table, fromId, toId) {
+function combineRows(db, table, isOfPart, toId) {
   const { by, onMerge } = table.parent;
   const columns = ['plain', 'times', 'flags', 'json', 'internal'].flatMap((kind) => table[kind]);
   const copied = columns.map((name) => (name === by ? sql`cast(${toId} as text)`.as(by) : name));
@@ -21,7 +21,7 @@ function combineRows(db, table, fromId, toId) {
   return db
     .insertInto(table.name)
     .columns(columns)
-    .expression(db.selectFrom(table.name).select(copied).where(by, '=', fromId))
+    .expression(db.selectFrom(table.name).select(copied).where(isOfPart))
     .onConflict((clash) => {
       const onKey = clash.columns([by, ...onMerge.key]);
       return changes.length > 0
@@ -36,14 +36,14 @@ export async function mergeRecords({ db }, tableName, record, ids) {
   for (const table of childrenOf(tableName)) {
     const { by, within, onMerge } = table.parent;
     if (!onMerge) throw new Error(`The catalog does not say how ${table.name} merges`);
-    const theirs = (eb) =>
-      eb.and([eb(by, 'in', ids), ...(within ? [eb(within, '=', record[within])] : [])]);
+    const isOf = (some) => (eb) =>
+      eb.and([eb(by, 'in', some), ...(within ? [eb(within, '=', record[within])] : [])]);
     if (onMerge === 'move') {
-      await db.updateTable(table.name).set(by, record.id).where(theirs).execute();
+      await db.updateTable(table.name).set(by, record.id).where(isOf(ids)).execute();
       continue;
     }
-    if (onMerge.key) for (const id of ids) await combineRows(db, table, id, record.id);
-    await db.deleteFrom(table.name).where(theirs).execute();
+    if (onMerge.key) for (const id of ids) await combineRows(db, table, isOf([id]), record.id);
+    await db.deleteFrom(table.name).where(isOf(ids)).execute();
   }
   await db.deleteFrom(tableName).where('id', 'in', ids).execute();
 }

@@ -15,6 +15,13 @@ export const storedJson = z.codec(z.unknown(), z.string(), {
   encode: (text) => JSON.parse(text),
 });
 
+export const linesOf = (text) => (text ? text.split('\n') : []);
+
+export const storedLines = z.codec(z.array(z.string()), z.string().nullable(), {
+  decode: (lines) => lines.join('\n'),
+  encode: (text) => [...new Set(linesOf(text))],
+});
+
 export const pageOf = (view, extra) =>
   z.object({ data: z.array(view), nextCursor: z.string().nullable(), ...extra });
 

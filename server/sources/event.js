@@ -1,6 +1,8 @@
 import { INGEST, LENGTHS } from '../../rules/limits.js';
 import { cut, oneLine } from '../../rules/text.js';
 import { sha256 } from '../core/tokens.js';
+import { endpointOf } from './culprit.js';
+import { customerOf } from './customer.js';
 import {
   cleanBreadcrumbs,
   cleanExceptions,
@@ -122,6 +124,8 @@ export function prepareEvent(draft, { source, receivedAt, mapsVersion, mappedSta
     environment: record.environment,
     release: record.release,
     component: record.tags.component || null,
+    customer: customerOf(record),
+    endpoint: endpointOf(record),
     // This copy is only shown. The group key is made from the fingerprint as it came.
     fingerprint: makeStorable(cut(scrubText(fingerprint), INGEST.stackLength)),
     ...group,

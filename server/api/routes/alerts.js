@@ -18,6 +18,7 @@ import { editAlert } from '../../services/alerts/edit.js';
 import { listAlerts, listEnvironments } from '../../services/alerts/list.js';
 import { raiseAlert } from '../../services/alerts/raise.js';
 import { readAlert } from '../../services/alerts/records.js';
+import { listSeenReleases } from '../../services/alerts/releaseSearch.js';
 import { triageAlert } from '../../services/alerts/triage.js';
 import { alertView, listedAlertView, raisedAlertView } from '../../services/alerts/views.js';
 import { beginDeletionOfMany, deleteAlert } from '../../services/privacy/deleteAlert.js';
@@ -53,6 +54,14 @@ export default [
     query: pagedQuery({ projectId: alertFilters.projectId }).omit({ cursor: true }),
     reply: pageOf(z.string()),
     read: async (ctx, call) => wholeList(await listEnvironments(ctx, call.workspaceId, call.query)),
+  },
+  {
+    route: 'GET /workspaces/:id/alerts/releases',
+    summary: 'The latest releases that have had alerts',
+    access: inWorkspace('read'),
+    query: pagedQuery({ projectId: alertFilters.projectId }).omit({ cursor: true }),
+    reply: pageOf(z.string()),
+    read: async (ctx, call) => wholeList(await listSeenReleases(ctx, call.workspaceId, call.query)),
   },
   {
     route: 'POST /workspaces/:id/alerts/bulk',

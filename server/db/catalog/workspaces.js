@@ -44,7 +44,7 @@ export default {
       'oldKeyUsedAt',
       'oldKeyRefusedAt',
     ],
-    secret: ['ingestKeyHash'],
+    secret: ['ingestKeyHash', 'customerKey'],
   },
   retired_keys: {
     ownedBy: ['projectId'],

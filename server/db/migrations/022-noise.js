@@ -38,7 +38,12 @@ async function addReleases(db) {
   })
     .addPrimaryKeyConstraint('alert_releases_key', ['alertId', 'release'])
     .execute();
-  await defineIndex(db, 'alert_releases', ['projectId', 'release', 'firstSeen']).execute();
+  await defineIndex(db, 'alert_releases', [
+    'projectId',
+    'release',
+    'firstSeen',
+    'alertId',
+  ]).execute();
   for (const [column, time] of Object.entries(KNOWN_RELEASES)) {
     const release = sql`lower(${sql.ref(column)})`;
     const isCommit = sql`length(${release}) >= 7 and ltrim(${release}, '0123456789abcdef') = ''

@@ -9,6 +9,8 @@ const GROUPING_COLUMNS = [
   'status',
   'severity',
   'eventCount',
+  'userCount',
+  'places',
   'lastSeen',
   'lastRelease',
   'resolvedAt',

@@ -66,6 +66,7 @@ export function createGrouping(project, candidates) {
       firstSeen: event.receivedAt,
       lastSeen: event.receivedAt,
       eventCount: 0,
+      userCount: 0,
       inNextRelease: 0,
       oldReleaseEvents: 0,
       hasRecovered: 0,

@@ -8,12 +8,18 @@ import { projectIdsInScope } from '../scope/projects.js';
 import { PAGES_SAMPLED, searchFor, searchNextRecords } from '../search/matching.js';
 import { readTrends } from './counts.js';
 import { alertsPassing, entriesPassing, passing, talliesPassing } from './filters.js';
+import { isNarrowed, narrow } from './narrowing.js';
 import { readAlerts } from './records.js';
 
 // Every event rewrites the one index that has lastSeen, so no sort has its own. It is in order of
 // status, severity and lastSeen, and a sort merges the runs that are in its order: those within
-// which these columns are the same. None is in order of count, so that sort reads all that pass.
-const RUNS = { severity: ['status'], lastSeen: ['status', 'severityRank'], eventCount: [] };
+// which these columns are the same. None is in order of a count, so those sorts read all that pass.
+const RUNS = {
+  severity: ['status'],
+  lastSeen: ['status', 'severityRank'],
+  eventCount: [],
+  userCount: [],
+};
 
 // Looking up this many matches is as quick as picking them out of the index.
 const FEW = 300;
@@ -93,10 +99,30 @@ async function findByIds(ctx, query) {
   return { ...(await readPage(alerts.select(keysOf(order)), order, query)), total: found.length };
 }
 
+/** One reading of the matches gives both the page and their `total`. */
+async function findNarrowed(ctx, query) {
+  const order = ALERT_ORDERS[query.sort];
+  const { alerts } = await narrow(ctx, query);
+  const matches = ctx.db
+    .with(
+      (table) => table('narrowed').materialized(),
+      () =>
+        alerts
+          .select(keysOf(order))
+          .$if(Boolean(query.ids), (all) => all.where('id', 'in', query.ids)),
+    )
+    .selectFrom('narrowed')
+    .selectAll()
+    .select((eb) => eb.selectFrom('narrowed').select(eb.fn.countAll().as('all')).as('total'));
+  const page = await readPage(matches, order, query);
+  return { ...page, total: page.data[0]?.total ?? 0 };
+}
+
 /** The keys of a page. That of the first has the `total`. */
 async function findPage(ctx, query) {
   const runs = query.projectIds.length > 0 ? await findRuns(ctx, query) : [];
   if (runs.length === 0) return NOTHING;
+  if (isNarrowed(query)) return findNarrowed(ctx, query);
   if (query.ids) return findByIds(ctx, query);
   if (query.q) return searchPage(ctx, runs, query);
   const { limit, sort } = query;

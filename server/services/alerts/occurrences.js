@@ -2,7 +2,7 @@ import { STILL_FAILING_AFTER } from '../../../rules/monitors.js';
 import { insertRows } from '../../db/insertRows.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { replaceInSearch } from '../search/entries.js';
-import { searchEntryOf } from './records.js';
+import { readAlert, searchEntryOf } from './records.js';
 
 // Some sources report a state, again and again, where others report an error once. Their events
 // carry `occurrence: {ordinal, isOver}`. The ordinal tells one spell of failure from the next, and
@@ -156,7 +156,10 @@ export async function trackOccurrences(tx, projectId, events, grouping) {
     },
     async save() {
       await saveLatest(tx, [...changed.values()]);
-      for (const alert of reworded) await replaceInSearch(tx, 'alert', searchEntryOf(alert));
+      for (const alert of reworded) {
+        const whole = { ...(await readAlert(tx, alert.id)), ...wordingOf.get(alert.id) };
+        await replaceInSearch(tx, 'alert', searchEntryOf(whole));
+      }
     },
   };
 }

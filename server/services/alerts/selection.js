@@ -3,6 +3,7 @@ import { lockProject } from '../scope/locks.js';
 import { projectIdsInScope } from '../scope/projects.js';
 import { transact } from '../transact.js';
 import { alertsPassing, entriesPassing } from './filters.js';
+import { isNarrowed, narrow } from './narrowing.js';
 
 // Incoming events wait for each transaction.
 export const ALERTS_PER_TRANSACTION = 500;
@@ -29,7 +30,11 @@ const SELECTED_COLUMNS = [
 async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, except }) {
   if (projectIds.length === 0 || ids?.length === 0) return [];
   const matching = filter.q ? entriesPassing : alertsPassing;
-  const rows = await matching(ctx, { ...filter, workspaceId, projectIds })
+  const filters = { ...filter, workspaceId, projectIds };
+  const { alerts: passing } = isNarrowed(filters)
+    ? await narrow(ctx, filters)
+    : { alerts: matching(ctx, filters) };
+  const rows = await passing
     .select('id')
     .$if(Boolean(ids), (alerts) => alerts.where('id', 'in', ids))
     .execute();

@@ -35,7 +35,8 @@ export function shareStacks(projectId, stored) {
     }
     return ids.get(key);
   }
-  return { idOf, added };
+  const isNew = (alertId, stack) => Boolean(stack) && !ids.has(alertId + stack.hash);
+  return { idOf, isNew, added };
 }
 
 /** Changes a stack for every event that has it. */

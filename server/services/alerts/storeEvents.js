@@ -11,9 +11,11 @@ import { runReusing, sendWithoutWaiting } from '../../db/reuse.js';
 import { recordCauses } from '../paging/causes.js';
 import { addToSearch } from '../search/entries.js';
 import { findCandidates } from './candidates.js';
+import { countCustomers } from './customers.js';
 import { createGrouping } from './grouping.js';
 import { trackOccurrences } from './occurrences.js';
 import { markOldReleases, saveSightings } from './oldReleases.js';
+import { trackPlaces } from './places.js';
 import { addHistory, searchEntryOf } from './records.js';
 import { routeEvents } from './routing.js';
 import { findStacks, shareStacks } from './stacks.js';
@@ -41,6 +43,7 @@ function saveTallies({ db }, joined) {
     alert.version,
     alert.lastRelease,
     alert.pace,
+    alert.userCount,
   ]);
   const build = () => sql`
     update alerts set
@@ -48,7 +51,8 @@ function saveTallies({ db }, joined) {
       "lastSeen" = cast(tally.column3 as bigint),
       version = cast(tally.column4 as bigint),
       "lastRelease" = tally.column5,
-      pace = tally.column6
+      pace = tally.column6,
+      "userCount" = cast(tally.column7 as integer)
     from (values ${sql.join(rows.map((row) => sql`(${sql.join(row)})`))}) as tally
     where alerts.id = tally.column1`;
   return sendWithoutWaiting(db, 'tallies', [].concat(...rows), build);
@@ -65,8 +69,9 @@ function keepPace({ clock }, grouping) {
   }
 }
 
-async function saveAlerts(tx, touched) {
+async function saveAlerts(tx, touched, places) {
   const opened = touched.filter(({ isNew }) => isNew).map(({ alert }) => alert);
+  opened.forEach(places.fill);
   const joined = touched.filter(({ isNew }) => !isNew);
   const changed = joined.filter(({ changes }) => changes);
   // Changes first: a recovery may have made way for a new alert of the same group.
@@ -79,6 +84,7 @@ async function saveAlerts(tx, touched) {
     insertRowsWithoutWaiting(tx.db, 'alerts', opened),
     addToSearch(tx, 'alert', opened.map(searchEntryOf)),
     joined.length > 0 && saveTallies(tx, joined),
+    places.save(tx),
   ]);
 }
 
@@ -127,6 +133,8 @@ export async function storeEvents(tx, project, prepared, stored) {
   const grouping = createGrouping(project, alerts);
   const occurrences = await trackOccurrences(tx, projectId, events, grouping);
   const stacks = shareStacks(projectId, knownStacks);
+  const places = trackPlaces();
+  const hits = [];
   const eventRows = [];
   const idRows = [];
 
@@ -142,7 +150,10 @@ export async function storeEvents(tx, project, prepared, stored) {
     if (knownIds.has(eventId)) return knownIds.get(eventId);
     if (event.isRecovery) return remember(event, grouping.recover(event)?.id ?? null);
     if (event.occurrence && !occurrences.isNew(event)) return occurrences.follow(event);
-    const alertId = grouping.add(event).id;
+    const alert = grouping.add(event);
+    const alertId = alert.id;
+    hits.push({ alert, event });
+    places.note(alert, event, stacks.isNew(alertId, event.stack));
     if (event.occurrence) occurrences.begin(event, alertId);
     eventRows.push({
       alertId,
@@ -157,8 +168,9 @@ export async function storeEvents(tx, project, prepared, stored) {
   keepPace(tx, grouping);
   const touched = [...grouping.touched.values()];
   await Promise.all([
-    saveAlerts(tx, touched),
-    occurrences?.save(),
+    countCustomers(tx, project, hits)
+      .then(() => saveAlerts(tx, touched, places))
+      .then(() => occurrences?.save()),
     insertRowsWithoutWaiting(tx.db, 'alert_origins', grouping.origins),
     insertRowsWithoutWaiting(tx.db, 'stacks', stacks.added),
     insertRowsWithoutWaiting(tx.db, 'events', eventRows),

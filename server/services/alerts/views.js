@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ALERT_STATUSES, MUTE_ENDS } from '../../../rules/alerts.js';
 import { SEVERITIES } from '../../../rules/severity.js';
-import { flag, storedJson, time } from '../views.js';
+import { flag, storedJson, storedLines, time } from '../views.js';
 
 const optionalText = z.string().nullable();
 
@@ -17,7 +17,10 @@ export const alertView = z.object({
   status: z.enum(ALERT_STATUSES),
   source: z.string(),
   component: optionalText,
+  culprit: optionalText,
+  places: storedLines,
   eventCount: z.number(),
+  userCount: z.number(),
   firstSeen: time,
   lastSeen: time,
   firstRelease: optionalText,

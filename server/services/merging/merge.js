@@ -5,7 +5,9 @@ import { conflict, invalid, notFound } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { insertRows } from '../../db/insertRows.js';
 import { mergeRecords } from '../../db/mergeRecords.js';
+import { recountedCustomers } from '../alerts/customers.js';
 import { sameProblems, survivorOf } from '../alerts/parts.js';
+import { placesOfAll, saveSearched } from '../alerts/places.js';
 import { lockAlert, readAlerts } from '../alerts/records.js';
 import { stepAlerts } from '../alerts/steps.js';
 import { moveBug } from '../items/alertLink.js';
@@ -113,7 +115,7 @@ export async function mergeAlerts(tx, call, { ids }) {
   await moveBug(tx, partIds, alertId);
 
   const totals = totalsOf(all);
-  await tx.db.updateTable('alerts').set(totals).where('id', '=', alertId).execute();
+  await saveSearched(tx, alert, { ...totals, ...placesOfAll(all), userCount: recountedCustomers });
   await stepAlerts(tx, [{ ...alert, ...totals }], { type: 'merge', actorId: call.userId, parts });
   for (const id of partIds)
     tx.publish(rooms.workspace(workspaceId), 'alert:delete', {

@@ -1,7 +1,8 @@
+import { fold } from '../../sources/customer.js';
 import { isRecord } from '../../sources/values.js';
 import { isAmong, isCustomer } from './customerNames.js';
 import { ERASED } from './customerText.js';
-import { fold, peopleIn, personAt, realmOf, roleNamedBy } from './people.js';
+import { peopleIn, personAt, realmOf, roleNamedBy } from './people.js';
 
 const IP_KEY = /^(?:(?:x|cf|true|client|user|remote|real|connecting)[\W_]?)*(?:ip|addr|forwarded)/i;
 

@@ -1,12 +1,12 @@
 import { compact, uniq } from 'es-toolkit/array';
+import { fold, NOBODY } from '../../sources/customer.js';
 import { isAddress, isDistinctive } from './customerText.js';
-import { fold, peopleIn } from './people.js';
+import { peopleIn } from './people.js';
 
 // An owner knows one name of a customer, and events give the others. A name is `{value, realm}`,
 // with no realm if it means the same person everywhere.
 
 const NAMING_FIELDS = ['id', 'email', 'username'];
-const NOBODY = /^(?:0|-1|anon(?:ymous)?|guest|none|null|undefined|unknown|\[\w+])$/;
 
 const keyOf = ({ value, realm = '' }) => `${realm}\n${value}`;
 

@@ -5,6 +5,7 @@ import { rewriteEvent, withWholeEvents } from '../alerts/wholeEvents.js';
 import { lockProject } from '../scope/locks.js';
 import { listProjects } from '../scope/projects.js';
 import { transact } from '../transact.js';
+import { sweepCounts } from './customerCounts.js';
 import { createEventEraser } from './customerEvent.js';
 import { identifyCustomer } from './customerNames.js';
 import { createRowEraser, rewriteRow, TEXT_TABLES } from './customerRows.js';
@@ -88,6 +89,9 @@ export async function sweepWorkspace(ctx, workspaceId, { customer, erasing, sign
     });
     if (erasing) await removeUnusedStacks(ctx, project.projectId, signal);
   }
+  // After the events, from which a backfill could count the customer again.
+  for (const projectId of signal.aborted ? [] : projectIds)
+    await sweepCounts(ctx, workspaceId, projectId, { customer, erasing, findings });
   if (erasing) await ctx.ingest.forgetCached();
   return findings.kinds();
 }

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit/math';
 import { ERASURE_LIFETIME } from '../../../rules/deletion.js';
 import { conflict } from '../../core/errors.js';
+import { fold } from '../../sources/customer.js';
 import { transact } from '../transact.js';
 import { findCustomer, sweepWorkspace } from './customerSweep.js';
 import { announceErasure } from './devices.js';
 import { findingsOf, readErasure } from './erasureView.js';
 import { withoutErasedText, withoutExamples } from './findings.js';
-import { fold } from './people.js';
 import { schedulePurge } from './requests.js';
 
 // Stored events are compressed, so both counting and erasing read them all, as a job.

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 import { CUT_MARK, cut, oneLine } from '../../../rules/text.js';
 import { tableNamed } from '../../db/catalog.js';
@@ -5,6 +6,7 @@ import { tableNamed } from '../../db/catalog.js';
 const EXAMPLES_A_KIND = 2;
 const EXAMPLE_LENGTH = 100;
 const LEAD_LENGTH = 40;
+const RANKS = { events: -1, alert_customers: 1 };
 
 /** The part of a change around its first difference. */
 function excerpt({ before, after }) {
@@ -34,8 +36,8 @@ export function createFindings() {
       if (found.examples.every(({ before }) => before !== example.before))
         found.examples.push(example);
     },
-    // Events are swept last, and matter most.
-    kinds: () => [...kinds.values()].reverse(),
+    // Events matter most, and then the tables that were swept last.
+    kinds: () => sortBy([...kinds.values()].reverse(), [({ kind }) => RANKS[kind] ?? 0]),
   };
 }
 

@@ -1,19 +1,22 @@
+import { fold } from '../../sources/customer.js';
 import { readUser } from '../../sources/user.js';
-import { isBlank, isRecord } from '../../sources/values.js';
+import { isRecord } from '../../sources/values.js';
 
 // Where an event says who someone is: its `user`, and any `user` or `customer` in a sender's data.
 // `account_id` and `client_id` are as often a company or an OAuth application.
 const PERSON_KEY = /^(?:current[\W_]?)?(user|customer)s?$/i;
 const NAMING_KEY = /^(?:current[\W_]?)?(user|customer)s?(?:[\W_]?(?:ids?|name))?$/i;
 
-export const fold = (value) =>
-  isBlank(value) || typeof value === 'object' ? null : String(value).trim().toLowerCase();
-
 /** "user" or "customer", if the value under this key is a person's id or name. */
 export const roleNamedBy = (key) => NAMING_KEY.exec(key)?.[1].toLowerCase();
 
 /** Ids are unique only within this: user 2 of one project or environment is not user 2 of another. */
 export const realmOf = ({ projectId, event }, role) => `${projectId} ${event.environment} ${role}`;
+
+export function readRealm(realm) {
+  const [projectId, ...rest] = realm.split(' ');
+  return { projectId, environment: rest.slice(0, -1).join(' ') };
+}
 
 /** `{realm, id, email, username, name, ip}`, folded, if `value` under `key` is a person's record. */
 export function personAt(row, key, value) {

@@ -1,9 +1,9 @@
 import { insertRows } from '../../db/insertRows.js';
-import { wordsOf } from './words.js';
+import { findableWordsOf } from './words.js';
 
 export const ENTRY_TABLES = { alert: 'alert_entries', item: 'item_entries' };
 
-const storedWords = (text, marks = []) => [...wordsOf(text), ...marks].join(' ');
+const storedWords = (text, marks = []) => [...findableWordsOf(text), ...marks].join(' ');
 
 /**
  * Makes records of one kind findable. Each is `{id, projectId, text}`, with any other columns of its

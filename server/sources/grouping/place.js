@@ -29,7 +29,7 @@ const maskType = remembering(maskNumbers);
 
 const isNative = ({ file }) => file === '[native code]' || file === '<anonymous>';
 
-const isOwn = (frame) => frame.inApp && !isNative(frame);
+export const isOwn = (frame) => frame.inApp && !isNative(frame);
 
 /** A framework's wrapper has none of the team's frames, which are then found in its cause. */
 function topFrames(chain) {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { uniqBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { escapeRegExp } from 'es-toolkit/string';
 import fc from 'fast-check';
+import { hashOf } from '../../services/alerts/customers.js';
 import { withWholeEvents } from '../../services/alerts/wholeEvents.js';
 import { LOOPBACK_ALLOWED } from '../push/support.js';
 import { startServer } from '../support/server.js';
@@ -13,7 +15,7 @@ const SEED = 20_270_310;
 
 // What erasing itself writes. Stacks are compared as part of their events.
 const BOOKKEEPING = ['erasures', 'due_wipes', 'stacks'];
-const COUNTERS = ['version', 'erasureCount', 'stackId'];
+const COUNTERS = ['version', 'erasureCount', 'stackId', 'userCount'];
 
 /** Every table's rows, with whole events. Search words follow from the texts, and are left out. */
 async function readEverything(server) {
@@ -41,6 +43,14 @@ function expectedWithout(customer, row) {
   if (isThem(copy.event?.user)) copy.event.user = null;
   if (isThem(copy.event?.payload.user)) copy.event.payload.user = '[erased]';
   return JSON.stringify(copy).replace(tracesOf(customer), '[erased]');
+}
+
+/** The rows of `alert_customers` that are not the customer's, whose hashes are worked out afresh. */
+function countsWithout({ id, email }, { projects, alert_customers: rows }) {
+  const hashes = projects.flatMap(({ customerKey }) =>
+    [id, email].map((name) => hashOf(customerKey, name)),
+  );
+  return rows.filter(({ hash }) => !hashes.includes(hash));
 }
 
 const canonical = (json) =>
@@ -71,11 +81,13 @@ async function checkErasure(t, customers, which, field) {
 
   const changed = {};
   for (const [table, rows] of Object.entries(await readEverything(server))) {
-    const expected = before[table].map((row) => canonical(expectedWithout(customer, row)));
+    const kept = table === 'alert_customers' ? countsWithout(customer, before) : before[table];
+    const expected = kept.map((row) => canonical(expectedWithout(customer, row)));
     const found = rows.map((row) => canonical(JSON.stringify(row)));
     assert.deepEqual({ [table]: found.toSorted() }, { [table]: expected.toSorted() });
     const count = before[table].filter((row) => !found.includes(canonical(JSON.stringify(row))));
-    if (count.length > 0) changed[table] = count.length;
+    const records = table === 'alert_customers' ? uniqBy(count, ({ alertId }) => alertId) : count;
+    if (records.length > 0) changed[table] = records.length;
   }
   for (const { kinds } of [counted, await owner.get(`/erasures/${id}`)])
     assert.deepEqual(Object.fromEntries(kinds.map(({ kind, count }) => [kind, count])), changed);

@@ -89,6 +89,8 @@ async function sendFromEverySource({ server, source, ingestKey, ingest }, word) 
     stack: `Error: Cannot reach ${word}\n    at connect (/srv/${word}.js:3:9)`,
     eventId: randomUUID(),
     tags: { component: word },
+    user: { id: 'regular-customer' },
+    release: '1.0.0',
     payload: { word },
   });
 }
@@ -184,5 +186,10 @@ export async function useEverything(t, team, { user, teammate, word }) {
   await ingest({ message: `Last ${word}`, severity: 'critical' });
   await user.delete(`/alerts/${await ingest({ message: `Junk ${word}`, severity: 'info' })}`);
   server.ctx.wake = wake;
+  // As an upgrade leaves it, until its job has run.
+  await server.ctx.db
+    .insertInto('backfills')
+    .values({ projectId: team.project.id, stage: 'items', until: 0 })
+    .execute();
   return { ...work, alertId, hook };
 }

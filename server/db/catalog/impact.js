@@ -1,0 +1,18 @@
+export default {
+  alert_customers: {
+    ownedBy: ['projectId'],
+    parent: {
+      table: 'alerts',
+      by: 'alertId',
+      within: 'projectId',
+      onMerge: { key: ['hash'], max: ['aliasOf'] },
+    },
+    isBulky: true,
+    inErasure: ['entry in a count of customers', 'entries in counts of customers'],
+    internal: ['hash', 'alertId', 'projectId', 'aliasOf', 'cameAlone'],
+  },
+  backfills: {
+    ownedBy: ['projectId'],
+    internal: ['projectId', 'stage', 'cursor', 'until'],
+  },
+};

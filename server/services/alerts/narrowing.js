@@ -1,0 +1,42 @@
+import { countOf } from '../../db/counting.js';
+import { unindexed } from '../../db/unindexed.js';
+import { searchFor } from '../search/matching.js';
+import { rowsOfCustomer } from './customerSearch.js';
+import { alertsPassing, entriesPassing, passing } from './filters.js';
+import { rowsOfRelease } from './releaseSearch.js';
+
+// Up to this many alerts are looked up one by one. More are picked out of the lists' index.
+const FEW = 1500;
+
+/** By filter, `{rows}` of another table, whose `alertId`s are the alerts that pass it. */
+const SETS = {
+  user: (ctx, { projectIds, user }) => rowsOfCustomer(ctx, projectIds, user),
+  release: (ctx, { projectIds, release }) => rowsOfRelease(ctx, projectIds, release),
+};
+
+/** Whether there is a filter that an alert's own columns cannot answer. */
+export const isNarrowed = (filters) => Object.keys(SETS).some((name) => filters[name]);
+
+async function readSet(ctx, filters, name) {
+  const ids = (await SETS[name](ctx, filters)).rows.select('alertId');
+  return { ids, size: await countOf(ctx.db.selectFrom(ids.limit(FEW + 1).as('some'))) };
+}
+
+/** For filters that are narrowed, the `alerts` that pass them all, the search included. */
+export async function narrow(ctx, filters) {
+  const names = Object.keys(SETS).filter((name) => filters[name]);
+  const sets = await Promise.all(names.map((name) => readSet(ctx, filters, name)));
+  const [smallest, ...others] = sets.toSorted((a, b) => a.size - b.size);
+  const among = (alerts, { ids }) => alerts.where(unindexed('id'), 'in', ids);
+  const { q } = filters;
+  const alerts =
+    smallest.size <= FEW
+      ? passing(ctx.db.selectFrom('alerts').where('id', 'in', smallest.ids), filters).$if(
+          Boolean(q),
+          (few) => few.where(searchFor(ctx, 'alert', q).test('alerts.id')),
+        )
+      : among(alertsPassing(ctx, filters), smallest).$if(Boolean(q), (many) =>
+          among(many, { ids: entriesPassing(ctx, filters).select('id') }),
+        );
+  return { alerts: others.reduce(among, alerts) };
+}

@@ -1,0 +1,98 @@
+import { difference, uniq } from 'es-toolkit/array';
+import { IMPACT } from '../../../rules/impact.js';
+import { ownCodeOf } from '../../sources/culprit.js';
+import { unpack } from '../../sources/packing.js';
+import { replaceInSearch } from '../search/entries.js';
+import { linesOf } from '../views.js';
+import { readAlert, readAlerts, searchEntryOf } from './records.js';
+
+// Where an alert happens: its `places`, the first of which is its `culprit`, and its `ownCode`.
+
+const joined = (lines, limit) => uniq(lines.filter(Boolean)).slice(0, limit).join('\n') || null;
+
+function columnsOf(places, names) {
+  return {
+    culprit: places.find(Boolean) ?? null,
+    places: joined(places, IMPACT.places),
+    ownCode: joined(names, IMPACT.codeNames),
+  };
+}
+
+/** The columns of an alert that has also been `seen` at each `{endpoint, code}`. */
+export const placesWith = (alert, seen) =>
+  columnsOf(
+    [...linesOf(alert.places), ...seen.map(({ endpoint, code }) => endpoint ?? code?.top)],
+    [...linesOf(alert.ownCode), ...seen.flatMap(({ code }) => code?.names ?? [])],
+  );
+
+/** The columns of the alert that several become. */
+export const placesOfAll = (alerts) =>
+  columnsOf(
+    alerts.flatMap(({ places }) => linesOf(places)),
+    alerts.flatMap(({ ownCode }) => linesOf(ownCode)),
+  );
+
+export const differsInPlaces = (alert, { places, ownCode }) =>
+  places !== alert.places || ownCode !== alert.ownCode;
+
+/** Stores some of an alert's `columns`, and makes search find it by them. */
+export const saveSearched = (tx, alert, columns) =>
+  Promise.all([
+    tx.db.updateTable('alerts').set(columns).where('id', '=', alert.id).execute(),
+    replaceInSearch(tx, 'alert', searchEntryOf({ ...alert, ...columns })),
+  ]);
+
+/**
+ * Follows where a batch's events happen. Nearly all come from a known place with a known stack,
+ * and cost one comparison.
+ */
+export function trackPlaces() {
+  const known = new Map();
+  const news = new Map();
+
+  function isNewPlace(alert, endpoint) {
+    if (!known.has(alert)) known.set(alert, linesOf(alert.places));
+    const places = known.get(alert);
+    if (places.length >= IMPACT.places || places.includes(endpoint)) return false;
+    places.push(endpoint);
+    return true;
+  }
+
+  return {
+    note(alert, { endpoint, stack }, isNewStack) {
+      if (!(endpoint && isNewPlace(alert, endpoint)) && !isNewStack) return;
+      if (!news.has(alert.id)) news.set(alert.id, []);
+      news
+        .get(alert.id)
+        .push({ endpoint, code: isNewStack ? ownCodeOf(unpack(stack.body)) : null });
+    },
+    /** For an alert that is about to be inserted. */
+    fill(alert) {
+      Object.assign(alert, placesWith(alert, news.get(alert.id) ?? []));
+      news.delete(alert.id);
+    },
+    /** For the rest, after their other changes. */
+    async save(tx) {
+      if (news.size === 0) return;
+      const saves = (await readAlerts(tx, [...news.keys()])).map((alert) => {
+        const columns = placesWith(alert, news.get(alert.id));
+        return differsInPlaces(alert, columns) && saveSearched(tx, alert, columns);
+      });
+      await Promise.all(saves);
+    },
+  };
+}
+
+/** Puts the names in a stack that was just mapped where those that were sent had been. */
+export async function renameCode(tx, alertId, sentStack, mappedStack) {
+  const alert = await readAlert(tx, alertId);
+  const [sent, mapped] = [sentStack, mappedStack].map(ownCodeOf);
+  const places = linesOf(alert.places).map((place) => (place === sent.top ? mapped.top : place));
+  const columns = columnsOf(places.length > 0 ? places : [mapped.top], [
+    ...difference(linesOf(alert.ownCode), sent.names),
+    ...mapped.names,
+  ]);
+  if (!differsInPlaces(alert, columns)) return;
+  await saveSearched(tx, alert, { ...columns, version: alert.version + 1 });
+  tx.announceAlerts(alert.workspaceId, [{ id: alertId }]);
+}

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { customersText } from '../../../rules/impact.js';
+import { DAY } from '../../../rules/time.js';
+import { storeEvents } from '../../services/alerts/storeEvents.js';
+import { transact } from '../../services/transact.js';
+import { dumpTables } from '../deletion/support.js';
+import { prepare } from '../sources/support.js';
+import { startImpactTeam } from './support.js';
+
+const ANN = { id: 7, email: 'Ann@Shop.example' };
+
+async function dropEvents({ server, clock, owner }, alertId) {
+  await server.ctx.db
+    .updateTable('events')
+    .set({ receivedAt: clock.now() - 40 * DAY })
+    .execute();
+  await server.runJob('retention');
+  assert.deepEqual((await owner.get(`/alerts/${alertId}/events`)).data, []);
+}
+
+test('an alert counts each customer once, however and wherever they are named', async (t) => {
+  const { ingest, read, sendSentry } = await startImpactTeam(t);
+  const message = 'Cart failed';
+  const id = await ingest({ message, fingerprint: 'cart' });
+  const steps = [
+    [{ user: 'ann@shop.example' }, 1],
+    [{ user: ANN }, 1],
+    [{ user: { email: ' ANN@shop.example' } }, 1],
+    [{ user: '7' }, 1],
+    [{ user: { id: 8, email: ANN.email } }, 2],
+    [{ payload: { user: { id: 9 } } }, 3],
+    [{ tags: { customer_id: '9' } }, 3],
+    [{ user: { username: 'bo' } }, 4],
+    [{ user: { id: 'anonymous', ip: '203.0.113.4' } }, 4],
+  ];
+  assert.equal((await read(id)).userCount, 0);
+  for (const [event, count] of steps) {
+    await ingest({ message, fingerprint: 'cart', ...event });
+    assert.equal((await read(id)).userCount, count, JSON.stringify(event));
+  }
+  for (const user of [{ id: '7' }, { id: '10' }])
+    await sendSentry({ message, fingerprint: ['cart'], user });
+  assert.equal((await read(id)).userCount, 5);
+});
+
+test('the count is exact to 10,000, and a later customer still finds the alert', async (t) => {
+  const { server, project, clock, read, ingest, titles } = await startImpactTeam(t);
+  const event = { ...prepare({ message: 'Outage' }), receivedAt: clock.now() };
+  const events = Array.from({ length: 10_500 }, (_, at) => ({
+    ...event,
+    customer: { name: `c${at % 10_000}` },
+  }));
+  const [id] = await transact(server.ctx, (tx) => storeEvents(tx, project, events));
+  assert.equal(customersText((await read(id)).userCount), '10,000 customers');
+
+  for (const user of ['one-more', 'late@shop.example']) await ingest({ message: 'Outage', user });
+
+  assert.equal(customersText((await read(id)).userCount), '10,000+ customers');
+  assert.deepEqual(await titles({ user: 'late@shop.example' }), ['Outage']);
+});
+
+test('counts and the filter outlast the events, and no name does', async (t) => {
+  const team = await startImpactTeam(t);
+  const { ingest, read, titles, server } = team;
+  const id = await ingest({ message: 'Cart failed', user: ANN });
+
+  await dropEvents(team, id);
+  await ingest({ message: 'Cart failed', user: { id: 7 } });
+
+  assert.equal((await read(id)).userCount, 1);
+  assert.deepEqual(await titles({ user: 'ann@shop.example' }), ['Cart failed']);
+  for (const { name, text } of await dumpTables(server)) assert.doesNotMatch(text, /ann@/i, name);
+});
+
+test('an address finds the alerts of its id too, in its own environment and workspace', async (t) => {
+  const { server, ingest, titles, list, owner, path } = await startImpactTeam(t);
+  await ingest({ message: 'Both', user: ANN });
+  await ingest({ message: 'Only id', user: { id: 7 }, severity: 'warning' });
+  await ingest({ message: 'Staging', user: { id: 7 }, environment: 'staging' });
+  await ingest({ message: 'Another', user: { id: 8 } });
+  await (await server.createTeam()).ingest({ message: 'Elsewhere', user: ANN });
+  const user = ' ANN@shop.example ';
+
+  assert.deepEqual(await titles({ user }), ['Both', 'Only id']);
+  assert.deepEqual(await titles({ user: '7' }), ['Both', 'Only id', 'Staging']);
+  assert.deepEqual(await titles({ user, severity: 'warning' }), ['Only id']);
+  assert.deepEqual(await titles({ user, q: 'bot' }), ['Both']);
+  assert.deepEqual(await titles({ user: 'nobody@shop.example' }), []);
+  const first = await list({ user, limit: 1 });
+  const second = await list({ user, limit: 1, cursor: first.nextCursor });
+  assert.deepEqual([first.total, second.data[0].title, second.nextCursor], [2, 'Only id', null]);
+
+  await owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter: { user } });
+  assert.deepEqual(await titles({ status: 'resolved' }), ['Both', 'Only id']);
+});
+
+test('alerts sort by customers, and a merge counts a shared one once', async (t) => {
+  const { ingest, list, owner } = await startImpactTeam(t);
+  const ids = {};
+  const hit = {
+    Few: [ANN.email, ANN.email, ANN.email, ANN.email],
+    Many: [ANN, 8, 9],
+    None: [null],
+  };
+  for (const [message, users] of Object.entries(hit))
+    for (const user of users) ids[message] = await ingest({ message, user });
+  const counts = async () =>
+    (await list({ sort: 'userCount' })).data.map(({ title, userCount }) => `${title} ${userCount}`);
+  assert.deepEqual(await counts(), ['Many 3', 'Few 1', 'None 0']);
+
+  await owner.post(`/alerts/${ids.Few}/merge`, { ids: [ids.Many] });
+
+  assert.deepEqual(await counts(), ['Few 3', 'None 0']);
+  assert.equal((await list({ user: '9' })).data[0].id, ids.Few);
+});
+
+for (const identifier of ['ann@shop.example', '7']) {
+  test(`erasing ${identifier} takes them out of the counts after their events have gone`, async (t) => {
+    const team = await startImpactTeam(t);
+    const { server, ingest, read, titles, owner, path } = team;
+    const id = await ingest({ message: 'Cart failed', user: ANN });
+    await ingest({ message: 'Cart failed', user: { id: 8 } });
+    const other = await ingest({ message: 'Mail failed', user: { id: 7 } });
+    await dropEvents(team, id);
+
+    const erasure = await owner.post(`${path}/erasures`, { identifier });
+    await server.runJob('erasures');
+    assert.equal((await read(id)).userCount, 2);
+    const { records } = await owner.post(`/erasures/${erasure.id}/confirm`);
+    await server.runJob('erasures');
+
+    assert.equal(records, 2);
+    assert.deepEqual([(await read(id)).userCount, (await read(other)).userCount], [1, 0]);
+    assert.deepEqual(await titles({ user: '8' }), ['Cart failed']);
+    const left = await server.ctx.db.selectFrom('alert_customers').selectAll().execute();
+    assert.equal(left.length, 1);
+  });
+}
