@@ -81,12 +81,20 @@ function newOfKind(kind) {
   });
 }
 
-export const newMonitor = z
-  .discriminatedUnion('kind', MONITOR_KINDS.map(newOfKind), 'kind must be heartbeat or http')
-  .refine(({ intervalMinutes, cron }) => Boolean(intervalMinutes) !== Boolean(cron), {
+/** Only a heartbeat that a check-in made can be without a schedule. */
+export const anyMonitor = z.discriminatedUnion(
+  'kind',
+  MONITOR_KINDS.map(newOfKind),
+  'kind must be heartbeat or http',
+);
+
+export const newMonitor = anyMonitor.refine(
+  ({ intervalMinutes, cron }) => Boolean(intervalMinutes) !== Boolean(cron),
+  {
     path: ['cron'],
     error: 'A heartbeat needs either an interval or a cron schedule',
-  });
+  },
+);
 
 export const monitorEdit = editOf({
   ...MONITOR_FIELDS.http,

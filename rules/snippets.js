@@ -68,6 +68,28 @@ export function connectionGuides(publicUrl, key = KEY_PLACEHOLDER) {
       ],
     },
     {
+      name: 'CI',
+      about: 'A failing build raises an alert, and the next one that passes resolves it.',
+      steps: [
+        {
+          label: 'When the build fails',
+          text: curl(
+            `${publicUrl}/ingest`,
+            key,
+            '{"message": "The build of main failed", "fingerprint": "build-main"}',
+          ),
+        },
+        {
+          label: 'When it passes',
+          text: curl(
+            `${publicUrl}/ingest`,
+            key,
+            '{"status": "resolved", "fingerprint": "build-main"}',
+          ),
+        },
+      ],
+    },
+    {
       name: 'Alertmanager',
       about: 'Add this to alertmanager.yml and route alerts to it. They resolve when they recover.',
       steps: [

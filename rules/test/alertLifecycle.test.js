@@ -7,19 +7,25 @@ const at = 100 * DAY;
 
 test('a mute and a resolve both answer the alert, and a resolve or an unmute ends the mute', () => {
   const changesOf = (type) => stepOf({}, { type, at, hours: 8 }).changes;
+  const notMuted = { mutedUntil: null, muteEnd: null, muteReason: null };
 
   assert.deepEqual(changesOf('mute'), {
+    ...notMuted,
     status: 'muted',
     actedAt: at,
     mutedUntil: at + 8 * HOUR,
     acknowledgedBy: null,
   });
-  assert.deepEqual(changesOf('unmute'), { status: 'open', mutedUntil: null, reopenedAt: at });
+  assert.deepEqual(changesOf('unmute'), { ...notMuted, status: 'open', reopenedAt: at });
   assert.deepEqual(changesOf('resolve'), {
     status: 'resolved',
     actedAt: at,
     resolvedAt: at,
-    mutedUntil: null,
+    ...notMuted,
+    inNextRelease: 0,
+    oldReleaseEvents: 0,
+    hasRecovered: 0,
+    spikingSince: null,
   });
 });
 

@@ -1,4 +1,4 @@
-import { groupBy, uniq, uniqBy } from 'es-toolkit/array';
+import { difference, groupBy, uniq, uniqBy } from 'es-toolkit/array';
 import { isOldRelease, releaseKey } from '../../../rules/oldReleases.js';
 import { insertNewRowsWithoutWaiting } from '../../db/insertRows.js';
 import { bestMatches } from './grouping.js';
@@ -43,16 +43,17 @@ async function readBeginnings({ db }, projectId, keys) {
 
 async function markForAlert(tx, alert, events) {
   const seen = await readSeen(tx, alert);
-  const byKey = Map.groupBy(events, ({ release }) => releaseKey(release));
-  const isAllSeen = [...byKey.keys()].every((key) => seen.includes(key));
-  const keys = uniq([...seen, ...byKey.keys()]);
-  const first = isAllSeen ? undefined : await readBeginnings(tx, alert.projectId, keys);
+  const sent = events.map(({ release }) => releaseKey(release));
+  const unseen = difference(uniq(sent), seen);
+  const first =
+    unseen.length > 0 && (await readBeginnings(tx, alert.projectId, [...seen, ...unseen]));
   const knownSince = (key) =>
     Math.min(first.events.get(key) ?? Infinity, first.deploys.get(key) ?? Infinity);
-  for (const [key, own] of byKey) {
-    const known = { ...alert, seen, knownSince, firstDeployedAt: first?.deploys.get(key) };
-    for (const event of own) event.isOfOldRelease = isOldRelease(key, known);
-  }
+  const newer = unseen.filter((key) => {
+    const firstDeployedAt = first.deploys.get(key);
+    return !isOldRelease(key, { seen, resolvedAt: alert.resolvedAt, knownSince, firstDeployedAt });
+  });
+  events.forEach((event, index) => (event.isOfOldRelease = !newer.includes(sent[index])));
 }
 
 /** Marks `isOfOldRelease` those routed events whose alert was resolved in a release after theirs. */

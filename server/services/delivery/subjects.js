@@ -34,6 +34,8 @@ const ALERT_COLUMNS = [
   'escalatedAt',
   'firstSeen',
   'regressedAt',
+  'spikeCount',
+  'spikeUsual',
   'assigneeId',
 ];
 const FLOOD_COLUMNS = ['severity', 'environment', 'openedAt'];

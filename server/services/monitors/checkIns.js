@@ -3,7 +3,7 @@ import { MONITOR_DEFAULTS, slugOf } from '../../../rules/monitors.js';
 import { CHECK_IN_DEFAULTS } from '../../sources/checkIn.js';
 import { applyPing } from './heartbeats.js';
 import { changeMonitor, findMonitor, insertMonitor } from './records.js';
-import { freshStart, hasSchedule } from './schedule.js';
+import { hasSchedule, retimed } from './schedule.js';
 
 /** The heartbeat that a check-in names, made or brought up to date from its config. */
 async function heartbeatFor(tx, project, { name, environment, config }) {
@@ -19,7 +19,7 @@ async function heartbeatFor(tx, project, { name, environment, config }) {
   // An ingest key may be public, so it cannot change what a member set up.
   const changes = known.fromCheckIn ? differences(known, schedule) : {};
   if (Object.keys(changes).length === 0) return known;
-  return changeMonitor(tx, known, { ...changes, ...freshStart({ ...known, ...changes }, now) });
+  return changeMonitor(tx, known, { ...changes, ...retimed(known, changes, now) });
 }
 
 /** Takes what `readCheckIn` made of a Sentry `check_in` item. The project must be locked. */

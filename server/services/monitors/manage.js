@@ -6,10 +6,8 @@ import { deleteRecord } from '../../db/deleteRecord.js';
 import { acceptedChanges } from '../edits.js';
 import { lockProject } from '../scope/locks.js';
 import { changeMonitor, findMonitor, insertMonitor, monitorView, readMonitor } from './records.js';
-import { endOutage } from './results.js';
-import { freshStart, hasSchedule } from './schedule.js';
-
-const TIMING_FIELDS = ['intervalMinutes', 'cron', 'timeZone', 'graceMinutes', 'url', 'paused'];
+import { endOutage, restateSeverity } from './results.js';
+import { hasSchedule, retimed } from './schedule.js';
 
 function assertSchedule({ clock }, monitor) {
   if (hasSchedule(monitor, clock.now())) return;
@@ -61,10 +59,9 @@ export async function editMonitor(tx, call, edit) {
     assertSchedule(tx, { ...monitor, ...changes });
   }
   const now = tx.clock.now();
-  if (fields.some((name) => TIMING_FIELDS.includes(name))) {
-    Object.assign(changes, freshStart({ ...monitor, ...changes }, now));
-    tx.wake('http-checks');
-  }
+  Object.assign(changes, retimed(monitor, changes, now));
+  tx.wake('http-checks');
+  if (changes.severity) await restateSeverity(tx, monitor, changes.severity, call.userId);
   if (changes.paused) {
     await endOutage(tx, monitor, call.userId);
     Object.assign(changes, { state: 'waiting', stateSince: now, failures: 0, dueAt: null });

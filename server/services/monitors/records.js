@@ -35,6 +35,7 @@ export const monitorView = z.object({
   runningSince: time.nullable(),
   dueAt: time.nullable(),
   lastSuccessAt: time.nullable(),
+  excusedAt: time.nullable(),
   createdAt: time,
   keyVersion: z.number(),
   version: z.number(),

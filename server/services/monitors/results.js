@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { KEPT_RESULTS } from '../../../rules/monitors.js';
 import { prepareEvent } from '../../sources/event.js';
+import { survivorOf } from '../alerts/parts.js';
+import { readAlerts } from '../alerts/records.js';
+import { stepAlerts } from '../alerts/steps.js';
 import { storeEvents } from '../alerts/storeEvents.js';
 import { flag, time } from '../views.js';
 import { changeMonitor } from './records.js';
@@ -51,6 +54,14 @@ export async function endOutage(tx, monitor, actorId) {
   if (monitor.state === 'down') await reportOutage(tx, monitor, { isOver: true, actorId });
 }
 
+/** The alert of a monitor that is down has the severity that a member now gives the monitor. */
+export async function restateSeverity(tx, monitor, severity, actorId) {
+  if (monitor.state !== 'down' || !monitor.alertId) return;
+  const alerts = await readAlerts(tx, [await survivorOf(tx, monitor.alertId)]);
+  const differing = alerts.filter((alert) => alert.severity !== severity);
+  await stepAlerts(tx, differing, { type: 'setSeverity', actorId, severity });
+}
+
 async function afterSuccess(tx, monitor) {
   await endOutage(tx, monitor);
   return { state: 'up', failures: 0, lastSuccessAt: tx.clock.now() };
@@ -94,6 +105,11 @@ async function keepResult({ db, clock }, monitor, { ok, detail, durationMs = nul
 export async function recordResult(tx, monitor, result, changes) {
   const outcome = await (result.ok ? afterSuccess : afterFailure)(tx, monitor, result);
   const stateSince = outcome.state === monitor.state ? monitor.stateSince : tx.clock.now();
-  const changed = await changeMonitor(tx, monitor, { ...changes, ...outcome, stateSince });
+  const changed = await changeMonitor(tx, monitor, {
+    ...changes,
+    ...outcome,
+    stateSince,
+    excusedAt: null,
+  });
   await keepResult(tx, changed, result);
 }

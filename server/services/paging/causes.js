@@ -4,7 +4,7 @@ import { insertRows } from '../../db/insertRows.js';
 
 /**
  * Records, in the alerts' own transaction, that they may be worth a push. Each of `causes` is
- * `{alert, cause}`, where `cause` is new, regression, rise, unmute or still_failing.
+ * `{alert, cause}`, where `cause` is that of a step in rules/alertLifecycle.js.
  */
 export async function recordCauses(tx, causes) {
   // Not the event's arrival: a resolve that overtook it in the queue would seem to have answered it.

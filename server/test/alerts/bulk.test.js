@@ -71,7 +71,7 @@ test('refuses a request that does not say exactly what to change', async (t) => 
   for (const [body, message] of [
     [{ action: 'resolve' }, /either ids or a filter/],
     [{ action: 'resolve', filter: { severty: 'info' } }, /severty/],
-    [{ action: 'mute', ids }, /hours must be/],
+    [{ action: 'mute', ids }, /either hours .* or until/],
   ]) {
     assert.match((await owner.send('POST', url, body)).body.error.message, message);
   }

@@ -11,7 +11,7 @@ function describeAlerting({ severity, environment, failuresToAlert }) {
 }
 
 export function MonitorFacts({ monitor }) {
-  const { kind, url, graceMinutes, maxRunMinutes, dueAt } = monitor;
+  const { kind, url, graceMinutes, maxRunMinutes, dueAt, excusedAt } = monitor;
   const facts = [
     ['globe-outline', 'Address', url],
     ['repeat', 'Schedule', describeSchedule(monitor)],
@@ -21,6 +21,12 @@ export function MonitorFacts({ monitor }) {
       'alarm-outline',
       kind === 'http' ? 'Next check' : 'Must report by',
       dueAt && formatMoment(dueAt),
+    ],
+    [
+      'cloud-offline-outline',
+      'Run excused',
+      excusedAt &&
+        `Watchpost was away until ${formatMoment(excusedAt)}, and may have missed its ping`,
     ],
     ['notifications-outline', 'Alerts as', describeAlerting(monitor)],
   ];

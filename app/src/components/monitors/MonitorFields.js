@@ -12,6 +12,8 @@ const SCHEDULE_KINDS = [
   { value: 'cron', label: 'Cron' },
 ];
 
+const NO_SCHEDULE = { value: 'none', label: 'None' };
+
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
 
 /** Offers `numbers`, and also the current value, which a check-in or the API may have set. */
@@ -40,6 +42,7 @@ export const FailuresField = ({ form }) => (
 
 export function HeartbeatFields({ form }) {
   const schedule = useWatch({ control: form.control, name: 'schedule' });
+  const hadNone = form.formState.defaultValues.schedule === 'none';
   return (
     <>
       <FormField
@@ -47,9 +50,9 @@ export function HeartbeatFields({ form }) {
         name="schedule"
         label="Schedule"
         as={SegmentedField}
-        options={SCHEDULE_KINDS}
+        options={hadNone ? [NO_SCHEDULE, ...SCHEDULE_KINDS] : SCHEDULE_KINDS}
       />
-      {schedule === 'cron' ? (
+      {schedule === 'cron' && (
         <>
           <FormField
             form={form}
@@ -67,7 +70,8 @@ export function HeartbeatFields({ form }) {
             {...AS_TYPED}
           />
         </>
-      ) : (
+      )}
+      {schedule === 'interval' && (
         <MinutesField form={form} name="intervalMinutes" label="Runs every" />
       )}
       <MinutesField

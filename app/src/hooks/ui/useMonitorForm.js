@@ -1,15 +1,19 @@
 import * as z from 'zod';
-import { MONITOR_DEFAULTS, newMonitor } from '../../../../rules/monitors';
+import { anyMonitor, MONITOR_DEFAULTS, newMonitor } from '../../../../rules/monitors';
 import { deviceTimeZone } from '../../utils/format';
 import { useRulesForm } from './useRulesForm';
 
 // The form holds both kinds of schedule, so that switching loses nothing typed. Only the one
 // on show is checked and sent.
-const schemaFrom = ({ timeZone }) =>
-  z.preprocess(({ schedule, ...fields }) => {
-    const isCron = fields.kind === 'heartbeat' && schedule === 'cron';
-    return { ...fields, ...(isCron ? { intervalMinutes: null } : { cron: null, timeZone }) };
-  }, newMonitor);
+const schemaFrom = ({ timeZone, schedule: atFirst }) =>
+  z.preprocess(
+    ({ schedule, ...fields }) => {
+      if (schedule === 'none') return { ...fields, intervalMinutes: null, cron: null, timeZone };
+      const isCron = fields.kind === 'heartbeat' && schedule === 'cron';
+      return { ...fields, ...(isCron ? { intervalMinutes: null } : { cron: null, timeZone }) };
+    },
+    atFirst === 'none' ? anyMonitor : newMonitor,
+  );
 
 const DAILY = 1440;
 
@@ -32,7 +36,7 @@ const blank = (kind) => ({
 const filledFrom = (monitor) => ({
   ...monitor,
   intervalMinutes: monitor.intervalMinutes ?? DAILY,
-  schedule: monitor.cron ? 'cron' : 'interval',
+  schedule: (monitor.cron && 'cron') || (monitor.intervalMinutes ? 'interval' : 'none'),
 });
 
 export function useMonitorForm(monitor) {
