@@ -2,11 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
-import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { useIsWide } from '../hooks/ui/useIsWide';
+import { AlertsTab } from '../screens/alerts/AlertsTab';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { ReleasesScreen } from '../screens/releases/ReleasesScreen';
-import { WorkScreen } from '../screens/work/WorkScreen';
+import { WorkTab } from '../screens/work/WorkTab';
 import { COLUMN } from '../theme/tokens';
 import { fontFamily } from '../theme/type';
 import { useTheme } from '../theme/useTheme';
@@ -16,8 +17,8 @@ const Tab = createBottomTabNavigator();
 export const TABS = [
   // With no path its address would be /app, outside the service worker's and the manifest's scope.
   { name: 'Dashboard', path: 'dashboard', icon: 'grid', screen: () => DashboardScreen },
-  { name: 'Alerts', path: 'alerts', icon: 'notifications', screen: () => AlertsScreen },
-  { name: 'Work', path: 'work', icon: 'checkbox', screen: () => WorkScreen },
+  { name: 'Alerts', path: 'alerts', icon: 'notifications', screen: () => AlertsTab },
+  { name: 'Work', path: 'work', icon: 'checkbox', screen: () => WorkTab },
   { name: 'Releases', path: 'releases', icon: 'rocket', screen: () => ReleasesScreen },
   { name: 'Insights', path: 'insights', icon: 'stats-chart', screen: () => InsightsScreen },
 ];
@@ -33,11 +34,20 @@ const tabOptions = ({ name, icon }) => ({
   ),
 });
 
+const railOptions = (colors) => ({
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarActiveBackgroundColor: colors.inset,
+  tabBarStyle: { paddingStart: 6, paddingEnd: 6 },
+  tabBarItemStyle: { width: 76 },
+});
+
 export function Tabs() {
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const besideColumn = Math.max(left, right, (width - COLUMN.maxWidth) / 2);
+  const isRail = useIsWide('desk');
   return (
     <Tab.Navigator
       screenOptions={{
@@ -56,6 +66,7 @@ export function Tabs() {
           marginHorizontal: -5,
           maxWidth: COLUMN.maxWidth / TABS.length,
         },
+        ...(isRail && railOptions(colors)),
       }}
     >
       {TABS.map((tab) => (

@@ -1,4 +1,5 @@
 import { ROUTES } from './routes';
+import { stateOfPath } from './splitLinks';
 import { TABS } from './Tabs';
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -10,6 +11,7 @@ export const linking = {
     path: 'app',
     screens: { Tabs: { path: '', screens: pathsOf(TABS) }, ...pathsOf(ROUTES) },
   },
+  getStateFromPath: stateOfPath,
   // On a phone, links come by way of useDestination, which holds them until they can be opened.
   getInitialURL: () => null,
   subscribe: () => () => {},

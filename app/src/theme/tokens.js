@@ -68,5 +68,9 @@ export const RADIUS = { tag: 6, field: 10, row: 12, card: 16, sheet: 24, hero: 3
 export const SPACE = { gutter: 16, list: 10, cards: 16, section: 24 };
 export const TOUCH_TARGET = 44;
 
+/** From `split`, a detail is beside its list. From `desk`, the tabs are a rail and cards pair up. */
+export const WIDTHS = { split: 1000, desk: 1280 };
+
 /** Keeps content readable on a wide screen. */
 export const COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' };
+export const TWO_COLUMNS = { ...COLUMN, maxWidth: 1280 };

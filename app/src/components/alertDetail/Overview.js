@@ -37,8 +37,16 @@ function MonitorLink({ alert: { source, fingerprint } }) {
   );
 }
 
-/** The latest event around the alert's figures. Once someone is reading it, a newer one is only offered. */
-export function Overview({ alert }) {
+/** What an alert's events show together, which a wide screen keeps beside any one of them. */
+export const Patterns = ({ alert }) => (
+  <>
+    <CountChart alert={alert} />
+    <TagShares alert={alert} />
+  </>
+);
+
+/** The latest event around the alert's `patterns`. Once someone is reading it, a newer one is only offered. */
+export function Overview({ alert, patterns }) {
   const latest = useLatestEvent(alert.id);
   const [held, setHeld] = useState();
   const newest = latest.data?.[0];
@@ -59,8 +67,7 @@ export function Overview({ alert }) {
       <MonitorLink alert={alert} />
       {event && <SourceLinks links={event.links} />}
       {event && <StackCard event={event} known={event.message} />}
-      <CountChart alert={alert} />
-      <TagShares alert={alert} />
+      {patterns}
       <Grouping alert={alert} />
       {event && <EventContext event={event} />}
     </Column>

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAlerts } from '../../hooks/data/alerts';
 import { useProject } from '../../hooks/data/workspaces';
+import { useOpenRow } from '../../hooks/ui/splitView';
 import { describeSelection, useAlertSelection } from '../../hooks/ui/useAlertSelection';
 import { useHandling } from '../../hooks/ui/useHandling';
 import { useSteadyRows } from '../../hooks/ui/useSteadyRows';
@@ -16,7 +16,6 @@ import { ListHeading, ListLinks, SelectionLinks } from './ListHeading';
 
 /** The alerts that pass `filters`. Give it a new `key` when they change. */
 export function AlertList({ filters, empty, onSort }) {
-  const navigation = useNavigation();
   const scroller = useRef(null);
   const list = useAlerts(filters);
   useEffect(placeNewAlerts, []);
@@ -26,7 +25,7 @@ export function AlertList({ filters, empty, onSort }) {
   const isReadOnly = useProject(filters.projectId)?.archived;
   const selected =
     selection.picked && steady.rows && describeSelection(selection.picked, steady, filters);
-  const open = useCallback((id) => navigation.navigate('AlertDetail', { id }), [navigation]);
+  const { openId, open } = useOpenRow(steady.rows, scroller, 'AlertDetail');
 
   function startSelecting() {
     // It would cover the buttons.
@@ -75,6 +74,7 @@ export function AlertList({ filters, empty, onSort }) {
               hasLeft={hasLeft}
               isReadOnly={isReadOnly}
               isSelected={selected ? selection.has(alert) : undefined}
+              isOpen={alert.id === openId}
               onOpen={open}
               onToggle={selection.toggle}
             />

@@ -19,6 +19,7 @@ export const AlertRow = memo(function Row({
   hasLeft,
   isReadOnly,
   isSelected,
+  isOpen,
   onOpen,
   onToggle,
 }) {
@@ -33,8 +34,11 @@ export const AlertRow = memo(function Row({
     else triageWithUndo(alert, action);
   }
 
-  function onKeyDown({ key, repeat, ctrlKey, metaKey, altKey }) {
+  function onKeyDown(event) {
+    const { key, repeat, ctrlKey, metaKey, altKey } = event;
     if (repeat || ctrlKey || metaKey || altKey) return;
+    // Or the alert that is open beside the list would take the same key.
+    if (Object.values(KEYS).includes(key)) event.preventDefault();
     perform(key === ' ' && isSelecting ? 'select' : actions.find((name) => KEYS[name] === key));
   }
 
@@ -52,7 +56,8 @@ export const AlertRow = memo(function Row({
         tone={hasLeft ? 'grey' : SEVERITY_LOOKS[alert.severity].tone}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
-        selected={isSelected}
+        aria-current={isOpen}
+        selected={isSelected ?? isOpen}
         onPress={() => swipe.isSwiping() || (isSelecting ? onToggle(alert) : onOpen(alert.id))}
         onLongPress={() => swipe.isSwiping() || perform('select')}
         onKeyDown={onKeyDown}

@@ -2,27 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProfile } from '../../hooks/data/workspaces';
+import { usePane } from '../../hooks/ui/splitView';
 import { useGoBack } from '../../hooks/ui/useGoBack';
-import { COLUMN, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { useIsWide } from '../../hooks/ui/useIsWide';
+import { COLUMN, SPACE, TOUCH_TARGET, TWO_COLUMNS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { PaneSteps } from './PaneSteps';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Frame({ header, footer, still = false, bottomInset = 0, scrollRef, children }) {
+function Frame({ header, footer, wide, still = false, bottomInset = 0, scrollRef, children }) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const isBesideList = usePane()?.isBeside;
+  const width = wide && TWO_COLUMNS;
   const bar = { backgroundColor: colors.card, borderColor: colors.border };
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
-      <View style={[styles.header, bar, { paddingTop: top }]}>{header}</View>
-      <ConnectionBanner />
+      <View style={[styles.header, bar, { paddingTop: top }]}>
+        <View style={[COLUMN, width]}>{header}</View>
+      </View>
+      {!isBesideList && <ConnectionBanner />}
       {still ? (
         <View style={[styles.fill, COLUMN]}>{children}</View>
       ) : (
@@ -32,6 +39,7 @@ function Frame({ header, footer, still = false, bottomInset = 0, scrollRef, chil
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
+            width,
             !footer && { paddingBottom: SPACE.section + bottomInset },
           ]}
         >
@@ -40,7 +48,7 @@ function Frame({ header, footer, still = false, bottomInset = 0, scrollRef, chil
       )}
       {footer && (
         <View style={[styles.footerBar, bar, { paddingBottom: bottomInset }]}>
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.footer, width]}>{footer}</View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -48,6 +56,7 @@ function Frame({ header, footer, still = false, bottomInset = 0, scrollRef, chil
 }
 
 // Both screens scroll their children, 16 apart, unless `still`. `footer` is pinned beneath them.
+// One that is `wide` has room for two columns.
 
 /** A tab: its title, any `actions`, and the avatar that opens Settings. */
 export function TabScreen({ title, actions, ...frame }) {
@@ -74,10 +83,16 @@ export function TabScreen({ title, actions, ...frame }) {
 /** A pushed screen: a way back, a centred title and any `actions`. */
 export function StackScreen({ title, actions, ...frame }) {
   const goBack = useGoBack();
+  const pane = usePane();
+  const { bottom } = useSafeAreaInsets();
   const header = (
     <Row gap={0} style={styles.headerRow}>
       <View style={styles.side}>
-        <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+        {pane?.isBeside ? (
+          <PaneSteps {...pane} />
+        ) : (
+          <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+        )}
       </View>
       <Text
         variant="stackTitle"
@@ -94,13 +109,15 @@ export function StackScreen({ title, actions, ...frame }) {
       </Row>
     </Row>
   );
-  return <Frame header={header} bottomInset={useSafeAreaInsets().bottom} {...frame} />;
+  // Within a tab, the tab bar keeps clear of the home bar, until it becomes a rail.
+  const isAboveTabs = !useIsWide('desk') && pane;
+  return <Frame header={header} bottomInset={isAboveTabs ? 0 : bottom} {...frame} />;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { borderBottomWidth: 1 },
-  headerRow: { ...COLUMN, minHeight: 56, paddingHorizontal: 6 },
+  headerRow: { minHeight: 56, paddingHorizontal: 6 },
   tabRow: { paddingLeft: SPACE.gutter, paddingRight: 12 },
   avatar: {
     width: TOUCH_TARGET,

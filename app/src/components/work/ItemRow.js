@@ -29,8 +29,9 @@ export function ItemTags({ item }) {
 }
 
 /** A card that opens its item. `inRelease`, its type says more than its project. */
-export function ItemRow({ item, inRelease = false }) {
+export function ItemRow({ item, inRelease = false, isOpen, onOpen }) {
   const navigation = useNavigation();
+  const open = onOpen ?? ((id) => navigation.navigate('ItemDetail', { id }));
   const project = useProject(item.projectId);
   const nameOf = useMemberName();
   const type = ITEM_TYPE_LOOKS[item.type];
@@ -39,7 +40,9 @@ export function ItemRow({ item, inRelease = false }) {
     <ListCard
       tone={isOpenItem(item) ? PRIORITY_LOOKS[item.priority].tone : 'grey'}
       testID="item-row"
-      onPress={() => navigation.navigate('ItemDetail', { id: item.id })}
+      selected={isOpen}
+      aria-current={isOpen}
+      onPress={() => open(item.id)}
     >
       <Text variant="rowTitle" numberOfLines={2}>
         {item.title}

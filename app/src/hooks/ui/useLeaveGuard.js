@@ -1,19 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
-import { confirm } from '../../services/ui/confirm';
+import { useEffect, useRef } from 'react';
+import { askToDiscard } from '../../services/ui/confirm';
+import { usePane } from './splitView';
 
-/** Asks before typed text is lost by going back. Returns a function to call once it is saved. */
+/** Asks before typed text is lost by leaving. Returns a function to call once it is saved. */
 export function useLeaveGuard(hasUnsavedText) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
+  const hold = usePane()?.hold;
+  useEffect(() => (hasUnsavedText ? hold?.() : undefined), [hasUnsavedText, hold]);
   usePreventRemove(hasUnsavedText, async ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      message: 'What you typed has not been saved.',
-      action: 'Discard',
-      danger: true,
-    };
-    if (isSaved.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (isSaved.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
   return () => {
     isSaved.current = true;

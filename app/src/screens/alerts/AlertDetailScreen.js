@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { noteBody } from '../../../../rules/alerts';
+import { ActionBar } from '../../components/alertDetail/ActionBar';
 import { AfterDeploy } from '../../components/alertDetail/AfterDeploy';
 import { AlertMenu } from '../../components/alertDetail/AlertMenu';
 import { History } from '../../components/alertDetail/History';
-import { Overview } from '../../components/alertDetail/Overview';
-import { LesserActions, MainActions } from '../../components/alertDetail/PinnedActions';
+import { Overview, Patterns } from '../../components/alertDetail/Overview';
 import { RecentEvents } from '../../components/alertDetail/RecentEvents';
 import { Summary } from '../../components/alertDetail/Summary';
 import { ArchivedNotice } from '../../components/common/ArchivedNotice';
@@ -13,12 +13,14 @@ import { Segmented } from '../../components/common/Chips';
 import { Composer } from '../../components/common/Composer';
 import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
+import { TwoColumns } from '../../components/common/TwoColumns';
 import { DeliveryLog } from '../../components/push/DeliveryLog';
 import { ItemRow } from '../../components/work/ItemRow';
 import { addNote, useFollowAlert } from '../../hooks/data/alertDetails';
 import { useAlert } from '../../hooks/data/alerts';
 import { useLinkedBug } from '../../hooks/data/items';
 import { useFollowWorkspace, useProject } from '../../hooks/data/workspaces';
+import { useIsWide } from '../../hooks/ui/useIsWide';
 
 const TITLE = 'Alert';
 
@@ -35,6 +37,8 @@ function AlertDetail({ alert }) {
   const isReadOnly = Boolean(useProject(alert.projectId)?.archived);
   const hasBug = Boolean(bug ?? alert.linkedItemId);
   const isHistory = panel === 'history';
+  const isDesk = useIsWide('desk');
+  const patterns = <Patterns alert={alert} />;
 
   const footer = (
     <>
@@ -47,8 +51,7 @@ function AlertDetail({ alert }) {
           onSend={(body) => addNote(alert, body)}
         />
       </View>
-      {!isHistory && <LesserActions alert={alert} hasBug={hasBug} />}
-      <MainActions alert={alert} />
+      <ActionBar alert={alert} hasBug={hasBug} showsLesser={!isHistory} />
     </>
   );
   return (
@@ -56,26 +59,41 @@ function AlertDetail({ alert }) {
       title={TITLE}
       actions={<AlertMenu alert={alert} isReadOnly={isReadOnly} />}
       footer={!isReadOnly && footer}
+      wide={isDesk}
     >
       {isReadOnly && <ArchivedNotice />}
-      <Summary alert={alert} />
-      <AfterDeploy alert={alert} />
-      {bug && <ItemRow item={bug} />}
-      <Segmented label="Section" options={PANELS} value={panel} onChange={setPanel} />
-      {panel === 'overview' && <Overview alert={alert} />}
-      {panel === 'events' && <RecentEvents alert={alert} />}
-      {isHistory && <History alert={alert} isReadOnly={isReadOnly} />}
-      {isHistory && <DeliveryLog alertId={alert.id} />}
+      <TwoColumns
+        fit={isDesk}
+        firstShare="40%"
+        first={
+          <>
+            <Summary alert={alert} />
+            <AfterDeploy alert={alert} />
+            {bug && <ItemRow item={bug} />}
+            {isDesk && patterns}
+          </>
+        }
+        second={
+          <>
+            <Segmented label="Section" options={PANELS} value={panel} onChange={setPanel} />
+            {panel === 'overview' && <Overview alert={alert} patterns={!isDesk && patterns} />}
+            {panel === 'events' && <RecentEvents alert={alert} />}
+            {isHistory && <History alert={alert} isReadOnly={isReadOnly} />}
+            {isHistory && <DeliveryLog alertId={alert.id} />}
+          </>
+        }
+      />
     </StackScreen>
   );
 }
 
-export function AlertDetailScreen({ route, navigation }) {
-  const query = useAlert(route.params.id);
+/** The whole screen, pushed or beside the list. `onMoved(id)` follows an alert that was merged. */
+export function AlertDetailOf({ id, onMoved }) {
+  const query = useAlert(id);
   const { movedTo } = query;
   useEffect(() => {
-    if (movedTo) navigation.setParams({ id: movedTo });
-  }, [movedTo, navigation]);
+    if (movedTo) onMoved(movedTo);
+  }, [movedTo, onMoved]);
   useFollowWorkspace(query.data?.workspaceId);
   // A push can bring another alert to this same screen.
   if (query.data) return <AlertDetail key={query.data.id} alert={query.data} />;
@@ -84,6 +102,11 @@ export function AlertDetailScreen({ route, navigation }) {
       <NotLoaded query={query} what="This alert" />
     </StackScreen>
   );
+}
+
+export function AlertDetailScreen({ route, navigation }) {
+  const follow = useCallback((id) => navigation.setParams({ id }), [navigation]);
+  return <AlertDetailOf id={route.params.id} onMoved={follow} />;
 }
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });

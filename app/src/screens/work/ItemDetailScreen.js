@@ -50,7 +50,7 @@ const Details = ({ item, readOnly, onEditComment }) => (
   </>
 );
 
-function ItemDetail({ id }) {
+export function ItemDetail({ id }) {
   const query = useItem(id);
   const item = query.data;
   useFollowWorkspace(item?.workspaceId);

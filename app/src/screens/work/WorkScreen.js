@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { IconButton } from '../../components/common/IconButton';
 import { PagedList } from '../../components/common/PagedList';
 import { TabScreen } from '../../components/common/Screen';
@@ -10,6 +10,7 @@ import { ITEM_TYPE_LOOKS } from '../../config/workLooks';
 import { useItems } from '../../hooks/data/items';
 import { useAllReleases } from '../../hooks/data/releases';
 import { useMembers, useProject } from '../../hooks/data/workspaces';
+import { useOpenRow } from '../../hooks/ui/splitView';
 import { useOpenings } from '../../hooks/ui/useCountedLists';
 import { useWorkFilters } from '../../hooks/ui/workFilters';
 
@@ -46,6 +47,8 @@ export function WorkScreen({ navigation }) {
   const [isFiltering, setFiltering] = useState(false);
   const opening = useOpenings((openings) => openings.Work);
   const items = useItems(filters);
+  const scroller = useRef(null);
+  const { openId, open } = useOpenRow(items.data, scroller, 'ItemDetail');
   // Fetched here, so that the form and the filters can offer releases and members offline.
   useAllReleases();
   useMembers();
@@ -70,9 +73,10 @@ export function WorkScreen({ navigation }) {
       <WorkControls filters={filters} onChange={change} />
       <PagedList
         key={opening}
+        ref={scroller}
         list={items}
         ListHeaderComponent={<CountAndSort items={items} filters={filters} onChange={change} />}
-        renderRecord={(item) => <ItemRow item={item} />}
+        renderRecord={(item) => <ItemRow item={item} isOpen={item.id === openId} onOpen={open} />}
         empty={<NoItems filters={filters} onClear={() => setFilters({ type, sort })} onAdd={add} />}
       />
       {isFiltering && (

@@ -11,3 +11,11 @@ export const confirm = (question) =>
     }
     useQuestion.setState({ question: { ...question, answer } });
   });
+
+export const askToDiscard = () =>
+  confirm({
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    action: 'Discard',
+    danger: true,
+  });
