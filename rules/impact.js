@@ -19,7 +19,7 @@ export const customersText = (count) =>
   count > IMPACT.shownCustomers ? `${SHOWN_MOST}+ customers` : plural(count, 'customer');
 
 /** How many places an alert has beside its culprit: "3", "49+", or undefined for none. */
-export function otherPlacesFigure({ places = [] }) {
+function otherPlacesFigure({ places = [] }) {
   if (places.length < 2) return undefined;
   return `${places.length - 1}${places.length >= IMPACT.places ? '+' : ''}`;
 }

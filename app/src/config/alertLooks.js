@@ -41,6 +41,7 @@ export const ALERT_SORT_LOOKS = {
   severity: { label: 'Worst first', icon: 'flame-outline' },
   lastSeen: { label: 'Last seen', icon: 'time-outline' },
   eventCount: { label: 'Most events', icon: 'pulse' },
+  userCount: { label: 'Most customers', icon: 'people-outline' },
 };
 
 export const CHART_PERIOD_LOOKS = {

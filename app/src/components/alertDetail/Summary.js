@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { customersFigure } from '../../../../rules/impact';
 import {
   ALERT_STATUS_LOOKS,
   NOVELTY_LOOKS,
@@ -6,8 +7,10 @@ import {
   SOURCE_LABELS,
 } from '../../config/alertLooks';
 import { useProject } from '../../hooks/data/workspaces';
+import { useAlertsOf } from '../../hooks/ui/useAlertsOf';
 import { useNow } from '../../hooks/ui/useNow';
 import { titleVariant } from '../../theme/titles';
+import { TOUCH_TARGET } from '../../theme/tokens';
 import { noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
 import { formatAgo, formatCount, formatMoment } from '../../utils/format';
 import { Card } from '../common/Card';
@@ -15,16 +18,18 @@ import { Meta } from '../common/Facts';
 import { Column, Row } from '../common/Layout';
 import { NotSentTag, Tag } from '../common/Tag';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { FoldedText } from '../events/FoldedText';
+import { Places } from './Places';
 import { Standing } from './Standing';
 
-function Figure({ label, value, note }) {
-  return (
-    <Column grow gap={1}>
+function Figure({ label, value, note, link }) {
+  const figure = (
+    <Column gap={1}>
       <Text variant="label" color="secondary">
         {label}
       </Text>
-      <Text variant="heading" selectable>
+      <Text variant="heading" color={link ? 'link' : 'text'} selectable={!link}>
         {value}
       </Text>
       {Boolean(note) && (
@@ -34,9 +39,21 @@ function Figure({ label, value, note }) {
       )}
     </Column>
   );
+  return (
+    <Column grow>
+      {link ? (
+        <Touchable {...link} style={styles.link}>
+          {figure}
+        </Touchable>
+      ) : (
+        figure
+      )}
+    </Column>
+  );
 }
 
 function ReleaseFigure({ alert }) {
+  const { byRelease } = useAlertsOf();
   const { regressedAt, firstRelease, lastRelease } = alert;
   if (!lastRelease)
     return <Figure label="Source" value={SOURCE_LABELS[alert.source] ?? alert.source} />;
@@ -50,6 +67,12 @@ function ReleaseFigure({ alert }) {
       label={regressedAt ? 'Back since' : 'Since release'}
       value={onset ? shortRelease(onset) : 'Unknown'}
       note={others.filter(Boolean).join(', ')}
+      link={
+        onset && {
+          accessibilityHint: 'Shows the alerts of this release',
+          onPress: () => byRelease(onset),
+        }
+      }
     />
   );
 }
@@ -72,6 +95,7 @@ export function Summary({ alert }) {
         <Text variant={titleVariant(alert.title)} role="heading" aria-level={2} selectable>
           {alert.title}
         </Text>
+        <Places key={alert.id} alert={alert} />
         <Row wrap>
           <Meta icon="cube-outline">{project?.name}</Meta>
           <Meta icon="server-outline">{alert.environment}</Meta>
@@ -81,6 +105,9 @@ export function Summary({ alert }) {
       <Row gap={12} style={styles.figures}>
         <ReleaseFigure alert={alert} />
         <Figure label="Events" value={formatCount(alert.eventCount)} />
+        {alert.userCount > 0 && (
+          <Figure label="Customers" value={customersFigure(alert.userCount)} />
+        )}
       </Row>
       <Row gap={12} style={styles.figures}>
         <Figure label="First seen" {...moment(alert.firstSeen)} />
@@ -95,5 +122,6 @@ export function Summary({ alert }) {
 
 const styles = StyleSheet.create({
   card: { gap: 12, paddingVertical: 16 },
+  link: { minHeight: TOUCH_TARGET },
   figures: { alignItems: 'flex-start' },
 });

@@ -1,6 +1,9 @@
+import { compact, uniq } from 'es-toolkit/array';
 import { ACTIVE_STATUSES, ALERT_STATUSES, UNASSIGNED } from '../../../../rules/alerts';
+import { releaseLabel } from '../../../../rules/deploys';
+import { INGEST } from '../../../../rules/limits';
 import { ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useEnvironments } from '../../hooks/data/alerts';
+import { useEnvironments, useSeenReleases } from '../../hooks/data/alerts';
 import {
   useActiveProjects,
   useIsSolo,
@@ -33,12 +36,15 @@ export function StatusPills({ status, onChange }) {
 }
 
 /** The filters that no pill shows, as options named by filter, so that none hides an alert unnoticed. */
-export function useFiltersInUse({ status, severity, projectId, environment, assigneeId }) {
+export function useFiltersInUse(filters) {
+  const { status, severity, projectId, environment, assigneeId, user, release } = filters;
   const project = useProject(projectId);
   const nameOf = useMemberName();
   const labels = (looks, values) => values.map((value) => looks[value].label).join(', ');
   const hasPill = STATUS_PILLS.some(({ value }) => value === status.join());
   return Object.entries({
+    user: user && `Customer ${user}`,
+    release: release && `Release ${releaseLabel(release)}`,
     status: !hasPill && labels(ALERT_STATUS_LOOKS, status),
     severity: severity && labels(SEVERITY_LOOKS, severity),
     projectId: projectId && (project?.name ?? 'Deleted project'),
@@ -57,6 +63,7 @@ export function AlertFilterSheet({ filters, onApply, onClose }) {
   const projects = useActiveProjects().data ?? [];
   const members = useMembers().data ?? [];
   const environments = useEnvironments() ?? [];
+  const releases = uniq(compact([filters.release, ...(useSeenReleases() ?? [])]));
   const isSolo = useIsSolo();
   const oneOf = (name, label, options) => ({ name, label, options: [ANY, ...options] });
   const groups = [
@@ -79,18 +86,31 @@ export function AlertFilterSheet({ filters, onApply, onClose }) {
         'Environment',
         environments.map((name) => ({ value: name, label: name })),
       ),
+    releases.length > 0 &&
+      oneOf(
+        'release',
+        'Release',
+        releases.map((name) => ({ value: name, label: name })),
+      ),
     !isSolo &&
       oneOf('assigneeId', 'Assignee', [
         { value: UNASSIGNED, label: 'Unassigned' },
         ...members.map(({ userId, label }) => ({ value: userId, label })),
       ]),
+    {
+      name: 'user',
+      label: 'Customer',
+      placeholder: 'Id or e-mail address',
+      inputMode: 'email',
+      maxLength: INGEST.lineLength,
+    },
   ];
   return (
     <FilterSheet
       groups={groups.filter(Boolean)}
       value={filters}
       usual={{ ...USUAL_FILTERS, sort: filters.sort, q: filters.q }}
-      onApply={onApply}
+      onApply={(chosen) => onApply({ ...chosen, user: chosen.user?.trim() })}
       onClose={onClose}
     />
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { customersFigure, customersText } from '../../../../rules/impact';
 import { ALERT_STATUS_LOOKS, NOVELTY_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
-import { useMemberName, useProject } from '../../hooks/data/workspaces';
+import { useActiveProjects, useMemberName, useProject } from '../../hooks/data/workspaces';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useNow } from '../../hooks/ui/useNow';
 import { describeOldEvents, noveltyOf, releaseOfOnset, shortRelease } from '../../utils/alertFacts';
@@ -36,9 +37,39 @@ const Tick = ({ isOn }) => (
 
 const Quiet = (props) => <Text variant="meta" color="secondary" numberOfLines={1} {...props} />;
 
-/** The three lines of a row: how bad and whose, what, and where and how often. */
-export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
+const Customers = ({ count }) => (
+  <Row gap={3} role="img" aria-label={customersText(count)}>
+    <Icon name="people" size={13} color="text" />
+    <Quiet color="text">{customersFigure(count)}</Quiet>
+  </Row>
+);
+
+/** Where an alert happens. The only project of a workspace leaves its room to the culprit. */
+function Whereabouts({ alert }) {
   const project = useProject(alert.projectId);
+  const isOnlyProject = useActiveProjects().data?.length === 1;
+  const { environment, places = [] } = alert;
+  // Why a resolved alert still counts events matters more than where they are.
+  const oldEvents = describeOldEvents(alert);
+  const culprit = oldEvents ?? alert.culprit;
+  const hasOthers = !oldEvents && places.length > 1;
+  const origin = [
+    !(culprit && isOnlyProject) && project?.name,
+    environment !== 'production' && environment,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Row gap={4} style={styles.source}>
+      {Boolean(origin) && <Quiet style={culprit ? styles.origin : styles.shrink}>{origin}</Quiet>}
+      {Boolean(culprit) && <Quiet style={styles.shrink}>{origin ? `· ${culprit}` : culprit}</Quiet>}
+      {hasOthers && <Quiet style={styles.whole}>{`+${places.length - 1}`}</Quiet>}
+    </Row>
+  );
+}
+
+/** The three lines of a row: how bad, whose and to how many, what, and where and how often. */
+export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const now = useNow();
   const severity = SEVERITY_LOOKS[alert.severity];
   const novelty = NOVELTY_LOOKS[noveltyOf(alert, now)];
@@ -47,8 +78,6 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const isCrowded = useIsNarrow() && hasStanding;
   const isLargeText = useWindowDimensions().fontScale > 1.2;
   const release = releaseOfOnset(alert);
-  const since = describeOldEvents(alert) ?? (release && `since ${shortRelease(release)}`);
-  const origin = [project?.name, alert.environment !== 'production' && alert.environment];
   return (
     <Column gap={5}>
       <Row wrap gap={6}>
@@ -61,12 +90,18 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
             <StandingTag alert={alert} />
           </Row>
         )}
+        {!hasStanding && Boolean(release) && (
+          <Row style={styles.since}>
+            <Quiet style={styles.shrink}>{`since ${shortRelease(release)}`}</Quiet>
+          </Row>
+        )}
         <Row gap={6} style={styles.last}>
           {alert.notSent && (
             <Row role="img" aria-label="Not sent yet">
               <Icon name="cloud-upload-outline" size={15} />
             </Row>
           )}
+          {alert.userCount > 0 && <Customers count={alert.userCount} />}
           <Quiet>{formatAgo(alert.lastSeen, now)}</Quiet>
         </Row>
       </Row>
@@ -74,10 +109,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
         {alert.title}
       </Text>
       <Row wrap>
-        <Row gap={4} style={styles.source}>
-          <Quiet style={styles.origin}>{origin.filter(Boolean).join(' · ')}</Quiet>
-          {Boolean(since) && <Quiet style={styles.release}>{`· ${since}`}</Quiet>}
-        </Row>
+        <Whereabouts alert={alert} />
         <Quiet color="text" style={styles.whole}>
           {`${formatCount(alert.eventCount)} ${alert.eventCount === 1 ? 'event' : 'events'}`}
         </Quiet>
@@ -94,7 +126,8 @@ const styles = StyleSheet.create({
   source: { flex: 1, minWidth: '40%', overflow: 'hidden' },
   last: { marginLeft: 'auto' },
   tick: { height: 20 },
-  origin: { flexShrink: 0, maxWidth: '100%' },
-  release: { flexShrink: 1 },
+  since: { flex: 1, minWidth: 0 },
+  origin: { flexShrink: 0, maxWidth: '60%' },
+  shrink: { flexShrink: 1 },
   whole: { flexShrink: 0 },
 });

@@ -7,6 +7,7 @@ import { GroupRow, RowGroup } from '../common/RowGroup';
 import { Breadcrumbs } from './Breadcrumbs';
 import { FoldedText } from './FoldedText';
 import { Pairs, PairsCard, pairsOf } from './Pairs';
+import { RelatedAlerts } from './RelatedAlerts';
 
 const hostOf = (url) => url.split('/')[2];
 
@@ -55,6 +56,7 @@ export function EventContext({ event }) {
       <Breadcrumbs breadcrumbs={event.breadcrumbs} />
       {event.request && <Request {...event.request} />}
       <PairsCard title="User" values={event.user} />
+      <RelatedAlerts event={event} />
       <PairsCard title="Tags" values={event.tags} />
       <PairsCard title="More data" values={event.payload} />
     </>

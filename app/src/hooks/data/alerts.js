@@ -17,6 +17,8 @@ import { newId } from '../../utils/ids';
 import { useRead, useRecord, useRecordList } from './reads';
 import { useWorkspacePath } from './workspaces';
 
+const RELEASES_OFFERED = 6;
+
 const idsChangedBy = ({ kind, patch, remove }) =>
   kind === 'alert' ? (patch?.ids ?? remove ?? []) : [];
 
@@ -61,6 +63,10 @@ export const useEnvironments = () =>
   useRead(`${useWorkspacePath()}/alerts/environments`).data?.data;
 
 // An action's `options` are `{hours}` or `{until}` for a mute, and `{inNextRelease}` for a resolve.
+
+export const useSeenReleases = () =>
+  useRead(`${useWorkspacePath()}/alerts/releases`, { params: { limit: RELEASES_OFFERED } }).data
+    ?.data;
 
 /** How alerts look until the server answers. A member's action changes them all alike. */
 export function triagePatch(alerts, type, options) {

@@ -2,6 +2,7 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useContext, useMemo, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { needsServer } from '../../../../rules/alerts';
 import { useSession } from '../../services/session/session';
 import { fetchList, fetchNextPage } from '../../services/sync/cache/lists';
 import { cachedRecords, fetchRecords, listedAt } from '../../services/sync/cache/records';
@@ -130,8 +131,7 @@ export function useRecordList(
   const nextPage = useNextPage(queryKey, list);
 
   const isOutOfReach = !list && !isOnlyQueued && (error ? !isGone(error) : isOffline);
-  // Only the server can say what a search finds.
-  const canJudge = includes && !params?.q;
+  const canJudge = includes && !needsServer(params);
   const isHere = (record) => [workspaceId, undefined].includes(record.workspaceId);
   const onHand =
     isOutOfReach && canJudge

@@ -7,6 +7,7 @@ import {
   useFiltersInUse,
 } from '../../components/alerts/AlertFilters';
 import { AlertList } from '../../components/alerts/AlertList';
+import { CustomerOffer } from '../../components/alerts/CustomerOffer';
 import { IconButton } from '../../components/common/IconButton';
 import { TabScreen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
@@ -75,6 +76,7 @@ export function AlertsScreen({ navigation }) {
       <View style={styles.search}>
         <SearchField label="Search alerts" value={filters.q} onChange={search} />
       </View>
+      <CustomerOffer q={filters.q} onChange={change} />
       <StatusPills status={filters.status} onChange={(status) => change({ status })} />
       <FiltersInUse inUse={inUse} onChange={change} />
       <AlertList

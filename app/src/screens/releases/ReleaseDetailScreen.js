@@ -65,7 +65,7 @@ function ReleaseDetail({ release, navigation }) {
           activeAlerts={alerts.firstPage?.active}
         />
       </Card>
-      <ReleaseAlerts alerts={alerts} isReleased={release.state === 'released'} />
+      <ReleaseAlerts alerts={alerts} release={release} />
       <OpenBugs bySeverity={release.openBugsBySeverity} />
       {ITEM_STATUSES.map((status) => (
         <StatusGroup key={status} release={release} status={status} />

@@ -46,9 +46,15 @@ export function announceDeparture() {
 
 const erasuresIn = ({ id, erasureCount = 0 }) => `${id} ${erasureCount}`;
 
+/** A kept filter or search may name whoever was erased. */
+function forgetErased(erasures) {
+  dropChoicesOf(`${erasures.split(' ')[0]}:alertFilters`);
+  forgetAndRefetch();
+}
+
 const ROSTERS = [
   { url: /^\/workspaces$/, idOf: ({ id }) => id, forget: forgetWorkspace },
-  { url: /^\/workspaces$/, idOf: erasuresIn, forget: forgetAndRefetch },
+  { url: /^\/workspaces$/, idOf: erasuresIn, forget: forgetErased },
   { url: /^\/workspaces\/[^/]+\/projects$/, idOf: ({ id }) => id, forget: forgetProject },
   { url: /^\/workspaces\/[^/]+\/members$/, idOf: ({ userId }) => userId, forget: forgetAndRefetch },
 ];

@@ -1,4 +1,4 @@
-import { ALERT_ORDERS, matchesFilters, TREND_HOURS } from '../../../../rules/alerts';
+import { ALERT_ORDERS, matchesFilters, needsServer, TREND_HOURS } from '../../../../rules/alerts';
 import { severityRank } from '../../../../rules/severity';
 import { changeRecords } from './cache/records';
 import { findQueries } from './queryClient';
@@ -31,8 +31,7 @@ function place(alert) {
   for (const query of findQueries({ queryKey, type: 'active' })) {
     const filters = partsOf(query).params;
     const list = query.state.data;
-    // Only the server can say what a search finds.
-    if (!list || filters.q || !matchesFilters(alert, filters)) continue;
+    if (!list || needsServer(filters) || !matchesFilters(alert, filters)) continue;
     if (list.records.filter((row) => row.isAheadOfFetch).length >= MAX_PLACED_BETWEEN_FETCHES)
       continue;
     const shape = { sort: filters.sort, hasMore: Boolean(list.nextCursor) };
