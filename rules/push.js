@@ -17,6 +17,8 @@ export const PUSH = {
   sendTimeout: 10 * SECOND,
   retry: { first: 2 * SECOND, longest: 5 * MINUTE, giveUpAfter: DAY },
   buttonLifetime: DAY,
+  // How long after a push its notification is still replaced when the alert is answered.
+  replaceableFor: DAY,
   logRetention: 30 * DAY,
   channelsPerMember: 20,
   // Both send at a member's request, to an address of their choosing.
@@ -139,3 +141,19 @@ export function reachOf(destinations) {
   if (working.some(({ kind }) => kind !== 'device')) return 'always';
   return working.length > 0 ? 'whileOpen' : 'never';
 }
+
+/**
+ * The same, as people are told it: `untried` while nothing has yet arrived by any channel that
+ * counts. Pages do go to such a channel.
+ */
+export function provenReachOf(destinations) {
+  const proven = destinations.filter(
+    ({ kind, lastSuccessAt }) => kind === 'device' || lastSuccessAt,
+  );
+  const reach = reachOf(destinations);
+  return reach === reachOf(proven) ? reach : 'untried';
+}
+
+/** Whether a member has switched off every one of a workspace's projects. */
+export const skipsAll = (projectIds, skippedProjectIds) =>
+  projectIds.length > 0 && projectIds.every((one) => skippedProjectIds.includes(one));

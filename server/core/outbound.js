@@ -86,7 +86,8 @@ export function createOutbound(allowedHosts) {
     for (let hops = 0; hops <= MAX_REDIRECTS; hops += 1) {
       const { statusCode: status, headers } = await sendOnce(url, options);
       if (options.method !== 'GET' || !REDIRECT_STATUSES.includes(status) || !headers.location) {
-        return { status, ok: status >= 200 && status < 300 };
+        const retryAfter = headers['retry-after'];
+        return { status, ok: status >= 200 && status < 300, ...(retryAfter && { retryAfter }) };
       }
       url = new URL(headers.location, url);
     }
@@ -94,7 +95,7 @@ export function createOutbound(allowedHosts) {
   }
 
   return {
-    /** Resolves to `{status, ok}`; the body is never read. Only a GET follows redirects. */
+    /** Resolves to `{status, ok, retryAfter?}`; the body is never read. Only a GET follows redirects. */
     request: (address, { method = 'GET', timeout = 10 * SECOND, signal, ...options } = {}) =>
       withDeadline(timeout, signal, (limit) =>
         follow(new URL(address), { ...options, method, signal: limit }),

@@ -47,6 +47,10 @@ const schema = z.object({
   ingestRate: wholeNumber(0, 1_000_000).default(10_000),
   keepEvents: wholeNumber(1, 1_000_000).default(1000),
   keepEventDays: wholeNumber(1, 3650).default(30),
+  ntfyUrl: webAddress('https://ntfy.example.com')
+    .refine((url) => !/[?#@]/.test(url), 'must have no password or query, since members see it')
+    .transform((url) => new URL(url).href.replace(/\/$/, ''))
+    .optional(),
   smtpUrl: address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').optional(),
   mailFrom: z.string().optional(),
   aiUrl: webAddress('http://127.0.0.1:11434/v1').optional(),
@@ -71,7 +75,16 @@ export function readSettings(env) {
     const [{ path, message }] = error.issues;
     throw new OperatorError(`${variableOf(path[0])} ${message.trim()}`);
   }
-  return { ...data, publicUrl: data.publicUrl ?? localUrl(data.host, data.port) };
+  return {
+    ...data,
+    publicUrl: data.publicUrl ?? localUrl(data.host, data.port),
+    outboundAllow: [...data.outboundAllow, ...(data.ntfyUrl ? [hostAndPort(data.ntfyUrl)] : [])],
+  };
+}
+
+function hostAndPort(url) {
+  const { hostname, port, protocol } = new URL(url);
+  return `${hostname}:${port || (protocol === 'https:' ? 443 : 80)}`;
 }
 
 export function localUrl(host, port) {

@@ -12,6 +12,7 @@ import * as channels from '../../services/delivery/channels.js';
 import { confirmChannel, resendConfirmation } from '../../services/delivery/confirmation.js';
 import * as devices from '../../services/delivery/devices.js';
 import { sendTestPush } from '../../services/delivery/requestedPushes.js';
+import { setUpTopic } from '../../services/delivery/teamNtfy.js';
 import * as views from '../../services/delivery/views.js';
 import { readCoverage } from '../../services/paging/coverage.js';
 import { readDeliveryLog } from '../../services/paging/deliveryLog.js';
@@ -82,6 +83,12 @@ const channelRoutes = [
     reply: views.destinationView.extend({ secret: z.string().optional() }),
   },
   {
+    route: 'POST /me/notifications/ntfy',
+    summary: 'Get a topic of your own on the team’s ntfy server, and send it a test',
+    write: (tx, { userId }) => setUpTopic(tx, userId),
+    ...theChannel,
+  },
+  {
     route: 'POST /me/channels/:id/confirm',
     summary: 'Confirm an e-mail address with the code that was sent to it',
     body: confirmationCode,
@@ -113,9 +120,12 @@ const deviceRoutes = [
     summary: 'Register this session’s device for pushes, and fetch what it has missed',
     access: signedIn,
     body: z.object({ token: z.string('token must be text').min(16).max(200) }),
-    reply: pageOf(views.deviceMessageView),
+    reply: pageOf(views.deviceMessageView).extend({ endings: z.array(views.deviceMessageView) }),
     handle: (ctx, call) =>
-      transact(ctx, async (tx) => wholeList(await devices.checkIn(tx, call, call.body.token))),
+      transact(ctx, async (tx) => {
+        const { missed, endings } = await devices.checkIn(tx, call, call.body.token);
+        return { ...wholeList(missed), endings };
+      }),
   },
   {
     route: 'POST /me/device/confirm',

@@ -16,7 +16,7 @@ export default {
     inAccountExport: 'notificationDestinations',
     plain: ['id', 'userId', 'kind', 'address', 'lastError'],
     times: ['createdAt', 'confirmedAt', 'lastSuccessAt'],
-    internal: ['workspaceId', 'sessionId', 'wrongCodes'],
+    internal: ['workspaceId', 'sessionId', 'wrongCodes', 'parkedAt', 'pausedUntil'],
     secret: ['secret'],
   },
   push_turn: {
@@ -69,6 +69,7 @@ export default {
       'projectId',
       'itemId',
       'alertId',
+      'channelId',
       'actorId',
       'createdAt',
       'takenAt',
@@ -89,6 +90,10 @@ export default {
       'dueAt',
       'sentAt',
       'error',
+      'alertId',
+      'cause',
+      'causeAt',
+      'endedBy',
     ],
   },
 };

@@ -50,7 +50,7 @@ export async function triageAlert(tx, call, action, { seenEscalatedAt, ...option
 }
 
 export async function acknowledgeByButton(tx, token) {
-  const { id: pushedId, userId } = await readButtonToken(tx, token);
+  const { id: pushedId, userId, seenEscalatedAt } = await readButtonToken(tx, token);
   const id = await survivorOf(tx, pushedId);
   const membership = await findMembershipByProject(tx, userId, 'alerts', id);
   if (!membership) throw notFound('That alert');
@@ -59,5 +59,5 @@ export async function acknowledgeByButton(tx, token) {
   const { status } = await lockAlert(tx, target);
   // Someone got there first, which is no error to show on a lock screen.
   if (['muted', 'resolved'].includes(status)) return;
-  await triageAlert(tx, target, 'acknowledge');
+  await triageAlert(tx, target, 'acknowledge', { seenEscalatedAt });
 }

@@ -2,6 +2,10 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { PUSH } from '../../../rules/push.js';
 import { newWebhookSecret } from '../../channels/webhook.js';
 import { conflict, invalid, notFound } from '../../core/errors.js';
+import { wipeSoon } from '../../db/wipeSoon.js';
+import { catchUpNewChannel } from './newChannels.js';
+import { lockOutbox } from './outbox.js';
+import { unpark } from './parking.js';
 import { announceDestinations, readDestinations } from './recipients.js';
 import { sendConfirmation } from './requestedPushes.js';
 
@@ -50,14 +54,23 @@ export async function assertUsable({ settings, outbound }, { kind, url }) {
   if (url) await outbound.assertCallable(url);
 }
 
+async function replaceToken(tx, { id }, secret = null) {
+  await tx.db.updateTable('push_destinations').set({ secret }).where('id', '=', id).execute();
+  await wipeSoon(tx);
+  await unpark(tx, [id]);
+  return { id };
+}
+
+/** Adding a parked ntfy topic again mends it, with the token that is now given. */
 export async function addChannel(tx, userId, fields) {
+  await lockOutbox(tx);
   const now = tx.clock.now();
   const { id = randomUUID(), kind } = fields;
   const channel = { id, userId, kind, confirmedAt: now, ...COLUMNS[kind](fields) };
   const channels = (await readDestinations(tx, [userId])).filter((own) => own.kind !== 'device');
-  if (channels.some((own) => own.kind === kind && own.address === channel.address)) {
-    throw conflict('You have that channel already');
-  }
+  const same = channels.find((own) => own.kind === kind && own.address === channel.address);
+  if (same?.status === 'parked' && kind === 'ntfy') return replaceToken(tx, same, channel.secret);
+  if (same) throw conflict('You have that channel already');
   if (channels.length >= PUSH.channelsPerMember) {
     throw conflict(`You can have at most ${PUSH.channelsPerMember} channels. Remove one first`);
   }
@@ -65,7 +78,7 @@ export async function addChannel(tx, userId, fields) {
     .insertInto('push_destinations')
     .values({ ...channel, createdAt: now })
     .execute();
-  if (kind === 'email') await sendConfirmation(tx, channel);
+  await (kind === 'email' ? sendConfirmation : catchUpNewChannel)(tx, channel);
   announceDestinations(tx, { userId });
   return { id: channel.id, ...(kind === 'webhook' && { secret: channel.secret }) };
 }

@@ -1,6 +1,8 @@
 import { conflict, invalid } from '../../core/errors.js';
 import { transact } from '../transact.js';
 import { findChannel, newCode } from './channels.js';
+import { catchUpNewChannel } from './newChannels.js';
+import { lockOutbox } from './outbox.js';
 import { announceDestinations } from './recipients.js';
 import { sendConfirmation } from './requestedPushes.js';
 
@@ -11,6 +13,7 @@ const changeChannel = ({ db }, id, changes) =>
 
 /** Resolves to a refusal, where throwing it would undo the count of tries. */
 async function tryCode(tx, call, code) {
+  await lockOutbox(tx);
   const { id, status } = await findChannel(tx, call);
   if (status !== 'unconfirmed') return undefined;
   // Counted before it is compared, so that tries sent together cannot pass the limit.
@@ -24,6 +27,7 @@ async function tryCode(tx, call, code) {
   const confirmed = { confirmedAt: tx.clock.now(), secret: null, wrongCodes: 0 };
   await changeChannel(tx, id, confirmed).execute();
   await tx.db.deleteFrom('push_deliveries').where('destinationId', '=', id).execute();
+  await catchUpNewChannel(tx, { userId: call.userId, id });
   announceDestinations(tx, call);
   return undefined;
 }

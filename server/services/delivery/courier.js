@@ -59,18 +59,22 @@ function createCourier(ctx, shutdown) {
     const { deliveries } = attempt;
     for (const { id } of deliveries) carried.add(id);
     ctx.wake('push-attempts');
-    const error = await sendToChannel(ctx, attempt, cutOff.signal).then(
+    const failure = await sendToChannel(ctx, attempt, cutOff.signal).then(
       () => null,
-      describeFailure,
+      (error) => ({
+        error: describeFailure(error),
+        isRefused: error.isRefused,
+        pause: error.pause,
+      }),
     );
-    ended.push({ deliveries, error, at: ctx.clock.now() });
+    ended.push({ deliveries, ...failure, at: ctx.clock.now() });
     events.emit('ended');
   }
 
   function start(attempt) {
     const { kind, sessionId } = attempt.destination;
-    if (kind === 'device')
-      ctx.publish(rooms.session(sessionId), 'push:message', forDevice(attempt));
+    const event = attempt.message.kind === 'ending' ? 'push:ending' : 'push:message';
+    if (kind === 'device') ctx.publish(rooms.session(sessionId), event, forDevice(attempt));
     else carry(attempt);
   }
 

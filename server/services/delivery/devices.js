@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { partition } from 'es-toolkit/array';
 import { sha256 } from '../../core/tokens.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { recordTaken } from './endAttempts.js';
+import { noteAlertsNamed } from './endingNews.js';
 import { lockOutbox } from './outbox.js';
 import { announceDestinations } from './recipients.js';
-import { reviewDeliveries, wordAttempts } from './review.js';
+import { reviewDeliveries, soleAlertOf, wordAttempts } from './review.js';
 
 /** As many as one catch-up covers, and so as many as a device confirms at once. */
 export const MAX_MISSED = 2000;
@@ -12,16 +14,17 @@ export const MAX_MISSED = 2000;
 const UNCONFIRMED = ['waiting', 'sending', 'missed'];
 
 /** A message with the ids by which its device confirms it, and what its buttons need of one alert. */
-export function forDevice({ message, deliveries }) {
+export function forDevice(attempt) {
+  const { message, deliveries } = attempt;
   const forButtons = ({ id, title, escalatedAt }) => ({
     id,
     title,
     escalatedAt: new Date(escalatedAt).toISOString(),
   });
-  const { pages, subject } = deliveries[0].content;
+  const alert = soleAlertOf(attempt);
   return {
     ...message,
-    ...(message.count === 1 && { alert: forButtons(pages?.[0].alert ?? subject.alerts[0]) }),
+    ...(alert && { alert: forButtons(alert) }),
     deliveryIds: deliveries.map(({ id }) => id),
   };
 }
@@ -72,7 +75,10 @@ const unconfirmedOf = ({ db }, sessionId) =>
     )
     .where('state', 'in', UNCONFIRMED);
 
-/** Registers a device. Resolves to what it missed that is still news: one catch-up a workspace. */
+/**
+ * Registers a device. Resolves to what it `missed` that is still news, as one catch-up a workspace,
+ * and to the `endings` of what it has shown.
+ */
 export async function checkIn(tx, { userId, sessionId }, token) {
   await lockOutbox(tx);
   await registerDevice(tx, { userId, sessionId }, token);
@@ -81,7 +87,10 @@ export async function checkIn(tx, { userId, sessionId }, token) {
     .limit(MAX_MISSED)
     .execute();
   const deliveries = await reviewDeliveries(tx, missed);
-  return wordAttempts(tx, deliveries, { isLate: () => true, isCatchUp: () => true }).map(forDevice);
+  const attempts = wordAttempts(tx, deliveries, { isLate: () => true, isCatchUp: () => true });
+  await noteAlertsNamed(tx, attempts);
+  const [endings, pushes] = partition(attempts.map(forDevice), ({ kind }) => kind === 'ending');
+  return { missed: pushes, endings };
 }
 
 export async function confirmDeliveries(tx, sessionId, deliveryIds) {

@@ -4,6 +4,7 @@ import { PUSH } from '../../../rules/push.js';
 import { nextTryAt } from '../../../rules/pushPlan.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { changeDeliveries, distinct } from './outbox.js';
+import { park, unpark, whileParked } from './parking.js';
 import { announceDestinations, recipientIdOf } from './recipients.js';
 
 /** Records how the destinations of these deliveries last fared, for Settings to show. */
@@ -36,7 +37,22 @@ export async function recordTaken(tx, deliveries, at) {
   await noteDestinations(tx, deliveries, { lastSuccessAt: at, lastError: null });
 }
 
-async function recordFailed(tx, deliveries, at, error) {
+async function recordSent(tx, deliveries, at) {
+  await recordTaken(tx, deliveries, at);
+  const tests = deliveries.filter(({ content }) => content.kind === 'test');
+  await unpark(tx, distinct(tests, 'destinationId'));
+}
+
+async function recordRefused(tx, deliveries, error) {
+  await changeDeliveries(
+    tx,
+    deliveries.map((delivery) => [delivery, whileParked(delivery, error)]),
+  );
+  await noteDestinations(tx, deliveries, { lastError: error });
+  await park(tx, distinct(deliveries, 'destinationId'));
+}
+
+async function recordFailed(tx, deliveries, { at, error, pause }) {
   // Whoever asked for a test is watching, and wants the failure rather than a late success.
   const retryOf = ({ content, createdAt }) =>
     content.kind === 'test' ? null : nextTryAt(createdAt, at);
@@ -47,18 +63,25 @@ async function recordFailed(tx, deliveries, at, error) {
     deliveries.map((delivery) => [
       delivery,
       retryOf(delivery)
-        ? { state: 'waiting', dueAt: soonest, error }
+        ? { state: 'waiting', dueAt: pause ? at + pause : soonest, error }
         : { state: 'failed', dueAt: null, error },
     ]),
   );
-  await noteDestinations(tx, deliveries, { lastError: error });
+  await noteDestinations(tx, deliveries, {
+    lastError: error,
+    ...(pause && { pausedUntil: at + pause }),
+  });
 }
 
-/** Records attempts that have ended, `{deliveries, at, error}`, with the outbox locked. */
+/** Records attempts that have ended, `{deliveries, at, error, isRefused, pause}`, with the outbox locked. */
 export async function endAttempts(tx, attempts) {
-  for (const alike of Object.values(groupBy(attempts, ({ error }) => error ?? ''))) {
+  for (const alike of Object.values(
+    groupBy(attempts, ({ error, pause }) => [error, pause].join()),
+  )) {
     const deliveries = alike.flatMap((attempt) => attempt.deliveries);
-    const { at, error } = alike.at(-1);
-    await (error ? recordFailed(tx, deliveries, at, error) : recordTaken(tx, deliveries, at));
+    const last = alike.at(-1);
+    if (!last.error) await recordSent(tx, deliveries, last.at);
+    else if (last.isRefused) await recordRefused(tx, deliveries, last.error);
+    else await recordFailed(tx, deliveries, last);
   }
 }

@@ -16,8 +16,9 @@ export function announceDestinations(ctx, { userId, workspaceId }) {
   ctx.publish(room, 'destination:changed', {});
 }
 
-function statusOf({ confirmedAt, lastError }) {
+function statusOf({ confirmedAt, parkedAt, lastError }) {
   if (confirmedAt === null) return 'unconfirmed';
+  if (parkedAt !== null) return 'parked';
   return lastError === null ? 'ready' : 'failing';
 }
 

@@ -34,6 +34,9 @@ export async function sendTestPush(tx, userId) {
   await addRequestedPush(tx, { kind: 'test', userId, destinations }, PUSH.tests);
 }
 
+export const sendTestTo = (tx, { userId, id }) =>
+  addRequestedPush(tx, { kind: 'test', userId, destinations: [{ id }] }, PUSH.tests);
+
 export const sendTeamTest = (tx, { workspaceId, id }) =>
   addRequestedPush(tx, { kind: 'test', workspaceId, destinations: [{ id }] }, PUSH.tests);
 

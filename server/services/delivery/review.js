@@ -1,11 +1,13 @@
-import { groupBy, keyBy, uniq } from 'es-toolkit/array';
+import { groupBy, keyBy, partition, uniq } from 'es-toolkit/array';
 import { reasonToSkip } from '../../../rules/pushPlan.js';
 import { quietUntil } from '../../../rules/quietHours.js';
 import { sha256 } from '../../core/tokens.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { isEnding, isStillTrue, reviewEndings } from './endingNews.js';
 import { readFeed } from './feedNews.js';
 import { readHandover } from './handoverNews.js';
 import { changeDeliveries, distinct, readPushesInFlight } from './outbox.js';
+import { readParkedChannel, whileParked } from './parking.js';
 import { readRecipients, recipientIdOf } from './recipients.js';
 import { readAlertSubjectsToWord, readItemSubjects } from './subjects.js';
 import { ALERT_KINDS, wordPush } from './wording.js';
@@ -13,7 +15,12 @@ import { ALERT_KINDS, wordPush } from './wording.js';
 /** Sent because the member asked just now, so quiet hours do not hold them. */
 const REQUESTED_KINDS = ['test', 'confirmation'];
 
-const SUBJECT_READERS = { handover: readHandover, feed: readFeed };
+const SUBJECT_READERS = {
+  handover: readHandover,
+  feed: readFeed,
+  parked: readParkedChannel,
+  ending: (_tx, content) => (isStillTrue(content) ? content.subject : undefined),
+};
 
 const byId = (rows) => keyBy(rows, ({ id }) => id);
 
@@ -67,24 +74,26 @@ async function readContents(tx, pushIds, recipients) {
     // A handover's pages stand for the same alerts as its subject, and say nothing without it.
     content.pages = undefined;
   }
+  const mayHear = ({ workspaceId, ...push }) =>
+    !workspaceId ||
+    recipients[recipientIdOf({ ...push, workspaceId })].workspaceIds.includes(workspaceId);
   const hasNews = ({ kind, subject, ...content }) =>
     REQUESTED_KINDS.includes(kind) ||
-    (recipients[recipientIdOf(content)].workspaceIds.includes(content.workspaceId) &&
-      Boolean(content.pages ?? (subject && !subject.isRetired)));
+    (mayHear(content) && Boolean(content.pages ?? (subject && !subject.isRetired)));
   return byId(contents.filter(hasNews));
 }
 
 const isCritical = ({ severity }) => severity === 'critical';
 
 const breaksQuiet = ({ kind, pages = [], subject }) =>
-  REQUESTED_KINDS.includes(kind) ||
+  [...REQUESTED_KINDS, 'ending'].includes(kind) ||
   pages.some(({ alert }) => isCritical(alert)) ||
   subject?.alerts?.some((alert) => isCritical(alert) && alert.status === 'open');
 
 /**
  * Looks again at deliveries just before they go, with the outbox locked. Drops those with nothing
- * left to say, holds those that quiet hours have overtaken, and resolves to the rest, each with its
- * `content` and `destination`.
+ * left to say, holds those that quiet hours or their channel's state have overtaken, and resolves to
+ * the rest, each with its `content` and `destination`.
  */
 export async function reviewDeliveries(tx, deliveries) {
   const recipients = await readRecipients(tx, uniq(deliveries.map(recipientIdOf)));
@@ -98,14 +107,26 @@ export async function reviewDeliveries(tx, deliveries) {
     const quietEnd = quietUntil(preferences, tx.clock.now());
     if (!destination || !content) {
       stopped.push([delivery, { state: 'dropped', dueAt: null }]);
+    } else if (destination.parkedAt && content.kind !== 'test') {
+      stopped.push([delivery, whileParked({ ...delivery, content }, destination.lastError)]);
+    } else if (destination.pausedUntil > tx.clock.now()) {
+      stopped.push([delivery, { state: 'waiting', dueAt: destination.pausedUntil }]);
     } else if (quietEnd && !breaksQuiet(content)) {
       stopped.push([delivery, { state: 'held', dueAt: quietEnd, attempts: 0 }]);
     } else {
       ready.push({ ...delivery, content, destination });
     }
   }
-  await changeDeliveries(tx, stopped);
-  return ready;
+  const [endings, pushes] = partition(ready, isEnding);
+  const ended = await reviewEndings(tx, endings);
+  await changeDeliveries(tx, [...stopped, ...ended.stopped]);
+  return [...pushes, ...ended.ready];
+}
+
+/** The alert that an attempt is about, if it is about only one. */
+export function soleAlertOf({ message, deliveries }) {
+  const { pages, subject } = deliveries[0].content;
+  return message.count === 1 ? (pages?.[0].alert ?? subject.alerts[0]) : undefined;
 }
 
 function attemptOf({ settings }, deliveries) {

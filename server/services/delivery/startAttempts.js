@@ -2,6 +2,7 @@ import { PUSH } from '../../../rules/push.js';
 import { SECOND } from '../../../rules/time.js';
 import { buttonUrlMaker } from './buttons.js';
 import { noteDestinations } from './endAttempts.js';
+import { isEnding, noteAlertsNamed } from './endingNews.js';
 import { changeDeliveries, distinct } from './outbox.js';
 import { reviewDeliveries, wordAttempts } from './review.js';
 
@@ -37,7 +38,9 @@ async function stopCalling(tx, deliveries) {
     tx,
     deliveries.map((one) => [one, { state: stateOf(one), dueAt: null, error: NO_ANSWER }]),
   );
-  await noteDestinations(tx, deliveries, { lastError: NO_ANSWER });
+  // An ending is no page, so missing one costs a member no turn on call.
+  const pushes = deliveries.filter((delivery) => !isEnding(delivery));
+  await noteDestinations(tx, pushes, { lastError: NO_ANSWER });
 }
 
 /**
@@ -67,6 +70,7 @@ export async function startAttempts(tx, carried) {
     isCatchUp: (late) => late.length > PUSH.stormAllowance || late.some(wasHeld),
   });
   if (attempts.length === 0) return [];
+  await noteAlertsNamed(tx, attempts);
   const buttonUrlOf = await buttonUrlMaker(tx);
   return attempts.map((attempt) => ({ ...attempt, acknowledgeUrl: buttonUrlOf(attempt) }));
 }

@@ -15,6 +15,7 @@ export const preferencesView = z.object({
   timeZone: z.string(),
   reminders: z.boolean(),
   canSendEmail: z.boolean(),
+  ntfyUrl: optionalText,
 });
 
 export const optOutsView = z.object({
@@ -27,7 +28,7 @@ export const destinationView = z.object({
   id: z.string(),
   kind: destinationKind,
   name: z.string(),
-  status: z.enum(['ready', 'failing', 'unconfirmed']),
+  status: z.enum(['ready', 'failing', 'parked', 'unconfirmed']),
   isThisDevice: z.boolean(),
   createdAt: time,
   lastSuccessAt: time.nullable(),
@@ -45,6 +46,8 @@ export const deviceMessageView = z.object({
   workspaceId: optionalText,
   url: z.string(),
   alert: z.object({ id: z.string(), title: z.string(), escalatedAt: z.string() }).optional(),
+  replaces: z.string().optional(),
+  removes: z.array(z.string()).optional(),
   deliveryIds: z.array(z.string()),
 });
 
@@ -53,6 +56,18 @@ export const coverageView = z.object({
   name: z.string(),
   reach: z.enum(['always', 'whileOpen', 'never']),
 });
+
+const loggedDeliveries = z.array(
+  z.object({
+    id: z.string(),
+    kind: destinationKind.nullable(),
+    deviceName: optionalText,
+    state: z.enum(['waiting', 'held', 'sending', 'missed', 'sent', 'dropped', 'failed']),
+    attempts: z.number(),
+    sentAt: time.nullable(),
+    error: optionalText,
+  }),
+);
 
 /** Teammates read this, so it names kinds of channel and never their addresses. */
 export const logEntryView = z.object({
@@ -64,15 +79,6 @@ export const logEntryView = z.object({
   dueAt: time.nullable(),
   sentAt: time.nullable(),
   remindersSent: z.number(),
-  deliveries: z.array(
-    z.object({
-      id: z.string(),
-      kind: destinationKind.nullable(),
-      deviceName: optionalText,
-      state: z.enum(['waiting', 'held', 'sending', 'missed', 'sent', 'dropped', 'failed']),
-      attempts: z.number(),
-      sentAt: time.nullable(),
-      error: optionalText,
-    }),
-  ),
+  deliveries: loggedDeliveries,
+  earlier: z.array(z.object({ cause: optionalText, at: time, deliveries: loggedDeliveries })),
 });

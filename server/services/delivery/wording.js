@@ -1,8 +1,10 @@
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { PUSH } from '../../../rules/push.js';
 import { severityRank } from '../../../rules/severity.js';
+import { wordEnding } from './endingNews.js';
 import { wordFeed } from './feedNews.js';
 import { wordHandover } from './handoverNews.js';
+import { wordParked } from './parking.js';
 import { countOf, labelOf, placeOf, short, wordSummary } from './summaryWording.js';
 
 /** The kinds of push that announce pages, and count against a member's allowance. */
@@ -64,6 +66,8 @@ const WORDINGS = {
   ...Object.fromEntries(ALERT_KINDS.map((kind) => [kind, aboutPages])),
   handover: wordHandover,
   feed: wordFeed,
+  ending: wordEnding,
+  parked: wordParked,
   mention: aboutNotice,
   assignment: aboutNotice,
   test: () => ({

@@ -26,7 +26,9 @@ async function handOverUrgent(tx, { workspaceId, userId, id: pushId }) {
   const untold = Object.values(latest).filter((escalation) => {
     if (!isUnanswered(escalation) || !isUrgent(escalation)) return false;
     const team = teamOf(escalation);
-    return !team.obstacleOf(userId) && !pagedBy(escalation.progress.steps, team).includes(userId);
+    // With nothing to reach them they still get the page, for a channel that they add or mend.
+    const mayHear = [null, 'no_destination'].includes(team.obstacleOf(userId));
+    return mayHear && !pagedBy(escalation.progress.steps, team).includes(userId);
   });
   const standing = { state: 'queued', reason: null, dueAt: null, sentAt: null, remindersSent: 0 };
   await savePages(
@@ -41,7 +43,9 @@ async function handOverUrgent(tx, { workspaceId, userId, id: pushId }) {
   );
   await saveEscalations(
     tx,
-    untold.map((one) => ({ ...one, progress: handOver(one.progress, userId, now) })),
+    untold
+      .filter((one) => !teamOf(one).obstacleOf(userId))
+      .map((one) => ({ ...one, progress: handOver(one.progress, userId, now) })),
   );
 }
 

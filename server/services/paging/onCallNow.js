@@ -1,11 +1,12 @@
 import { mapValues } from 'es-toolkit/object';
 import * as z from 'zod';
 import { onCallAt } from '../../../rules/onCall.js';
-import { reachOf } from '../../../rules/push.js';
+import { provenReachOf, skipsAll } from '../../../rules/push.js';
 import { distinct } from '../delivery/outbox.js';
 import { readMemberships, readRecipients } from '../delivery/recipients.js';
 import { hasFeed } from '../rota/calendarFeed.js';
 import { findRota, rotaView } from '../rota/records.js';
+import { projectIdsInScope } from '../scope/projects.js';
 import { time } from '../views.js';
 
 export const onCallView = z.object({
@@ -13,7 +14,7 @@ export const onCallView = z.object({
   userId: z.string().nullable(),
   until: time.nullable(),
   rota: rotaView.nullable(),
-  reach: z.record(z.string(), z.enum(['always', 'whileOpen', 'never'])),
+  reach: z.record(z.string(), z.enum(['always', 'untried', 'whileOpen', 'never'])),
   hasCalendarFeed: z.boolean(),
 });
 
@@ -24,6 +25,9 @@ export async function readOnCall(ctx, call, at = ctx.clock.now()) {
   if (!rota) return { at, userId: null, until: null, rota: null, reach: {}, hasCalendarFeed };
   const memberships = await readMemberships(ctx, [call.workspaceId]);
   const members = await readRecipients(ctx, distinct(memberships, 'userId'));
-  const reach = mapValues(members, ({ destinations }) => reachOf(destinations));
+  const projectIds = await projectIdsInScope(ctx, call.workspaceId);
+  const reach = mapValues(members, ({ destinations, optOuts }) =>
+    skipsAll(projectIds, distinct(optOuts, 'projectId')) ? 'never' : provenReachOf(destinations),
+  );
   return { at, ...onCallAt(rota, at), rota, reach, hasCalendarFeed };
 }

@@ -8,7 +8,8 @@ import { readPreferences } from '../delivery/recipients.js';
 
 export async function readOwnPreferences(ctx, userId) {
   const [preferences] = await readPreferences(ctx, [userId]);
-  return { ...preferences, id: userId, canSendEmail: Boolean(ctx.settings.smtpUrl) };
+  const { smtpUrl, ntfyUrl = null } = ctx.settings;
+  return { ...preferences, id: userId, canSendEmail: Boolean(smtpUrl), ntfyUrl };
 }
 
 /** What quiet hours hold is judged again at once, since they may have ended with this change. */

@@ -7,7 +7,7 @@ export const LOOPBACK_ALLOWED = { WATCHPOST_OUTBOUND_ALLOW: '127.0.0.1' };
 
 /**
  * A webhook's far end. It lists every call in `calls` and the bodies that it accepted in `taken`.
- * Set `status` to have it refuse, or to null to have it leave calls in `unanswered`.
+ * Set `status` and `headers` to have it refuse, or to null to have it leave calls in `unanswered`.
  */
 export async function startReceiver(t) {
   const receiver = { status: 200, calls: [], taken: [], unanswered: [] };
@@ -15,7 +15,7 @@ export async function startReceiver(t) {
     const raw = await text(request);
     receiver.calls.push({ raw, headers: request.headers, url: request.url });
     if (receiver.status === 200) receiver.taken.push(JSON.parse(raw));
-    if (receiver.status) response.writeHead(receiver.status).end();
+    if (receiver.status) response.writeHead(receiver.status, receiver.headers).end();
     else receiver.unanswered.push(response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
