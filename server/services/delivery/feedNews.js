@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { impactText } from '../../../rules/impact.js';
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { plural } from '../../../rules/text.js';
 import { countOf, labelOf, placeOf, short, wordSummary } from './summaryWording.js';
@@ -40,6 +41,7 @@ export async function readFeed({ db }, { id: pushId }) {
     lines
       .select([...alike, 'projects.name as projectName'])
       .select([sql`min("alertId")`.as('id'), sql`count(distinct "alertId")`.as('count')])
+      .select(({ fn }) => [fn.min('culprit').as('culprit'), fn.max('userCount').as('userCount')])
       .groupBy([...alike, 'projects.name', 'severityRank'])
       .orderBy('severityRank', 'desc')
       .orderBy('count', 'desc')
@@ -60,7 +62,9 @@ function aboutOneLine(alert, { kind, actorId, actorName }) {
     kind: 'alert',
     happened: kind,
     title: `${labelOf(alert)} ${short(alert.title, 120)}`,
-    body: `${placeOf(alert)} · ${FEED_WORDS[kind]}${by}`,
+    body: [`${placeOf(alert)} · ${FEED_WORDS[kind]}${by}`, impactText(alert)]
+      .filter(Boolean)
+      .join('\n'),
     path: `alerts/${alert.id}`,
   };
 }

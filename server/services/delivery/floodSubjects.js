@@ -23,7 +23,7 @@ const unanswered = ({ db }, floodId) =>
  */
 export async function floodSubject(ctx, flood) {
   const alerts = await unanswered(ctx, flood.id)
-    .select(['alerts.id', 'title', 'environment', 'escalatedAt'])
+    .select(['alerts.id', 'title', 'environment', 'escalatedAt', 'culprit', 'userCount'])
     .orderBy('causeAt')
     .limit(SAMPLE.alerts)
     .execute();

@@ -37,6 +37,8 @@ const ALERT_COLUMNS = [
   'spikeCount',
   'spikeUsual',
   'assigneeId',
+  'culprit',
+  'userCount',
 ];
 const FLOOD_COLUMNS = ['severity', 'environment', 'openedAt'];
 

@@ -3,6 +3,7 @@ import { rooms } from '../../core/rooms.js';
 import { readPage } from '../../db/paging.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { unpack } from '../../sources/packing.js';
+import { renameCode } from '../alerts/places.js';
 import { replaceStack } from '../alerts/stacks.js';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
@@ -52,6 +53,7 @@ export async function mapEarlierStacks(ctx, projectId, mapStack, signal) {
       // Another server, an erasure or a deletion came first.
       if (row?.hash !== sent.hash) return;
       await replaceStack(tx, id, mapped);
+      await renameCode(tx, row.alertId, unpack(sent.body), unpack(mapped.body));
       await keepOneAlert(tx, row);
       tx.publish(rooms.workspace(project.workspaceId), 'stack:changed', {});
     });

@@ -39,6 +39,23 @@ for (const [grouping, fields] of Object.entries({
   });
 }
 
+test('a late map gives the alert the culprit of a timely one, and search its file', async (t) => {
+  const [late, timely] = [await startBuildTeam(t), await startBuildTeam(t)];
+  const build = minify(cartSource());
+  const crash = () => ({ ...build.crash(checkOut), request: undefined });
+  await timely.upload(bundleOf(build));
+  await timely.send(crash());
+  await late.send(crash());
+  const culpritOf = async ({ alerts }) => (await alerts())[0].culprit;
+  assert.notEqual(await culpritOf(late), await culpritOf(timely));
+
+  await late.upload(bundleOf(build));
+
+  assert.equal(await culpritOf(late), await culpritOf(timely));
+  const found = await late.owner.get(`${late.path}/alerts?q=src/cart.js`);
+  assert.equal(found.data.length, 1);
+});
+
 test('after a late map, another bug with the same message gets an alert of its own', async (t) => {
   const { upload, send, alerts } = await startBuildTeam(t);
   const build = minify(cartSource());
