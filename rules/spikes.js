@@ -39,7 +39,7 @@ export function addToPace(pace, now, events) {
   const slots = slotsAt(pace, now);
   slots[0] = (slots[0] ?? 0) + events;
   while (slots.at(-1) === 0) slots.pop();
-  return { pace: `[${Math.floor(now / SLOT)},${slots}]`, count: sum(slots) };
+  return { pace: JSON.stringify([Math.floor(now / SLOT), ...slots]), count: sum(slots) };
 }
 
 const quantile = (values, share) =>
