@@ -2,6 +2,7 @@ import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { PUSH } from '../../../rules/push.js';
 import { severityRank } from '../../../rules/severity.js';
 import { wordEnding } from './endingNews.js';
+import { spikeFigures } from '../../../rules/spikes.js';
 import { wordFeed } from './feedNews.js';
 import { wordHandover } from './handoverNews.js';
 import { wordParked } from './parking.js';
@@ -19,6 +20,8 @@ const CAUSES = {
   unmute: 'Kept happening while muted',
   escalation: 'Nobody has responded, so it has come to you',
   still_failing: 'Still failing after it was resolved',
+  relapse: 'Failing again after it recovered',
+  spike: 'Spiking',
 };
 const NOTICES = {
   mention: 'mentioned you',
@@ -26,11 +29,14 @@ const NOTICES = {
   several: 'assigned this and other alerts to you',
 };
 
+const wordCause = (cause, alert) =>
+  cause === 'spike' && alert.spikeCount ? `${CAUSES.spike}: ${spikeFigures(alert)}` : CAUSES[cause];
+
 function aboutOneAlert({ alert, cause, remindersSent }) {
   const why =
     remindersSent > 0
       ? `Reminder ${remindersSent} of ${PUSH.reminders}: nobody has responded`
-      : CAUSES[cause];
+      : wordCause(cause, alert);
   return {
     kind: remindersSent > 0 ? 'reminder' : 'alert',
     title: `${labelOf(alert)} ${short(alert.title, 120)}`,
