@@ -14,6 +14,9 @@ module.exports = {
   ios: {
     bundleIdentifier: process.env.WATCHPOST_APP_ID ?? 'dev.watchpost.app',
     supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Watchpost connects to your team’s server on this network.',
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
@@ -33,6 +36,17 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    [
+      'expo-build-properties',
+      {
+        // Built with Xcode 27, an app with no scenes crashes at launch.
+        ios: { enableSceneSupport: true },
+        // For a server on a private network. services/platform/plainHttp.js refuses any other.
+        android: { usesCleartextTraffic: true },
+      },
+    ],
+    './plugins/withBackgroundStart',
+    './plugins/withFreshIntent',
     'expo-font',
     'expo-web-browser',
     'expo-background-task',

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { commentBody } from '../../../../rules/comments';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
@@ -39,7 +39,8 @@ export function Composer({ label, placeholder, onSend, people = [], initialText 
     setText('');
   }
 
-  const height = text === '' ? TOUCH_TARGET : Math.min(contentHeight, MAX_HEIGHT);
+  // A browser's box must be told its height. A phone's grows by itself, unless it is given one.
+  const height = Platform.select({ web: text === '' ? TOUCH_TARGET : contentHeight });
   return (
     <Column gap={8}>
       <MentionSuggestions {...mentions.suggestions} />
@@ -76,6 +77,12 @@ export function Composer({ label, placeholder, onSend, people = [], initialText 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    maxHeight: MAX_HEIGHT,
+    borderRadius: TOUCH_TARGET / 2,
+  },
   send: { borderRadius: RADIUS.round },
 });

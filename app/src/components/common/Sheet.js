@@ -1,6 +1,5 @@
 import {
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   ScrollView,
@@ -10,27 +9,22 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { guarded } from '../../services/ui/lastTap';
-import { useLayer } from '../../services/ui/layers';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Row } from './Layout';
-import { QuestionHost, ToastHost } from './Overlays';
 import { GroupRow, RowGroup } from './RowGroup';
-import { LastTapGuard } from './TapGuard';
 import { Text } from './Text';
 
 /** A bottom sheet that is open for as long as it is rendered. `footer` stays pinned. */
 export function Sheet({ title, action, footer, onClose, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const layer = useLayer();
   return (
-    <Modal
+    <Layer
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       // iOS refuses to present the next sheet or dialog while this one is fading out.
       animationType={useReducedMotion() || Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={onClose}
@@ -60,10 +54,7 @@ export function Sheet({ title, action, footer, onClose, children }) {
           {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost layer={layer} />
-      <QuestionHost layer={layer} />
-      <LastTapGuard />
-    </Modal>
+    </Layer>
   );
 }
 

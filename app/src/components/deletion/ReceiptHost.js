@@ -1,8 +1,8 @@
-import { Modal } from 'react-native';
 import { useReceipt } from '../../services/ui/receipt';
 import { formatDay, formatMoment } from '../../utils/format';
 import { Button } from '../common/Button';
 import { FactRow } from '../common/Facts';
+import { Layer } from '../common/Layer';
 import { WelcomeScreen } from '../common/WelcomeScreen';
 
 const close = () => useReceipt.setState({ receipt: null });
@@ -12,7 +12,7 @@ export function ReceiptHost() {
   const receipt = useReceipt((state) => state.receipt);
   if (!receipt) return null;
   return (
-    <Modal statusBarTranslucent onRequestClose={close} aria-label="Receipt">
+    <Layer onRequestClose={close} aria-label="Receipt">
       <WelcomeScreen
         title="Your data is deleted"
         subtitle="Your name, address and devices are gone, and this device has been wiped."
@@ -29,6 +29,6 @@ export function ReceiptHost() {
         />
         <Button label="Done" onPress={close} />
       </WelcomeScreen>
-    </Modal>
+    </Layer>
   );
 }

@@ -1,9 +1,13 @@
+import { MINUTE, SECOND } from '../../../../rules/time';
 import { useIncomingLink } from '../session/incomingLink';
 import { useSession } from '../session/session';
 import { useShownOnceKeys } from '../session/shownOnceKeys';
 import { onSocketEvent } from '../sync/socket';
 import { useWriteQueue } from '../sync/writeQueue';
 import { showToast } from '../ui/toast';
+
+const FIRST_WAIT = 2 * SECOND;
+const LONGEST_WAIT = 5 * MINUTE;
 
 const reload = () => window.location.reload();
 
@@ -25,6 +29,16 @@ function reloadWhenHarmless() {
   reloadIfUnattended();
 }
 
+/** Fails if the server is out of reach, or if any file of a new version could not be fetched. */
+async function installNewest(workers) {
+  const registration = await workers.register('/app/sw.js');
+  await registration.update();
+  const worker = registration.installing;
+  if (!worker) return;
+  await new Promise((resolve) => worker.addEventListener('statechange', resolve, { once: true }));
+  if (worker.state === 'redundant') throw new Error('The new version did not install');
+}
+
 /** Installs the service worker that starts the app offline, and moves to each new version. */
 export function keepWebAppCurrent() {
   const workers = navigator.serviceWorker;
@@ -36,13 +50,13 @@ export function keepWebAppCurrent() {
     wasControlled = true;
   });
 
-  // With the server out of reach there is nothing to install, and the next check tries again.
-  const check = () =>
-    workers
-      .register('/app/sw.js')
-      .then((registration) => registration.update())
-      .catch(() => {});
+  let retry;
+  const check = (wait = FIRST_WAIT) =>
+    installNewest(workers).catch(() => {
+      clearTimeout(retry);
+      retry = setTimeout(() => check(Math.min(2 * wait, LONGEST_WAIT)), wait);
+    });
   check();
   // A new version comes with a restart of the server, and so with a reconnection.
-  onSocketEvent('connect', check);
+  onSocketEvent('connect', () => check());
 }

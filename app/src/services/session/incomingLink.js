@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -64,13 +64,16 @@ export const phoneAppLink = (path, tokens) =>
 
 function receiveOpened(url) {
   receiveLink(url);
+  // Android can start the screens again in the same process, which must not open the link again.
+  clearInitialURL();
   // A token must not stay in the address bar or the browser's history.
   if (IS_WEB) window.history.replaceState(window.history.state, '', url.split('#')[0]);
 }
 
 export async function watchIncomingLinks() {
   await useIncomingLink.persist.rehydrate();
-  receiveOpened(await getInitialURL());
+  // On iOS JavaScript starts before the window that brings the link, so `getInitialURL` has none.
+  receiveOpened(getLinkingURL());
   if (IS_WEB) window.addEventListener('hashchange', ({ newURL }) => receiveOpened(newURL));
   else addEventListener('url', ({ url }) => receiveOpened(url));
 }

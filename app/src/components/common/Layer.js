@@ -1,0 +1,18 @@
+import { Modal } from 'react-native';
+import { LayerContext, useLayer } from '../../services/ui/layers';
+import { QuestionHost, ToastHost } from './Overlays';
+import { LastTapGuard } from './TapGuard';
+
+/** A modal that waits until nothing else is open, and then carries the toasts and questions. */
+export function Layer({ children, ...modal }) {
+  const layer = useLayer();
+  if (!layer) return null;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent {...modal}>
+      <LayerContext value={layer}>{children}</LayerContext>
+      <ToastHost layer={layer} />
+      <QuestionHost layer={layer} />
+      <LastTapGuard />
+    </Modal>
+  );
+}
