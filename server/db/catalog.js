@@ -13,6 +13,8 @@ import { importFolder } from '../core/importFolder.js';
 // - `inWorkspaceExport`, `inAccountExport`: the name of their list there. An account's export has
 //   the rows that it owns, or those whose `author` column names it.
 // - `inErasure`: `[noun, plural]` for an erasure's findings, where the table's name would not do.
+// - `unique`: the columns of a unique key that an erasure may change. A row that it would make the
+//   same as another goes.
 // - `isDerived`, and nothing else, for a table that empties by itself and is never copied.
 
 /** Every column is in exactly one of these lists. `packed` is an event, as sources/packing.js stores it. */

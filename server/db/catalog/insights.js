@@ -15,6 +15,9 @@ export default {
       'version',
     ],
     internal: ['series'],
+    inErasure: ['metric value'],
+    customerTexts: ['customName', 'series'],
+    unique: ['projectId', 'series', 'day', 'source'],
   },
   health_days: {
     ownedBy: ['projectId'],

@@ -31,12 +31,14 @@ export default {
     flags: ['paused'],
     internal: ['asleep', 'keyVersion'],
     secret: ['tokenHash'],
-    customerTexts: ['name'],
+    customerTexts: ['name', 'url'],
   },
   monitor_results: {
     ownedBy: ['projectId'],
     parent: { table: 'monitors', by: 'monitorId' },
     internal: ['id', 'monitorId', 'projectId', 'version', 'at', 'ok', 'detail', 'durationMs'],
+    // A failed check may quote its address.
+    customerTexts: ['detail'],
   },
   monitor_uptime: {
     ownedBy: ['projectId'],

@@ -42,6 +42,9 @@ export default {
     inWorkspaceExport: 'itemLabels',
     plain: ['itemId', 'projectId', 'label'],
     internal: ['folded', 'position', 'bugCreatedAt', 'openBug'],
+    inErasure: ['label'],
+    customerTexts: ['label', 'folded'],
+    unique: ['itemId', 'folded'],
   },
   item_history: {
     ownedBy: ['projectId'],

@@ -11,6 +11,12 @@ const REINDEX = {
   items: reindexItem,
 };
 
+/** A label is searched for as part of its item. */
+async function reindexLabelled(tx, { itemId }) {
+  const item = tx.db.selectFrom('items').selectAll().where('id', '=', itemId);
+  await reindexItem(tx, await item.executeTakeFirstOrThrow());
+}
+
 // These show that the rows before them concern the customer, so they are erased last.
 const LEADING = ['items', 'alerts'];
 
@@ -64,6 +70,16 @@ export async function createRowEraser(ctx, projectIds, { alertIds }, texts) {
       : { values: {}, changes: [] };
 }
 
+/** Whether another row, such as an earlier customer's, has become what `row` is about to be. */
+async function hasTwin({ db }, { name, unique }, row, isIt) {
+  if (!unique) return false;
+  const twin = db
+    .selectFrom(name)
+    .select(unique)
+    .where((eb) => eb.and(pick(row, unique)).and(eb.not(isIt(eb))));
+  return Boolean(await twin.executeTakeFirst());
+}
+
 /** Reads the row again under the project's lock, so that a member's edit meanwhile is not lost. */
 export async function rewriteRow(tx, table, found, eraseRow) {
   const isIt = (eb) => eb.and(pick(found, found.id ? ['id'] : [table.ownedBy[0], ...table.order]));
@@ -72,6 +88,11 @@ export async function rewriteRow(tx, table, found, eraseRow) {
   if (!row || Object.keys(values).length === 0) return;
   const reindex = REINDEX[table.name];
   if (reindex) values.version = row.version + 1;
-  await tx.db.updateTable(table.name).set(values).where(isIt).execute();
-  await reindex?.(tx, { ...row, ...values });
+  const erased = { ...row, ...values };
+  const write = (await hasTwin(tx, table, erased, isIt))
+    ? tx.db.deleteFrom(table.name)
+    : tx.db.updateTable(table.name).set(values);
+  await write.where(isIt).execute();
+  await reindex?.(tx, erased);
+  if (table.name === 'item_labels') await reindexLabelled(tx, erased);
 }
