@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { can, FORMER_MEMBER } from '../../../rules/permissions.js';
 import { forbidden, notFound } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
+import { deleteRecord } from '../../db/deleteRecord.js';
 import { readPage } from '../../db/paging.js';
 import { publishRecord, storedJson, time } from '../views.js';
 import { readInsights } from './insights.js';
@@ -63,6 +64,29 @@ export async function deleteReport(tx, { id, workspaceId, userId, role }) {
   if (authorId !== userId && !can(role, 'manageWorkspace')) {
     throw forbidden('Only its author or the owner can delete a report');
   }
-  await tx.db.deleteFrom('reports').where('id', '=', id).execute();
+  await deleteRecord(tx, 'reports', { id });
   tx.publish(rooms.workspace(workspaceId), 'report:delete', { id });
+}
+
+/** A report on all projects keeps its totals, but a custom metric is one project's alone. */
+export async function dropProjectFromReports(tx, { workspaceId, projectId }) {
+  // The update only locks them, so that an erasure meanwhile is not undone.
+  const charting = await tx.db
+    .updateTable('reports')
+    .set((eb) => ({ snapshot: eb.ref('snapshot') }))
+    .where('workspaceId', '=', workspaceId)
+    .where('projectId', 'is', null)
+    .where('snapshot', 'like', `%${projectId}%`)
+    .returning(['id', 'snapshot'])
+    .execute();
+  for (const { id, snapshot } of charting) {
+    const saved = JSON.parse(snapshot);
+    const customMetrics = saved.customMetrics?.filter((metric) => metric.projectId !== projectId);
+    await tx.db
+      .updateTable('reports')
+      .set({ snapshot: JSON.stringify({ ...saved, customMetrics }) })
+      .where('id', '=', id)
+      .execute();
+    publishRecord(tx, workspaceId, 'report:update', reportView, await readReport(tx, id));
+  }
 }

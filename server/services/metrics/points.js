@@ -5,6 +5,7 @@ import { dayOf } from '../../../rules/days.js';
 import { manualPoint, metricLabel, seriesOf, settledPoint } from '../../../rules/metrics.js';
 import { conflict, invalid, notFound, overLimit } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
+import { wipeSoon } from '../../db/wipeSoon.js';
 import { acceptedChanges } from '../edits.js';
 import { timeZoneOf } from '../scope/calendar.js';
 import { lockProject } from '../scope/locks.js';
@@ -127,4 +128,5 @@ export async function editPoint(tx, { id, projectId, query }, edit) {
 
 export async function deletePoint(tx, id) {
   await removePoints(tx, (eb) => eb('id', '=', id));
+  await wipeSoon(tx);
 }

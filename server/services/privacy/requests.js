@@ -5,6 +5,7 @@ import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { conflict } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { endSessions } from '../accounts/sessions.js';
+import { dropProjectFromReports } from '../insights/reports.js';
 import { lockAsOwner, lockWorkspace } from '../scope/locks.js';
 import { listMembers } from '../scope/members.js';
 import { removeMember } from '../workspaces/members.js';
@@ -28,6 +29,7 @@ const markProjects = ({ db, clock }, column, id) =>
 
 export async function deleteProject(tx, { workspaceId, projectId }) {
   await markProjects(tx, 'id', projectId);
+  await dropProjectFromReports(tx, { workspaceId, projectId });
   tx.publish(rooms.workspace(workspaceId), 'project:delete', { id: projectId, workspaceId });
   await schedulePurge(tx);
 }
