@@ -58,6 +58,16 @@ export async function writeOnce(tx, { userId, workspaceId, key, recoveryKey, req
   return result;
 }
 
+export const wasApplied = async ({ db }, userId, key) =>
+  Boolean(
+    key &&
+    (await db
+      .selectFrom('applied_writes')
+      .select('userId')
+      .where((eb) => eb.and({ userId, keyHash: sha256(key) }))
+      .executeTakeFirst()),
+  );
+
 function belongsTo(row, { userId, workspaceId, projectId }) {
   if (projectId) return row.projectId === projectId;
   if (workspaceId) return row.workspaceId === workspaceId;

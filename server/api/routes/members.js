@@ -60,7 +60,7 @@ export default [
   {
     route: 'POST /workspaces/:id/transfer',
     summary: 'Make a member the owner, and the caller a developer',
-    access: inWorkspace('manageMembers'),
+    access: inWorkspace('manageMembers', { givesItUp: true }),
     body: newOwner,
     reply: workspaceView,
     write: asOwner((tx, { workspaceId, body }) => transferOwnership(tx, { workspaceId, ...body })),

@@ -3,6 +3,7 @@ import { archived, forbidden, notFound } from '../../core/errors.js';
 import { bearerToken } from '../../core/tokens.js';
 import { authenticate } from '../accounts/sessions.js';
 import { survivorOf } from '../alerts/parts.js';
+import { wasApplied } from '../appliedWrites.js';
 import { authenticateBuild } from '../deploys/tokens.js';
 import {
   findMembership,
@@ -31,7 +32,7 @@ export const deployToken = {
   check: (ctx, { headers }) => authenticateBuild(ctx, bearerToken(headers.authorization)),
 };
 
-function memberRule({ table, permission, evenIfArchived = false }, find) {
+function memberRule({ table, permission, evenIfArchived = false, givesItUp = false }, find) {
   return {
     kind: 'member',
     table,
@@ -42,16 +43,22 @@ function memberRule({ table, permission, evenIfArchived = false }, find) {
       const id = request.params.id.toLowerCase();
       const membership = /^[\da-f-]{36}$/.test(id) && (await find(ctx, session.userId, id));
       if (!membership) throw notFound('That record');
-      if (!can(membership.role, permission)) throw forbidden('Your role does not allow this');
+      const isAllowed =
+        can(membership.role, permission) ||
+        (givesItUp && (await wasApplied(ctx, session.userId, request.headers['idempotency-key'])));
+      if (!isAllowed) throw forbidden('Your role does not allow this');
       if (membership.archived && permission !== 'read' && !evenIfArchived) throw archived();
       return { ...session, ...membership };
     },
   };
 }
 
-/** `:id` is a workspace. */
-export const inWorkspace = (permission) =>
-  memberRule({ table: 'workspaces', permission }, findMembership);
+/**
+ * `:id` is a workspace. `givesItUp` is for a `write` that costs its caller the permission: a key
+ * that they have used lets them through, since `writeOnce` then only repeats its answer or refuses.
+ */
+export const inWorkspace = (permission, options) =>
+  memberRule({ table: 'workspaces', permission, ...options }, findMembership);
 
 /** `:id` is a row of a table that has a `workspaceId` and no project. */
 export const onWorkspaceRecord = (table, permission) =>
