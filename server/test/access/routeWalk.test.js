@@ -54,8 +54,12 @@ async function startWalk(t) {
   );
   const elsewhere = await server.createTeam({ name: 'Elsewhere' });
 
+  let lastTeam;
   async function newTeam() {
+    // One person can own only so many. The route that was walked last may have ended it already.
+    if (lastTeam) await owner.send('DELETE', lastTeam.path);
     const team = await server.createTeam({ owner, projectName: SECRET });
+    lastTeam = team;
     for (const [user, role] of [
       [developer, 'developer'],
       [qa, 'qa'],
