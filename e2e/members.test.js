@@ -10,14 +10,17 @@ const tapRow = (page, name) =>
 
 test('namesakes are told apart, and a removed member keeps their name', async (t) => {
   const { server, owner, path, project, ingest, addMember } = await startLiveTeam(t);
-  await addMember('developer', 'Sam Lee');
-  await addMember('qa', 'sam lee');
+  const developer = await addMember('developer', 'Sam Lee');
+  const tester = await addMember('qa', 'sam lee');
   const dana = await addMember('developer', 'Dana Dev');
   const alertId = await ingest({ message: 'Payment failed' });
   await owner.post(`/alerts/${alertId}`, { changes: { assigneeId: dana.id } });
   await dana.post(`/alerts/${alertId}/acknowledge`);
   await owner.delete(`${path}/members/${dana.id}`);
   const item = await owner.post(`/projects/${project.id}/items`, { title: 'Checkout hangs' });
+  await tester.post(`/alerts/${alertId}/notes`, { body: 'Seen on staging' });
+  const discussed = await developer.post(`/projects/${project.id}/items`, { title: 'Slow cart' });
+  await tester.post(`/items/${discussed.id}/comments`, { body: 'Still slow' });
   const page = await openPhone(t, server, { as: owner, path: `alerts/${alertId}` });
   const open = (to) => page.goto(`${server.url}/app/${to}`);
   async function seeBoth() {
@@ -26,6 +29,10 @@ test('namesakes are told apart, and a removed member keeps their name', async (t
   }
   await see(page, 'Acknowledged by Dana Dev');
   await seeNo(page, 'Former member');
+  await see(page, 'sam lee (QA) wrote');
+  await open(`items/${discussed.id}`);
+  await see(page, 'Sam Lee (Developer) created this');
+  await page.getByTestId('comment').getByText('sam lee (QA)').waitFor();
 
   await open('members');
   await seeBoth();

@@ -1,5 +1,5 @@
 import { deleteNote, useAlertHistory } from '../../hooks/data/alertDetails';
-import { useMemberName, useProfile } from '../../hooks/data/workspaces';
+import { useMemberName, useProfile, useSignature } from '../../hooks/data/workspaces';
 import { confirm } from '../../services/ui/confirm';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -20,9 +20,10 @@ function DeleteNoteButton({ note }) {
 export function History({ alert, isReadOnly }) {
   const history = useAlertHistory(alert.id);
   const nameOf = useMemberName();
+  const signatureOf = useSignature();
   const ownId = useProfile()?.id;
   const entries = history.data?.map((entry) => ({
-    ...describeEntry(entry, nameOf),
+    ...describeEntry({ ...entry, actorName: signatureOf(entry.actorId, entry.actorName) }, nameOf),
     action: entry.kind === 'note' && entry.actorId === ownId && !isReadOnly && (
       <DeleteNoteButton note={entry} />
     ),

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { splitMentions } from '../../../../rules/mentions';
-import { useMembers } from '../../hooks/data/workspaces';
+import { useMembers, useSignature } from '../../hooks/data/workspaces';
 import { formatMoment } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
@@ -11,6 +11,7 @@ import { Text } from '../common/Text';
 /** With `onOptions`, which only its author is given, it has a button for them. */
 export function CommentRow({ comment, onOptions }) {
   const members = useMembers().data ?? [];
+  const author = useSignature()(comment.authorId, comment.authorName);
   const parts = splitMentions(comment.body, comment.notSent ? members : comment.mentioned);
   return (
     <Column gap={6} testID="comment">
@@ -18,7 +19,7 @@ export function CommentRow({ comment, onOptions }) {
         <Avatar name={comment.authorName} size={32} />
         <Column grow>
           <Text variant="chip" numberOfLines={1} style={styles.author}>
-            {comment.authorName}
+            {author}
           </Text>
           <Text variant="meta" color="secondary">
             {formatMoment(comment.createdAt)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useItemHistory } from '../../hooks/data/items';
 import { useAllReleases } from '../../hooks/data/releases';
-import { useMemberName, useProjects } from '../../hooks/data/workspaces';
+import { useMemberName, useProjects, useSignature } from '../../hooks/data/workspaces';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { SectionNotLoaded } from '../common/SectionNotLoaded';
@@ -17,6 +17,7 @@ export function ItemHistory({ item }) {
   const projects = useProjects().data;
   const names = {
     nameOf: useMemberName(),
+    signatureOf: useSignature(),
     versionOf: (id) => releases.find((release) => release.id === id)?.version ?? 'a release',
     projectNameOf: (id) =>
       projects?.find((project) => project.id === id)?.name ?? 'another project',

@@ -43,8 +43,12 @@ const WORDINGS = {
   environment: ({ newValue }) => setOrCleared('server', 'environment', newValue),
 };
 
-/** An entry of an item's history as Timeline takes it. `names` is `{nameOf, versionOf, projectNameOf}`. */
+/**
+ * An entry of an item's history as Timeline takes it. `names` is
+ * `{nameOf, signatureOf, versionOf, projectNameOf}`.
+ */
 export function describeChange(entry, names) {
   const { icon, tone, did } = WORDINGS[entry.field](entry, names);
-  return { id: entry.id, at: entry.at, icon, tone, text: `${entry.actorName} ${did}` };
+  const who = names.signatureOf(entry.actorId, entry.actorName);
+  return { id: entry.id, at: entry.at, icon, tone, text: `${who} ${did}` };
 }

@@ -54,6 +54,12 @@ export function useMemberName() {
   };
 }
 
+/** The name that came with a record, or the member's label where someone else has that name too. */
+export function useSignature() {
+  const members = useMembers().data;
+  return (userId, name) => members?.find((known) => known.userId === userId)?.label ?? name;
+}
+
 /** Every project, archived ones included. */
 export const useProjects = (options) =>
   useRead(`${useWorkspacePath()}/projects`, { watches: ['project'], ...SHARED, ...options });
