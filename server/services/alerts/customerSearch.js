@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array';
 import { fold } from '../../sources/customer.js';
 import { hashOf } from './customers.js';
 
@@ -9,10 +10,10 @@ const customerRows = (db) =>
 
 /**
  * Selects from the rows of `alert_customers`, joined to their alerts, that stand for the id or
- * address `typed`, for the ids that came with that address, and for any other `names`. A name is
- * `{value, projectId, environment}`, where the last two may narrow it.
+ * address `typed`, for the ids that came with that address unless they are `shared`, and for any
+ * other `names`. A name is `{value, projectId, environment}`, where the last two may narrow it.
  */
-export async function rowsOfCustomer({ db }, projectIds, typed, names = []) {
+export async function rowsOfCustomer({ db }, projectIds, typed, { names = [], shared = [] } = {}) {
   const projects = await db
     .selectFrom('projects')
     .select(['id', 'customerKey'])
@@ -36,5 +37,10 @@ export async function rowsOfCustomer({ db }, projectIds, typed, names = []) {
     .where('aliasOf', '<>', 0)
     .limit(IDS_OF_AN_ADDRESS)
     .execute();
-  return { rows: matching([...asTyped, ...ids, ...names.flatMap(hashesOf)]) };
+  const own = differenceBy(
+    ids,
+    shared.flatMap((value) => hashesOf({ value })),
+    ({ hash }) => hash,
+  );
+  return { rows: matching([...asTyped, ...own, ...names.flatMap(hashesOf)]) };
 }

@@ -1,3 +1,4 @@
+import { impactText } from '../../../rules/impact.js';
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { PUSH } from '../../../rules/push.js';
 import { severityRank } from '../../../rules/severity.js';
@@ -40,7 +41,7 @@ function aboutOneAlert({ alert, cause, remindersSent }) {
   return {
     kind: remindersSent > 0 ? 'reminder' : 'alert',
     title: `${labelOf(alert)} ${short(alert.title, 120)}`,
-    body: [placeOf(alert), why, alert.afterDeploy].filter(Boolean).join('\n'),
+    body: [placeOf(alert), impactText(alert), why, alert.afterDeploy].filter(Boolean).join('\n'),
     path: `alerts/${alert.id}`,
   };
 }

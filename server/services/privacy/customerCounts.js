@@ -42,7 +42,10 @@ export async function sweepCounts(ctx, workspaceId, projectId, { customer, erasi
     value,
     ...(realm && readRealm(realm)),
   }));
-  const { rows } = await rowsOfCustomer(ctx, [projectId], customer.typed, names);
+  const { rows } = await rowsOfCustomer(ctx, [projectId], customer.typed, {
+    names,
+    shared: customer.doubted,
+  });
   const found = await rows.select(['alertId', 'hash']).execute();
   const byAlert = Object.entries(groupBy(found, ({ alertId }) => alertId));
   for (const alerts of chunk(byAlert, ALERTS_A_WRITE)) {
