@@ -122,9 +122,12 @@ const MUTE_HELP = 'Send either hours (1, 8 or 24) or until (spike or forever)';
 
 const inNextRelease = z.boolean('inNextRelease must be true or false').nullish();
 
+const seenEscalatedAt = moment('seenEscalatedAt').optional();
+
 export const ACTION_BODIES = {
+  acknowledge: z.object({ seenEscalatedAt }),
   mute: z.object(muteLength).refine(hasOneLength, MUTE_HELP),
-  resolve: z.object({ seenEscalatedAt: moment('seenEscalatedAt').optional(), inNextRelease }),
+  resolve: z.object({ seenEscalatedAt, inNextRelease }),
 };
 
 const idList = (label) =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { severityRank } from '../../../rules/severity.js';
 import { notFound } from '../../core/errors.js';
 import { insertRows } from '../../db/insertRows.js';
+import { recordEndings } from '../paging/endings.js';
 import { recordFeedLines } from '../paging/feeds.js';
 import { lockProject } from '../scope/locks.js';
 
@@ -53,6 +54,7 @@ export const addHistory = (tx, entries) =>
       })),
     ),
     recordFeedLines(tx, entries),
+    recordEndings(tx, entries),
   ]);
 
 /** Changes a locked alert and announces it. */

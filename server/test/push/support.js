@@ -14,7 +14,7 @@ export async function startReceiver(t) {
   const server = createServer(async (request, response) => {
     const raw = await text(request);
     receiver.calls.push({ raw, headers: request.headers, url: request.url });
-    if (receiver.status === 200) receiver.taken.push(JSON.parse(raw));
+    if (receiver.status === 200 && raw) receiver.taken.push(JSON.parse(raw));
     if (receiver.status) response.writeHead(receiver.status, receiver.headers).end();
     else receiver.unanswered.push(response);
   });
@@ -24,12 +24,15 @@ export async function startReceiver(t) {
   return receiver;
 }
 
-/** Gives a member a webhook channel, and resolves to its receiver with the `channel`. */
-export async function addWebhook(t, member) {
+/** Gives a member a channel, and resolves to its receiver with the `channel`. */
+async function addReceiver(kind, t, member) {
   const receiver = await startReceiver(t);
-  receiver.channel = await member.post('/me/channels', { kind: 'webhook', url: receiver.url });
+  receiver.channel = await member.post('/me/channels', { kind, url: receiver.url });
   return receiver;
 }
+
+export const addWebhook = (t, member) => addReceiver('webhook', t, member);
+export const addTopic = (t, member) => addReceiver('ntfy', t, member);
 
 /** A team on a still clock. Its `ingest`, `pass` and `jumpTo` end once the outbox has come to rest. */
 export async function startPushTeam(t, { env, ...options } = {}) {
