@@ -27,7 +27,7 @@ test('from nothing that can reach me to three channels, quiet hours and a test p
   await auditScreen(page, 'add-channel');
   await fill(page, 'Topic address', topic.url);
   await tap(page, 'Add channel');
-  await see(page, 'reach you by ntfy, even with Watchpost closed');
+  await see(page, 'will be sent by ntfy, where nothing has arrived yet');
 
   await tap(page, /Add a channel/);
   await tap(page, 'Webhook', 'radio');
@@ -49,6 +49,7 @@ test('from nothing that can reach me to three channels, quiet hours and a test p
   await tap(page, 'Send a test push');
   await see(page, 'Failing: The address answered with status 500');
   await see(page, 'Last reached just now');
+  await see(page, 'reach you by ntfy and e-mail, even with Watchpost closed');
   await eventually(() => assert.deepEqual([topic.taken.length, mailbox.mails.length], [1, 2]));
   await auditScreen(page, 'notifications');
 
@@ -64,6 +65,7 @@ test('from nothing that can reach me to three channels, quiet hours and a test p
   await page.setViewportSize({ width: 320, height: 640 });
   await tap(page, 'staging', 'switch');
   await tap(page, 'Web', 'switch');
+  await see(page, 'every project is switched off');
   await auditScreen(page, 'notifications-narrow');
   await eventually(async () => {
     const { skippedProjectIds, skippedEnvironments } = await owner.get(`${path}/opt-outs`);

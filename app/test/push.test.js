@@ -45,6 +45,27 @@ test('a push is allowed, rings, is acknowledged from its button, and ends at sig
   expect(await outside(runBackgroundTasks)).toEqual([]);
 });
 
+test('an old button does not answer a rise, and a recovery replaces a notification silently', async () => {
+  centre.permission = { granted: true };
+  const team = await startTeam();
+  await renderApp(team);
+  await untilRegistered();
+  await team.ingest({ message: 'Build fails' });
+  await waitFor(() => expect(titles()).toEqual(['[Error] Build fails']));
+  await team.ingest({ message: 'Build fails', status: 'resolved' });
+  await waitFor(() => expect(titles()).toEqual([expect.stringMatching(/^Recovered after/)]));
+  const [{ content, trigger }] = centre.shown;
+  expect([content.sound, content.categoryIdentifier, centre.badge]).toEqual([false, undefined, 1]);
+  expect(trigger?.channelId).toBe(Platform.select({ android: 'ending' }));
+
+  const { alertId } = await team.ingest({ message: 'Disk full' });
+  await waitFor(() => expect(titles()[1]).toBe('[Error] Disk full'));
+  await team.ingest({ message: 'Disk full', severity: 'critical' });
+  await act(async () => centre.tap(centre.shown[1], 'acknowledge'));
+  await screen.findByText(/has risen to critical/);
+  expect((await outside(() => api.get(`/alerts/${alertId}`))).status).toBe('open');
+});
+
 test('a closed app fetches what it missed, and a tap starts it in that workspace', async () => {
   centre.permission = { granted: true };
   const team = await startTeam();

@@ -6,10 +6,16 @@ export const DESTINATION_LOOKS = {
   device: { label: 'Device', icon: 'phone-portrait-outline' },
 };
 
-export const DESTINATION_TONES = { ready: 'green', failing: 'rose', unconfirmed: 'amber' };
+export const DESTINATION_TONES = {
+  ready: 'green',
+  failing: 'rose',
+  parked: 'rose',
+  unconfirmed: 'amber',
+};
 
 export const REACH_LOOKS = {
   always: { icon: 'shield-checkmark', tone: 'green' },
+  untried: { icon: 'help-circle', tone: 'amber' },
   whileOpen: { icon: 'information-circle', tone: 'amber' },
   never: { icon: 'warning', tone: 'rose' },
 };

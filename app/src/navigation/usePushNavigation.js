@@ -1,15 +1,24 @@
 import { useEffect } from 'react';
-import { triageAlert } from '../hooks/data/alerts';
+import { triageWrite } from '../hooks/data/alerts';
 import { useWorkspaceId, useWorkspaces } from '../hooks/data/workspaces';
 import { useTappedPush } from '../services/push/startPush';
 import { openWorkspace } from '../services/session/session';
+import { enqueueWrite } from '../services/sync/writeQueue';
 import { showToast } from '../services/ui/toast';
 import { navigationRef } from './navigationRef';
 import { openPath } from './openPath';
 
+/** A button answers only what its push said: if the alert has got worse since, the server asks. */
+const answer = ({ alert, workspaceId }, action) =>
+  enqueueWrite({
+    ...triageWrite({ ...alert, workspaceId }, action),
+    body: { seenEscalatedAt: alert.escalatedAt },
+    reapplyBody: {},
+  });
+
 function follow({ message, action }) {
   useTappedPush.setState({ tap: null });
-  if (action) triageAlert({ ...message.alert, workspaceId: message.workspaceId }, action);
+  if (action) answer(message, action);
   openPath(message.url.slice(message.url.indexOf('/app/')));
 }
 

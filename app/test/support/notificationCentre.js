@@ -17,7 +17,7 @@ export const centre = {
 centre.reset();
 
 export const expoNotifications = {
-  AndroidImportance: { DEFAULT: 5, HIGH: 6, MAX: 7 },
+  AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
   setNotificationHandler() {},
   getPermissionsAsync: async () => centre.permission,
   async requestPermissionsAsync() {
@@ -27,10 +27,12 @@ export const expoNotifications = {
   setNotificationChannelAsync: async (id, channel) => (centre.channels[id] = channel),
   setNotificationCategoryAsync: async (id, actions) => (centre.categories[id] = actions),
   async scheduleNotificationAsync(request) {
+    centre.shown = centre.shown.filter(({ identifier }) => identifier !== request.identifier);
     centre.shown.push(request);
-    centre.badge = request.content.badge;
+    centre.badge = request.content.badge ?? centre.badge;
     return request.identifier;
   },
+  getPresentedNotificationsAsync: async () => centre.shown.map((request) => ({ request })),
   getBadgeCountAsync: async () => centre.badge,
   async setBadgeCountAsync(count) {
     centre.badge = count;

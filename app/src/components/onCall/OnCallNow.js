@@ -13,6 +13,10 @@ const WARNINGS = {
     tone: 'rose',
     words: (who) => `Nothing can reach ${who}, so pages go to the next person.`,
   },
+  untried: {
+    tone: 'amber',
+    words: (who) => `No push has reached ${who} by a channel yet. A test would show if one can.`,
+  },
   whileOpen: { tone: 'amber', words: (who) => `Pages reach ${who} only while Watchpost is open.` },
 };
 
@@ -23,7 +27,12 @@ export function OnCallNow({ rota, reach, now, onPress }) {
   const name = useMemberName()(userId);
   const isOwn = userId === useProfile()?.id;
   const warning = WARNINGS[reach[userId]];
-  const addChannel = { label: 'Add a channel', onPress: () => navigation.navigate('AddChannel') };
+  // Nothing reaches someone whose channel is parked or whose projects are off, either.
+  const [label, screen] =
+    reach[userId] === 'whileOpen'
+      ? ['Add a channel', 'AddChannel']
+      : ['Check notifications', 'Notifications'];
+  const mend = { label, onPress: () => navigation.navigate(screen) };
   return (
     <Column gap={10} testID="on-call-now">
       <RowGroup>
@@ -35,7 +44,7 @@ export function OnCallNow({ rota, reach, now, onPress }) {
         />
       </RowGroup>
       {warning && (
-        <Notice tone={warning.tone} icon="warning" action={isOwn ? addChannel : undefined}>
+        <Notice tone={warning.tone} icon="warning" action={isOwn ? mend : undefined}>
           {warning.words(isOwn ? 'you' : name)}
         </Notice>
       )}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { DESTINATION_LOOKS, PAGE_STATE_LOOKS } from '../../config/pushLooks';
 import { useDeliveryLog } from '../../hooks/data/push';
 import { useProfile } from '../../hooks/data/workspaces';
+import { formatMoment } from '../../utils/format';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -11,7 +12,7 @@ import { SectionNotLoaded } from '../common/SectionNotLoaded';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { EscalationSteps } from '../onCall/EscalationSteps';
-import { describeDelivery, describeEntry } from './describeDelivery';
+import { describeCause, describeDelivery, describeEntry } from './describeDelivery';
 
 const SHOWN_AT_FIRST = 5;
 
@@ -31,7 +32,11 @@ function Delivery({ delivery }) {
   );
 }
 
+const Deliveries = ({ deliveries }) =>
+  deliveries.map((delivery) => <Delivery key={delivery.id} delivery={delivery} />);
+
 function Entry({ entry, isOwn }) {
+  const { earlier = [] } = entry;
   return (
     <Column gap={4} role="listitem">
       <Row spread>
@@ -42,10 +47,17 @@ function Entry({ entry, isOwn }) {
         <Tag {...PAGE_STATE_LOOKS[entry.state]} />
       </Row>
       <Text variant="small" color="secondary">
+        {earlier.length > 0 && `${describeCause(entry)} · `}
         {describeEntry(entry)}
       </Text>
-      {entry.deliveries.map((delivery) => (
-        <Delivery key={delivery.id} delivery={delivery} />
+      <Deliveries deliveries={entry.deliveries} />
+      {earlier.map((push) => (
+        <Column key={push.deliveries[0].id} gap={4} style={styles.earlier}>
+          <Text variant="small" color="secondary">
+            Before that: {describeCause(push)} · {formatMoment(push.at)}
+          </Text>
+          <Deliveries deliveries={push.deliveries} />
+        </Column>
       ))}
     </Column>
   );
@@ -93,4 +105,8 @@ export function DeliveryLog({ alertId }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, delivery: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  delivery: { alignItems: 'flex-start' },
+  earlier: { marginTop: 6, paddingLeft: 12 },
+});

@@ -19,6 +19,7 @@ const THIS_DEVICE_IS_OFF = {
 };
 
 function ChannelActions({ channel, onConfirm }) {
+  const navigation = useNavigation();
   const remove = useRemoveChannel();
   async function askToRemove() {
     const agreed = await confirm({
@@ -33,6 +34,14 @@ function ChannelActions({ channel, onConfirm }) {
     <Row gap={0}>
       {channel.status === 'unconfirmed' && (
         <IconButton icon="key-outline" color="link" label="Enter code" onPress={onConfirm} />
+      )}
+      {channel.status === 'parked' && channel.kind === 'ntfy' && (
+        <IconButton
+          icon="key-outline"
+          color="link"
+          label="Enter a new token"
+          onPress={() => navigation.navigate('AddChannel', { mend: channel.id })}
+        />
       )}
       <IconButton
         icon="trash-outline"

@@ -3,6 +3,19 @@ import { plural } from '../../../../rules/text';
 import { DESTINATION_LOOKS } from '../../config/pushLooks';
 import { formatMoment } from '../../utils/format';
 
+const CAUSES = {
+  new: 'New alert',
+  regression: 'Came back',
+  relapse: 'Failing again',
+  rise: 'Severity rose',
+  spike: 'Spiked',
+  unmute: 'Mute ended',
+  escalation: 'Nobody responded',
+  still_failing: 'Still failing',
+};
+
+export const describeCause = ({ cause }) => CAUSES[cause] ?? 'A push';
+
 const REASONS = {
   below_minimum: () => 'Below their minimum severity.',
   opted_out: () => 'They opted out of this project or environment.',
@@ -19,11 +32,13 @@ const REASONS = {
 };
 
 /** Why a member was or was not told, in a sentence or two. */
-export function describeEntry({ state, reason, dueAt, sentAt, remindersSent }) {
+export function describeEntry({ state, reason, dueAt, sentAt, remindersSent, earlier }) {
   const sentences = [
     state === 'failed' && 'No device or channel took it.',
     reason && REASONS[reason](dueAt && formatMoment(dueAt)),
-    sentAt && `${state === 'sent' ? 'Told' : 'Last told'} ${formatMoment(sentAt)}.`,
+    sentAt &&
+      (state === 'sent' || !earlier?.length) &&
+      `${state === 'sent' ? 'Told' : 'Last told'} ${formatMoment(sentAt)}.`,
     state === 'sent' && remindersSent > 0 && `Reminder ${remindersSent} of ${PUSH.reminders}.`,
     state === 'sent' && dueAt && `Next reminder ${formatMoment(dueAt)}.`,
   ];
@@ -34,7 +49,10 @@ const OUTCOMES = {
   sent: ({ kind }) => (kind === 'device' ? 'confirmed' : 'delivered'),
   sending: () => 'sending',
   held: () => 'held for quiet hours',
-  missed: () => 'no answer, so it catches up when it is back',
+  missed: ({ kind }) =>
+    kind === 'device'
+      ? 'no answer, so it catches up when it is back'
+      : 'access refused, so it catches up when it is mended',
   dropped: () => 'no longer needed',
   waiting: ({ error, attempts }) =>
     error ? `still trying after ${plural(attempts, 'try', 'tries')}. ${error}` : 'waiting',

@@ -3,6 +3,11 @@ import { formatAgo } from '../../utils/format';
 
 export function describeStatus({ kind, status, lastSuccessAt, lastError }, now) {
   if (status === 'unconfirmed') return 'Waiting for its code';
+  if (status === 'parked') {
+    const remedy =
+      kind === 'ntfy' ? 'Give it a new token, or allow access there' : 'Allow access there';
+    return `Stopped: ${lastError}. ${remedy} and send a test`;
+  }
   const last = lastSuccessAt
     ? `Last reached ${formatAgo(lastSuccessAt, now)}`
     : 'Nothing delivered yet';
@@ -10,7 +15,8 @@ export function describeStatus({ kind, status, lastSuccessAt, lastError }, now) 
   return `${kind === 'device' ? 'Not answering' : `Failing: ${lastError}`}. ${last}`;
 }
 
-export const lookOf = ({ kind, status }) => ({
+export const lookOf = ({ kind, status, lastSuccessAt }) => ({
   icon: DESTINATION_LOOKS[kind].icon,
-  tone: DESTINATION_TONES[status],
+  tone:
+    status === 'ready' && kind !== 'device' && !lastSuccessAt ? 'amber' : DESTINATION_TONES[status],
 });

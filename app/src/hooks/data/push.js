@@ -59,6 +59,10 @@ export const useAddChannel = (onDone) =>
     onDone,
   });
 
+/** Gets the member's topic on the team's ntfy server, and sends it a test. */
+export const useSetUpTopic = (onDone) =>
+  useAction(() => api.post('/me/notifications/ntfy'), { ...CHANGES_DESTINATIONS, onDone });
+
 export const useConfirmChannel = (id, onDone) =>
   useAction((fields) => api.post(`/me/channels/${id}/confirm`, fields), {
     ...CHANGES_DESTINATIONS,

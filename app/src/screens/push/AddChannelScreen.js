@@ -9,24 +9,35 @@ import { StackScreen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { ConfirmAddress } from '../../components/push/ConfirmAddress';
 import { SigningSecret } from '../../components/push/SigningSecret';
+import { openInNtfy, TopicReady } from '../../components/push/TopicReady';
 import { DESTINATION_LOOKS } from '../../config/pushLooks';
-import { useAddChannel, useDestinations, usePushPreferences } from '../../hooks/data/push';
+import {
+  useAddChannel,
+  useDestinations,
+  usePushPreferences,
+  useSetUpTopic,
+} from '../../hooks/data/push';
 import { useGoBack } from '../../hooks/ui/useGoBack';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { useRulesForm } from '../../hooks/ui/useRulesForm';
+import { phoneSystem } from '../../services/platform/phoneSystem';
 import { showToast } from '../../services/ui/toast';
 import { optionsOf } from '../../utils/options';
 
+const WHAT_NTFY_DOES =
+  phoneSystem === 'ios'
+    ? 'The ntfy app shows alerts with a button to acknowledge. A locked iPhone hears late, unless your ntfy server relays through Apple.'
+    : 'The ntfy app rings a locked Android phone, with a button to acknowledge.';
+
 const FORMS = {
   ntfy: {
-    intro:
-      'Rings a locked phone, with a button to acknowledge. Subscribe to a topic on your team’s ntfy server in the ntfy app, and enter it here.',
+    intro: WHAT_NTFY_DOES,
     fields: [
       {
         name: 'url',
         label: 'Topic address',
         placeholder: 'https://ntfy.example.com/topic',
-        hint: 'Whoever can read the topic can press its buttons, so use one of your own.',
+        hint: 'Subscribe to it in the ntfy app. Whoever can read it can press its buttons, so use one of your own.',
         inputMode: 'url',
       },
       {
@@ -68,16 +79,26 @@ function AddressCode({ channel, onDone }) {
 
 const NEXT_STEPS = { webhook: SigningSecret, email: AddressCode };
 
-export function AddChannelScreen() {
-  const form = useRulesForm(newChannel, { kind: 'ntfy', url: '', accessToken: '', address: '' });
+/** With `mend`, the id of a parked ntfy channel, it asks for that topic's new token. */
+export function AddChannelScreen({ route }) {
+  const mended = useDestinations().data?.find(({ id }) => id === route.params?.mend);
+  const url = mended?.name ?? '';
+  const form = useRulesForm(newChannel, { kind: 'ntfy', url, accessToken: '', address: '' });
   const { kind, ...typed } = form.watch();
   const [added, setAdded] = useState(null);
-  const markSaved = useLeaveGuard(Object.values(typed).some(Boolean));
+  const markSaved = useLeaveGuard(Object.values(typed).some((text) => text && text !== url));
   const goBack = useGoBack();
-  const lacksMail = usePushPreferences().data?.canSendEmail === false && kind === 'email';
+  const { canSendEmail, ntfyUrl } = usePushPreferences().data ?? {};
+  const lacksMail = canSendEmail === false && kind === 'email';
+  const offersTopic = Boolean(ntfyUrl) && kind === 'ntfy' && !mended;
+  const setUp = useSetUpTopic((channel) => {
+    markSaved();
+    setAdded(channel);
+    if (phoneSystem === 'android') openInNtfy(channel);
+  });
 
   function finish() {
-    showToast('Channel added. Send a test push to try it');
+    showToast(`${mended ? 'Token saved' : 'Channel added'}. Send a test push to try it`);
     goBack();
   }
   const add = useAddChannel((channel) => {
@@ -92,6 +113,7 @@ export function AddChannelScreen() {
     form.setValue('kind', chosen);
   }
 
+  if (added?.kind === 'ntfy') return <TopicReady channel={added} onDone={goBack} />;
   if (added) {
     const NextStep = NEXT_STEPS[added.kind];
     return <NextStep channel={added} onDone={finish} />;
@@ -99,18 +121,39 @@ export function AddChannelScreen() {
   const footer = (
     <>
       <ErrorText error={add.error} />
-      <Button label="Add channel" busy={add.busy} disabled={lacksMail} onPress={submit} />
+      <Button
+        kind={offersTopic ? 'secondary' : 'primary'}
+        label={mended ? 'Save token' : 'Add channel'}
+        busy={add.busy}
+        disabled={lacksMail}
+        onPress={submit}
+      />
     </>
   );
   return (
-    <StackScreen title="Add a channel" footer={footer}>
-      <Segmented
-        label="Kind of channel"
-        options={optionsOf(DESTINATION_LOOKS, CHANNEL_KINDS)}
-        value={kind}
-        onChange={chooseKind}
-      />
+    <StackScreen title={mended ? 'Mend a channel' : 'Add a channel'} footer={footer}>
+      {!mended && (
+        <Segmented
+          label="Kind of channel"
+          options={optionsOf(DESTINATION_LOOKS, CHANNEL_KINDS)}
+          value={kind}
+          onChange={chooseKind}
+        />
+      )}
       <Text color="secondary">{FORMS[kind].intro}</Text>
+      {offersTopic && (
+        <>
+          <Button
+            icon="flash-outline"
+            label="Make my topic"
+            busy={setUp.busy}
+            onPress={setUp.run}
+          />
+          <Text variant="small" color="secondary">
+            It is made on your team’s ntfy server, and sent a test. Or enter a topic that you have:
+          </Text>
+        </>
+      )}
       {lacksMail ? (
         <Notice>This server sends no e-mail. The operator can set WATCHPOST_SMTP_URL.</Notice>
       ) : (

@@ -31,12 +31,7 @@ export function SettingsScreen({ navigation }) {
       {workspace && (
         <>
           <PermissionBanner />
-          <RowGroup>
-            {link('Notifications', 'Notifications', 'notifications-outline')}
-            {link('NotSent', 'Not sent', 'cloud-upload-outline', {
-              detail: unsent > 0 && plural(unsent, 'change'),
-            })}
-          </RowGroup>
+          <RowGroup>{link('Notifications', 'Notifications', 'notifications-outline')}</RowGroup>
           <WorkspaceRows workspace={workspace} />
         </>
       )}
@@ -48,6 +43,10 @@ export function SettingsScreen({ navigation }) {
       />
       <AccountRows />
       <RowGroup title="Data">
+        {workspace &&
+          link('NotSent', 'Offline changes', 'cloud-upload-outline', {
+            detail: unsent > 0 && `${plural(unsent, 'change')} not sent`,
+          })}
         {link('ExportData', 'Export data', 'download-outline')}
         {isOwner && link('EraseCustomer', 'Erase a customer’s events', 'cut-outline')}
         {isOwner && link('DeleteWorkspace', 'Delete workspace', 'trash-outline', { danger: true })}

@@ -9,6 +9,7 @@ const TOKEN_KEY = 'watchpost:pushToken';
  * How pushes reach this device: over the app's own socket, shown by the system.
  * - `register()` resolves to the token that names this installation;
  * - `onReceive(handler)` hears each push, until the function that it returns is called;
+ * - `onEnding(handler)` hears how the alert of an earlier push ended;
  * - `permissionState()` resolves to granted, denied, undetermined or unavailable.
  */
 export const PushGateway = {
@@ -22,4 +23,5 @@ export const PushGateway = {
     return token;
   },
   onReceive: (handler) => onSocketEvent('push:message', handler),
+  onEnding: (handler) => onSocketEvent('push:ending', handler),
 };

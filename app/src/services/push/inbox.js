@@ -39,6 +39,12 @@ export async function receivePush(message) {
   await post('/me/device/confirm', { deliveryIds: message.deliveryIds });
 }
 
+/** Rewrites a notification that is still showing, without a sound. */
+export async function receiveEnding({ deliveryIds, ...ending }) {
+  await PushGateway.replace(ending);
+  await post('/me/device/confirm', { deliveryIds });
+}
+
 /** Tells the server whether this device can show pushes, and shows what it has missed. */
 export async function checkIn() {
   const account = accountOf(useSession.getState());
@@ -46,8 +52,11 @@ export async function checkIn() {
     await unregister();
     return;
   }
-  const { data: missed } = await post('/me/device', { token: await PushGateway.register() });
+  const { data: missed, endings = [] } = await post('/me/device', {
+    token: await PushGateway.register(),
+  });
   for (const message of missed) {
     if (accountOf(useSession.getState()) === account) await receivePush(message);
   }
+  for (const ending of endings) await receiveEnding(ending);
 }

@@ -14,6 +14,7 @@ const CHANNELS = {
   },
   error: { name: 'Errors', importance: AndroidImportance.HIGH, enableVibrate: true },
   other: { name: 'Warnings, info and mentions', importance: AndroidImportance.DEFAULT },
+  ending: { name: 'How alerts ended', importance: AndroidImportance.LOW, sound: null },
 };
 
 const ALERT_CATEGORY = 'alert';
@@ -21,12 +22,15 @@ const BUTTONS = ['acknowledge', 'resolve'];
 
 async function prepare() {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: true,
-    }),
+    async handleNotification({ request }) {
+      const rings = request.content.data?.kind !== 'ending';
+      return {
+        shouldShowBanner: rings,
+        shouldShowList: true,
+        shouldPlaySound: rings,
+        shouldSetBadge: rings,
+      };
+    },
   });
   await Notifications.setNotificationCategoryAsync(
     ALERT_CATEGORY,
@@ -71,6 +75,26 @@ export const notifier = {
         ...(message.count === 1 && { categoryIdentifier: ALERT_CATEGORY }),
       },
       trigger: Platform.OS === 'android' ? { channelId } : null,
+    });
+  },
+
+  async replace(ending) {
+    const presented = await Notifications.getPresentedNotificationsAsync();
+    const [identifier, ...older] = [ending.replaces, ...ending.removes].filter((id) =>
+      presented.some(({ request }) => request.identifier === id),
+    );
+    await Promise.all(older.map((id) => Notifications.dismissNotificationAsync(id)));
+    if (!identifier) return;
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: {
+        title: ending.title,
+        body: ending.body,
+        data: ending,
+        sound: false,
+        interruptionLevel: 'passive',
+      },
+      trigger: Platform.OS === 'android' ? { channelId: 'ending' } : null,
     });
   },
 

@@ -28,6 +28,21 @@ async function showFromWorker({ title, ...options }) {
   await registration.showNotification(title, options);
 }
 
+async function display(message, options) {
+  const notification = { title: message.title, body: message.body, data: message, ...options };
+  try {
+    showFromPage(notification);
+  } catch {
+    // Phones' browsers refuse the constructor, and show only what a service worker asks for.
+    await showFromWorker(notification);
+  }
+}
+
+async function listShown() {
+  const registration = await navigator.serviceWorker?.getRegistration(WORKER_SCOPE);
+  return [...shown, ...((await registration?.getNotifications?.()) ?? [])];
+}
+
 /** The browser's notifications, which can be shown for as long as a tab is open. */
 export const notifier = {
   async prepare() {},
@@ -40,21 +55,17 @@ export const notifier = {
   // No page can open a browser's settings.
   openSettings: null,
 
-  async show(message) {
-    const notification = {
-      title: message.title,
-      body: message.body,
-      // Each open tab is sent the push, and one tag makes them one notification.
-      tag: message.id,
-      requireInteraction: message.severity === 'critical',
-      data: message,
-    };
-    try {
-      showFromPage(notification);
-    } catch {
-      // Phones' browsers refuse the constructor, and show only what a service worker asks for.
-      await showFromWorker(notification);
-    }
+  // Each open tab is sent the push, and one tag makes them one notification.
+  show: (message) =>
+    display(message, { tag: message.id, requireInteraction: message.severity === 'critical' }),
+
+  async replace(ending) {
+    const showing = await listShown();
+    const [tag, ...older] = [ending.replaces, ...ending.removes].filter((id) =>
+      showing.some((one) => one.tag === id),
+    );
+    for (const one of showing) if (older.includes(one.tag)) one.close();
+    if (tag) await display(ending, { tag, silent: true });
   },
 
   onTap(handler) {
@@ -69,8 +80,6 @@ export const notifier = {
 
   async clearBadge() {},
   async dismissAll() {
-    const registration = await navigator.serviceWorker?.getRegistration(WORKER_SCOPE);
-    const fromWorker = (await registration?.getNotifications?.()) ?? [];
-    for (const notification of [...shown, ...fromWorker]) notification.close();
+    for (const notification of await listShown()) notification.close();
   },
 };

@@ -4,7 +4,7 @@ import { accountOf, useSession } from '../session/session';
 import { onSocketEvent } from '../sync/socket';
 import { startBackgroundChecks, stopBackgroundChecks } from './background';
 import { PushGateway } from './gateway';
-import { checkIn, readPermission, receivePush } from './inbox';
+import { checkIn, readPermission, receiveEnding, receivePush } from './inbox';
 
 /** A tapped push, `{message, action}`, until navigation has followed it. */
 export const useTappedPush = create(() => ({ tap: null }));
@@ -34,6 +34,7 @@ export async function startPush() {
     () => appState.remove(),
     onSocketEvent('connect', () => quietly(checkIn())),
     PushGateway.onReceive((message) => quietly(receivePush(message))),
+    PushGateway.onEnding((ending) => quietly(receiveEnding(ending))),
     PushGateway.onTap((tap) => useTappedPush.setState({ tap })),
   ];
   onAppStateChange('active');
