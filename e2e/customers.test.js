@@ -68,7 +68,7 @@ test('a tap on a release or a customer lists their alerts, and so does the sheet
   await see(page, /^(2 alerts|1 new alert)$/);
   await seeNo(page, 'Not about Bo');
 
-  await tap(page, 'Filters');
+  await tap(page, 'Filters, 1 in use');
   await page.getByRole('textbox', { name: 'Customer' }).fill(' CUSTOMER-1 ');
   await tap(page, 'shop@2.4.1', 'radio');
   await auditScreen(page, 'alerts-filters-customer');

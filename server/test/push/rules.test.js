@@ -14,7 +14,7 @@ test('by default errors push and warnings do not, and the log says why', async (
       id: hook.taken[0].id,
       kind: 'alert',
       title: '[Error] Payment failed',
-      body: 'Web · production\nNew alert',
+      body: 'Web · production\ncharge\nNew alert',
       severity: 'error',
       count: 1,
       alertIds: [error],

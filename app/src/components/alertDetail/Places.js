@@ -38,4 +38,6 @@ export function Places({ alert: { places = [] } }) {
   );
 }
 
-const styles = StyleSheet.create({ more: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  more: { alignSelf: 'flex-start', marginLeft: -12, marginBottom: -10 },
+});

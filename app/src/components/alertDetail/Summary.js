@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { customersFigure } from '../../../../rules/impact';
+import { plural } from '../../../../rules/text';
 import {
   ALERT_STATUS_LOOKS,
   NOVELTY_LOOKS,
@@ -77,6 +78,17 @@ function ReleaseFigure({ alert }) {
   );
 }
 
+function CountFigure({ alert: { userCount, eventCount } }) {
+  if (!userCount) return <Figure label="Events" value={formatCount(eventCount)} />;
+  return (
+    <Figure
+      label="Customers"
+      value={customersFigure(userCount)}
+      note={plural(eventCount, 'event')}
+    />
+  );
+}
+
 /** What is broken, how badly, who has it and since when. */
 export function Summary({ alert }) {
   const project = useProject(alert.projectId);
@@ -95,19 +107,16 @@ export function Summary({ alert }) {
         <Text variant={titleVariant(alert.title)} role="heading" aria-level={2} selectable>
           {alert.title}
         </Text>
-        <Places key={alert.id} alert={alert} />
         <Row wrap>
           <Meta icon="cube-outline">{project?.name}</Meta>
           <Meta icon="server-outline">{alert.environment}</Meta>
         </Row>
+        <Places key={alert.id} alert={alert} />
       </Column>
       <Standing alert={alert} />
       <Row gap={12} style={styles.figures}>
         <ReleaseFigure alert={alert} />
-        <Figure label="Events" value={formatCount(alert.eventCount)} />
-        {alert.userCount > 0 && (
-          <Figure label="Customers" value={customersFigure(alert.userCount)} />
-        )}
+        <CountFigure alert={alert} />
       </Row>
       <Row gap={12} style={styles.figures}>
         <Figure label="First seen" {...moment(alert.firstSeen)} />

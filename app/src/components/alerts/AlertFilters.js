@@ -1,6 +1,7 @@
 import { compact, uniq } from 'es-toolkit/array';
 import { ACTIVE_STATUSES, ALERT_STATUSES, UNASSIGNED } from '../../../../rules/alerts';
 import { releaseLabel } from '../../../../rules/deploys';
+import { isWholeAddress } from '../../../../rules/impact';
 import { INGEST } from '../../../../rules/limits';
 import { ALERT_STATUS_LOOKS, SEVERITY_LOOKS } from '../../config/alertLooks';
 import { useEnvironments, useSeenReleases } from '../../hooks/data/alerts';
@@ -43,7 +44,7 @@ export function useFiltersInUse(filters) {
   const labels = (looks, values) => values.map((value) => looks[value].label).join(', ');
   const hasPill = STATUS_PILLS.some(({ value }) => value === status.join());
   return Object.entries({
-    user: user && `Customer ${user}`,
+    user: user && (isWholeAddress(user) ? user : `Customer ${user}`),
     release: release && `Release ${releaseLabel(release)}`,
     status: !hasPill && labels(ALERT_STATUS_LOOKS, status),
     severity: severity && labels(SEVERITY_LOOKS, severity),

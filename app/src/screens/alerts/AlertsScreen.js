@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isWholeAddress } from '../../../../rules/impact';
 import {
   AlertFilterSheet,
   FiltersInUse,
@@ -84,11 +85,14 @@ export function AlertsScreen({ navigation }) {
         filters={filters}
         onSort={(sort) => change({ sort })}
         empty={
-          <NoAlerts
-            status={filters.status}
-            isNarrowed={inUse.length > 0 || Boolean(filters.q)}
-            onClear={() => replace({ sort: filters.sort })}
-          />
+          // Under the offer, "No alerts match" would read as the customer's answer.
+          isWholeAddress(filters.q) ? null : (
+            <NoAlerts
+              status={filters.status}
+              isNarrowed={inUse.length > 0 || Boolean(filters.q)}
+              onClear={() => replace({ sort: filters.sort })}
+            />
+          )
         }
       />
       {isFiltering && (
