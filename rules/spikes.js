@@ -17,8 +17,9 @@ const SLOTS = SPIKE.window / SLOT;
 const FEWEST_HOURS = 4;
 // Room for a change of daylight saving time, and for a job that starts a little late.
 const SAME_TIME_OF_DAY = 75 * MINUTE;
-const SAME_SIZE = 2;
-const HABIT = 3;
+const SAME_SIZE = { peak: 2, events: 3 };
+// Bursts are an alert's habit after 3 in a day, or in 5 of a day's 8 parts over a week.
+const HABIT = { inADay: 3, partsOfDay: 5, part: 3 * HOUR };
 const REMEMBERED_BURSTS = 48;
 
 // An alert's `pace` is JSON: the number of its latest 20-second slot, then the events of that slot
@@ -46,7 +47,7 @@ const quantile = (values, share) =>
   [...values].sort((a, b) => a - b)[Math.ceil(values.length * share) - 1];
 
 // A `watch` is what is known of an alert that has been busy: its `usual` count as of `usualAt`, the
-// `burst` under way, the `past` ones as `[start, peak]`, and how many events were `inSpikes`.
+// `burst` under way, the `past` ones as `[start, peak, events]`, and how many events were `inSpikes`.
 
 /**
  * An alert's usual events in five minutes, given `countOfHour(start)`. Ranks, unlike a mean, are
@@ -73,24 +74,30 @@ export function needsUsual({ firstSeen, watch: { usualAt, burst } }, now) {
   return !usualAt || Math.abs(now - usualAt) >= (isInSpike ? HOUR : Math.min(HOUR, age / 10));
 }
 
-/** Whether bursts of this size came at this time yesterday or on other days, or come all day. */
-function isExpected({ at, peak }, past) {
-  const ages = past.filter(([, size]) => peak <= SAME_SIZE * size).map(([start]) => at - start);
+/** Whether bursts of this size came at this time yesterday or on other days, or come at all hours. */
+function isExpected(burst, past) {
+  const ages = past
+    .filter(([, peak]) => burst.peak <= SAME_SIZE.peak * peak)
+    .filter(([, , events]) => burst.events <= SAME_SIZE.events * events)
+    .map(([start]) => burst.at - start);
   const daysAgo = ages
     .filter((age) => Math.abs(age - Math.round(age / DAY) * DAY) <= SAME_TIME_OF_DAY)
     .map((age) => Math.round(age / DAY))
     .filter(Boolean);
   const isScheduled = daysAgo.includes(1) || daysAgo.includes(7) || new Set(daysAgo).size > 1;
-  return isScheduled || ages.filter((age) => age < DAY).length >= HABIT;
+  const partsOfDay = new Set(ages.map((age) => floorTo(age % DAY, HABIT.part)));
+  const inADay = ages.filter((age) => age < DAY);
+  return isScheduled || inADay.length >= HABIT.inADay || partsOfDay.size >= HABIT.partsOfDay;
 }
 
-function afterBurst({ burst, past = [], inSpikes = 0, ...watch }, count, now) {
+/** It leaves out `usualAt`, since the usual count may have been read with this burst in it. */
+function afterBurst({ usual, burst, past = [], inSpikes = 0 }, count, now) {
   const kept = past.filter(([start]) => now - start < SPIKE.history + DAY);
   // One that merely became the usual rate has not passed, and its events are ordinary.
   const hasPassed = burst.isSpike && (count < burst.peak / 4 || now - burst.busyAt > HOUR);
   return {
-    ...watch,
-    past: [...kept, [burst.at, burst.peak]].slice(-REMEMBERED_BURSTS),
+    usual,
+    past: [...kept, [burst.at, burst.peak, burst.events]].slice(-REMEMBERED_BURSTS),
     inSpikes: inSpikes + (hasPassed ? burst.events : 0),
   };
 }

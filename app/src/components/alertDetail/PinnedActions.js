@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOffered } from '../../../../rules/alerts';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
-import { editAlert, IN_NEXT_RELEASE, triageAlert, triageWithUndo } from '../../hooks/data/alerts';
+import { editAlert, triageAlert, triageWithUndo } from '../../hooks/data/alerts';
 import { useIsSolo } from '../../hooks/data/workspaces';
 import { lightHaptic } from '../../services/platform/haptics';
 import { AssignSheet } from '../alerts/AssignSheet';
@@ -25,11 +25,6 @@ export function LesserActions({ alert, hasBug }) {
       onPress: () => triageAlert(alert, 'reopen'),
     },
     !isSolo && { label: 'Assign', onPress: () => setSheet('assign') },
-    Boolean(alert.lastRelease) &&
-      isOffered('resolve', alert, IN_NEXT_RELEASE) && {
-        label: 'Resolve in next release',
-        onPress: () => triageWithUndo(alert, 'resolve', IN_NEXT_RELEASE),
-      },
     !hasBug && {
       label: 'Create bug from alert',
       onPress: () => navigation.navigate('ItemEdit', { alertId: alert.id }),

@@ -5,6 +5,7 @@ import { ActionBar } from '../../components/alertDetail/ActionBar';
 import { AfterDeploy } from '../../components/alertDetail/AfterDeploy';
 import { AlertMenu } from '../../components/alertDetail/AlertMenu';
 import { History } from '../../components/alertDetail/History';
+import { NextReleaseButton } from '../../components/alertDetail/NextReleaseButton';
 import { Overview, Patterns } from '../../components/alertDetail/Overview';
 import { RecentEvents } from '../../components/alertDetail/RecentEvents';
 import { Summary } from '../../components/alertDetail/Summary';
@@ -69,6 +70,7 @@ function AlertDetail({ alert }) {
           <>
             <Summary alert={alert} />
             <AfterDeploy alert={alert} />
+            {!isReadOnly && <NextReleaseButton alert={alert} />}
             {bug && <ItemRow item={bug} />}
             {isDesk && patterns}
           </>
