@@ -138,5 +138,21 @@ export default [
       ],
     },
   },
+  {
+    files: ['app/src/**', 'rules/*.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { property: 'toArray' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        ].map((use) => ({ ...use, message: 'Hermes lacks this, so a phone would crash.' })),
+      ],
+    },
+  },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
 ];

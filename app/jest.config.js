@@ -19,6 +19,7 @@ const projectFor = (platform) => ({
     // Its own clean-up first waits a turn outside `act`, in which a live event may arrive.
     '@testing-library/react-native/dont-cleanup-after-each',
     '<rootDir>/test/support/nativeModules.js',
+    '<rootDir>/test/support/hermes.js',
   ],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   // The shared rules are outside this folder, and take their packages from it.

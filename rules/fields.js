@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LENGTHS } from './limits.js';
 import { countCodePoints, oneLine, storable } from './text.js';
-import { isTimeZone } from './time.js';
+import { isTimeZone } from './zones.js';
 
 function boundedText(label, { min, max }, tidy) {
   const message = `${label} must be ${min > 0 ? `${min}–${max}` : `at most ${max}`} characters`;

@@ -1,10 +1,9 @@
-import { tzOffset } from '@date-fns/tz';
-import { DAY, MINUTE } from './time.js';
+import { DAY } from './time.js';
+import { offsetAt } from './zones.js';
 
 // A rota is `{memberIds, timeZone, firstHandover, shiftDays, overrides}`. An override is
 // `{userId, from, to}`, and of two that overlap the later in the list holds. Times are milliseconds.
 
-const offsetAt = (timeZone, time) => tzOffset(timeZone, new Date(time)) * MINUTE;
 const asWallClock = (localTime) => Date.parse(`${localTime}:00Z`);
 const asLocalTime = (wallClock) => new Date(wallClock).toISOString().slice(0, 16);
 

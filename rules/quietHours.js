@@ -1,9 +1,8 @@
-import { tzOffset } from '@date-fns/tz';
 import { DAY, floorTo, MINUTE } from './time.js';
+import { offsetAt } from './zones.js';
 
 const sinceMidnight = (text) => (Number(text.slice(0, 2)) * 60 + Number(text.slice(3))) * MINUTE;
 const forward = (from, to) => (((to - from) % DAY) + DAY) % DAY;
-const offsetAt = (timeZone, time) => tzOffset(timeZone, new Date(time)) * MINUTE;
 
 /** When the quiet hours that `now` falls in are over, or null outside them. */
 export function quietUntil({ quietStart, quietEnd, timeZone }, now) {

@@ -5,12 +5,3 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 export const floorTo = (time, step) => time - (time % step);
-
-export function isTimeZone(name) {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone: name });
-    return true;
-  } catch {
-    return false;
-  }
-}

@@ -1,7 +1,8 @@
 import { LENGTHS } from '../../rules/limits.js';
 import { MAX_FAILURES_TO_ALERT, MAX_MINUTES, slugOf } from '../../rules/monitors.js';
 import { cut, oneLine, storable } from '../../rules/text.js';
-import { isTimeZone, SECOND } from '../../rules/time.js';
+import { SECOND } from '../../rules/time.js';
+import { isTimeZone } from '../../rules/zones.js';
 
 const SIGNALS = new Map([
   ['in_progress', 'start'],

@@ -1,20 +1,5 @@
 import { foldCase } from '../../../rules/text';
-
-// JavaScript engines list these zones under names that their cities have since changed.
-const NAMES_TODAY = {
-  'Africa/Asmera': 'Africa/Asmara',
-  'America/Coral_Harbour': 'America/Atikokan',
-  'America/Godthab': 'America/Nuuk',
-  'Asia/Calcutta': 'Asia/Kolkata',
-  'Asia/Katmandu': 'Asia/Kathmandu',
-  'Asia/Rangoon': 'Asia/Yangon',
-  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
-  'Atlantic/Faeroe': 'Atlantic/Faroe',
-  'Europe/Kiev': 'Europe/Kyiv',
-  'Pacific/Enderbury': 'Pacific/Kanton',
-  'Pacific/Ponape': 'Pacific/Pohnpei',
-  'Pacific/Truk': 'Pacific/Chuuk',
-};
+import { NAMES_TODAY } from '../../../rules/zones';
 
 export const nameOfZone = (zone) => (NAMES_TODAY[zone] ?? zone).replaceAll('_', ' ');
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isTimeZone } from '../../../../rules/time';
+import { isTimeZone } from '../../../../rules/zones';
 import { useTimeZones } from '../../hooks/data/workspaces';
 import { deviceTimeZone } from '../../utils/format';
 import { nameOfZone, zonesMatching } from '../../utils/timeZones';

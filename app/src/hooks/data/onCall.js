@@ -1,3 +1,5 @@
+import { onCallAt } from '../../../../rules/onCall';
+import { isTimeZone } from '../../../../rules/zones';
 import { api } from '../../services/sync/http';
 import { showToast } from '../../services/ui/toast';
 import { useNow } from '../ui/useNow';
@@ -9,9 +11,11 @@ import { useIsSolo, useWorkspacePath } from './workspaces';
 
 const changes = ['rota'];
 
-const inMilliseconds = ({ at, rota, ...reply }) => ({
+const inMilliseconds = ({ at, until, rota, ...reply }) => ({
   ...reply,
   at: Date.parse(at),
+  until: until && Date.parse(until),
+  isZoneKnown: !rota || isTimeZone(rota.timeZone),
   rota: rota && {
     ...rota,
     overrides: rota.overrides.map((one) => ({
@@ -22,7 +26,16 @@ const inMilliseconds = ({ at, rota, ...reply }) => ({
   },
 });
 
-/** `{rota, reach, hasCalendarFeed}` as `data`, and the `now` at which to read the rota. */
+/**
+ * Who is on call, as `{userId, until}`. A device that does not know the rota's zone has only the
+ * server's last answer, and null once that has run out.
+ */
+export function whoIsOnCall({ rota, isZoneKnown, userId, until }, now) {
+  if (isZoneKnown) return onCallAt(rota, now);
+  return until === null || now < until ? { userId, until } : null;
+}
+
+/** `{rota, reach, isZoneKnown, hasCalendarFeed}` as `data`, and the `now` at which to read the rota. */
 export function useOnCall() {
   const query = useRead(`${useWorkspacePath()}/on-call`, {
     watches: ['rota', 'member', 'destination', 'delivery'],

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { onCallAt, shiftsBetween } from '../../../../rules/onCall';
+import { shiftsBetween } from '../../../../rules/onCall';
 import { plural } from '../../../../rules/text';
 import { DAY } from '../../../../rules/time';
 import { Button } from '../../components/common/Button';
@@ -11,7 +11,8 @@ import { CalendarFeed } from '../../components/onCall/CalendarFeed';
 import { OnCallNow } from '../../components/onCall/OnCallNow';
 import { OverrideSheet } from '../../components/onCall/OverrideSheet';
 import { ShiftList } from '../../components/onCall/ShiftList';
-import { useOnCall, useRemoveOverride } from '../../hooks/data/onCall';
+import { UnknownZone } from '../../components/onCall/UnknownZone';
+import { useOnCall, useRemoveOverride, whoIsOnCall } from '../../hooks/data/onCall';
 import { useCan, useIsSolo, useMemberName, useProfile } from '../../hooks/data/workspaces';
 import { confirm } from '../../services/ui/confirm';
 
@@ -40,12 +41,12 @@ function Overrides({ rota, now }) {
 }
 
 function Rota({ onCall, now, actions }) {
-  const { rota } = onCall;
+  const { rota, isZoneKnown } = onCall;
   const [changing, setChanging] = useState(null);
-  const { userId, until } = onCallAt(rota, now);
+  const { userId, until } = whoIsOnCall(onCall, now) ?? {};
   const isOwn = userId === useProfile()?.id;
   const span = Math.max(WEEKS_SHOWN * 7, 2 * rota.shiftDays) * DAY;
-  const coming = shiftsBetween(rota, now, now + span).slice(1);
+  const coming = isZoneKnown ? shiftsBetween(rota, now, now + span).slice(1) : [];
   const footer = (
     <Button
       kind={isOwn ? 'secondary' : 'primary'}
@@ -60,6 +61,7 @@ function Rota({ onCall, now, actions }) {
         A critical or spiking alert that nobody answers in{' '}
         {plural(rota.escalateAfterMinutes, 'minute')} goes to the next person, and then to everyone.
       </Text>
+      {!isZoneKnown && <UnknownZone zone={rota.timeZone} />}
       <Overrides rota={rota} now={now} />
       {coming.length > 0 && (
         <ShiftList

@@ -3,6 +3,7 @@ import { afterEdit, fromCurrentTurn, localTimeOf, shiftsBetween } from '../../..
 import { ROTA, rotaForm } from '../../../../rules/rota';
 import { plural } from '../../../../rules/text';
 import { DAY, HOUR } from '../../../../rules/time';
+import { isTimeZone } from '../../../../rules/zones';
 import { Button } from '../../components/common/Button';
 import { ChipField } from '../../components/common/ChoiceFields';
 import { ErrorText, FormField } from '../../components/common/Fields';
@@ -12,6 +13,7 @@ import { NotLoaded } from '../../components/common/States';
 import { DayAndTime } from '../../components/onCall/DayAndTime';
 import { MemberOrder } from '../../components/onCall/MemberOrder';
 import { ShiftList } from '../../components/onCall/ShiftList';
+import { UnknownZone } from '../../components/onCall/UnknownZone';
 import { TimeZoneSheet } from '../../components/workspaces/TimeZoneSheet';
 import { useDeleteRota, useOnCall, useSaveRota } from '../../hooks/data/onCall';
 import { useMembers, useWorkspace } from '../../hooks/data/workspaces';
@@ -19,6 +21,7 @@ import { useGoBack } from '../../hooks/ui/useGoBack';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { confirm } from '../../services/ui/confirm';
+import { deviceTimeZone } from '../../utils/format';
 import { nameOfZone } from '../../utils/timeZones';
 
 const TITLE = 'Rota';
@@ -71,7 +74,7 @@ function Preview({ stored, values, now }) {
 }
 
 function RotaForm({ stored, members, now }) {
-  const { timeZone } = useWorkspace();
+  const timeZone = [useWorkspace().timeZone, deviceTimeZone()].find(isTimeZone);
   const [opened] = useState(() =>
     stored ? fromCurrentTurn(stored, now) : suggestedRota(members, timeZone, now),
   );
@@ -124,6 +127,7 @@ function RotaForm({ stored, members, now }) {
         as={ChipField}
         options={choicesOf([2, 5, 15, 30], opened.escalateAfterMinutes, (value) => `${value} min`)}
       />
+      {!isTimeZone(values.timeZone) && <UnknownZone zone={values.timeZone} />}
       <Preview stored={stored} values={values} now={now} />
       {stored && (
         <Button
@@ -147,11 +151,15 @@ function RotaForm({ stored, members, now }) {
 export function RotaEditScreen() {
   const onCall = useOnCall();
   const members = useMembers().data;
-  return onCall.data && members ? (
+  return onCall.data?.isZoneKnown && members ? (
     <RotaForm stored={onCall.data.rota} members={members} now={onCall.now} />
   ) : (
     <StackScreen title={TITLE}>
-      <NotLoaded query={onCall} />
+      {onCall.data?.isZoneKnown === false ? (
+        <UnknownZone zone={onCall.data.rota.timeZone} />
+      ) : (
+        <NotLoaded query={onCall} />
+      )}
     </StackScreen>
   );
 }
