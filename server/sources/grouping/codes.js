@@ -6,7 +6,7 @@ const rule = (source, flags = 'gi') => new RegExp(source, flags);
 
 const BETWEEN = String.raw`(?: is| was| of)?[ :=#(["'>-]{0,5}?`;
 // "Error 5 of 9" and "returned 403 bytes" count something.
-const ENDS = String.raw`(?![\w%]|[.,:/-]\d| ?(?:${UNIT})\b| (?:of|rows?|items?|records?|results?|times)\b)`;
+const ENDS = String.raw`(?![\w%]|[.,:/-]\d| ?(?:${UNIT})\b| (?:of|rows?|items?|records?|results?|users|files|times)\b)`;
 const NUMBER = String.raw`(?:-?\d{1,6}|-2\d{9}|[23]\d{9}|0x[\da-f]{1,8})${ENDS}`;
 const VENDORS_CODE = String.raw`[A-Z]{1,8}-?\d{3,6}[A-Z]?(?![\w-])`;
 
@@ -20,10 +20,10 @@ export const CODES = {
   ),
   'a numbered error': rule(String.raw`(?:\berr(?:or)?(?: #?|[=(#]| = )|^Msg )(${NUMBER})`),
   'an HTTP status that is not called one': rule(
-    String.raw`(?:\b(?:HTTP(?:/[\d.]{1,3})?|response|respon(?:ded|ds)|returned|replied|answered|got|received|failed|rejected|occurred)(?: with)?(?: an?)?|error|exception|\b(?:GET|POST|PUT|PATCH|DELETE) \S{1,300})[ :=(["'>→-]{1,4}([45]\d\d)${ENDS}`,
+    String.raw`(?:\b(?:HTTP(?:/[\d.]{1,3})?|response|respon(?:ded|ds)|returned|replied|answered|said|API|got|received|failed|rejected|occurred)(?: with)?(?: an?)?|error|exception|\b(?:GET|POST|PUT|PATCH|DELETE|response (?:for|from)) \S{1,300})[ :=(["'>→-]{1,4}([45]\d\d)${ENDS}`,
   ),
   'an HTTP status that comes first': rule(
-    String.raw`(?:^|\b(?=\d{3} (?:error|response|status|from)\b))([45]\d\d)${ENDS}(?! [a-z]+(?<!statu)s\b)`,
+    String.raw`(?:^\[?|\b(?<![\w\]]:|port )(?=\d{3} (?:error|response|status|from)\b))([45]\d\d)${ENDS}(?! [a-z]+(?<!statu)s\b)`,
   ),
   'an SQL state': rule(String.raw`\bsql ?state${BETWEEN}([\dA-Z]{5})\b`),
   'the number that a Python driver puts first': rule(String.raw`(?:^|[:)] )\((\d{3,5}), ["']`),
@@ -44,7 +44,7 @@ const NAME = String.raw`[A-Za-z_$@.#:¤][\w$@.#:/\\<>[\](), -]{0,150}`;
 const OPENS = '["\'`‘“]';
 const CLOSES = '["\'`’”]';
 const THINGS_IN_CODE =
-  'reading|setting|evaluating|invoke|access|property|attribute|module|package|import name|column|field|method|function|class|table|relation|constraint|index|variable|argument|parameter|param|symbol|type|bean|bean with name|constant|member|namespace|assembly|service|option|setting|directive|operation|for key|array key|KeyError';
+  'reading|setting|evaluating|invoke|access|property|attribute|module|package|import name|can.t resolve|(?:column|object) name|column|field|method|function|class|table|relation|constraint|index|variable|argument|parameter|param|symbol|type|bean|bean with name|constant|member|namespace|assembly|service|option|setting|directive|operation|for key|array key|KeyError';
 const SAID_OF_NAMES =
   'object|is not defined|is not a function|is required|is null|is undefined|must be|has no|does not contain';
 

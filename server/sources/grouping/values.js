@@ -44,6 +44,8 @@ function maskUrl(_match, authority) {
 
 /** Before codes and names are set aside, since these may hold anything. */
 export const DUMPS = {
+  // One long number in ten looks like a card's, and its id must still be masked like the others.
+  'a secret that ends an id': rule(String.raw`(?<=[_-])\[Filtered\]`, '00000000'),
   'a secret': rule(String.raw`\[Filtered\]`),
   'a record that Ruby or a database prints': rule(
     String.raw`(#<[A-Z]\w*(?:::\w+)*)(?: |:0x)[^<]*>|(?:\((?:Connection: \w+, )?SQL: |\[parameters: |(?:DETAIL|Detail): (?:Key \(|Failing row)).*`,
@@ -79,21 +81,21 @@ export const VALUES = {
     /[+/]/.test(text) && /[A-Z]/.test(text) && /\d/.test(text) ? MASK : text,
   ),
   'a path': rule(
-    String.raw`(?<![\w/\\.~-])(?:[a-z]:[\\/]|\\\\|(?:~|\.\.?)?/(?=[\w.~%@¤/-])|[\w.-]+/[\w.-]+(?:/|\.[a-z]{2,4}\b))${REST_OF_PATH}`,
+    String.raw`(?<=\b(?:GET|POST|PUT|PATCH|DELETE|HEAD) )/(?= |$)|(?<![\w/\\.~-])(?:[a-z]:(?:\\[\w.()-]{1,40}(?: [\w.()-]{1,40}){0,2}(?=\\)){0,12}[\\/]|\\\\|(?:~|\.\.?)?/(?=[\w.~%@¤/-])|[\w.-]+/[\w.-]+(?:/|\.[a-z]{2,4}\b))${REST_OF_PATH}`,
   ),
   'a list': rule(
     String.raw`\[(?:[^[\],]{0,60},){1,200}[^[\],]{0,60}\]|\[ ?\]|\{ ?\}|(?<= )\(\)`,
     (list) => (SPEAKS_OF_FAILURE.test(list) ? list : MASK),
   ),
   'a value after =': rule(
-    String.raw`(?<=[\w)\]])(?: = |=(?![=>]))(?:\([^()]{0,200}\)|\[[^[\]]{0,200}\]|[^\s,;&)\]}\uE000-\uF8FF]*)`,
+    String.raw`(?<=[\w)\]])(?: = |=(?![=>]))(?![\uE000-\uF8FF])(?:\w{1,60}\{[^{}\s]{0,200}\}|\([^()]{0,200}\)|\[[^[\]]{0,200}\]|[^\s,;&)\]}\uE000-\uF8FF]*)`,
     `=${MASK}`,
   ),
   'an IPv6 or hardware address': rule(
     String.raw`(?<![\w:])(?=[\da-f:]{0,30}\d|(?:ff:){5})[\da-f]{0,4}(?::[\da-f]{0,4}){2,19}(?:%\w+)?(?![\w:])`,
   ),
   'a host with its port': rule(
-    String.raw`(?<![\w.-])[a-z][\w-]*(?:\.[\w-]+)+:\d{2,5}\b|(?<=\b(?:to|at|from|on|via) )[a-z][\w-]*:\d{2,5}\b`,
+    String.raw`\[¤\]:\d{2,5}\b|(?<![\w.-])[a-z][\w-]*(?:\.[\w-]+)+:\d{2,5}\b|(?<=\b(?:to|at|from|on|via) )[a-z][\w-]*:\d{2,5}\b`,
   ),
   'a number, id, host or file': rule(
     String.raw`[\w$]+(?:(?:\.|-{1,2})[\w$]+)*`,
@@ -127,9 +129,10 @@ export const VALUES = {
     'g',
   ),
   "a quantity's sign and unit": rule(
-    String.raw`(?:(?<![\w¤])[-+<~#€£]|\B-)?¤(?: ?(?:%|(?:${UNIT})\b))?`,
+    String.raw`(?:(?<![\w¤])[-+<~#€£]|\B-)?¤(?: ?(?:[%€£]|(?:${UNIT})\b))?`,
   ),
   'a plural': rule(String.raw`(¤ (?:more |other )?(?:${COUNTED}))s\b`, '$1', 'g'),
+  'a plural in -ies': rule(String.raw`(¤ (?:more |other )?(?:retr|tr|entr|quer))ies\b`, '$1y', 'g'),
   'several values in a row': rule(
     String.raw`¤(?:(?:[-:.,;/+_|@*# ]{0,3}|,? (?:and|or) )¤| ?\(¤(?:[:, ]{1,2}¤)*\))+`,
   ),

@@ -1,7 +1,9 @@
 // Whether one word, with its dots, hyphens and underscores, is a value.
 
-const TERM_WITH_DIGIT =
-  /^(?:S3|EC2|R2|V8|(?:utf|sha|md|ipv|ssh|tlsv?|http|oauth|base|u?int|float|log|win|x|h|mp|s|ec)-?(?:[1-6]|8|16|32|64|256|509|512)|k8s|i18n|log4j|2fa|3ds|psycopg2|urllib3|sqlite3|boto3|mysql2)$/;
+const SHORT_TERM = /^(?:S3|EC2|R2|V8|(?:log|win|x|h|s|ec)-?(?:[1-6]|8|16|32|64|256|509|512))$/;
+const TERM_IN_ANY_CASE =
+  /^(?:(?:utf|sha|md|ipv|ssh|tlsv?|http|oauth|base|u?int|float|mp)-?(?:[1-6]|8|16|32|64|256|512)|k8s|i18n|log4j|2fa|3ds|psycopg2|urllib3|sqlite3|boto3|mysql2)$/i;
+const isTerm = (word) => SHORT_TERM.test(word) || TERM_IN_ANY_CASE.test(word);
 const CLASS_NAME =
   /^(?:[a-z]\w*\.)*[A-Za-z]+\d{1,3}(?:[A-Z][a-z]{2,})+$|^[\w.]+(?:Error|Exception)$/;
 
@@ -40,9 +42,9 @@ export const NUMBERED_NAME = /^((?:[a-z]{4,}[-_]){2,}|[A-Z]{3,4}(?=\d\d?$))v?\d{
 
 /** `sha256_verify` and `S3UploadFailed` are names, though they have digits. */
 function isNameWithDigits(word) {
-  if (TERM_WITH_DIGIT.test(word) || CLASS_NAME.test(word)) return true;
+  if (isTerm(word) || CLASS_NAME.test(word)) return true;
   const parts = word.split(/[._-]/);
-  const isPlain = (part) => /^[A-Za-z]{3,}$/.test(part) || TERM_WITH_DIGIT.test(part);
+  const isPlain = (part) => /^[A-Za-z]{3,}$/.test(part) || isTerm(part);
   return parts.every(isPlain) && !HOST.test(word) && !FILE.test(word) && !POD.test(word);
 }
 

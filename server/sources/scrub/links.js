@@ -4,6 +4,8 @@ const SPEAKS_OF_ACCESS =
   /passw|reset|recover|invit|verif|confirm|activat|unlock|sign[_-]?(?:in|up)|log[_-]?in|magic/i;
 // A path with its query, as far as it goes.
 const LINK = /(?<![^\s"'<>(=,])[^\s"'<>/(=,]*\/[^\s"'<>]*/g;
+// A path inside another link's query, as in `?next=%2Freset%2F…`.
+const ENCODED_PATH = /%2F(?:%2F|[\w.~-])*/gi;
 const LONG_SEGMENT = /(?<=\/)[\w~%=-]{16,}(?:[.:][\w~%=-]{6,})*/g;
 const SOURCE_FILE = /\.(?:[cm]?jsx?|tsx?|css|map|py|rb|php|java|go|cs)(?::\d+){0,2}\)?$/;
 const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -11,6 +13,9 @@ const CODE_OR_KEY =
   /((?:^|[?&#]|&amp;)(?:code|key|ticket|oobCode|code_verifier)=)([\w.~%/+=-]{16,})/gi;
 
 const PASSWORD = String.raw`(?:"[^"\n]*"|'[^'\n]*'|[^\s"']+)`;
+// Between two arguments, also where Python or JSON prints them as a list.
+const GAP = `(?: |["'], ?["'])`;
+const withGaps = (source) => source.replaceAll(' ', GAP);
 // Each program, and what comes just before its password. To others, -p is a port or a parent.
 const PASSWORD_OPTIONS = [
   [/\b(?:mysql\w*|mariadb[\w-]*|7z|unrar)\b/, '-p'],
@@ -19,13 +24,15 @@ const PASSWORD_OPTIONS = [
   [/\bsshpass\b/, '(?<=sshpass )-p ?'],
   [/\bredis-cli\b/, '(?:-a|--pass) '],
   [/\bldap[a-z]+\b/, '-w '],
-  [/\bcurl\b/, String.raw`(?:-[a-zA-Z]{0,5}[uU] ?|--(?:proxy-)?user[ =])["']?[^\s:"']{0,200}:`],
+  [/\bcurl\b/, String.raw`(?:-[a-zA-Z]{0,5}[uU] ?|--(?:proxy-)?user(?: |=))["']?[^\s:"']{0,200}:`],
+  [/\[["']/, '--pass(?:word)?(?=["\']) '],
 ].map(([program, option]) => [
-  new RegExp(`${program.source}[^\\n]*`, 'g'),
-  new RegExp(String.raw`( ${option})(?!-)${PASSWORD}`, 'g'),
+  new RegExp(`${withGaps(program.source)}[^\\n]*`, 'g'),
+  new RegExp(`(${GAP}${withGaps(option)})(?!-|["'][,\\]])${PASSWORD}`, 'g'),
 ]);
 
 const LINK_SIGN = /\/[\w~%=-]{16}/;
+const OPTION_SIGN = /[ "']-/;
 const QUERY_SIGN = /(?:code|key|ticket|verifier)=/i;
 
 /** Words have no digits among them and few capitals, as in `forgot-password-confirmation`. */
@@ -43,13 +50,21 @@ function hideToken(link, hidden) {
   return link.slice(0, from) + link.slice(from).replace(LONG_SEGMENT, hide);
 }
 
+function hideEncodedToken(encoded, hidden) {
+  const path = encoded.replace(/%2F/gi, '/');
+  const scrubbed = hideToken(path, hidden);
+  return scrubbed === path ? encoded : scrubbed.replaceAll('/', '%2F');
+}
+
 export function scrubLinks(original, hidden) {
   let text = original;
   if (LINK_SIGN.test(text) && SPEAKS_OF_ACCESS.test(text))
     text = text.replace(LINK, (link) => hideToken(link, hidden));
+  if (text.includes('%2'))
+    text = text.replace(ENCODED_PATH, (path) => hideEncodedToken(path, hidden));
   if (QUERY_SIGN.test(text))
     text = text.replace(CODE_OR_KEY, (all, name, value) => (isRandom(value) ? name + hidden : all));
-  if (!text.includes(' -')) return text;
+  if (!OPTION_SIGN.test(text)) return text;
   for (const [command, option] of PASSWORD_OPTIONS)
     text = text.replace(command, (line) => line.replace(option, `$1${hidden}`));
   return text;

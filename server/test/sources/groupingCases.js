@@ -70,6 +70,14 @@ quota reached (tenant: «north|south|7», plan=a)
 disk is slow on host «alpha|web-3|bravo»
 session «xkqzwa|4411|qwrtpl» has ended
 Job nightly-backup-«2|31» failed
+could not read block «blk_-4111111111111111110|blk_4111111111111111110|blk_4111111111111111111»
+«api.example.net:443|api.example.net:80|[::1]:443» error: handshake failed
+release lock=4, owner=«null|Source{10113}», uid=1
+gave up after «1 retry|3 retries»
+cannot open «C:\Program Files (x86)\Shop Data\a.txt|D:\b.txt» for writing
+refund of «$5.00|12,50 €» failed
+Cannot GET «/|/a/b»
+Error: «404|500» users were skipped
 no route for «/a|/shop/garden-hose?x=1»
 `;
 
@@ -136,6 +144,12 @@ Job «nightly-backup-2|send-mails-2» failed
 user lookup failed: connect ECONNREFUSED 10.0.0.«5|9»:5432
 «mail|search»: connection refused at client.js:12
 «disk full|login refused»
+«IPv4|IPv6|SHA256|SHA512|UTF-8|UTF-16» is not supported
+Http failure response for https://a.example.com/cart: «401|503» OK
+Billing API «401|503»
+[«401|503»] during [GET] to [http://billing/a]
+Invalid column name '«total|price»'.
+Module not found: Can't resolve '«react|vue»'
 «read/write|input/output» error
 Ошибка «оплаты|входа» 1
 `;

@@ -162,3 +162,18 @@ test('no secret reaches any table, from any field', async (t) => {
   }
   assert.doesNotMatch(JSON.stringify(rows), /hunter2/);
 });
+
+test('a command printed as a list, and a link inside a query, lose their secrets too', () => {
+  const token = '9f86d081884c7d659a2feaa0c55ad015a3bf4f1b';
+  for (const text of [
+    "Command '['mysqldump', '-uroot', '-pSECRET', 'shop']' returned non-zero exit status 2.",
+    "['curl', '-u', 'admin:SECRET', 'https://a.example']",
+    '["docker","login","-p","SECRET"]',
+    "['sshpass', '-p', 'SECRET', 'ssh', '-p', '22']",
+    "['restore', '--password', 'SECRET']",
+    '/login?next=%2Fpassword%2Freset%2FSECRET&a=1',
+  ])
+    assert.equal(scrubbed(text.replace('SECRET', token)), text.replace('SECRET', '[Filtered]'));
+  for (const text of ["['mysql', '-p', 'shop']", "['mysql', '-p']", `/a?to=%2fcommits%2f${token}`])
+    assert.equal(scrubbed(text), text);
+});
