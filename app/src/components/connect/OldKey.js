@@ -25,7 +25,7 @@ export function OldKeyNotice({ project: { id, oldKeysUntil }, usedAt }) {
   );
 }
 
-const isCutOff = ({ oldKeyRefusedAt, oldKeysUntil }, lastEventAt) =>
+export const isCutOff = ({ oldKeyRefusedAt, oldKeysUntil }, lastEventAt) =>
   Boolean(oldKeyRefusedAt) && !(lastEventAt > oldKeysUntil);
 
 function CutOff({ project }) {

@@ -41,14 +41,14 @@ function Prompt({ title, message, action, onDecline }) {
 }
 
 /** Asks for permission with its reason, or else warns the owner that a page could reach nobody. */
-export function PushNotices() {
+export function PushNotices({ mentionsChannels }) {
   const navigation = useNavigation();
   const { permission, allow } = usePermission();
   const [declinedPermission, setDeclinedPermission] = useChoice('declinedPushPermission', false);
   const [declinedChannel, setDeclinedChannel] = useChoice('declinedPushChannel', false);
   const isOwner = useCan('manageWorkspace');
   const { data } = useCoverage(isOwner);
-  const coverage = (isOwner && data) || [];
+  const coverage = (isOwner && mentionsChannels && data) || [];
   const gap = describeGap(coverage);
 
   if (permission === 'undetermined' && !declinedPermission) {
