@@ -5,7 +5,7 @@ import { LENGTHS, MAX_LABELS } from './limits.js';
 import { can } from './permissions.js';
 import { plainDate } from './plainDate.js';
 import { SEVERITIES } from './severity.js';
-import { countCodePoints, cut, foldCase, oneLine } from './text.js';
+import { foldCase, oneLine } from './text.js';
 
 export const ITEM_TYPES = ['bug', 'task'];
 
@@ -111,19 +111,3 @@ export const itemEdit = editOf({ ...itemFields, projectId: id('Project') });
 export const PAST_DUE_DATE = 'Due date cannot be in the past';
 
 export const isPastDue = ({ dueDate }, today) => Boolean(dueDate) && dueDate < today;
-
-const PRIORITY_FOR_SEVERITY = { critical: 'P0', error: 'P1', warning: 'P2', info: 'P3' };
-
-/** A bug's fields, prefilled from an alert and valid whatever the alert holds. */
-export function bugFromAlert(alert) {
-  const name = oneLine(alert.title);
-  const isTooShort = countCodePoints(name) < LENGTHS.title.min;
-  return {
-    ...BLANK_ITEM,
-    title: isTooShort ? `Alert: ${name}` : cut(name, LENGTHS.title.max),
-    description: cut(alert.message, LENGTHS.description.max),
-    priority: PRIORITY_FOR_SEVERITY[alert.severity],
-    severity: alert.severity,
-    environment: cut(alert.environment, LENGTHS.environment.max),
-  };
-}

@@ -13,12 +13,14 @@ import { pagedQuery } from '../plumbing/paging.js';
 
 const mayRead = onProjectRecord('alerts', 'read');
 
+const eventId = z.string().regex(/^\d{1,15}$/, 'around must be the id of an event');
+
 export default [
   {
     route: 'GET /alerts/:id/events',
     summary: 'An alert’s raw events, newest first',
     access: mayRead,
-    query: pagedQuery({}, 20),
+    query: pagedQuery({ around: filter(eventId) }, 20),
     reply: pageOf(eventView),
     read: (ctx, call) => listEvents(ctx, call.id, call.query),
   },

@@ -67,13 +67,16 @@ export const historyView = z.object({
 
 export const countView = z.object({ start: time, day: z.string().optional(), count: z.number() });
 
+const tagView = z.object({
+  key: z.string(),
+  distinct: z.number(),
+  values: z.array(z.object({ value: z.string(), count: z.number() })),
+});
+
+/** `endpoint` and `customer` are read from wherever in an event its source puts them. */
 export const tagSummaryView = z.object({
   sampled: z.number(),
-  tags: z.array(
-    z.object({
-      key: z.string(),
-      distinct: z.number(),
-      values: z.array(z.object({ value: z.string(), count: z.number() })),
-    }),
-  ),
+  tags: z.array(tagView),
+  endpoint: tagView.optional(),
+  customer: tagView.optional(),
 });

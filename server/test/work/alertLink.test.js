@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { bugFromAlert } from '../../../rules/items.js';
+import { bugFromAlert } from '../../../rules/bugFromAlert.js';
 import { refusalOf, startWork } from './support.js';
 
 test('a bug prefilled from any alert is valid, and both sides show the link', async (t) => {

@@ -1,83 +1,48 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { arrangeTags } from '../../../../rules/tagShares';
 import { useTagSummary } from '../../hooks/data/alertDetails';
-import { RADIUS } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { useAlertsOf } from '../../hooks/ui/useAlertsOf';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
+import { TagShare } from './TagShare';
 
 const SHOWN_AT_FIRST = 4;
-
-function TagShare({ tag: { key, values, distinct }, sampled }) {
-  const { colors } = useTheme();
-  const percent = ({ count }) => `${Math.floor((count / sampled) * 100)}%`;
-  const [top, ...others] = values;
-  const rest = others.map((other) => `${other.value} ${percent(other)}`);
-  if (distinct > values.length) rest.push(`${distinct - values.length} more`);
-  return (
-    <Column gap={5} role="listitem">
-      <Row>
-        <Text variant="meta" color="secondary" numberOfLines={1} style={styles.key}>
-          {key}
-        </Text>
-        <Text variant="chip" numberOfLines={1} style={styles.value}>
-          {top.value}
-        </Text>
-        <Text variant="chip">{percent(top)}</Text>
-      </Row>
-      <Row gap={2} style={[styles.track, { backgroundColor: colors.inset }]}>
-        {values.map((share) => (
-          <View
-            key={share.value}
-            style={[
-              styles.share,
-              {
-                width: percent(share),
-                backgroundColor: share === top ? colors.text : colors.outline,
-              },
-            ]}
-          />
-        ))}
-      </Row>
-      {rest.length > 0 && (
-        <Text variant="meta" color="secondary" numberOfLines={2}>
-          {rest.join(' · ')}
-        </Text>
-      )}
-    </Column>
-  );
-}
 
 /** Which values dominate the recent events. With one event there is nothing to compare. */
 export function TagShares({ alert }) {
   const [showsAll, setShowsAll] = useState(false);
-  const { sampled, tags = [] } = useTagSummary(alert.id).data ?? {};
-  if (tags.length === 0 || sampled < 2) return null;
-  const shown = showsAll ? tags : tags.slice(0, SHOWN_AT_FIRST);
+  const { byCustomer, byRelease } = useAlertsOf();
+  const summary = useTagSummary(alert.id).data;
+  if (!summary || summary.sampled < 2) return null;
+  const { sampled, customer } = summary;
+  const { shares, same } = arrangeTags(summary);
+  if (shares.length + same.length === 0) return null;
+  const shown = showsAll ? shares : shares.slice(0, SHOWN_AT_FIRST);
+  const openerOf = (tag) => (tag === customer ? byCustomer : tag.key === 'release' && byRelease);
   return (
     <Card title={`In common, last ${sampled} events`}>
-      <Column gap={14} role="list">
-        {shown.map((tag) => (
-          <TagShare key={tag.key} tag={tag} sampled={sampled} />
-        ))}
-      </Column>
-      {shown.length < tags.length && (
+      {shown.length > 0 && (
+        <Column gap={14} role="list">
+          {shown.map((tag) => (
+            <TagShare key={tag.key} tag={tag} sampled={sampled} onOpen={openerOf(tag)} />
+          ))}
+        </Column>
+      )}
+      {same.length > 0 && (
+        <Text variant="meta" color="secondary" selectable>
+          {`Always ${same.map(({ key, values }) => `${key} ${values[0].value}`).join(' · ')}`}
+        </Text>
+      )}
+      {shown.length < shares.length && (
         <Button
           small
           kind="secondary"
-          label={`Show all ${tags.length} tags`}
+          label={`Show ${shares.length - shown.length} more`}
           onPress={() => setShowsAll(true)}
         />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  key: { maxWidth: '40%' },
-  value: { flex: 1 },
-  track: { borderRadius: RADIUS.round, overflow: 'hidden' },
-  share: { height: 6 },
-});

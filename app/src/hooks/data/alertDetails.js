@@ -23,7 +23,7 @@ export function useFollowAlert({ id, eventCount, version }) {
   useRefreshOnChange(historyOf(id), version);
 }
 
-const useAboutEvents = (id, part, options) =>
+export const useAboutEvents = (id, part, options) =>
   useRead(`/alerts/${id}/${part}`, { watches: [eventsOf(id), 'stack'], ...options });
 
 const rowsOf = (reply) => reply.data;
@@ -31,10 +31,6 @@ const rowsOf = (reply) => reply.data;
 /** Stored on the device, so that a stack that was seen can be read again with no signal. */
 export const useLatestEvent = (id) =>
   useAboutEvents(id, 'events', { params: { limit: 1 }, select: rowsOf });
-
-// The others are large and hold many customers' data.
-export const useAlertEvents = (id) =>
-  useAboutEvents(id, 'events', { select: rowsOf, memoryOnly: true });
 
 export const useTagSummary = (id) => useAboutEvents(id, 'tags', { memoryOnly: true });
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -10,7 +9,8 @@ import { EventContext, SourceLinks } from '../../components/events/EventContext'
 import { FoldedText } from '../../components/events/FoldedText';
 import { Pairs, pairsOf } from '../../components/events/Pairs';
 import { StackCard } from '../../components/events/StackCard';
-import { useAlertEvents } from '../../hooks/data/alertDetails';
+import { useAlertEvent } from '../../hooks/data/alertEvents';
+import { useKeys } from '../../hooks/ui/useKeys';
 import { copyText } from '../../services/platform/clipboard';
 import { formatExactMoment } from '../../utils/alertFacts';
 
@@ -24,26 +24,26 @@ const factsOf = (event) =>
     'Event id': event.eventId,
   });
 
-function EventPage({ events, index, onShow }) {
-  const event = events[index];
+function EventPage({ event, newer, older, onShow }) {
+  useKeys({ k: () => newer && onShow(newer), j: () => older && onShow(older) });
   const step = (label, other) => (
     <Button
       kind="secondary"
       label={label}
       disabled={!other}
-      onPress={() => onShow(other.id)}
+      onPress={() => onShow(other)}
       style={styles.step}
     />
   );
   const copy = () => copyText(JSON.stringify(event, null, 2), 'Event');
   return (
     <StackScreen
-      title={`Event ${index + 1} of ${events.length}`}
+      title="Event"
       actions={<IconButton icon="copy-outline" label="Copy as JSON" onPress={copy} />}
       footer={
         <Row>
-          {step('Newer', events[index - 1])}
-          {step('Older', events[index + 1])}
+          {step('Newer', newer)}
+          {step('Older', older)}
         </Row>
       }
     >
@@ -60,23 +60,18 @@ function EventPage({ events, index, onShow }) {
 
 export function AlertEventScreen({ route, navigation }) {
   const { id, eventId } = route.params;
-  const query = useAlertEvents(id);
-  // Kept as it first came, or a storm would push the open event out of the latest 20.
-  const [events, setEvents] = useState();
-  if (!events && query.data) setEvents(query.data);
-
-  const index = events?.findIndex((event) => event.id === eventId);
-  if (index >= 0) {
-    const show = (other) => navigation.setParams({ eventId: other });
-    return <EventPage events={events} index={index} onShow={show} />;
+  const query = useAlertEvent(id, eventId);
+  if (query.data) {
+    const show = (other) => navigation.setParams({ eventId: other.id });
+    return <EventPage event={query.data} newer={query.newer} older={query.older} onShow={show} />;
   }
   return (
     <StackScreen title="Event">
-      {events ? (
+      {query.isGone ? (
         <EmptyState
           icon="file-tray-outline"
-          title="No longer among the latest"
-          message="An alert shows its latest 20 events."
+          title="No longer kept"
+          message="The server keeps only an alert’s latest raw events."
           action={{
             label: 'Open the alert',
             onPress: () => navigation.replace('AlertDetail', { id }),

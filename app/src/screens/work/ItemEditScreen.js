@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { BLANK_ITEM, bugFromAlert, ITEM_TYPES } from '../../../../rules/items';
+import { bugFromAlert } from '../../../../rules/bugFromAlert';
+import { BLANK_ITEM, ITEM_TYPES } from '../../../../rules/items';
 import { LENGTHS } from '../../../../rules/limits';
 import { cut } from '../../../../rules/text';
 import { Button } from '../../components/common/Button';
@@ -8,6 +9,7 @@ import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { WithProject } from '../../components/common/WithProject';
 import { ItemForm } from '../../components/work/ItemForm';
+import { useLatestEvent } from '../../hooks/data/alertDetails';
 import { useAlert } from '../../hooks/data/alerts';
 import { addComment } from '../../hooks/data/comments';
 import {
@@ -20,6 +22,7 @@ import {
   useRefusedItem,
 } from '../../hooks/data/items';
 import { useLastKnown } from '../../hooks/ui/useLastKnown';
+import { useConnection } from '../../services/sync/connection';
 import { showToast } from '../../services/ui/toast';
 
 const Waiting = ({ title, ...notLoaded }) => (
@@ -86,7 +89,12 @@ function BugFromAlert({ alertId, open }) {
   const alert = useLastKnown(query.data);
   // Set while the form is open if someone else gets there first.
   const linkedBug = useLinkedBug(alert);
-  if (!alert) return <Waiting title="New bug" query={query} what="This alert" />;
+  const latest = useLatestEvent(alertId);
+  const isOnline = useConnection(({ online }) => online);
+  // The form fills itself once, so it waits for the failing line while that can still come.
+  const canCome = isOnline && !latest.data && !latest.error && alert?.version !== 0;
+  const isSettled = useLastKnown(canCome ? undefined : true);
+  if (!alert || !isSettled) return <Waiting title="New bug" query={query} what="This alert" />;
 
   const isTaken = Boolean(alert.linkedItemId);
   const comment = (values) => addComment(linkedBug, cut(typedTextOf(values), LENGTHS.comment.max));
@@ -101,7 +109,7 @@ function BugFromAlert({ alertId, open }) {
   return (
     <ItemForm
       title="New bug"
-      item={{ ...bugFromAlert(alert), projectId: alert.projectId, alertId }}
+      item={{ ...bugFromAlert(alert, latest.data?.[0]), projectId: alert.projectId, alertId }}
       saveLabel={isTaken ? SAVE_UNLINKED : 'Save'}
       onSave={(values) =>
         createItem({ ...values, alertId: isTaken || !query.data ? null : alertId })
