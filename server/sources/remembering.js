@@ -23,7 +23,7 @@ export function remembering(compute) {
     let result = known.get(text);
     if (result === undefined) {
       // A copy, as a slice of an event would keep the whole event in memory.
-      const copy = structuredClone(text);
+      const copy = JSON.parse(JSON.stringify(text));
       result = compute(copy);
       if (known.size >= MAX_ENTRIES) known.clear();
       known.set(copy, result);

@@ -42,6 +42,8 @@ export function parseJson(bytes) {
 
 const ISO_TIME =
   /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(?:[.,](\d+))?)? ?(?:Z|UTC|GMT|([+-]\d\d):?(\d\d)?(?: [a-z]+)?)?$/i;
+// As most SDKs write the time of each breadcrumb.
+const USUAL_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?Z$/;
 const MAIL_TIME = /^\w{3},? (\d\d? \w{3}|\w{3} \d\d?) \d{4} [\d:]+ (GMT|UTC|[+-]\d{4})/;
 const YEAR_10000 = Date.UTC(10_000, 0);
 
@@ -53,6 +55,7 @@ function fromEpoch(number) {
 }
 
 function fromText(text) {
+  if (USUAL_TIME.test(text)) return Date.parse(text);
   if (/^\d+(\.\d+)?$/.test(text)) return fromEpoch(Number(text));
   const iso = ISO_TIME.exec(text);
   if (!iso) return MAIL_TIME.test(text) ? Date.parse(text) : NaN;

@@ -14,6 +14,13 @@ const SHUTDOWN_GRACE = SECOND;
 
 // After a large batch the database is left to ingest for a while, in proportion to its size.
 const REST = { fromPages: 200, perPage: 0.1, longest: 100 };
+// A small batch costs nearly as much as a large one, so in a storm the next is given time to fill.
+const TIME_TO_FILL = 50;
+
+function restAfter({ ingest }, planned) {
+  if (planned >= REST.fromPages) return Math.min(REST.longest, planned * REST.perPage);
+  return ingest.isBusy() ? TIME_TO_FILL : 0;
+}
 
 async function hasWork({ db, clock }, toPlan) {
   const due = db.selectFrom('push_deliveries').select('dueAt').where('dueAt', '<=', clock.now());
@@ -88,7 +95,8 @@ function createCourier(ctx, shutdown) {
       }));
       if (shutdown.aborted || (!planned && attempts.length === 0)) return;
       attempts.forEach(start);
-      if (planned >= REST.fromPages) await sleep(Math.min(REST.longest, planned * REST.perPage));
+      const rest = restAfter(ctx, planned);
+      if (rest > 0) await sleep(rest);
     }
   }
 

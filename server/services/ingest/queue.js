@@ -60,7 +60,8 @@ export function createIngestQueue(ctx) {
   let draining = null;
   let taken = 0;
 
-  const prepare = (sent) => preparer.prepare(sent, draining !== null);
+  const isBusy = () => draining !== null;
+  const prepare = (sent) => preparer.prepare(sent, isBusy());
 
   function takeBatch() {
     const share = Math.ceil(INGEST.batchEvents / waiting.size);
@@ -118,6 +119,7 @@ export function createIngestQueue(ctx) {
   return {
     admit: createRateLimit(ctx),
     withRoom: createBudget(),
+    isBusy,
     /** `sent` is described in sources/sent.js. */
     prepare: ({ projectId }, sent) => ctx.sourceMaps.prepareMapped(projectId, sent, prepare),
     /** Empties every cache of senders' text, after an erasure. */

@@ -8,20 +8,29 @@ import { forgettable } from '../remembering.js';
 import { recordsIn } from '../values.js';
 import { isEmptyStack } from './splitting.js';
 
+// What a frame takes in memory, with no source.
+const FRAME_BYTES = 100;
+
 // Briefly, since an erasure empties only the cache of the server that runs it.
 const recent = forgettable(
-  new LRUCache({ max: 2000, maxSize: 4_000_000, ttl: MINUTE, ttlAutopurge: true }),
+  new LRUCache({ max: 4000, maxSize: 16_000_000, ttl: MINUTE, ttlAutopurge: true }),
 );
 
 function clean(text, sentFrames) {
   const stack = { text, frames: cleanExceptions(sentFrames).map(({ frames }) => frames) };
-  return { stack, packed: isEmptyStack(stack) ? null : packStack(stack) };
+  const packed = isEmptyStack(stack) ? null : packStack(stack);
+  // Source is most of a stack, and nothing but the packed one needs it.
+  for (const frame of stack.frames.flat()) frame.code = frame.before = frame.after = undefined;
+  return { stack, packed };
 }
 
+const sizeOf = ({ stack: { text, frames }, packed }) =>
+  1 + (text?.length ?? 0) + FRAME_BYTES * frames.flat().length + (packed?.body.length ?? 0);
+
 /**
- * A draft's clean `stack`, and the same `packed`, given the clean `text` of its frames. A storm is
- * the same few stacks over and over, and only the first of each is cleaned and compressed. The
- * result is shared between events, and must not be changed.
+ * A draft's clean `stack` without its lines of source, and all of it `packed`, given the clean
+ * `text` of its frames. A storm is the same few stacks over and over, and only the first of each is
+ * cleaned and compressed. The result is shared between events, and must not be changed.
  */
 export function cleanStack(draft, text) {
   const sentFrames = recordsIn(draft.exceptions).map(({ frames }) => ({ frames }));
@@ -30,6 +39,9 @@ export function cleanStack(draft, text) {
   if (!sent) return clean(text, sentFrames);
   const key = sha256(sent);
   let cleaned = recent.get(key);
-  if (!cleaned) recent.set(key, (cleaned = clean(text, sentFrames)), { size: sent.length });
+  if (!cleaned) {
+    cleaned = clean(text, sentFrames);
+    recent.set(key, cleaned, { size: sizeOf(cleaned) });
+  }
   return cleaned;
 }
