@@ -29,6 +29,7 @@ test('namesakes are told apart, and a removed member keeps their name', async (t
   }
   await see(page, 'Acknowledged by Dana Dev');
   await seeNo(page, 'Former member');
+  await tap(page, 'History', 'radio');
   await see(page, 'sam lee (QA) wrote');
   await open(`items/${discussed.id}`);
   await see(page, 'Sam Lee (Developer) created this');

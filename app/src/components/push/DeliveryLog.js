@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { DESTINATION_LOOKS, PAGE_STATE_LOOKS } from '../../config/pushLooks';
 import { useDeliveryLog } from '../../hooks/data/push';
-import { useProfile } from '../../hooks/data/workspaces';
+import { useProfile, useSignature } from '../../hooks/data/workspaces';
 import { formatMoment } from '../../utils/format';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -36,13 +36,13 @@ const Deliveries = ({ deliveries }) =>
   deliveries.map((delivery) => <Delivery key={delivery.id} delivery={delivery} />);
 
 function Entry({ entry, isOwn }) {
+  const signature = useSignature()(entry.userId, entry.displayName);
   const { earlier = [] } = entry;
   return (
     <Column gap={4} role="listitem">
       <Row spread>
         <Text variant="strong" numberOfLines={1} style={styles.fill}>
-          {entry.displayName}
-          {isOwn && ' (you)'}
+          {isOwn ? `${entry.displayName} (you)` : signature}
         </Text>
         <Tag {...PAGE_STATE_LOOKS[entry.state]} />
       </Row>
