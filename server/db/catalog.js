@@ -8,6 +8,7 @@ import { importFolder } from '../core/importFolder.js';
 //   share, for a table with no index on `by`.
 //   A child of alerts adds `onMerge`: its rows `'move'` to the surviving alert, or they `'drop'`, or
 //   they combine by `{key, sum, min, max}`, where `key` is the rest of their unique key.
+// - `about`: `{table, by}`, for a table with no projectId, a record whose project takes the row with it.
 // - `isBulky`, for a child of alerts that has rows without number. They go after their alert, by a job.
 // - `order`: the columns of an index to page by after the owner, unless that is `id`.
 // - `inWorkspaceExport`, `inAccountExport`: the name of their list there. An account's export has

@@ -78,6 +78,7 @@ export default {
   },
   push_deliveries: {
     ownedBy: ['workspaceId', 'userId'],
+    about: { table: 'alerts', by: 'alertId' },
     internal: [
       'id',
       'pushId',

@@ -21,6 +21,14 @@ async function deleteOwned(ctx, tables, column, id, signal) {
   } while (deleted > 0);
 }
 
+/** Before the project's own rows, which alone say that these are about it. */
+async function deleteRowsAbout(ctx, projectId, signal) {
+  for (const { name, about } of TABLES.filter((table) => table.about)) {
+    const records = ctx.db.selectFrom(about.table).select('id').where('projectId', '=', projectId);
+    await deleteInBatches(ctx, name, (eb) => eb(about.by, 'in', records), signal);
+  }
+}
+
 export async function deleteOwnRows(ctx, userId) {
   for (const { name } of tablesOwnedBy('userId')) {
     await ctx.db.deleteFrom(name).where('userId', '=', userId).execute();
@@ -79,7 +87,10 @@ export async function purge(ctx, signal) {
   const contents = (column) => tablesOwnedBy(column).filter(({ name }) => name !== 'projects');
   const ownedBy = (column) => (id) => deleteOwned(ctx, contents(column), column, id, signal);
 
-  await purgeMarked(ctx, 'projects', 'deletedAt', signal, ownedBy('projectId'));
+  await purgeMarked(ctx, 'projects', 'deletedAt', signal, async (id) => {
+    await deleteRowsAbout(ctx, id, signal);
+    await ownedBy('projectId')(id);
+  });
   await purgeMarked(ctx, 'workspaces', 'deletedAt', signal, ownedBy('workspaceId'));
   await purgeMarked(ctx, 'users', 'deletionRequestedAt', signal, (id) => forgetPerson(ctx, id));
 
