@@ -13,6 +13,7 @@ const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
+  testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -43,3 +43,11 @@ jest.mock('expo-constants', () => {
 jest.mock('expo-notifications', () => require('./notificationCentre').expoNotifications);
 jest.mock('expo-task-manager', () => require('./backgroundTasks').expoTaskManager);
 jest.mock('expo-background-task', () => require('./backgroundTasks').expoBackgroundTask);
+jest.mock('expo-intent-launcher', () => ({
+  ...jest.requireActual('expo-intent-launcher'),
+  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+}));
+
+if (process.env.EXPO_OS === 'ios') {
+  jest.doMock('react-native/Libraries/Modal/Modal', () => require('./iosModal'));
+}

@@ -2,6 +2,8 @@
 import { Platform } from 'react-native';
 
 const listeners = new Set();
+const NONE = 2;
+const TRAY_LIMIT = 25;
 
 /** What the phone would show, and the user's side of it. */
 export const centre = {
@@ -17,22 +19,29 @@ export const centre = {
 centre.reset();
 
 export const expoNotifications = {
-  AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+  AndroidImportance: { NONE, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
   setNotificationHandler() {},
   getPermissionsAsync: async () => centre.permission,
   async requestPermissionsAsync() {
     if (centre.permission.canAskAgain) centre.permission = { granted: true, canAskAgain: true };
     return centre.permission;
   },
-  setNotificationChannelAsync: async (id, channel) => (centre.channels[id] = channel),
+  // Once a channel exists only the user changes it, and only they let it through Do Not Disturb.
+  setNotificationChannelAsync: async (id, channel) =>
+    (centre.channels[id] ??= { ...channel, id, bypassDnd: false }),
+  getNotificationChannelsAsync: async () => Object.values(centre.channels),
   setNotificationCategoryAsync: async (id, actions) => (centre.categories[id] = actions),
   async scheduleNotificationAsync(request) {
     centre.shown = centre.shown.filter(({ identifier }) => identifier !== request.identifier);
-    centre.shown.push(request);
+    // Android drops these without a word.
+    const channel = centre.channels[request.trigger?.channelId];
+    const isDropped = channel && (channel.importance === NONE || centre.shown.length >= TRAY_LIMIT);
+    if (!isDropped) centre.shown.push(request);
     centre.badge = request.content.badge ?? centre.badge;
     return request.identifier;
   },
-  getPresentedNotificationsAsync: async () => centre.shown.map((request) => ({ request })),
+  getPresentedNotificationsAsync: async () =>
+    centre.shown.map((request, date) => ({ request, date })),
   getBadgeCountAsync: async () => centre.badge,
   async setBadgeCountAsync(count) {
     centre.badge = count;

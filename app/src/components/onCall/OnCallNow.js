@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { onCallAt } from '../../../../rules/onCall';
-import { useOnCall } from '../../hooks/data/onCall';
+import { useOnCall, whoIsOnCall } from '../../hooks/data/onCall';
 import { useIsSolo, useMemberName, useProfile } from '../../hooks/data/workspaces';
 import { formatUntil } from '../../utils/shiftWords';
 import { Avatar } from '../common/Avatar';
@@ -21,11 +20,12 @@ const WARNINGS = {
 };
 
 /** Who is on call and until when, with a warning if they are hard to reach. */
-export function OnCallNow({ rota, reach, now, onPress }) {
+export function OnCallNow({ reach, now, onPress, ...onCall }) {
   const navigation = useNavigation();
-  const { userId, until } = onCallAt(rota, now);
+  const { userId, until } = whoIsOnCall(onCall, now) ?? {};
   const name = useMemberName()(userId);
   const isOwn = userId === useProfile()?.id;
+  if (!userId) return null;
   const warning = WARNINGS[reach[userId]];
   // Nothing reaches someone whose channel is parked or whose projects are off, either.
   const [label, screen] =

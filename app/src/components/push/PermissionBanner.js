@@ -5,7 +5,16 @@ const STILL_LISTED = 'Alerts still appear in the Alerts tab.';
 
 /** Says that the system blocks notifications, and leads to where that is changed. */
 export function PermissionBanner() {
-  const { permission, openSettings } = usePermission();
+  const { permission, channels, openSettings, openChannelSettings } = usePermission();
+  const off = channels.find(({ isOff }) => isOff);
+  if (permission === 'granted' && off) {
+    const action = { label: 'Open system settings', onPress: () => openChannelSettings(off.id) };
+    return (
+      <Notice icon="notifications-off" action={action}>
+        “{off.name}” is turned off for Watchpost on this device. {STILL_LISTED}
+      </Notice>
+    );
+  }
   if (permission !== 'denied') return null;
   return openSettings ? (
     <Notice

@@ -1,5 +1,6 @@
 import { provenReachOf, reachOf, skipsAll } from '../../../../rules/push';
 import { quietUntil } from '../../../../rules/quietHours';
+import { isTimeZone } from '../../../../rules/zones';
 import { DESTINATION_LOOKS, REACH_LOOKS } from '../../config/pushLooks';
 import { useOnCall } from '../../hooks/data/onCall';
 import { useOptOuts } from '../../hooks/data/push';
@@ -21,16 +22,21 @@ function channelNames(destinations) {
   return [...new Set(labels)].join(' and ');
 }
 
+function whatComes(preferences, now) {
+  const usual = WHAT[preferences.minSeverity];
+  if (preferences.minSeverity === 'critical' || !preferences.quietStart) return usual;
+  if (!isTimeZone(preferences.timeZone)) return `Outside quiet hours, ${usual.toLowerCase()}`;
+  const quietEnd = quietUntil(preferences, now);
+  return quietEnd ? `Until ${formatTime(quietEnd)}, only critical alerts` : usual;
+}
+
 function describeReach(reach, { preferences, destinations, now }) {
   if (reach === 'never') {
     return destinations.length === 0
       ? 'Nothing can reach you now: allow notifications on a device, or add a channel.'
       : 'Nothing can reach you now: none of your channels and devices is working.';
   }
-  const quietEnd = preferences.minSeverity !== 'critical' && quietUntil(preferences, now);
-  const what = quietEnd
-    ? `Until ${formatTime(quietEnd)}, only critical alerts`
-    : WHAT[preferences.minSeverity];
+  const what = whatComes(preferences, now);
   if (reach === 'whileOpen') {
     return `${what} reach you at once while Watchpost is open, but a locked phone needs a channel.`;
   }

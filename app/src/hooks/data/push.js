@@ -13,9 +13,10 @@ const CHANGES_DESTINATIONS = { changes: ['destination'] };
 
 /** `openSettings` is null where the app cannot open them, as in a browser. */
 export const usePermission = () => ({
-  permission: usePushPermission((state) => state.permission),
+  ...usePushPermission(),
   allow: allowPushes,
   openSettings: PushGateway.openSettings,
+  openChannelSettings: PushGateway.openChannelSettings,
 });
 
 /** A record that is changed by posting some of its fields, with `change(values)` to queue that. */

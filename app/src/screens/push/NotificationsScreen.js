@@ -8,6 +8,7 @@ import { StackScreen } from '../../components/common/Screen';
 import { NotLoaded } from '../../components/common/States';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { Channels, Devices } from '../../components/push/Destinations';
+import { DoNotDisturbRow } from '../../components/push/DoNotDisturbRow';
 import { OptOuts } from '../../components/push/OptOuts';
 import { PermissionBanner } from '../../components/push/PermissionBanner';
 import { ReachSummary } from '../../components/push/ReachSummary';
@@ -69,6 +70,7 @@ export function NotificationsScreen({ navigation }) {
             onChange={(reminders) => change({ reminders })}
           />
         </RowGroup>
+        <DoNotDisturbRow />
         <Channels destinations={destinations} />
         <Devices destinations={destinations} />
         <OptOuts />

@@ -3,7 +3,7 @@ import { accountOf, useSession } from '../session/session';
 import { request } from '../sync/http';
 import { PushGateway } from './gateway';
 
-export const usePushPermission = create(() => ({ permission: null }));
+export const usePushPermission = create(() => ({ permission: null, channels: [] }));
 
 // The server repeats a push until it is confirmed, and a repeat must not ring again.
 const showings = new Map();
@@ -21,7 +21,7 @@ async function showOnce({ deliveryIds, ...message }) {
 
 export async function readPermission() {
   const permission = await PushGateway.permissionState();
-  usePushPermission.setState({ permission });
+  usePushPermission.setState({ permission, channels: await PushGateway.channels() });
   return permission;
 }
 
@@ -56,7 +56,8 @@ export async function checkIn() {
     token: await PushGateway.register(),
   });
   for (const message of missed) {
-    if (accountOf(useSession.getState()) === account) await receivePush(message);
+    // One that cannot be shown, as in a channel that is turned off, must not hold up the rest.
+    if (accountOf(useSession.getState()) === account) await receivePush(message).catch(() => {});
   }
   for (const ending of endings) await receiveEnding(ending);
 }

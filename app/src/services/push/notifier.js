@@ -1,21 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
+import { createChannels, openChannelSettings, readChannels, triggerFor } from './androidChannels';
 
-const { AndroidImportance } = Notifications;
-
-// Android lets the user give each of these its own sound, and let one through Do Not Disturb.
-const CHANNELS = {
-  critical: {
-    name: 'Critical alerts',
-    importance: AndroidImportance.MAX,
-    bypassDnd: true,
-    enableVibrate: true,
-  },
-  error: { name: 'Errors', importance: AndroidImportance.HIGH, enableVibrate: true },
-  other: { name: 'Warnings, info and mentions', importance: AndroidImportance.DEFAULT },
-  ending: { name: 'How alerts ended', importance: AndroidImportance.LOW, sound: null },
-};
+const IS_ANDROID = Platform.OS === 'android';
 
 const ALERT_CATEGORY = 'alert';
 const BUTTONS = ['acknowledge', 'resolve'];
@@ -41,10 +29,7 @@ async function prepare() {
       options: { opensAppToForeground: true },
     })),
   );
-  if (Platform.OS !== 'android') return;
-  for (const [id, channel] of Object.entries(CHANNELS)) {
-    await Notifications.setNotificationChannelAsync(id, channel);
-  }
+  if (IS_ANDROID) await createChannels();
 }
 
 // Android 13 reports "denied" before it has ever asked, so what counts is whether it can ask.
@@ -60,9 +45,10 @@ export const notifier = {
   permissionState: async () => stateOf(await Notifications.getPermissionsAsync()),
   requestPermission: () => Notifications.requestPermissionsAsync(),
   openSettings: () => Linking.openSettings(),
+  channels: async () => (IS_ANDROID ? readChannels() : []),
+  openChannelSettings,
 
   async show(message) {
-    const channelId = message.severity in CHANNELS ? message.severity : 'other';
     await Notifications.scheduleNotificationAsync({
       identifier: message.id,
       content: {
@@ -74,7 +60,7 @@ export const notifier = {
         interruptionLevel: message.severity === 'critical' ? 'timeSensitive' : 'active',
         ...(message.count === 1 && { categoryIdentifier: ALERT_CATEGORY }),
       },
-      trigger: Platform.OS === 'android' ? { channelId } : null,
+      trigger: IS_ANDROID ? await triggerFor(message) : null,
     });
   },
 
@@ -94,7 +80,7 @@ export const notifier = {
         sound: false,
         interruptionLevel: 'passive',
       },
-      trigger: Platform.OS === 'android' ? { channelId: 'ending' } : null,
+      trigger: IS_ANDROID ? { channelId: 'ending' } : null,
     });
   },
 

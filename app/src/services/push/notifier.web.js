@@ -54,6 +54,7 @@ export const notifier = {
   requestPermission: () => window.Notification.requestPermission(),
   // No page can open a browser's settings.
   openSettings: null,
+  channels: async () => [],
 
   // Each open tab is sent the push, and one tag makes them one notification.
   show: (message) =>
