@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
 import { findProgram } from '../../scripts/programs.js';
 import { event, startPushTeam } from '../test/push/support.js';
 import { eventually } from '../test/support/waiting.js';
@@ -26,7 +26,7 @@ async function publish(t, socketFile) {
 }
 
 /** A real ntfy server that is closed to all but one token. `read(topic)` lists its messages. */
-async function startNtfy(t) {
+async function startNtfy(t, more) {
   const program = findProgram('ntfy');
   assert.ok(program, 'ntfy is not on the PATH; conda-forge has it');
   const folder = await mkdtemp(join(tmpdir(), 'watchpost-ntfy-'));
@@ -38,6 +38,7 @@ async function startNtfy(t) {
     'auth-default-access': 'deny-all',
     'auth-users': [`olive:${PASSWORD_HASH}:admin`],
     'auth-tokens': [`olive:${TOKEN}`],
+    ...more,
   };
   await writeFile(join(folder, 'server.yml'), JSON.stringify(config));
   const child = spawn(program, ['serve', '--config', join(folder, 'server.yml')], {
@@ -105,4 +106,83 @@ test('a channel without the token that ntfy asks for says that it was refused', 
   const { deliveries } = await logOf(await ingest(event('Disk full')));
   assert.equal(deliveries[0].error, 'The address answered with status 403');
   assert.deepEqual(await ntfy.read('olive'), []);
+});
+
+const subscribe = (member, ntfy, topic, accessToken = TOKEN) =>
+  member.post('/me/channels', { kind: 'ntfy', url: `${ntfy.url}/${topic}`, accessToken });
+
+test('an ending takes the sequence id of the last reminder, and clears the push before it', async (t) => {
+  const ntfy = await startNtfy(t);
+  const { owner, addMember, ingest, pass } = await startPushTeam(t);
+  const ben = await addMember('developer', 'Ben');
+  await subscribe(owner, ntfy, 'olive');
+  const id = await ingest(event('Database down', 'critical'));
+  await pass(10 * MINUTE);
+  await ben.post(`/alerts/${id}/acknowledge`);
+  await pass(0);
+
+  const [push, reminder, ending, clearing, ...more] = await ntfy.read('olive');
+  assert.notEqual(reminder.sequence_id, push.sequence_id, 'a reminder must ring');
+  assert.deepEqual(
+    [ending.title, ending.sequence_id, ending.priority, ending.actions],
+    ['Ben has it', reminder.sequence_id, 2, undefined],
+  );
+  assert.deepEqual(
+    [clearing.event, clearing.sequence_id, more],
+    ['message_clear', push.sequence_id, []],
+  );
+});
+
+test('a stale token does not get the server refused, and its new one brings the critical', async (t) => {
+  const ntfy = await startNtfy(t);
+  const { owner, addMember, ingest, pass } = await startPushTeam(t);
+  const ben = await addMember('developer', 'Ben');
+  await subscribe(owner, ntfy, 'olive');
+  const stale = await subscribe(ben, ntfy, 'ben', `tk_${'b'.repeat(29)}`);
+  const earlier = await ingest(event('Disk full'));
+  for (let tries = 0; tries < 40; tries += 1) await pass(5 * MINUTE);
+  await owner.post(`/alerts/${earlier}/resolve`);
+  await ingest(event('Database down', 'critical'));
+  const titlesIn = async (topic) => (await ntfy.read(topic)).map(({ title }) => title);
+  assert.equal((await titlesIn('olive')).at(-1), '[Critical] Database down');
+  assert.equal((await ben.get('/me/channels')).data[0].status, 'parked');
+
+  assert.equal((await subscribe(ben, ntfy, 'ben')).id, stale.id);
+  await pass(0);
+  await pass(10 * MINUTE);
+  assert.deepEqual(await titlesIn('ben'), Array(2).fill('[Critical] Database down'));
+});
+
+test('ntfy’s 429 pauses a channel for 5 seconds, and does not park it', async (t) => {
+  const ntfy = await startNtfy(t, {
+    'visitor-request-limit-burst': 2,
+    'visitor-request-limit-replenish': '1h',
+  });
+  const { owner, ingest, pass, logOf } = await startPushTeam(t);
+  await subscribe(owner, ntfy, 'olive');
+  let id;
+  for (const name of ['One', 'Two', 'Three']) id = await ingest(event(name));
+  const lastTry = async () => (await logOf(id)).deliveries[0];
+  await pass(4 * SECOND);
+  const { error, attempts } = await lastTry();
+  assert.deepEqual([error, attempts], ['The address answered with status 429', 1]);
+  await pass(SECOND);
+  assert.equal((await lastTry()).attempts, 2);
+});
+
+test('one call makes a topic on the team’s server and tests it, and a second makes no other', async (t) => {
+  const ntfy = await startNtfy(t, { 'auth-access': ['everyone:watchpost-*:read-write'] });
+  const env = { WATCHPOST_NTFY_URL: `${ntfy.url}/`, WATCHPOST_OUTBOUND_ALLOW: '' };
+  const { owner, addMember, pass } = await startPushTeam(t, { env });
+  const setUp = (member) => member.post('/me/notifications/ntfy');
+  const { id, name } = await setUp(owner);
+  assert.equal((await setUp(owner)).id, id);
+  assert.notEqual((await setUp(await addMember())).name, name);
+  await pass(0);
+  const topic = name.slice(ntfy.url.length + 1);
+  assert.match(topic, /^watchpost-[0-9a-f]{32}$/);
+  assert.deepEqual(
+    (await ntfy.read(topic)).map(({ title }) => title),
+    Array(2).fill('Test push from Watchpost'),
+  );
 });
