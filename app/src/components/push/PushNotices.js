@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useCoverage, usePermission } from '../../hooks/data/push';
+import { useCoverage, useDestinations, usePermission } from '../../hooks/data/push';
 import { useCan } from '../../hooks/data/workspaces';
 import { useChoice } from '../../hooks/ui/useChoice';
 import { Button } from '../common/Button';
@@ -40,7 +40,7 @@ function Prompt({ title, message, action, onDecline }) {
   );
 }
 
-/** Asks for permission with its reason, or else warns the owner that a page could reach nobody. */
+/** Names a parked channel, or asks for permission, or warns the owner that a page could reach nobody. */
 export function PushNotices({ mentionsChannels }) {
   const navigation = useNavigation();
   const { permission, allow } = usePermission();
@@ -50,7 +50,17 @@ export function PushNotices({ mentionsChannels }) {
   const { data } = useCoverage(isOwner);
   const coverage = (isOwner && mentionsChannels && data) || [];
   const gap = describeGap(coverage);
+  const isParked = useDestinations().data?.some(({ status }) => status === 'parked');
 
+  // The parked channel may have been the only way to tell its member so.
+  if (isParked) {
+    const action = { label: 'Mend it', onPress: () => navigation.navigate('Notifications') };
+    return (
+      <Notice tone="rose" icon="warning" action={action}>
+        One of your channels refuses Watchpost’s access, and gets no alerts.
+      </Notice>
+    );
+  }
   if (permission === 'undetermined' && !declinedPermission) {
     return (
       <Prompt
