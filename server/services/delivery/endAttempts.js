@@ -63,7 +63,7 @@ async function recordFailed(tx, deliveries, { at, error, pause }) {
     deliveries.map((delivery) => [
       delivery,
       retryOf(delivery)
-        ? { state: 'waiting', dueAt: pause ? at + pause : soonest, error }
+        ? { state: 'waiting', dueAt: Math.max(soonest, at + (pause ?? 0)), error }
         : { state: 'failed', dueAt: null, error },
     ]),
   );

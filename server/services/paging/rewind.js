@@ -18,6 +18,7 @@ export async function rewindOutbox(tx, by) {
     rewind('push_pages', 'sentAt', now - PUSH.window).execute(),
     rewind('push_deliveries', 'dueAt').where('state', '<>', 'held').execute(),
     rewind('push_deliveries', 'createdAt').execute(),
+    rewind('push_destinations', 'pausedUntil').execute(),
     rewind('pushes', 'createdAt', now - PUSH.stormPeriod).execute(),
   ]);
   const escalations = await rewind('escalations', 'checkAt')
