@@ -103,7 +103,12 @@ const BY_MEMBERS = {
       severityRank(one.severity),
     );
     const liveliest = minBy(all, ({ status }) => ALERT_STATUSES.indexOf(status));
-    const state = alert.status === 'resolved' ? pick(liveliest, STATE) : {};
+    // Answering a lesser alert did not answer a critical one, which must go on paging.
+    const unanswered =
+      (alert.severity !== 'critical' || alert.status === 'resolved') &&
+      parts.find((part) => part.status === 'open' && part.severity === 'critical');
+    const leader = unanswered || (alert.status === 'resolved' && liveliest);
+    const state = leader ? pick(leader, STATE) : {};
     const details = { count: parts.length, titles: parts.slice(0, 3).map(({ title }) => title) };
     // One source's recovery during a mute no longer speaks for the whole alert.
     const recovery = unresolved.length > 0 && { hasRecovered: 0 };

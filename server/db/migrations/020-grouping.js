@@ -47,6 +47,8 @@ async function up(db) {
   }).execute();
   await defineIndex(db, 'alert_parts', ['alertId']).execute();
   await defineIndex(db, 'alert_parts', ['projectId', 'id']).execute();
+  // Their titles again, one a line, so that an alert's row holds all that search finds it by.
+  await db.schema.alterTable('alerts').addColumn('mergedTitles', 'text').execute();
 }
 
 export default { name: '020-grouping', up };

@@ -33,7 +33,7 @@ export const searchEntryOf = (alert) => ({
   severityRank: alert.severityRank,
   environment: alert.environment,
   assigneeId: alert.assigneeId,
-  text: [alert.title, alert.message, alert.places, alert.ownCode].join(' '),
+  text: [alert.title, alert.message, alert.places, alert.ownCode, alert.mergedTitles].join(' '),
 });
 
 /** Each entry is `{alert, kind, at, actorId, details, id}`, with the alert as it is after the change. */

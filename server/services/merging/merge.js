@@ -11,7 +11,11 @@ import { placesOfAll, saveSearched } from '../alerts/places.js';
 import { lockAlert, readAlerts } from '../alerts/records.js';
 import { stepAlerts } from '../alerts/steps.js';
 import { moveBug } from '../items/alertLink.js';
+import { linesOf } from '../views.js';
 import { leadKeysTo } from './keys.js';
+import { carryPaging } from './paging.js';
+
+const MAX_SEARCHED_TITLES = 100;
 
 /** Those that are in the alert already are left out, so that a repeat changes nothing. */
 async function findParts(tx, alert, ids) {
@@ -51,6 +55,14 @@ function totalsOf(all) {
     // Above every entry of the joined history.
     version: sumBy(all, ({ version }) => version),
   };
+}
+
+/** What search finds the alert by from now on, one title a line. */
+function mergedTitlesOf(alert, parts) {
+  const added = parts.flatMap(({ title, mergedTitles }) => [title, ...linesOf(mergedTitles)]);
+  return uniq([...added, ...linesOf(alert.mergedTitles)])
+    .slice(0, MAX_SEARCHED_TITLES)
+    .join('\n');
 }
 
 /** History is read in order of versions, which each alert counted by itself. */
@@ -97,6 +109,7 @@ export async function mergeAlerts(tx, call, { ids }) {
   const partIds = parts.map(({ id }) => id);
   const mergedAt = tx.clock.now();
   await leadKeysTo(tx, alert, parts);
+  await carryPaging(tx, alert, parts);
   await mergeRecords(tx, 'alerts', alert, partIds);
   await insertRows(
     tx.db,
@@ -115,7 +128,12 @@ export async function mergeAlerts(tx, call, { ids }) {
   await moveBug(tx, partIds, alertId);
 
   const totals = totalsOf(all);
-  await saveSearched(tx, alert, { ...totals, ...placesOfAll(all), userCount: recountedCustomers });
+  await saveSearched(tx, alert, {
+    ...totals,
+    ...placesOfAll(all),
+    mergedTitles: mergedTitlesOf(alert, parts),
+    userCount: recountedCustomers,
+  });
   await stepAlerts(tx, [{ ...alert, ...totals }], { type: 'merge', actorId: call.userId, parts });
   for (const id of partIds)
     tx.publish(rooms.workspace(workspaceId), 'alert:delete', {

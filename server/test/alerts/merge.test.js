@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY, HOUR } from '../../../rules/time.js';
 import { childrenOf } from '../../db/catalog.js';
+import { readAlert } from '../../services/alerts/records.js';
 import { buttonUrlMaker } from '../../services/delivery/buttons.js';
 import { startSourceTeam } from '../sources/support.js';
 
@@ -46,7 +47,7 @@ test('counts, charts, events, history and the bug end up on one alert', async (t
   const { eventCount, severity, status, linkedItemId, firstSeen } = merged;
   assert.deepEqual(
     [eventCount, severity, status, linkedItemId, firstSeen],
-    [3, 'critical', 'acknowledged', bug.id, '2027-03-10T10:00:00.000Z'],
+    [3, 'critical', 'open', bug.id, '2027-03-10T10:00:00.000Z'],
   );
   assert.deepEqual(
     (await alerts()).map(({ id, trend }) => [id, trend.slice(-2)]),
@@ -98,7 +99,8 @@ test('the button of a push about a merged alert acknowledges the one that took i
   const { server, owner, disk, write, merge } = await startWithTwo(t);
   const urlOf = await buttonUrlMaker(server.ctx);
   const url = urlOf({
-    message: { count: 1, alertIds: [write] },
+    message: { count: 1 },
+    deliveries: [{ content: { pages: [{ alert: await readAlert(server.ctx, write) }] } }],
     destination: { userId: owner.id },
   });
   await merge(disk, write);
@@ -183,4 +185,24 @@ test('merged Alertmanager alerts recover when the last of them does', async (t) 
   assert.deepEqual(await after('b', 'firing'), ['open 2']);
   assert.deepEqual(await after('a', 'resolved'), ['open 2']);
   assert.deepEqual(await after('b', 'resolved'), ['resolved 2']);
+});
+
+test('search finds an alert by the titles merged into it, also after a retitling', async (t) => {
+  const { owner, path, ingest, disk, write, merge } = await startWithTwo(t);
+  const third = await ingest({ message: 'Cache cold' });
+  await merge(disk, write);
+  await merge(third, disk);
+  await owner.post(`/alerts/${third}`, {
+    changes: { title: 'Storage trouble' },
+    base: { title: 'Cache cold' },
+  });
+
+  for (const word of ['refused', 'disk', 'storage']) {
+    const { data } = await owner.get(`${path}/alerts?q=${word}`);
+    assert.deepEqual(
+      data.map(({ id }) => id),
+      [third],
+      word,
+    );
+  }
 });

@@ -27,7 +27,7 @@ export function MergeSheet({ selection, onChoose, onClose }) {
       <Text color="secondary">
         {obstacle
           ? `${obstacle}.`
-          : 'Choose the one whose title and state to keep. It takes the others’ events and history, and their later events too.'}
+          : 'Choose the one whose title and state to keep. It takes the others’ events and history, and their later events too. An unanswered critical stays open.'}
       </Text>
       {!obstacle && (
         <OptionRows
