@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SEVERITIES } from '../../../../rules/severity';
 import { SEVERITY_LOOKS } from '../../config/alertLooks';
 import { PRIORITY_LOOKS } from '../../config/workLooks';
 import { SPACE } from '../../theme/tokens';
@@ -16,14 +17,14 @@ const partsOf = (looks, counts, open) =>
 
 export function Tiles({ dashboard, lists }) {
   const { openAlerts, openBugs, tasksInProgress, nextRelease } = dashboard;
-  const isClear = openAlerts.total === 0;
+  const worst = SEVERITIES.findLast((severity) => openAlerts.bySeverity[severity] > 0);
   return (
     <Column gap={SPACE.list}>
       <Row gap={SPACE.list} style={styles.pair}>
         <CountTile
           label="Open alerts"
-          icon={isClear ? 'checkmark-circle' : 'notifications'}
-          tone={isClear ? 'green' : 'rose'}
+          icon={worst ? 'notifications' : 'checkmark-circle'}
+          tone={worst ? SEVERITY_LOOKS[worst].tone : 'green'}
           count={openAlerts.total}
           onPress={lists.openAlerts}
           parts={partsOf(SEVERITY_LOOKS, openAlerts.bySeverity, (severity) =>

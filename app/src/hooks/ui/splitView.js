@@ -63,7 +63,7 @@ export function useOpenRow(rows, scroller, screen) {
   // Once the open row is resolved away, the row that took its place is next.
   const [last, setLast] = useState({});
   if (index >= 0 && (last.id !== openId || last.index !== index)) setLast({ id: openId, index });
-  const gap = last.id === openId ? Math.min(last.index, ids.length) : 0;
+  const gap = openId && last.id === openId ? Math.min(last.index, ids.length) : 0;
   const [previous, next] = index >= 0 ? [ids[index - 1], ids[index + 1]] : [ids[gap - 1], ids[gap]];
 
   useEffect(() => setNeighbours?.({ previous, next }), [setNeighbours, previous, next]);
