@@ -51,6 +51,7 @@ test('the demo shows a full product, goes on live, and leaves no trace', async (
   assert.deepEqual(kindsOf(alerts, 'source'), ['alertmanager', 'monitor', 'sentry']);
   assert.ok(alerts.some(({ regressedAt }) => regressedAt));
   assert.ok(alerts.some(({ linkedItemId }) => linkedItemId));
+  assert.equal((await list('alerts/urgent'))[0].severity, 'critical');
   assert.equal(kindsOf(await list('items'), 'status').length, 5);
   assert.deepEqual(kindsOf(await list('releases'), 'state'), [
     'in_progress',
