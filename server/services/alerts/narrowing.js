@@ -22,6 +22,10 @@ async function readSet(ctx, filters, name) {
   return { ids, size: await countOf(ctx.db.selectFrom(ids.limit(FEW + 1).as('some'))) };
 }
 
+// A cross join makes SQLite start from the set, where it would read all of the projects' alerts.
+const lookUp = ({ db }, { ids }) =>
+  db.selectFrom(ids.distinct().as('few')).crossJoin('alerts').whereRef('id', '=', 'few.alertId');
+
 /** For filters that are narrowed, the `alerts` that pass them all, the search included. */
 export async function narrow(ctx, filters) {
   const names = Object.keys(SETS).filter((name) => filters[name]);
@@ -31,9 +35,8 @@ export async function narrow(ctx, filters) {
   const { q } = filters;
   const alerts =
     smallest.size <= FEW
-      ? passing(ctx.db.selectFrom('alerts').where('id', 'in', smallest.ids), filters).$if(
-          Boolean(q),
-          (few) => few.where(searchFor(ctx, 'alert', q).test('alerts.id')),
+      ? passing(lookUp(ctx, smallest), filters).$if(Boolean(q), (few) =>
+          few.where(searchFor(ctx, 'alert', q).test('alerts.id')),
         )
       : among(alertsPassing(ctx, filters), smallest).$if(Boolean(q), (many) =>
           among(many, { ids: entriesPassing(ctx, filters).select('id') }),

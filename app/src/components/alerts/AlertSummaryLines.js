@@ -44,17 +44,18 @@ const Customers = ({ count }) => (
   </Row>
 );
 
-/** Where an alert happens. The only project of a workspace leaves its room to the culprit. */
+/** Where an alert happens. On a narrow phone, or if it is the only one, the project gives way to the culprit. */
 function Whereabouts({ alert }) {
   const project = useProject(alert.projectId);
   const isOnlyProject = useActiveProjects().data?.length === 1;
+  const givesWay = useIsNarrow() || isOnlyProject;
   const { environment, places = [] } = alert;
   // Why a resolved alert still counts events matters more than where they are.
   const oldEvents = describeOldEvents(alert);
   const culprit = oldEvents ?? alert.culprit;
   const hasOthers = !oldEvents && places.length > 1;
   const origin = [
-    !(culprit && isOnlyProject) && project?.name,
+    !(culprit && givesWay) && project?.name,
     environment !== 'production' && environment,
   ]
     .filter(Boolean)
@@ -75,7 +76,9 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
   const novelty = NOVELTY_LOOKS[noveltyOf(alert, now)];
   const hasStanding = alert.status !== 'open' || Boolean(alert.assigneeId);
   // Three tags would leave no room for a name, so "New" and "Regressed" keep only their icons.
-  const isCrowded = useIsNarrow() && hasStanding;
+  const isNarrow = useIsNarrow();
+  const hasCustomers = alert.userCount > 0;
+  const isCrowded = hasStanding && (isNarrow || hasCustomers);
   const isLargeText = useWindowDimensions().fontScale > 1.2;
   const release = releaseOfOnset(alert);
   return (
@@ -90,7 +93,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
             <StandingTag alert={alert} />
           </Row>
         )}
-        {!hasStanding && Boolean(release) && (
+        {!hasStanding && !(isNarrow && hasCustomers) && Boolean(release) && (
           <Row style={styles.since}>
             <Quiet style={styles.shrink}>{`since ${shortRelease(release)}`}</Quiet>
           </Row>
@@ -101,7 +104,7 @@ export function AlertSummaryLines({ alert, hasLeft, isSelected }) {
               <Icon name="cloud-upload-outline" size={15} />
             </Row>
           )}
-          {alert.userCount > 0 && <Customers count={alert.userCount} />}
+          {hasCustomers && <Customers count={alert.userCount} />}
           <Quiet>{formatAgo(alert.lastSeen, now)}</Quiet>
         </Row>
       </Row>
