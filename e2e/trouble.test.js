@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/test/support/waiting.js';
-import { auditScreen, openPhone, see, startLiveTeam, tap } from './support/browser.js';
+import { auditScreen, openPhone, see, seeNo, startLiveTeam, tap } from './support/browser.js';
 import { goOffline, goOnline } from './support/offline.js';
 
 const headlineOf = (page) => page.getByTestId('headline');
@@ -78,4 +78,21 @@ test('the calm line needs fresh data, and events', async (t) => {
   await team.owner.post(`/alerts/${id}/acknowledge`);
   await see(headline, '1 critical, being handled');
   await seeCards(page, []);
+});
+
+test('a member on call whom nothing can reach is told so once', async (t) => {
+  const { server, owner, path, addMember } = await startLiveTeam(t);
+  const sam = await addMember('developer', 'Sam Okafor');
+  const page = await openPhone(t, server, { as: owner });
+  await see(page, 'could reach nobody');
+
+  await owner.post(`${path}/rota`, {
+    memberIds: [owner.id, sam.id],
+    timeZone: 'UTC',
+    firstHandover: new Date().toISOString().slice(0, 16),
+    shiftDays: 7,
+  });
+  await see(page, 'Nothing can reach you');
+  await seeNo(page, 'could reach nobody');
+  await seeNo(page, 'Allow notifications');
 });

@@ -38,7 +38,7 @@ function Impact({ alert }) {
       <Text variant="chip" numberOfLines={1}>
         {customers || events}
       </Text>
-      {Boolean(more) && <Line>{more}</Line>}
+      {Boolean(more) && <Line numberOfLines={2}>{more}</Line>}
     </Column>
   );
 }

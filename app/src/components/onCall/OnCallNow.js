@@ -52,6 +52,14 @@ export function OnCallNow({ reach, now, onPress, ...onCall }) {
   );
 }
 
+/** This member's reach, if they are on call and the card warns them of it. */
+export function useOwnReachWarning() {
+  const { data, now } = useOnCall();
+  const ownId = useProfile()?.id;
+  const isOnCall = !useIsSolo() && data?.rota && whoIsOnCall(data, now)?.userId === ownId;
+  return isOnCall && WARNINGS[data.reach[ownId]] ? data.reach[ownId] : undefined;
+}
+
 /** For the Dashboard. Nothing for a team with no rota. */
 export function OnCallCard() {
   const navigation = useNavigation();

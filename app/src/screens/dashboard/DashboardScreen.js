@@ -10,19 +10,19 @@ import { ProjectPicker } from '../../components/dashboard/ProjectPicker';
 import { SwitchWorkspace } from '../../components/dashboard/SwitchWorkspace';
 import { Tiles } from '../../components/dashboard/Tiles';
 import { Trouble } from '../../components/dashboard/Trouble';
-import { OnCallCard } from '../../components/onCall/OnCallNow';
+import { OnCallCard, useOwnReachWarning } from '../../components/onCall/OnCallNow';
 import { PushNotices } from '../../components/push/PushNotices';
 import { useDashboard, useShownProject } from '../../hooks/data/insights';
 import { useActiveProjects, useWorkspace, useWorkspaceId } from '../../hooks/data/workspaces';
 import { useCountedLists } from '../../hooks/ui/useCountedLists';
 import { useHandling } from '../../hooks/ui/useHandling';
-import { useIsAskedForChannel } from '../../hooks/ui/useIsAskedForChannel';
 import { useIsWide } from '../../hooks/ui/useIsWide';
 import { SPACE } from '../../theme/tokens';
 
 function Cards({ dashboard, projectId, projects }) {
   const lists = useCountedLists(projectId);
-  const isAsked = useIsAskedForChannel();
+  // One warning is enough, though a member with some reach may still be asked for permission.
+  const warning = useOwnReachWarning();
   return (
     <TwoColumns
       fit={useIsWide()}
@@ -37,7 +37,7 @@ function Cards({ dashboard, projectId, projects }) {
       }
       second={
         <>
-          <PushNotices mentionsChannels={!isAsked} />
+          {warning !== 'never' && <PushNotices mentionsChannels={!warning} />}
           <ProjectHealth
             projects={dashboard.projects}
             onOpen={(health) => lists.openAlerts({ projectId: health.projectId })}
