@@ -31,3 +31,16 @@ export const runReusing = async (db, shape, parameters, build) =>
 export async function sendWithoutWaiting(db, shape, parameters, build) {
   await run(db, shape, parameters, build, true);
 }
+
+/**
+ * A project's rows of `select()` whose `column` holds one of `values`. Each length of the list is
+ * another statement to build and prepare, so it is padded to a power of two.
+ */
+export async function lookUpReusing(db, shape, select, { projectId, column, values }) {
+  if (values.length === 0) return [];
+  const padded = [...values];
+  while (!Number.isInteger(Math.log2(padded.length))) padded.push(values[0]);
+  return runReusing(db, shape, [projectId, ...padded], () =>
+    select().where('projectId', '=', projectId).where(column, 'in', padded),
+  );
+}

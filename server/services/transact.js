@@ -12,7 +12,7 @@ const DEFERRED = ['publish', 'announceAlerts', 'wake'];
 export async function transact(ctx, work) {
   if (ctx.afterCommit) return work(ctx);
   const effects = [];
-  const tx = { ...ctx, afterCommit: (effect) => void effects.push(effect) };
+  const tx = { afterCommit: (effect) => void effects.push(effect), ...ctx };
   for (const name of DEFERRED) tx[name] = (...args) => tx.afterCommit(() => ctx[name](...args));
 
   let result;

@@ -129,7 +129,7 @@ export function prepareEvent(draft, { source, receivedAt, mapsVersion, mappedSta
     // This copy is only shown. The group key is made from the fingerprint as it came.
     fingerprint: makeStorable(cut(scrubText(fingerprint), INGEST.stackLength)),
     ...group,
-    body: pack({ ...record, ...rest, groupedBy: groupingHints(draft, packedStack) }),
+    body: pack({ groupedBy: groupingHints(draft, packedStack), ...record, ...rest }),
     stack: packedStack,
   };
 }

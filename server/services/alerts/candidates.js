@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { runReusing } from '../../db/reuse.js';
+import { lookUpReusing } from '../../db/reuse.js';
 
 const GROUPING_COLUMNS = [
   'id',
@@ -30,14 +30,15 @@ const GROUPING_COLUMNS = [
 // The first version masked codes, so only its alert's message says which one the alert is about.
 const firstVersionMessage = sql`case when "fingerprintVersion" = 1 then message end`;
 
-const findAlerts = (db, projectId, keys) =>
-  runReusing(db, 'candidates', [projectId, ...keys], () =>
+const byKeys = (projectId, values) => ({ projectId, column: 'groupKey', values });
+
+function findAlerts(db, projectId, keys) {
+  const select = () =>
     db
       .selectFrom('alerts')
-      .select([...GROUPING_COLUMNS, firstVersionMessage.as('firstVersionMessage')])
-      .where('projectId', '=', projectId)
-      .where('groupKey', 'in', keys),
-  );
+      .select([...GROUPING_COLUMNS, firstVersionMessage.as('firstVersionMessage')]);
+  return lookUpReusing(db, 'candidates', select, byKeys(projectId, keys));
+}
 
 /** The `furtherKeys` among these events' keys, and the `alerts` that any of their keys lead to. */
 export async function findCandidates({ db }, projectId, events) {
@@ -49,17 +50,16 @@ export async function findCandidates({ db }, projectId, events) {
   const keys = [...distinct];
   const [own, furtherKeys] = await Promise.all([
     findAlerts(db, projectId, keys),
-    runReusing(db, 'further keys', [projectId, ...keys], () =>
-      db
-        .selectFrom('alert_keys')
-        .selectAll()
-        .where('projectId', '=', projectId)
-        .where('groupKey', 'in', keys),
+    lookUpReusing(
+      db,
+      'further keys',
+      () => db.selectFrom('alert_keys').selectAll(),
+      byKeys(projectId, keys),
     ),
   ]);
   const ledTo = new Set(
     furtherKeys.map(({ leadsTo }) => leadsTo).filter((key) => !distinct.has(key)),
   );
-  const others = ledTo.size > 0 ? await findAlerts(db, projectId, [...ledTo]) : [];
+  const others = await findAlerts(db, projectId, [...ledTo]);
   return { alerts: [...own, ...others], furtherKeys };
 }

@@ -68,7 +68,7 @@ export const saveFurtherKeys = ({ db }, projectId, rows) =>
 /** Resolves to the `events`, each with its `leadsTo`, and the `alerts` that they may join. */
 export async function routeEvents(tx, projectId, events, candidates) {
   const routes = createRoutes(candidates);
-  const routed = events.map((event) => ({ ...event, leadsTo: routes.keyOf(event) }));
+  const routed = events.map((event) => ({ leadsTo: routes.keyOf(event), ...event }));
   const unrouted = routed.filter(({ leadsTo }) => !leadsTo);
   const [variants] = await Promise.all([
     findVariants(tx, projectId, unrouted),

@@ -1,22 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit/array';
-import { runReusing } from '../../db/reuse.js';
+import { lookUpReusing } from '../../db/reuse.js';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 
 const STACKS_A_DELETE = 400;
 
 /** The stored stacks that are the same as any of these events'. */
-export async function findStacks({ db }, projectId, events) {
-  const hashes = [...new Set(events.map(({ stack }) => stack?.hash).filter(Boolean))];
-  if (hashes.length === 0) return [];
-  return runReusing(db, 'known stacks', [projectId, ...hashes], () =>
-    db
-      .selectFrom('stacks')
-      .select(['id', 'alertId', 'hash'])
-      .where('projectId', '=', projectId)
-      .where('hash', 'in', hashes),
-  );
+export function findStacks({ db }, projectId, events) {
+  const values = [...new Set(events.map(({ stack }) => stack?.hash).filter(Boolean))];
+  const select = () => db.selectFrom('stacks').select(['id', 'alertId', 'hash']);
+  return lookUpReusing(db, 'known stacks', select, { projectId, column: 'hash', values });
 }
 
 /** A packed stack's columns. */

@@ -7,7 +7,7 @@ import {
   insertRowsWithoutWaiting,
   ROWS_IN_A_PART,
 } from '../../db/insertRows.js';
-import { runReusing, sendWithoutWaiting } from '../../db/reuse.js';
+import { lookUpReusing, sendWithoutWaiting } from '../../db/reuse.js';
 import { recordCauses } from '../paging/causes.js';
 import { addToSearch } from '../search/entries.js';
 import { findCandidates } from './candidates.js';
@@ -22,14 +22,9 @@ import { findStacks, shareStacks } from './stacks.js';
 
 async function findKnownIds({ db }, projectId, events) {
   const given = events.map((event) => event.eventId).filter(Boolean);
-  const find = (ids) =>
-    runReusing(db, 'known ids', [projectId, ...ids], () =>
-      db
-        .selectFrom('event_ids')
-        .select(['eventId', 'alertId'])
-        .where('projectId', '=', projectId)
-        .where('eventId', 'in', ids),
-    );
+  const select = () => db.selectFrom('event_ids').select(['eventId', 'alertId']);
+  const find = (values) =>
+    lookUpReusing(db, 'known ids', select, { projectId, column: 'eventId', values });
   const rows = (await Promise.all(chunk(given, ROWS_IN_A_PART).map(find))).flat();
   return new Map(rows.map(({ eventId, alertId }) => [eventId, alertId]));
 }
@@ -177,7 +172,7 @@ export async function storeEvents(tx, project, prepared, stored) {
     insertRowsWithoutWaiting(tx.db, 'event_ids', idRows),
     saveCounts(tx, projectId, eventRows),
     saveSightings(tx, projectId, grouping.sightings),
-    addHistory(tx, grouping.history),
+    grouping.history.length > 0 && addHistory(tx, grouping.history),
     recordCauses(tx, grouping.causes),
   ]);
   tx.announceAlerts(

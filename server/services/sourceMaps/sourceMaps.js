@@ -78,7 +78,7 @@ export function createSourceMaps(ctx) {
     /** Calls `prepare(sent)`, and again if maps apply. No fault of a map costs the event. */
     async prepareMapped(projectId, sent, prepare) {
       const mapsVersion = versions.get(projectId, { allowStale: true });
-      const event = await prepare({ ...sent, mapsVersion });
+      const event = await prepare({ mapsVersion, ...sent });
       if (!event.stack?.awaitedMaps) return event;
       const mappedStack = await findMapped(projectId, event.stack).catch((err) =>
         ctx.log.warn({ err }, 'a stack was stored unmapped'),

@@ -4,9 +4,8 @@ import { remembering } from '../remembering.js';
 import { asText, cleanText, cleanTextAsAtFirst } from '../repair.js';
 import { FILTERED } from '../scrub/text.js';
 import { unreachableAddress } from './dependency.js';
-import { maskNumbers } from './firstVersion.js';
 import { maskMessage } from './mask.js';
-import { placeOf } from './place.js';
+import { maskAsAtFirst, placeOf } from './place.js';
 
 /** Raise it with any change that would give an event another derived fingerprint. */
 const FINGERPRINT_VERSION = 2;
@@ -87,7 +86,7 @@ export function groupOf(record, draft) {
   const { type, frames } = place;
   const text = textAtFirst(template ?? record.message, template ? draft.template : draft.message);
   const earlierKeys = [
-    { key: keyOf(hashOf(type, maskNumbers(text), ...frames)), codes: codesOf(record.message) },
+    { key: keyOf(hashOf(type, maskAsAtFirst(text), ...frames)), codes: codesOf(record.message) },
   ].filter(({ key }) => key !== groupKey);
 
   // The guard compares only events that say the same in everything but plain words.
@@ -97,6 +96,6 @@ export function groupOf(record, draft) {
     fingerprintVersion: FINGERPRINT_VERSION,
     groupKey,
     earlierKeys,
-    basis: { ...basis, isGuarded },
+    basis: { isGuarded, ...basis },
   };
 }

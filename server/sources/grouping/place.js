@@ -25,7 +25,7 @@ const fileName = remembering((path) => {
   );
 });
 
-const maskType = remembering(maskNumbers);
+export const maskAsAtFirst = remembering(maskNumbers);
 
 const isNative = ({ file }) => file === '[native code]' || file === '<anonymous>';
 
@@ -41,7 +41,7 @@ function topFrames(chain) {
 export function placeOf({ stack, exceptions }, errorCode) {
   const chain = exceptions.length === 0 && stack ? parseStack(stack, TOP_FRAMES) : exceptions;
   return {
-    type: maskType(chain[0]?.type ?? '') + asText(errorCode),
+    type: maskAsAtFirst(chain[0]?.type ?? '') + asText(errorCode),
     frames: topFrames(chain).map(
       (frame) => `${fileName(frame.file ?? '')} ${functionName(frame.function ?? '')}`,
     ),

@@ -60,5 +60,5 @@ export function withMaps(sent, { build, mapsVersion, mappedStack }) {
     recent.set(key, known, { size: key.length + (known.awaitedMaps?.length ?? 0) });
   }
   const { mapped, awaitedMaps } = known;
-  return mapped ?? (awaitedMaps ? { ...sent, packed: { ...sent.packed, awaitedMaps } } : sent);
+  return mapped ?? (awaitedMaps ? { ...sent, packed: { awaitedMaps, ...sent.packed } } : sent);
 }
