@@ -106,13 +106,16 @@ test('the first load is within its budget, waits for no font, and outlasts a ref
 /** Stands before the server and, once `deploy` is called, serves the build as a newer one. */
 async function startDeployer(t, server) {
   let isDeployed = false;
+  const failingOnce = new Set();
   const NEWER = {
     '/app/sw.js': (text) => text.replace(/(index\.html",revision:")/, '$1newer'),
     '/app/index.html': (text) => text.replace('<html', '<html data-version="newer"'),
   };
   const proxy = createServer((incoming, outgoing) => {
     const fail = () => outgoing.writeHead(502).end();
-    const change = isDeployed && NEWER[incoming.url.split('?')[0]];
+    const [path] = incoming.url.split('?');
+    if (failingOnce.delete(path)) return fail();
+    const change = isDeployed && NEWER[path];
     if (change) {
       const type = incoming.url.includes('sw.js') ? 'text/javascript' : 'text/html';
       return fetch(server.url + incoming.url)
@@ -133,8 +136,9 @@ async function startDeployer(t, server) {
   t.after(() => proxy.close().closeAllConnections());
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
-    async deploy() {
+    async deploy(failOnce = []) {
       await server.stop();
+      for (const path of failOnce) failingOnce.add(path);
       isDeployed = true;
       await server.start();
     },
@@ -157,6 +161,18 @@ test('the web app moves to a new version by itself', async (t) => {
   });
   await page.locator('html[data-version=newer]').waitFor();
   await see(page, 'Disk full');
+});
+
+test('a new version whose check fails, and then its download, is tried again', async (t) => {
+  const { server, owner } = await startLiveTeam(t);
+  const deployer = await startDeployer(t, server);
+  const page = await openPhone(t, deployer, { as: owner, path: 'alerts', serviceWorkers: 'allow' });
+  await untilInstalled(page);
+  await openTab(page, 'Work');
+
+  await deployer.deploy(['/app/sw.js', '/app/index.html']);
+  await tap(page, 'Reload');
+  await page.locator('html[data-version=newer]').waitFor();
 });
 
 test('a slow answer never overwrites the event that overtook it', async (t) => {

@@ -11,7 +11,7 @@ const PHONE = { width: 390, height: 844 };
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots/', import.meta.url));
 
 // The browser logs these itself for a refused or dropped call, which tests cause on purpose.
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection to|when fetching the script/;
 
 let launching;
 after(async () => (await launching)?.close());
