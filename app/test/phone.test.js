@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { editItem } from '../src/hooks/data/items';
 import { whyNotPlainHttp } from '../src/services/platform/plainHttp';
+import { forgetAllIncoming } from '../src/services/session/incomingLink';
 import { useWriteQueue } from '../src/services/sync/writeQueue';
 import { confirm } from '../src/services/ui/confirm';
 import { showToast } from '../src/services/ui/toast';
@@ -16,6 +17,8 @@ jest.mock('expo-linking', () => {
     clearInitialURL: () => void (launch.url = null),
   };
 });
+
+beforeEach(() => void forgetAllIncoming());
 
 const press = async (words) => fireEventAsync.press(await screen.findByText(words));
 

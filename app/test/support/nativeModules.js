@@ -44,7 +44,9 @@ jest.mock('expo-notifications', () => require('./notificationCentre').expoNotifi
 jest.mock('expo-task-manager', () => require('./backgroundTasks').expoTaskManager);
 jest.mock('expo-background-task', () => require('./backgroundTasks').expoBackgroundTask);
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: {
+    CHANNEL_NOTIFICATION_SETTINGS: 'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+  },
   startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
 }));
 
