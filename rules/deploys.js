@@ -13,6 +13,7 @@ export const SOURCE_MAPS = {
   archiveBytes: 128 * MIB,
   inflatedBytes: 1024 * MIB,
   files: 20_000,
+  manifestBytes: 16 * MIB,
   // As stored, which is about a quarter of a map's size. Past it, the longest unused maps go.
   projectBytes: 2048 * MIB,
   // Three fit in the 1 MB that a reverse proxy takes by default.

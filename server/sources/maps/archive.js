@@ -32,7 +32,8 @@ async function listFiles(bytes) {
   let inflated = 0;
   for await (const entry of zip.eachEntry()) {
     const { fileName, uncompressedSize } = entry;
-    if (uncompressedSize > SOURCE_MAPS.fileBytes) throw overLimit(fileName, SOURCE_MAPS.fileBytes);
+    const limit = fileName === MANIFEST ? SOURCE_MAPS.manifestBytes : SOURCE_MAPS.fileBytes;
+    if (uncompressedSize > limit) throw overLimit(fileName, limit);
     inflated += uncompressedSize;
     if (inflated > SOURCE_MAPS.inflatedBytes) {
       throw overLimit('The inflated archive', SOURCE_MAPS.inflatedBytes);

@@ -52,6 +52,10 @@ test('the demo shows a full product, goes on live, and leaves no trace', async (
   assert.ok(alerts.some(({ regressedAt }) => regressedAt));
   assert.ok(alerts.some(({ linkedItemId }) => linkedItemId));
   assert.equal((await list('alerts/urgent'))[0].severity, 'critical');
+  const minified = alerts.find(({ title }) => title.includes("'price'"));
+  const [event] = (await owner.get(`/alerts/${minified.id}/events`)).data;
+  const [{ function: name, file, line }] = event.exceptions[0].frames;
+  assert.deepEqual([name, file, line], ['cheapestRate', 'src/checkout/delivery.js', 3]);
   assert.equal(kindsOf(await list('items'), 'status').length, 5);
   assert.deepEqual(kindsOf(await list('releases'), 'state'), [
     'in_progress',

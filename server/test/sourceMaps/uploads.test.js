@@ -3,6 +3,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { SOURCE_MAPS } from '../../../rules/deploys.js';
 import { DAY, HOUR } from '../../../rules/time.js';
+import { readUpload } from '../../sources/maps/upload.js';
 import { dumpTables, tablesHolding } from '../deletion/support.js';
 import {
   bundleOf,
@@ -136,4 +137,19 @@ test('past a project’s total, the maps that were unused longest make room', as
   }
   const kept = (await rowsOf(server, 'source_map_keys')).map(({ key }) => key);
   assert.deepEqual(kept.sort(), [builds[1].debugId, builds[2].debugId].sort());
+});
+
+test('what would not fit in a 512 MiB machine is refused before it is inflated', async (t) => {
+  t.mock.method(process, 'constrainedMemory', () => 512 * 2 ** 20);
+  t.mock.method(process.memoryUsage, 'rss', () => 200 * 2 ** 20);
+  const huge = { text: '{}', claimedSize: 100_000_000 };
+  const manifest = JSON.stringify({ files: { 'app.js.map': { type: 'source_map' } } });
+  const read = (archive) => readUpload(archive, {});
+
+  await assert.rejects(read(zip({ 'app.js.map': huge, 'manifest.json': manifest })), {
+    status: 413,
+    message: /app.js.map is too large to read in this server's memory/,
+  });
+  await assert.rejects(read(zip({ 'manifest.json': huge })), { status: 413, message: /manifest/ });
+  assert.equal((await read(bundleOf(minify(cartSource())))).maps.length, 1);
 });

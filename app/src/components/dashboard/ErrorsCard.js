@@ -1,9 +1,12 @@
 import { sum } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
 import { plural } from '../../../../rules/text';
+import { useDeploys } from '../../hooks/data/deploys';
+import { useShownProject } from '../../hooks/data/insights';
 import { formatCount, formatWeekday } from '../../utils/format';
 import { Card } from '../common/Card';
 import { Chart } from '../common/Chart';
+import { DeployLegend } from '../common/ChartMarks';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -13,10 +16,16 @@ const SERIES = [{ key: 'count', label: 'Errors', tone: 'rose' }];
 
 /** `days` is `[{day, count}]`, ending with today. */
 export function ErrorsCard({ days, onPress }) {
+  const [projectId] = useShownProject();
+  const deploys = useDeploys(projectId);
   const total = sum(days.map(({ count }) => count));
   const today = days.at(-1).count;
   const title = `Errors, last ${days.length} days`;
-  const points = days.map(({ day, count }) => ({ label: formatWeekday(day), count }));
+  const points = days.map(({ day, count }) => ({
+    label: formatWeekday(day),
+    count,
+    deploys: deploys.filter((deploy) => deploy.day === day),
+  }));
   return (
     <Touchable aria-label={`${title}: ${total}, ${today} today`} onPress={onPress}>
       <Card title={title} action={<Icon name="arrow-forward" size={16} />} style={styles.card}>
@@ -35,6 +44,7 @@ export function ErrorsCard({ days, onPress }) {
             spark
           />
         </View>
+        <DeployLegend points={points} style={styles.legend} />
       </Card>
     </Touchable>
   );
@@ -43,5 +53,6 @@ export function ErrorsCard({ days, onPress }) {
 const styles = StyleSheet.create({
   card: { padding: 14, paddingBottom: 2, gap: 2 },
   figures: { alignItems: 'baseline' },
+  legend: { marginBottom: 10 },
   chart: { pointerEvents: 'none', marginHorizontal: -6 },
 });
