@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { PUSH } from '../../../rules/push.js';
 import { unauthorized } from '../../core/errors.js';
 import { signingSecret } from '../secrets.js';
-import { soleAlertOf } from './review.js';
+import { soleAlertOf } from './attempts.js';
 
 // A button's token is `alertId.userId.expiresAt.escalatedAt.signature`. It can only acknowledge, and
 // only the alert as its push described it.

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { partition } from 'es-toolkit/array';
 import { sha256 } from '../../core/tokens.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { soleAlertOf, wordAttempts } from './attempts.js';
 import { recordTaken } from './endAttempts.js';
 import { noteAlertsNamed } from './endingNews.js';
 import { lockOutbox } from './outbox.js';
 import { announceDestinations } from './recipients.js';
-import { reviewDeliveries, soleAlertOf, wordAttempts } from './review.js';
+import { reviewDeliveries } from './review.js';
 
 /** As many as one catch-up covers, and so as many as a device confirms at once. */
 export const MAX_MISSED = 2000;

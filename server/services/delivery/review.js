@@ -1,8 +1,8 @@
 import { groupBy, keyBy, partition, uniq } from 'es-toolkit/array';
 import { reasonToSkip } from '../../../rules/pushPlan.js';
 import { quietUntil } from '../../../rules/quietHours.js';
-import { sha256 } from '../../core/tokens.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
+import { isCritical } from './attempts.js';
 import { isEnding, isStillTrue, reviewEndings } from './endingNews.js';
 import { readFeed } from './feedNews.js';
 import { readHandover } from './handoverNews.js';
@@ -10,7 +10,6 @@ import { changeDeliveries, distinct, readPushesInFlight } from './outbox.js';
 import { readParkedChannel, whileParked } from './parking.js';
 import { readRecipients, recipientIdOf } from './recipients.js';
 import { readAlertSubjectsToWord, readItemSubjects } from './subjects.js';
-import { ALERT_KINDS, wordPush } from './wording.js';
 
 /** Sent because the member asked just now, so quiet hours do not hold them. */
 const REQUESTED_KINDS = ['test', 'confirmation'];
@@ -83,8 +82,6 @@ async function readContents(tx, pushIds, recipients) {
   return byId(contents.filter(hasNews));
 }
 
-const isCritical = ({ severity }) => severity === 'critical';
-
 const breaksQuiet = ({ kind, pages = [], subject }) =>
   [...REQUESTED_KINDS, 'ending'].includes(kind) ||
   pages.some(({ alert }) => isCritical(alert)) ||
@@ -121,41 +118,4 @@ export async function reviewDeliveries(tx, deliveries) {
   const ended = await reviewEndings(tx, endings);
   await changeDeliveries(tx, [...stopped, ...ended.stopped]);
   return [...pushes, ...ended.ready];
-}
-
-/** The alert that an attempt is about, if it is about only one. */
-export function soleAlertOf({ message, deliveries }) {
-  const { pages, subject } = deliveries[0].content;
-  return message.count === 1 ? (pages?.[0].alert ?? subject.alerts[0]) : undefined;
-}
-
-function attemptOf({ settings }, deliveries) {
-  const [{ destination, content, id }] = deliveries;
-  const pages = deliveries.flatMap((delivery) => delivery.content.pages ?? []);
-  const merged = {
-    id: sha256(distinct(deliveries, 'id').sort().join()).slice(0, 32),
-    content: { ...content, kind: 'summary', bundle: 'missed', pages },
-  };
-  const message = wordPush({
-    ...(deliveries.length === 1 ? { id, content } : merged),
-    destination,
-    publicUrl: settings.publicUrl,
-  });
-  return { destination, deliveries, message };
-}
-
-/**
- * Words reviewed deliveries as attempts, `{destination, deliveries, message}`, critical ones first.
- * A destination's late alerts of one workspace become one catch-up if `isCatchUp` says so of them.
- */
-export function wordAttempts(ctx, deliveries, { isLate, isCatchUp }) {
-  const groups = groupBy(deliveries, (delivery) =>
-    isLate(delivery) && ALERT_KINDS.includes(delivery.content.kind)
-      ? delivery.destinationId + delivery.workspaceId
-      : delivery.id,
-  );
-  return Object.values(groups)
-    .flatMap((group) => (isCatchUp(group) ? [group] : group.map((one) => [one])))
-    .map((group) => attemptOf(ctx, group))
-    .sort((a, b) => isCritical(b.message) - isCritical(a.message));
 }

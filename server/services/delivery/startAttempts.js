@@ -1,10 +1,11 @@
 import { PUSH } from '../../../rules/push.js';
 import { SECOND } from '../../../rules/time.js';
+import { wordAttempts } from './attempts.js';
 import { buttonUrlMaker } from './buttons.js';
 import { noteDestinations } from './endAttempts.js';
 import { isEnding, noteAlertsNamed } from './endingNews.js';
 import { changeDeliveries, distinct } from './outbox.js';
-import { reviewDeliveries, wordAttempts } from './review.js';
+import { reviewDeliveries } from './review.js';
 
 const DELIVERIES_PER_BATCH = 1000;
 

@@ -7,6 +7,7 @@ import { ErrorText, FormField } from '../../components/common/Fields';
 import { Notice } from '../../components/common/Notice';
 import { StackScreen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
+import { CHANNEL_FORMS } from '../../components/push/channelForms';
 import { ConfirmAddress } from '../../components/push/ConfirmAddress';
 import { SigningSecret } from '../../components/push/SigningSecret';
 import { openInNtfy, TopicReady } from '../../components/push/TopicReady';
@@ -23,50 +24,6 @@ import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { phoneSystem } from '../../services/platform/phoneSystem';
 import { showToast } from '../../services/ui/toast';
 import { optionsOf } from '../../utils/options';
-
-const WHAT_NTFY_DOES =
-  phoneSystem === 'ios'
-    ? 'The ntfy app shows alerts with a button to acknowledge. A locked iPhone hears late, unless your ntfy server relays through Apple.'
-    : 'The ntfy app rings a locked Android phone, with a button to acknowledge.';
-
-const FORMS = {
-  ntfy: {
-    intro: WHAT_NTFY_DOES,
-    fields: [
-      {
-        name: 'url',
-        label: 'Topic address',
-        placeholder: 'https://ntfy.example.com/topic',
-        hint: 'Subscribe to it in the ntfy app. Whoever can read it can press its buttons, so use one of your own.',
-        inputMode: 'url',
-      },
-      {
-        name: 'accessToken',
-        label: 'Access token',
-        hint: 'Only if your ntfy server asks for one.',
-        secureTextEntry: true,
-      },
-    ],
-  },
-  webhook: {
-    intro: 'Posts each push as signed JSON, for a chat bot, a pager or a script of your own.',
-    fields: [
-      { name: 'url', label: 'Address', placeholder: 'https://example.com/hook', inputMode: 'url' },
-    ],
-  },
-  email: {
-    intro: 'Sends each push through this server’s mail account. A code confirms the address first.',
-    fields: [
-      {
-        name: 'address',
-        label: 'E-mail address',
-        placeholder: 'you@example.com',
-        inputMode: 'email',
-        autoComplete: 'email',
-      },
-    ],
-  },
-};
 
 function AddressCode({ channel, onDone }) {
   const current = useDestinations().data?.find(({ id }) => id === channel.id);
@@ -140,7 +97,7 @@ export function AddChannelScreen({ route }) {
           onChange={chooseKind}
         />
       )}
-      <Text color="secondary">{FORMS[kind].intro}</Text>
+      <Text color="secondary">{CHANNEL_FORMS[kind].intro}</Text>
       {offersTopic && (
         <>
           <Button
@@ -157,7 +114,7 @@ export function AddChannelScreen({ route }) {
       {lacksMail ? (
         <Notice>This server sends no e-mail. The operator can set WATCHPOST_SMTP_URL.</Notice>
       ) : (
-        FORMS[kind].fields.map((field) => (
+        CHANNEL_FORMS[kind].fields.map((field) => (
           <FormField
             key={kind + field.name}
             form={form}
