@@ -61,7 +61,7 @@ export function createSenderLookup(ctx) {
     const cached = senders.get(key);
     if (cached) return { ...cached, at };
     const { project, keyVersion } = await findKey(ctx, sha256(key.trim().toLowerCase()));
-    const sender = { ...senderOf(project), keyVersion, at };
+    const sender = { at, ...senderOf(project), keyVersion };
     const refusal = refusalOf(project, sender);
     if (refusal) {
       ctx.ingest.countRefusal(project.id, refusal);

@@ -60,6 +60,14 @@ test('a stack is known by its scrubbed text, and a repeat is not packed again', 
   assert.equal(withCode('pay()'), withCode('pay()'));
 });
 
+test('a remembered stack is still stored with its source', () => {
+  const frame = { function: 'charge', code: 'pay()', before: ['try:'], after: ['except:'] };
+  for (const value of ['first', 'repeated']) {
+    const { code, before, after } = topFrame(stored({ exceptions: [{ value, frames: [frame] }] }));
+    assert.deepEqual([code, before, after], ['pay()', ['try:'], ['except:']]);
+  }
+});
+
 test('a mapped stack decides the group, and a stored one can be replaced for all its events', async (t) => {
   const mapped = { text: null, frames: [[{ function: 'checkout', file: 'cart.ts', inApp: true }]] };
   const options = { source: 'api', receivedAt: 0, mappedStack: packStack(mapped) };
