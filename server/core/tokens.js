@@ -1,4 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
+import { v7 } from 'uuid';
+
+/**
+ * A UUID that sorts by its time, for rows that come in floods. Their index entries then share a
+ * few pages, where random ids would have each transaction rewrite a page for each row.
+ */
+export const newOrderedId = () => v7();
 
 export const newToken = () => randomBytes(32).toString('base64url');
 

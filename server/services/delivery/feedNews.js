@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { ALLOWANCES } from '../../../rules/allowances.js';
 import { impactText } from '../../../rules/impact.js';
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
 import { plural } from '../../../rules/text.js';
@@ -18,6 +19,14 @@ export const FEED_WORDS = {
   recovered: 'recovered',
 };
 
+/** The `count` of a selection of `feed_lines`, for each `projectId` and `severity`. */
+export const countLines = (lines) =>
+  lines
+    .innerJoin('alerts', 'alerts.id', 'feed_lines.alertId')
+    .select(({ fn }) => ['alerts.projectId', 'severity', fn.countAll().as('count')])
+    .groupBy(['alerts.projectId', 'severity'])
+    .execute();
+
 /** What a feed's push has to say, as its `subject`: its worst alerts, and counts by kind and by project. */
 export async function readFeed({ db }, { id: pushId }) {
   const lines = db
@@ -27,7 +36,7 @@ export async function readFeed({ db }, { id: pushId }) {
     .where('pushId', '=', pushId)
     .where('projects.archived', '=', 0);
   const alike = ['alerts.workspaceId', 'alerts.projectId', 'title', 'severity', 'environment'];
-  const [kinds, named, projects] = await Promise.all([
+  const [kinds, named, projects, groups] = await Promise.all([
     lines
       .leftJoin('users', 'users.id', 'feed_lines.actorId')
       .select(({ fn }) => [
@@ -52,8 +61,10 @@ export async function readFeed({ db }, { id: pushId }) {
       .select(sql`count(distinct "alertId")`.as('count'))
       .groupBy(['alerts.workspaceId', 'alerts.projectId', 'projects.name'])
       .execute(),
+    countLines(db.selectFrom('feed_lines').where('pushId', '=', pushId)),
   ]);
-  return named.length > 0 ? { kinds, named, projects } : undefined;
+  const isFull = groups.some(({ count }) => count >= ALLOWANCES.feedLines);
+  return named.length > 0 ? { kinds, named, projects, isFull } : undefined;
 }
 
 function aboutOneLine(alert, { kind, actorId, actorName }) {
@@ -69,7 +80,7 @@ function aboutOneLine(alert, { kind, actorId, actorName }) {
   };
 }
 
-function aboutManyLines({ kinds, named, projects }) {
+function aboutManyLines({ kinds, named, projects, isFull }) {
   const counts = Object.entries(FEED_WORDS).flatMap(([name, words]) =>
     kinds
       .filter(({ kind }) => kind === name)
@@ -82,7 +93,7 @@ function aboutManyLines({ kinds, named, projects }) {
   }));
   return {
     ...wordSummary(byProject),
-    title: `${labelOf(named[0])} ${plural(countOf(projects), 'alert')}: ${counts.join(', ')}`,
+    title: `${labelOf(named[0])} ${isFull ? 'At least ' : ''}${plural(countOf(projects), 'alert')}: ${counts.join(', ')}`,
   };
 }
 

@@ -8,6 +8,7 @@ import { DAY } from '../../../rules/time.js';
 import { deleteInBatches } from '../../db/deleteInBatches.js';
 import { isUnused, removeUnusedStacks } from '../alerts/stacks.js';
 import { forgetOldEventIds, TRIMMED_AT_ONCE } from './eventIds.js';
+import { trimMadeUpValues } from './madeUpValues.js';
 
 /** For each table, what makes a row old. */
 function lifetimes({ clock, settings }) {
@@ -89,4 +90,5 @@ export async function applyRetention(ctx, signal) {
   for (const lifetime of lifetimes(ctx)) await removeOldRows(ctx, signal, lifetime);
   await trimBusyAlerts(ctx, signal);
   await trimStacks(ctx, signal);
+  await trimMadeUpValues(ctx, signal);
 }

@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { ALLOWANCES } from '../../../rules/allowances.js';
 import { PUSH } from '../../../rules/push.js';
 import { isWorse } from '../../../rules/severity.js';
+import { newOrderedId } from '../../core/tokens.js';
 import { insertRows } from '../../db/insertRows.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
-import { FEED_WORDS } from '../delivery/feedNews.js';
+import { countLines, FEED_WORDS } from '../delivery/feedNews.js';
 import { addPushes, distinct } from '../delivery/outbox.js';
 
 // A team channel is a feed: it hears every step, outside members' rules and their 10 minutes.
@@ -17,6 +18,23 @@ const hears = ({ workspaceId, minSeverity, projectIds }, alert) =>
   !isWorse(minSeverity, alert.severity) &&
   (projectIds.length === 0 || projectIds.includes(alert.projectId));
 
+const unplanned = (rows, channelId) =>
+  rows.where('channelId', '=', channelId).where('pushId', 'is', null);
+
+const kindOf = ({ projectId, severity }) => projectId + severity;
+
+/** Those of `news` that a channel's next summary has room for. One flood crowds out no other news. */
+async function fitting({ db }, channel, news) {
+  if (news.length === 0) return [];
+  const waiting = await countLines(unplanned(db.selectFrom('feed_lines'), channel.id));
+  const counts = new Map(waiting.map((group) => [kindOf(group), group.count]));
+  return news.filter(({ alert }) => {
+    const count = counts.get(kindOf(alert)) ?? 0;
+    counts.set(kindOf(alert), count + 1);
+    return count < ALLOWANCES.feedLines;
+  });
+}
+
 /** Records, in the alerts' own transaction, which of their history's `entries` channels are owed. */
 export async function recordFeedLines(tx, entries) {
   const news = entries.filter(({ kind, details }) => FEED_WORDS[kind] && !details?.afterMute);
@@ -29,28 +47,27 @@ export async function recordFeedLines(tx, entries) {
     'workspaceId',
     workspaceIds,
   );
-  const rows = stored
-    .map((channel) => ({ ...channel, projectIds: JSON.parse(channel.projectIds) }))
-    .flatMap((channel) =>
-      news
-        .filter(({ alert }) => hears(channel, alert))
-        .map(({ alert: { id: alertId, projectId, version }, kind, actorId, at }) => ({
-          id: randomUUID(),
-          channelId: channel.id,
-          projectId,
-          alertId,
-          kind,
-          actorId,
-          at,
-          version,
-        })),
-    );
+  const rows = [];
+  for (const row of stored) {
+    const channel = { ...row, projectIds: JSON.parse(row.projectIds) };
+    const heard = news.filter(({ alert }) => hears(channel, alert));
+    for (const { alert, kind, actorId, at } of await fitting(tx, channel, heard)) {
+      const { id: alertId, projectId, version } = alert;
+      rows.push({
+        id: newOrderedId(),
+        channelId: channel.id,
+        projectId,
+        alertId,
+        kind,
+        actorId,
+        at,
+        version,
+      });
+    }
+  }
   await insertRows(tx.db, 'feed_lines', rows);
   if (rows.length > 0) tx.wake('push');
 }
-
-const unplanned = (rows, channelId) =>
-  rows.where('channelId', '=', channelId).where('pushId', 'is', null);
 
 const readRecent = ({ db, clock }, { id }) =>
   db
@@ -71,7 +88,7 @@ async function planFeed(tx, channel) {
   const pause = (pausedUntil) =>
     db.updateTable('team_channels').set({ pausedUntil }).where('id', '=', channel.id).execute();
   const push = (lines, bundle) => {
-    const id = randomUUID();
+    const id = newOrderedId();
     const destinations = [channel];
     return Promise.all([
       addPushes(

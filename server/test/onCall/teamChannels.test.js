@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { range } from 'es-toolkit/math';
+import { ALLOWANCES } from '../../../rules/allowances.js';
 import { MINUTE } from '../../../rules/time.js';
 import { event, startPushTeam, startReceiver } from '../push/support.js';
 
@@ -113,4 +115,18 @@ test('the address is neither shown nor exported, and bad input names its cause',
   assert.match(await add({ url: 'chat.example.com' }), /must look like/);
   assert.match(await add({ projectIds: [randomUUID()] }), /not a project of this workspace/);
   assert.match(await add({ url: `${chat.url}/s3cretroom` }), /has that channel already/);
+});
+
+test('a flood leaves a chat only so many lines, and crowds out no worse alert', async (t) => {
+  const { server, ingestKey, ingest, pass, lines } = await startChatTeam(t);
+  const junk = (n) => event('Timeout', 'error', { fingerprint: `f${n}` });
+  const send = (n) => server.client(ingestKey).post('/ingest', junk(n));
+  for (let start = 0; start < 600; start += 50)
+    await Promise.all(range(start, start + 50).map(send));
+  await ingest(event('Database down', 'critical'));
+  await pass(MINUTE);
+
+  const stored = await server.ctx.db.selectFrom('feed_lines').select('id').execute();
+  assert.equal(stored.length, 10 + ALLOWANCES.feedLines + 1);
+  assert.match(lines()[10], /^`\[Critical\] At least 501 alerts: 501 opened` \S+\n.*Database down/);
 });
