@@ -52,7 +52,7 @@ async function answer(ctx, definition, request, reply) {
   const { params, query, body, caller } = request;
   const call = { id: params.id?.toLowerCase(), ...caller, params, query, body };
   if (definition.handle) return definition.handle(ctx, call, request, reply);
-  await definition.before?.(ctx, call);
+  await definition.before?.(ctx, call, request);
   const written = definition.write && (await runWrite(ctx, definition, call, request));
   if (!definition.read) return reply.code(204).send();
   const { id = call.id, ...shownOnce } = written ?? {};
@@ -64,7 +64,7 @@ async function answer(ctx, definition, request, reply) {
  * - `route`, such as "POST /alerts/:id/mute", and a `summary`;
  * - `access`, a rule from services/access/rules.js;
  * - `query`, `body` and `reply`, as zod schemas;
- * - `before(ctx, call)`, a slow check, such as of DNS, that must not hold up the transaction;
+ * - `before(ctx, call, request)`, slow work, such as DNS, that must not hold up the transaction;
  * - `write(tx, call)`, run in one transaction and once per Idempotency-Key. It may return the `id`
  *   to read, and secrets that only the first reply shows, or a repeat with its Recovery-Key;
  * - `creates`, the table in which a body's own `id` marks a repeat;

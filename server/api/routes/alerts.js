@@ -23,19 +23,10 @@ import { triageAlert } from '../../services/alerts/triage.js';
 import { alertView, listedAlertView, raisedAlertView } from '../../services/alerts/views.js';
 import { beginDeletionOfMany, deleteAlert } from '../../services/privacy/deleteAlert.js';
 import { pageOf, time, wholeList } from '../../services/views.js';
+import { onSelection } from '../plumbing/onSelection.js';
 import { pagedQuery } from '../plumbing/paging.js';
 
 const theAlert = { reply: alertView, read: (ctx, call) => readAlert(ctx, call.id) };
-
-const onSelection = (begin) => ({
-  async before(ctx, call) {
-    call.finish = await begin(ctx, call);
-  },
-  write: (tx, call) => call.finish(tx),
-  reply: z.object({ changed: z.number(), skipped: z.number() }),
-  // What a repeat of an Idempotency-Key answers. The first reply has the write's own figures.
-  read: () => ({ changed: 0, skipped: 0 }),
-});
 
 export default [
   {
