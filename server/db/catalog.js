@@ -5,7 +5,8 @@ import { importFolder } from '../core/importFolder.js';
 // - `ownedBy`: the columns, among projectId, workspaceId and userId, whose owner takes the rows with
 //   it. The first says whose data they are. It is empty for the server's own, and for the owners.
 // - `parent`: `{table, by, within}`, the record that they go with. `within` is a column that the two
-//   share, for a table with no index on `by`.
+//   share, for a table with no index on `by`. With none on both either, `scanBy` is an indexed
+//   column by which to go through all the rows `within`.
 //   A child of alerts adds `onMerge`: its rows `'move'` to the surviving alert, or they `'drop'`, or
 //   they combine by `{key, sum, min, max}`, where `key` is the rest of their unique key.
 // - `about`: `{table, by}`, for a table with no projectId, a record whose project takes the row with it.

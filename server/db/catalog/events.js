@@ -21,7 +21,13 @@ export default {
   },
   event_ids: {
     ownedBy: ['projectId'],
-    parent: { table: 'alerts', by: 'alertId', within: 'projectId', onMerge: 'move' },
+    parent: {
+      table: 'alerts',
+      by: 'alertId',
+      within: 'projectId',
+      scanBy: 'receivedAt',
+      onMerge: 'move',
+    },
     isBulky: true,
     internal: ['projectId', 'eventId', 'alertId', 'receivedAt'],
   },

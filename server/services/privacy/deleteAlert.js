@@ -38,14 +38,20 @@ async function deleteAlerts(tx, alerts) {
   await insertRows(db, 'deleted_alerts', marks, (insert) =>
     insert.onConflict((clash) => clash.doNothing()),
   );
-  tx.wake('deleted-alerts');
   announceDeleted(tx, alerts[0].workspaceId, ids);
   return deleted.length;
 }
 
 export async function deleteAlert(tx, { id, projectId }) {
   await deleteAlerts(tx, [await lockAlert(tx, { id, projectId })]);
+  tx.wake('deleted-alerts');
 }
 
-export const beginDeletionOfMany = (ctx, call) =>
-  beginOnSelection(ctx, call, deleteAlerts, DELETED_PER_TRANSACTION);
+export async function beginDeletionOfMany(ctx, call) {
+  const finish = await beginOnSelection(ctx, call, deleteAlerts, DELETED_PER_TRANSACTION);
+  return (tx) => {
+    // Only now, since each run of the job goes through all of the project's event ids.
+    tx.wake('deleted-alerts');
+    return finish(tx);
+  };
+}

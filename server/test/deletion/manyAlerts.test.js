@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { countBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { SECOND } from '../../../rules/time.js';
+import { insertRows } from '../../db/insertRows.js';
 import { startTeam } from '../support/server.js';
 import { assertGone, dumpTables, tablesHolding } from './support.js';
 
@@ -71,4 +73,26 @@ test('a selection deletes nothing of another workspace', async (t) => {
 
   assert.equal((await owner.post(`${path}/alerts/deletion`, { ids })).changed, 1);
   assert.equal((await neighbour.owner.get(`/alerts/${ids[1]}`)).title, 'Theirs');
+});
+
+test('a deleted alert’s event ids go from among many of another’s', async (t) => {
+  const { server, owner, project, clock, ingest } = await startTeam(t);
+  const { db } = server.ctx;
+  const alertIds = [await ingest({ message: 'Junk' }), await ingest({ message: 'Disk full' })];
+  const rows = range(9000).map((n) => ({
+    projectId: project.id,
+    eventId: `event ${n}`,
+    alertId: alertIds[n % 2],
+    receivedAt: clock.now() + Math.floor(n / 7),
+  }));
+  await db.transaction().execute((tx) => insertRows(tx, 'event_ids', rows));
+
+  await owner.delete(`/alerts/${alertIds[0]}`);
+  await server.runJob('deleted-alerts');
+
+  const left = await db.selectFrom('event_ids').select('alertId').execute();
+  assert.deepEqual(
+    countBy(left, ({ alertId }) => alertId),
+    { [alertIds[1]]: 4500 },
+  );
 });
