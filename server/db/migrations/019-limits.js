@@ -53,8 +53,15 @@ async function defineDeletedAlerts(db) {
   await defineIndex(db, 'deleted_alerts', ['projectId']).execute();
 }
 
+/** Projects take turns at planning. */
+async function indexCauses(db) {
+  await db.schema.dropIndex('push_causes_by_critical_workspaceId_at').execute();
+  await defineIndex(db, 'push_causes', ['critical', 'projectId', 'at']).execute();
+}
+
 async function up(db) {
   await defineFloods(db);
+  await indexCauses(db);
   await countDrafts(db);
   await defineDeletedAlerts(db);
 }

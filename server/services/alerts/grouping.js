@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import {
   EFFECTS_OF_AN_EVENT,
   isAlreadyFixed,
   stepOf,
   takesEventAt,
 } from '../../../rules/alertLifecycle.js';
+import { newOrderedId } from '../../core/tokens.js';
 import { withRank } from './records.js';
 import { originOf } from './variants.js';
 
@@ -50,7 +50,7 @@ export function createGrouping(project, candidates) {
 
   function open(event) {
     const alert = {
-      id: event.alertId ?? randomUUID(),
+      id: event.alertId ?? newOrderedId(),
       workspaceId: project.workspaceId,
       projectId: project.id,
       groupKey: event.leadsTo,

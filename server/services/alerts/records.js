@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { severityRank } from '../../../rules/severity.js';
 import { notFound } from '../../core/errors.js';
+import { newOrderedId } from '../../core/tokens.js';
 import { insertRows } from '../../db/insertRows.js';
 import { recordEndings } from '../paging/endings.js';
 import { recordFeedLines } from '../paging/feeds.js';
@@ -42,7 +42,7 @@ export const addHistory = (tx, entries) =>
     insertRows(
       tx.db,
       'alert_history',
-      entries.map(({ id = randomUUID(), alert, kind, at, actorId = null, details = {} }) => ({
+      entries.map(({ id = newOrderedId(), alert, kind, at, actorId = null, details = {} }) => ({
         id,
         alertId: alert.id,
         projectId: alert.projectId,

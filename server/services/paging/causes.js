@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { newOrderedId } from '../../core/tokens.js';
 import { insertRows } from '../../db/insertRows.js';
 
 /**
@@ -10,7 +9,7 @@ export async function recordCauses(tx, causes) {
   // Not the event's arrival: a resolve that overtook it in the queue would seem to have answered it.
   const at = tx.clock.now();
   const rows = causes.map(({ alert, cause }) => ({
-    id: randomUUID(),
+    id: newOrderedId(),
     workspaceId: alert.workspaceId,
     projectId: alert.projectId,
     alertId: alert.id,
@@ -24,21 +23,28 @@ export async function recordCauses(tx, causes) {
 }
 
 /**
- * Removes the causes of up to `limit` alerts and returns each one's latest. Projects take turns,
- * oldest cause first, so that one's storm does not delay another's first push.
+ * Removes the causes of about `limit` alerts and returns each one's latest. Projects have equal
+ * shares, oldest cause first, so that one's storm does not delay another's first push.
  */
 export async function takeCauses({ db }, { critical, limit }) {
-  const oldest = db
-    .selectFrom('push_causes')
-    .select('alertId')
-    .where('critical', '=', Number(critical))
-    .orderBy(sql`row_number() over (partition by "workspaceId", "projectId" order by at)`)
-    .limit(limit);
-  const causes = await db
-    .deleteFrom('push_causes')
-    .where('alertId', 'in', oldest)
-    .returningAll()
+  const waiting = db.selectFrom('push_causes').where('critical', '=', Number(critical));
+  // Both read the index in its order. Sorting a storm's backlog would slow planning as it grew.
+  const projects = await waiting
+    .select('projectId')
+    .groupBy('projectId')
+    .orderBy(({ fn }) => fn.min('at'))
+    .limit(limit)
     .execute();
+  const share = Math.ceil(limit / projects.length);
+  const takeShare = ({ projectId }) => {
+    const oldest = waiting
+      .select('alertId')
+      .where('projectId', '=', projectId)
+      .orderBy('at')
+      .limit(share);
+    return db.deleteFrom('push_causes').where('alertId', 'in', oldest).returningAll().execute();
+  };
+  const causes = (await Promise.all(projects.map(takeShare))).flat();
   causes.sort((a, b) => a.at - b.at || a.critical - b.critical);
   return [...new Map(causes.map((cause) => [cause.alertId, cause])).values()];
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy, keyBy, uniqBy } from 'es-toolkit/array';
+import { INGEST } from '../../../rules/limits.js';
 import { PUSH } from '../../../rules/push.js';
 import { planPushes } from '../../../rules/pushPlan.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
@@ -16,7 +17,8 @@ import { handOverDue } from './handovers.js';
 import { savePages } from './savePages.js';
 
 // These bound how long one transaction keeps ingest, and the next critical alert, waiting.
-const ALERTS_PER_BATCH = 250;
+// It takes turns with ingest, so with smaller batches it would fall ever further behind a flood.
+const ALERTS_PER_BATCH = INGEST.batchEvents;
 const MEMBERS_PER_BATCH = 2;
 
 const keyOf = ({ alertId, userId }) => alertId + userId;
