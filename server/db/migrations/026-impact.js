@@ -30,6 +30,7 @@ async function addCustomers(db) {
     aliasOf: 'big',
     // 1 if the row began as one that is counted.
     cameAlone: 'int',
+    countedAt: 'time',
   })
     .addPrimaryKeyConstraint('alert_customers_key', ['hash', 'alertId'])
     .execute();

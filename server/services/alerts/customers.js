@@ -6,7 +6,7 @@ import { runReusing } from '../../db/reuse.js';
 
 // An alert knows its customers only by hashes, under a key that goes with their project.
 
-const COLUMNS = ['hash', 'alertId', 'projectId', 'aliasOf', 'cameAlone'];
+const COLUMNS = ['hash', 'alertId', 'projectId', 'aliasOf', 'cameAlone', 'countedAt'];
 const ROWS_AT_ONCE = 5000;
 
 /** 52 bits, which a number holds exactly and an index holds cheaply. */
@@ -58,6 +58,7 @@ export async function countCustomers(tx, project, hits) {
   if (counted.length === 0) return;
   const projectId = project.id;
   const key = project.customerKey ?? (await makeKey(tx, projectId));
+  const countedAt = tx.clock.now();
   const alerts = new Map();
   const names = new Map();
   const aliases = new Map();
@@ -66,10 +67,10 @@ export async function countCustomers(tx, project, hits) {
     const alertId = alert.id;
     const hash = hashOf(key, name);
     alerts.set(alertId, alert);
-    names.set(alertId + name, { hash, alertId, projectId, aliasOf: 0, cameAlone: 1 });
+    names.set(alertId + name, { hash, alertId, projectId, aliasOf: 0, cameAlone: 1, countedAt });
     if (!address) continue;
-    const alias = { hash: hashOf(key, address), alertId, projectId, aliasOf: hash, cameAlone: 0 };
-    aliases.set(alertId + address, alias);
+    const alias = { hash: hashOf(key, address), alertId, projectId, aliasOf: hash };
+    aliases.set(alertId + address, { ...alias, cameAlone: 0, countedAt });
   }
   const [added, linked] = await Promise.all([
     upsert(tx, 'names', [...names.values()]),

@@ -14,8 +14,13 @@ const SETS = {
   release: (ctx, { projectIds, release }) => rowsOfRelease(ctx, projectIds, release),
 };
 
+/** By filter, the column of its `rows` that says when each was added. */
+const ADDED_AT = { user: 'countedAt', release: 'firstSeen' };
+
+const setsOf = (filters) => Object.keys(SETS).filter((name) => filters[name]);
+
 /** Whether there is a filter that an alert's own columns cannot answer. */
-export const isNarrowed = (filters) => Object.keys(SETS).some((name) => filters[name]);
+export const isNarrowed = (filters) => setsOf(filters).length > 0;
 
 async function readSet(ctx, filters, name) {
   const ids = (await SETS[name](ctx, filters)).rows.select('alertId');
@@ -28,8 +33,7 @@ const lookUp = ({ db }, { ids }) =>
 
 /** For filters that are narrowed, the `alerts` that pass them all, the search included. */
 export async function narrow(ctx, filters) {
-  const names = Object.keys(SETS).filter((name) => filters[name]);
-  const sets = await Promise.all(names.map((name) => readSet(ctx, filters, name)));
+  const sets = await Promise.all(setsOf(filters).map((name) => readSet(ctx, filters, name)));
   const [smallest, ...others] = sets.toSorted((a, b) => a.size - b.size);
   const among = (alerts, { ids }) => alerts.where(unindexed('id'), 'in', ids);
   const { q } = filters;
@@ -42,4 +46,18 @@ export async function narrow(ctx, filters) {
           among(many, { ids: entriesPassing(ctx, filters).select('id') }),
         );
   return { alerts: others.reduce(among, alerts) };
+}
+
+/** Those of `ids` that had not yet hit the filters' customer, or fired in their release, at `time`. */
+export async function findLateIds(ctx, filters, ids, time) {
+  const late = setsOf(filters).map(async (name) => {
+    const { rows } = await SETS[name](ctx, filters);
+    return rows
+      .select('alertId')
+      .where('alertId', 'in', ids)
+      .groupBy('alertId')
+      .having(({ fn }) => fn.min(ADDED_AT[name]), '>', time)
+      .execute();
+  });
+  return (await Promise.all(late)).flat().map(({ alertId }) => alertId);
 }

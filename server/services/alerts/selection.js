@@ -3,7 +3,7 @@ import { lockProject } from '../scope/locks.js';
 import { projectIdsInScope } from '../scope/projects.js';
 import { transact } from '../transact.js';
 import { alertsPassing, entriesPassing } from './filters.js';
-import { isNarrowed, narrow } from './narrowing.js';
+import { findLateIds, isNarrowed, narrow } from './narrowing.js';
 
 // Incoming events wait for each transaction.
 export const ALERTS_PER_TRANSACTION = 500;
@@ -57,24 +57,26 @@ function kindsJoining({ status, severity, assigneeId, q }) {
     severity && 'lowered',
     assigneeId && 'assigned',
     q && 'retitled',
+    'merged',
   ]
     .flat()
     .filter(Boolean);
 }
 
 /** A member's own changes do not count, as their queue may hold them just before this call. */
-async function findJoinedIds({ db }, { userId, body: { filter, asOf } }, ids) {
-  const kinds = filter && asOf ? kindsJoining(filter) : [];
-  if (kinds.length === 0) return new Set();
-  const rows = await db
+async function findJoinedIds(tx, { userId, body: { filter, asOf } }, projectIds, ids) {
+  if (!filter || !asOf) return new Set();
+  const time = Date.parse(asOf);
+  const lateIds = await findLateIds(tx, { ...filter, projectIds }, ids, time);
+  const rows = await tx.db
     .selectFrom('alert_history')
     .select('alertId')
     .where('alertId', 'in', ids)
-    .where('kind', 'in', kinds)
-    .where('at', '>', Date.parse(asOf))
+    .where('kind', 'in', kindsJoining(filter))
+    .where('at', '>', time)
     .where((eb) => eb.or([eb('actorId', 'is', null), eb('actorId', '<>', userId)]))
     .execute();
-  return new Set(rows.map(({ alertId }) => alertId));
+  return new Set([...lateIds, ...rows.map(({ alertId }) => alertId)]);
 }
 
 /** Those of a batch that neither opened, got worse nor joined the filter after `asOf`. */
@@ -84,7 +86,7 @@ async function lockUnchanged(tx, call, projectIds, ids) {
   }
   const [alerts, joinedIds] = await Promise.all([
     tx.db.selectFrom('alerts').select(SELECTED_COLUMNS).where('id', 'in', ids).execute(),
-    findJoinedIds(tx, call, ids),
+    findJoinedIds(tx, call, projectIds, ids),
   ]);
   const seenUntil = call.body.asOf ? Date.parse(call.body.asOf) : Infinity;
   return alerts.filter(({ id, escalatedAt }) => escalatedAt <= seenUntil && !joinedIds.has(id));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../../rules/time.js';
+import { event, startPagedTeam } from '../push/support.js';
 import { startTeam } from '../support/server.js';
 
 const EVENT = { message: 'Payment failed', severity: 'warning' };
@@ -56,4 +57,36 @@ test('raising by hand says what it did, and ends a mute', async (t) => {
   assert.deepEqual(factsOf(await raise('info')), ['unmuted', 'open', 'error']);
   await owner.post(`/alerts/${first.id}/resolve`);
   assert.deepEqual(factsOf(await raise('info')), ['reopened', 'open', 'critical']);
+});
+
+test('Reopen pages nobody, even for a critical alert', async (t) => {
+  const { owner, hook, ingest, pass } = await startPagedTeam(t);
+  const url = `/alerts/${await ingest(event('Ledger is down', 'critical'))}`;
+  for (const action of ['acknowledge', 'resolve']) {
+    await owner.post(`${url}/${action}`);
+    await pass(11 * MINUTE);
+    const before = hook.taken.length;
+    await owner.post(`${url}/reopen`);
+    for (let repeat = 0; repeat < 4; repeat++) await pass(11 * MINUTE);
+    assert.equal(hook.taken.length, before, action);
+  }
+  assert.match(hook.taken[0].title, /Ledger is down/);
+});
+
+test('a raise that ends a mute pages the team', async (t) => {
+  const { owner, addMember, project, hook, settle, pass } = await startPagedTeam(t);
+  const member = await addMember();
+  async function raise() {
+    const body = { title: 'Invoices are late', severity: 'error' };
+    const alert = await member.post(`/projects/${project.id}/alerts`, body);
+    await settle();
+    return alert;
+  }
+  await owner.post(`/alerts/${(await raise()).id}/mute`, { hours: 8 });
+  await pass(11 * MINUTE);
+  assert.equal(hook.taken.length, 1);
+
+  await raise();
+
+  assert.equal(hook.taken.length, 2);
 });

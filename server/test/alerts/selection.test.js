@@ -33,6 +33,38 @@ for (const { name, filter, before, after, changed = 0 } of CHANGES) {
   });
 }
 
+for (const [name, value] of Object.entries({ release: '2.4.1', user: 'ann@shop.example' })) {
+  test(`a filter by ${name} leaves an old alert that an event has brought into it since`, async (t) => {
+    const { owner, clock, ingest, path } = await startTeam(t);
+    const filter = { [name]: value };
+    await ingest({ message: 'Queue stuck', ...filter });
+    const unseen = await ingest({ message: 'Cache cold' });
+    const { asOf } = await owner.get(`${path}/alerts`);
+    clock.advance(MINUTE);
+    for (const message of ['Queue stuck', 'Cache cold']) await ingest({ message, ...filter });
+
+    const reply = await owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter, asOf });
+
+    assert.deepEqual(reply, { changed: 1, skipped: 1 });
+    assert.equal((await owner.get(`/alerts/${unseen}`)).status, 'open');
+  });
+}
+
+test('a filter leaves an alert that a teammate has merged another into since', async (t) => {
+  const { owner, addMember, clock, ingest, path } = await startTeam(t);
+  const member = await addMember();
+  const into = await ingest({ message: 'Queue stuck' });
+  const part = await ingest({ message: 'Cache cold' });
+  const { asOf } = await owner.get(`${path}/alerts`);
+  clock.advance(MINUTE);
+  await member.post(`/alerts/${into}/merge`, { ids: [part] });
+
+  const filter = { q: 'queue' };
+  const reply = await owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter, asOf });
+
+  assert.deepEqual(reply, { changed: 0, skipped: 1 });
+});
+
 test('a list by ids has those of the workspace that pass its other filters', async (t) => {
   const { server, owner, ingest, path } = await startTeam(t);
   const [stuck, cold] = await Promise.all(
