@@ -10,14 +10,29 @@ const SEARCHED_FRAMES = 10;
 
 const ORIGIN = /^[a-z][\w+.-]*:\/\/[^/]*/i;
 // A number, an address, or a code with three digits or more. v1, oauth2 and p95 are names.
-const VALUE = /^\d+$|^[^@]+(?:@|%40)|^(?=(?:\D*\d){3})[\w-]{6,}$/;
+const VALUE = /^\+?\d+$|^[^@]+(?:@|%40)|^(?=(?:\D*\d){3})[\w-]{6,}$/;
+const TOKEN = /^[\w-]{16,}$/;
+const EXTENSION = /(?=\.[a-z]{2,5}$)/;
+// What a transaction that was named after a URL has around its path. Rails writes users#show.
+const AROUND_PATH = /(?<=^|\s)https?:\/\/[^/\s]*(?=\/)|[?;][\w%.[\]-]+=.*/g;
 
 const asLine = (text) => cut(oneLine(text), IMPACT.placeLength);
 const textOf = (value) => (typeof value === 'string' ? value.slice(0, 1000).trim() : '');
 const pathOf = (url) => url.replace(ORIGIN, '').split(/[?#]/, 1)[0];
 
-const maskPath = (path) =>
-  path.replace(/(?<=\/)[^/\s]+/g, (segment) => (VALUE.test(segment) ? ':id' : segment));
+/** Random letters have capitals far more often than a camel-case name has. */
+function isToken(text) {
+  const capitals = TOKEN.test(text) ? text.replace(/[^A-Z]/g, '').length : 0;
+  return capitals >= text.length / 3 && /[a-z]/.test(text);
+}
+
+function maskSegment(segment) {
+  if (VALUE.test(segment)) return ':id';
+  const [name, extension = ''] = segment.split(EXTENSION);
+  return VALUE.test(name) || isToken(name) ? `:id${extension}` : segment;
+}
+
+const maskPath = (path) => path.replace(AROUND_PATH, '').replace(/(?<=\/)[^/\s]+/g, maskSegment);
 
 function requestLine(request) {
   const url = textOf(request?.url);

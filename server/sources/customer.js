@@ -2,7 +2,8 @@ import { readUser } from './user.js';
 import { asRecord, isBlank } from './values.js';
 
 /** What senders put where they have no customer, and what scrubbing and erasure leave. */
-export const NOBODY = /^(?:0|-1|anon(?:ymous)?|guest|none|null|undefined|unknown|\[\w+])$/;
+export const NOBODY =
+  /^(?:0|0{8}[0-]*|-1|anon(?:ymous(?:[ _-]?user)?)?|guest|none|null|undefined|unknown|\[\w+])$/;
 
 const FIELD_OF_KEY = /^(?:user|customer)(?:[._-]?(id|email))?$/i;
 

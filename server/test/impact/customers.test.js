@@ -33,6 +33,8 @@ test('an alert counts each customer once, however and wherever they are named', 
     [{ tags: { customer_id: '9' } }, 3],
     [{ user: { username: 'bo' } }, 4],
     [{ user: { id: 'anonymous', ip: '203.0.113.4' } }, 4],
+    [{ user: { username: 'AnonymousUser' } }, 4],
+    [{ user: { id: '00000000-0000-0000-0000-000000000000' } }, 4],
   ];
   assert.equal((await read(id)).userCount, 0);
   for (const [event, count] of steps) {
