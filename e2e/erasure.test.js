@@ -36,7 +36,10 @@ test('the owner sees what will change, and a device that was closed drops it too
   await see(page, '→ [erased] paid $2.50 too much');
   await auditScreen(page, 'erase-preview');
   await tap(page, 'Erase this customer');
-  await see(page, 'Events: 2, alerts: 1, items: 1, comments: 1.');
+  await see(
+    page,
+    'Events: 2, alerts: 1, items: 1, comments: 1, entries in counts of customers: 2.',
+  );
   await tap(page, 'Erase');
   await see(page, 'What changed in Acme');
   await see(page, '[erased] paid $2.50 too much');
