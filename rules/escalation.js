@@ -1,7 +1,8 @@
 // How a page moves through a rota. An escalation is `{level, holderId, triedIds, dueAt, steps}`:
 // who has the page, who has had their chance, and when it moves on. A step, `{kind, userId, reason,
 // at}`, is a line of its log. A team is `{order, memberIds, wait, obstacleOf(userId)}`, where
-// `order` is the rota's paging order, and an obstacle is why someone would not be told.
+// `order` is the rota's paging order, and an obstacle is why someone would not be told. The order
+// is empty once the rota has ended.
 
 const LEVELS = { onCall: 0, next: 1, everyone: 2 };
 
@@ -43,6 +44,7 @@ function toWaiting(escalation, { order, obstacleOf }, at) {
 
 /** Gives the page to the first person who has not had their chance and would be told. */
 function toNextPerson(escalation, team, at, reason) {
+  if (team.order.length === 0) return toEveryone(escalation, at, 'no_rota');
   const untried = team.order.filter((userId) => !escalation.triedIds.includes(userId));
   const holderId = untried.find((userId) => !team.obstacleOf(userId));
   const passedOver = (holderId ? untried.slice(0, untried.indexOf(holderId)) : untried).map(
@@ -60,6 +62,14 @@ function toNextPerson(escalation, team, at, reason) {
   return toWaiting(passed, team, at);
 }
 
+/** The assignee keeps their place in the order, since a push to them is no turn on call. */
+function withAssignee(escalation, team, { at, assigneeId: userId }) {
+  const isUntold =
+    team.memberIds.includes(userId) && !pagedBy(escalation.steps, team).includes(userId);
+  const step = { kind: 'paged', userId, reason: 'assignee', at };
+  return isUntold ? { ...escalation, steps: [...escalation.steps, step] } : escalation;
+}
+
 /** Only an urgent alert, which is a critical or spiking one, moves on when nobody answers. */
 export function beginEscalation(team, { at, isUrgent, assigneeId }) {
   const blank = {
@@ -68,16 +78,30 @@ export function beginEscalation(team, { at, isUrgent, assigneeId }) {
     steps: [],
     dueAt: isUrgent ? at + team.wait : null,
   };
-  const begun = toNextPerson(blank, team, at, 'on_call');
-  const isUntold =
-    team.memberIds.includes(assigneeId) && !pagedBy(begun.steps, team).includes(assigneeId);
-  // The assignee keeps their place in the order, since a push to them is no turn on call.
-  const step = { kind: 'paged', userId: assigneeId, reason: 'assignee', at };
-  return isUntold ? { ...begun, steps: [...begun.steps, step] } : begun;
+  return withAssignee(toNextPerson(blank, team, at, 'on_call'), team, { at, assigneeId });
+}
+
+/** For a further cause, which may concern the person on call where the first did not. The time runs on. */
+export function continueEscalation(escalation, team, { at, assigneeId }) {
+  const [userId] = team.order;
+  const wasPaged = escalation.steps.some((one) => one.kind === 'paged' && one.userId === userId);
+  const step = { kind: 'paged', userId, reason: 'on_call', at };
+  const continued =
+    wasPaged || team.obstacleOf(userId)
+      ? escalation
+      : withSteps(escalation, [step], { holderId: userId });
+  return withAssignee(continued, team, { at, assigneeId });
+}
+
+/** Stops the time to answer, or starts it for an alert that has become urgent with no new cause. */
+export function withUrgency(escalation, team, { at, isUrgent }) {
+  const movesOn = isUrgent && escalation.level !== LEVELS.everyone;
+  return { ...escalation, dueAt: movesOn ? (escalation.dueAt ?? at + team.wait) : null };
 }
 
 /** Takes every step that is due by `now`, so that those missed while the server was down are made up. */
 export function escalate(escalation, team, now) {
+  if (team.order.length === 0 && escalation.dueAt) return toEveryone(escalation, now, 'no_rota');
   let moved = escalation;
   while (moved.dueAt !== null && moved.dueAt <= now) {
     const next = { ...moved, level: LEVELS.next, dueAt: moved.dueAt + team.wait };

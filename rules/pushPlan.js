@@ -12,6 +12,10 @@ import { SECOND } from './time.js';
 const isCritical = ({ alert }) => alert.severity === 'critical';
 const isReminder = ({ state }) => state === 'sent';
 
+/** Whether a page moves on through a rota when nobody answers, and is given to a new channel. */
+export const isUrgent = (page) =>
+  isCritical(page) || page.cause === 'spike' || Boolean(page.alert.spikingSince);
+
 export const hasOptedOut = ({ optOuts }, { workspaceId, projectId, environment }) =>
   optOuts.some((optOut) =>
     optOut.projectId

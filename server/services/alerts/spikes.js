@@ -1,5 +1,6 @@
 import { chunk, groupBy } from 'es-toolkit/array';
 import { followBursts, needsUsual, recentCount, SPIKE, usualCount } from '../../../rules/spikes.js';
+import { recheckEscalation } from '../paging/escalationRecords.js';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
 import { readAlerts } from './records.js';
@@ -71,7 +72,11 @@ async function follow(tx, alert, usual) {
     .where('id', '=', alert.id)
     .execute();
   const happened = await findNews(tx, alert, outcome, count);
-  if (happened) await stepAlerts(tx, [alert], happened);
+  if (!happened) return;
+  const [after] = await stepAlerts(tx, [alert], happened);
+  // It has just been pushed for another cause, and that page must now move on if nobody answers.
+  if (happened.type === 'spike' && after.escalatedAt === alert.escalatedAt)
+    await recheckEscalation(tx, alert.id);
 }
 
 /** Begins, follows and ends the spikes of every busy alert. */

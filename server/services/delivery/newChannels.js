@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { uniqBy } from 'es-toolkit/array';
 import { PUSH } from '../../../rules/push.js';
-import { reasonToSkip } from '../../../rules/pushPlan.js';
+import { isUrgent, reasonToSkip } from '../../../rules/pushPlan.js';
 import { insertRows } from '../../db/insertRows.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { announceLogChange, distinct } from './outbox.js';
@@ -21,9 +21,8 @@ async function readUrgentPages(tx, userId) {
     .where(({ eb, selectFrom, exists, ref }) => {
       const alert = selectFrom('alerts').select('id').where('id', '=', ref('alertId'));
       // A flood's page has no alert of its id.
-      return eb('cause', '=', 'spike').or(
-        eb.not(exists(alert.where('severity', '<>', 'critical'))),
-      );
+      const lesser = alert.where('severity', '<>', 'critical').where('spikingSince', 'is', null);
+      return eb('cause', '=', 'spike').or(eb.not(exists(lesser)));
     })
     .orderBy('causeAt', 'desc')
     .limit(MOST_PAGES_READ)
@@ -33,7 +32,7 @@ async function readUrgentPages(tx, userId) {
   return pages
     .map((page) => ({ ...page, alert: alerts[page.alertId] }))
     .filter((page) => !reasonToSkip(member, page))
-    .filter(({ alert, cause }) => alert.severity === 'critical' || cause === 'spike');
+    .filter(isUrgent);
 }
 
 /**

@@ -82,10 +82,14 @@ async function readContents(tx, pushIds, recipients) {
   return byId(contents.filter(hasNews));
 }
 
+// An acknowledged alert stays so when it rises, though nobody has answered the rise.
+const needsAnswer = ({ status, actedAt, escalatedAt }) =>
+  status === 'open' || actedAt < escalatedAt;
+
 const breaksQuiet = ({ kind, pages = [], subject }) =>
   [...REQUESTED_KINDS, 'ending'].includes(kind) ||
   pages.some(({ alert }) => isCritical(alert)) ||
-  subject?.alerts?.some((alert) => isCritical(alert) && alert.status === 'open');
+  subject?.alerts?.some((alert) => isCritical(alert) && needsAnswer(alert));
 
 /**
  * Looks again at deliveries just before they go, with the outbox locked. Drops those with nothing

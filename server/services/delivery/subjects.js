@@ -34,6 +34,7 @@ const ALERT_COLUMNS = [
   'escalatedAt',
   'firstSeen',
   'regressedAt',
+  'spikingSince',
   'spikeCount',
   'spikeUsual',
   'assigneeId',

@@ -30,8 +30,11 @@ const NOTICES = {
   several: 'assigned this and other alerts to you',
 };
 
-const wordCause = (cause, alert) =>
-  cause === 'spike' && alert.spikeCount ? `${CAUSES.spike}: ${spikeFigures(alert)}` : CAUSES[cause];
+function wordCause(cause, alert) {
+  const spike = alert.spikeCount ? `${CAUSES.spike}: ${spikeFigures(alert)}` : CAUSES.spike;
+  if (cause === 'escalation' && alert.spikingSince) return `${spike}\n${CAUSES.escalation}`;
+  return cause === 'spike' ? spike : CAUSES[cause];
+}
 
 function aboutOneAlert({ alert, cause, remindersSent }) {
   const why =

@@ -1,13 +1,17 @@
 import { partition } from 'es-toolkit/array';
-import { beginEscalation, pagedBy } from '../../../rules/escalation.js';
+import { beginEscalation, continueEscalation, pagedBy } from '../../../rules/escalation.js';
+import { isUrgent } from '../../../rules/pushPlan.js';
 import { distinct } from '../delivery/outbox.js';
 import { readAlertSubjects } from '../delivery/subjects.js';
-import { isUnanswered, isUrgent, readEscalations, saveEscalations } from './escalationRecords.js';
+import { isUnanswered, readEscalations, saveEscalations } from './escalationRecords.js';
 import { readTeams } from './teams.js';
 
-/** A rise or a spike of an alert that is already moving through the rota does not start it again. */
-const goesOnFrom = (earlier, { cause }) =>
-  ['rise', 'spike'].includes(cause) && Boolean(earlier?.progress.dueAt) && isUnanswered(earlier);
+/** An alert that is moving through the rota does not start again, or one that flaps would never move. */
+const goesOnFrom = (earlier, escalation) =>
+  ['rise', 'spike', 'relapse'].includes(escalation.cause) &&
+  isUrgent(escalation) &&
+  Boolean(earlier?.progress.dueAt) &&
+  isUnanswered(earlier);
 
 async function chooseByRota(tx, causes, teamOf) {
   if (causes.length === 0) return [];
@@ -19,8 +23,8 @@ async function chooseByRota(tx, causes, teamOf) {
     const escalation = { ...cause, causeAt: cause.at, alert: alerts[cause.alertId] };
     const team = teamOf(escalation);
     const { assigneeId } = escalation.alert;
-    const progress = goesOnFrom(earlier[cause.alertId], cause)
-      ? earlier[cause.alertId].progress
+    const progress = goesOnFrom(earlier[cause.alertId], escalation)
+      ? continueEscalation(earlier[cause.alertId].progress, team, { at, assigneeId })
       : beginEscalation(team, { at, isUrgent: isUrgent(escalation), assigneeId });
     const userIds = pagedBy(progress.steps, team).filter((id) => team.memberIds.includes(id));
     return { cause, userIds, escalation: { ...escalation, progress } };

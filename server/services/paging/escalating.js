@@ -1,8 +1,9 @@
 import { difference } from 'es-toolkit/array';
-import { escalate, pagedBy, passOn } from '../../../rules/escalation.js';
+import { escalate, pagedBy, passOn, withUrgency } from '../../../rules/escalation.js';
+import { isUrgent } from '../../../rules/pushPlan.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { distinct } from '../delivery/outbox.js';
-import { isUnanswered, isUrgent, readEscalations, saveEscalations } from './escalationRecords.js';
+import { isUnanswered, readEscalations, saveEscalations } from './escalationRecords.js';
 import { readTeams } from './teams.js';
 
 const ESCALATIONS_PER_BATCH = 250;
@@ -19,10 +20,12 @@ async function readArrivals({ db }, escalations) {
 }
 
 function moveOn(escalation, team, { hasArrived, now }) {
-  let { progress } = escalation;
-  if (!isUnanswered(escalation)) return progress;
-  // A member may have lowered its severity since.
-  if (!isUrgent(escalation)) progress = { ...progress, dueAt: null };
+  if (!isUnanswered(escalation)) return { ...escalation.progress, dueAt: null };
+  // Since its cause, a member may have lowered its severity, or it may have begun to spike.
+  let progress = withUrgency(escalation.progress, team, {
+    at: now,
+    isUrgent: isUrgent(escalation),
+  });
   const obstacle = progress.holderId && team.obstacleOf(progress.holderId);
   if (obstacle === 'left' || (obstacle && !hasArrived)) progress = passOn(progress, team, now);
   return escalate(progress, team, now);

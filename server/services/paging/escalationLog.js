@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { escalate } from '../../../rules/escalation.js';
+import { isUrgent } from '../../../rules/pushPlan.js';
+import { findRota } from '../rota/records.js';
 import { time } from '../views.js';
-import { isUnanswered, isUrgent, readEscalations } from './escalationRecords.js';
+import { isUnanswered, readEscalations } from './escalationRecords.js';
 import { readTeams } from './teams.js';
 
 const stepView = z.object({
@@ -26,6 +28,10 @@ async function readComing(ctx, escalation) {
   return progress.steps.slice(escalation.progress.steps.length);
 }
 
+/** Whether its alert has had a newer cause, which went to everyone since the rota had ended. */
+const isOutdated = async (ctx, { alert, causeAt, workspaceId }) =>
+  alert?.escalatedAt > causeAt && !(await findRota(ctx, workspaceId));
+
 /** How an alert's latest cause has gone through the rota. It has no steps without one. */
 export async function readEscalationLog(ctx, alertId) {
   const flood = ctx.db
@@ -34,7 +40,8 @@ export async function readEscalationLog(ctx, alertId) {
     .where('alertId', '=', alertId);
   const id = (await flood.executeTakeFirst())?.floodId ?? alertId;
   const { [id]: escalation } = await readEscalations(ctx, (rows) => rows.where('id', '=', id));
-  if (!escalation) return { steps: [], isUnanswered: false, coming: [] };
+  if (!escalation || (await isOutdated(ctx, escalation)))
+    return { steps: [], isUnanswered: false, coming: [] };
   const goesOn = isUnanswered(escalation) && isUrgent(escalation);
   return {
     steps: escalation.progress.steps,

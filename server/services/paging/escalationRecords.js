@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit/object';
 import { reasonItIsOver } from '../../../rules/pushPlan.js';
 import { SECOND } from '../../../rules/time.js';
 import { insertRows } from '../../db/insertRows.js';
-import { announceLogChange, distinct } from '../delivery/outbox.js';
+import { announceLogChange, distinct, lockOutbox } from '../delivery/outbox.js';
 import { readAlertSubjects } from '../delivery/subjects.js';
 
 // Here an escalation is its cause, `{alertId, cause, causeAt, ...}`, with its `alert` and `progress`.
@@ -13,8 +13,6 @@ const TIME_TO_ARRIVE = 15 * SECOND;
 
 const CAUSE = ['workspaceId', 'projectId', 'cause', 'causeAt', 'wasAcknowledged'];
 const REPLACED = [...CAUSE, 'isFirstCritical', 'progress', 'checkAt'];
-
-export const isUrgent = ({ alert, cause }) => alert.severity === 'critical' || cause === 'spike';
 
 export const isUnanswered = (escalation) => !reasonItIsOver(escalation);
 
@@ -38,6 +36,22 @@ function nextCheckOf(escalation, now) {
   const times = [dueAt, arrival > now && arrival].filter(Boolean);
   return times.length > 0 && isUnanswered(escalation) ? Math.min(...times) : null;
 }
+
+async function recheck(tx, narrow) {
+  await lockOutbox(tx);
+  await narrow(tx.db.updateTable('escalations').set({ checkAt: tx.clock.now() })).execute();
+  tx.wake('push');
+}
+
+/** Has the planner look at once at an alert's escalation, even one that has come to rest. */
+export const recheckEscalation = (tx, alertId) =>
+  recheck(tx, (rows) => rows.where('id', '=', alertId));
+
+/** The same for all of a workspace's that are under way. */
+export const recheckEscalations = (tx, workspaceId) =>
+  recheck(tx, (rows) =>
+    rows.where('workspaceId', '=', workspaceId).where('checkAt', '>', tx.clock.now()),
+  );
 
 export async function saveEscalations(tx, escalations) {
   const rows = escalations.map((escalation) => ({

@@ -2,11 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { handOver, pagedBy } from '../../../rules/escalation.js';
 import { onCallAt } from '../../../rules/onCall.js';
 import { PUSH } from '../../../rules/push.js';
+import { isUrgent } from '../../../rules/pushPlan.js';
 import { rooms } from '../../core/rooms.js';
 import { addPushes, distinct } from '../delivery/outbox.js';
 import { readRecipients } from '../delivery/recipients.js';
 import { readRotas } from '../rota/records.js';
-import { isUnanswered, isUrgent, readEscalations, saveEscalations } from './escalationRecords.js';
+import {
+  isUnanswered,
+  readEscalations,
+  recheckEscalations,
+  saveEscalations,
+} from './escalationRecords.js';
 import { savePages } from './savePages.js';
 import { readTeams } from './teams.js';
 
@@ -49,9 +55,30 @@ async function handOverUrgent(tx, { workspaceId, userId, id: pushId }) {
   );
 }
 
+/** An earlier handover that has yet to reach them would be worded just like this one. */
+async function replaceEarlier({ db }, { workspaceId, userId, id: pushId }) {
+  const earlier = db
+    .selectFrom('pushes')
+    .select('id')
+    .where((eb) => eb.and({ workspaceId, userId, kind: 'handover' }));
+  await db
+    .updateTable('push_deliveries')
+    .set({ state: 'dropped', dueAt: null })
+    .where('pushId', 'in', earlier)
+    .where('state', 'in', ['waiting', 'held', 'missed'])
+    .execute();
+  await db
+    .updateTable('push_pages')
+    .set({ pushId })
+    .where('pushId', 'in', earlier)
+    .where('state', '=', 'queued')
+    .execute();
+}
+
 async function announceHandover(tx, workspaceId, userId) {
   const { destinations } = (await readRecipients(tx, [userId]))[userId];
   const push = { id: randomUUID(), kind: 'handover', userId, workspaceId, destinations };
+  await replaceEarlier(tx, push);
   await addPushes(tx, [push]);
   await handOverUrgent(tx, push);
   tx.publish(rooms.workspace(workspaceId), 'rota:changed', { workspaceId });
@@ -77,12 +104,7 @@ export async function handOverDue(tx) {
       .execute();
     if (userId !== rota.holderId) await announceHandover(tx, rota.id, userId);
     // Whoever has a page may have left.
-    await db
-      .updateTable('escalations')
-      .set({ checkAt: now })
-      .where('workspaceId', '=', rota.id)
-      .where('checkAt', '>', now)
-      .execute();
+    await recheckEscalations(tx, rota.id);
   }
   return due.length;
 }

@@ -19,6 +19,7 @@ export async function rewindOutbox(tx, by) {
     rewind('push_deliveries', 'dueAt').where('state', '<>', 'held').execute(),
     rewind('push_deliveries', 'createdAt').execute(),
     rewind('push_destinations', 'pausedUntil').execute(),
+    rewind('team_channels', 'pausedUntil').execute(),
     rewind('pushes', 'createdAt', now - PUSH.stormPeriod).execute(),
   ]);
   const escalations = await rewind('escalations', 'checkAt')

@@ -7,6 +7,7 @@ const WHY_PAGED = {
   assignee: 'as its assignee',
   handover: 'on coming on call',
   nobody_in_rota: 'since nobody in the rota would be told',
+  no_rota: 'since the rota had ended',
 };
 
 const WHY_PASSED_OVER = {
