@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { ALLOWANCES } from '../../../rules/allowances.js';
 import { impactText } from '../../../rules/impact.js';
 import { FORMER_MEMBER } from '../../../rules/permissions.js';
+import { spikeFigures } from '../../../rules/spikes.js';
 import { plural } from '../../../rules/text.js';
 import { countOf, labelOf, placeOf, short, wordSummary } from './summaryWording.js';
 
@@ -15,6 +16,7 @@ export const FEED_WORDS = {
   rise: 'got worse',
   spike: 'spiking',
   acknowledged: 'acknowledged',
+  reopened: 'reopened',
   resolved: 'resolved',
   recovered: 'recovered',
 };
@@ -51,6 +53,7 @@ export async function readFeed({ db }, { id: pushId }) {
       .select([...alike, 'projects.name as projectName'])
       .select([sql`min("alertId")`.as('id'), sql`count(distinct "alertId")`.as('count')])
       .select(({ fn }) => [fn.min('culprit').as('culprit'), fn.max('userCount').as('userCount')])
+      .select(({ fn }) => ['spikeCount', 'spikeUsual'].map((name) => fn.max(name).as(name)))
       .groupBy([...alike, 'projects.name', 'severityRank'])
       .orderBy('severityRank', 'desc')
       .orderBy('count', 'desc')
@@ -68,12 +71,14 @@ export async function readFeed({ db }, { id: pushId }) {
 }
 
 function aboutOneLine(alert, { kind, actorId, actorName }) {
-  const by = actorId && kind !== 'new' ? ` by ${actorName ?? FORMER_MEMBER}` : '';
+  const isByMember = actorId && !['new', 'recovered'].includes(kind);
+  const by = isByMember ? ` by ${actorName ?? FORMER_MEMBER}` : '';
+  const figures = kind === 'spike' && alert.spikeCount ? `: ${spikeFigures(alert)}` : '';
   return {
     kind: 'alert',
     happened: kind,
     title: `${labelOf(alert)} ${short(alert.title, 120)}`,
-    body: [`${placeOf(alert)} · ${FEED_WORDS[kind]}${by}`, impactText(alert)]
+    body: [`${placeOf(alert)} · ${FEED_WORDS[kind]}${by}${figures}`, impactText(alert)]
       .filter(Boolean)
       .join('\n'),
     path: `alerts/${alert.id}`,

@@ -7,7 +7,7 @@ import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { countLines, FEED_WORDS } from '../delivery/feedNews.js';
 import { addPushes, distinct } from '../delivery/outbox.js';
 
-// A team channel is a feed: it hears every step, outside members' rules and their 10 minutes.
+// A team channel is a feed: it hears all that is not muted, outside members' rules and their 10 minutes.
 
 const CHANNELS_PER_BATCH = 20;
 // More than a member's allowance, since each alert has three lines in its life.
@@ -37,7 +37,10 @@ async function fitting({ db }, channel, news) {
 
 /** Records, in the alerts' own transaction, which of their history's `entries` channels are owed. */
 export async function recordFeedLines(tx, entries) {
-  const news = entries.filter(({ kind, details }) => FEED_WORDS[kind] && !details?.afterMute);
+  const news = entries
+    // An extension's error began muted, so this is the first that the room hears of it.
+    .map((entry) => (entry.kind === 'own_code' ? { ...entry, kind: 'new' } : entry))
+    .filter(({ kind, alert }) => FEED_WORDS[kind] && alert.status !== 'muted');
   const workspaceIds = distinct(
     news.map(({ alert }) => alert),
     'workspaceId',

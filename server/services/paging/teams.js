@@ -30,13 +30,16 @@ export async function readTeams(ctx, workspaceIds) {
   return function teamOf(cause, at = ctx.clock.now()) {
     const rota = rotas[cause.workspaceId];
     const memberIds = distinct(membersOf[cause.workspaceId] ?? [], 'userId');
-    if (!rota) return { memberIds, order: [], wait: 0, obstacleOf: () => null };
+    const obstacleOf = (userId) => {
+      if (!memberIds.includes(userId)) return 'left';
+      return rota ? obstacleTo(members[userId], cause.alert, at) : null;
+    };
+    if (!rota) return { memberIds, order: [], wait: 0, obstacleOf };
     return {
       memberIds,
       order: pagingOrder(rota, at),
       wait: rota.escalateAfterMinutes * MINUTE,
-      obstacleOf: (userId) =>
-        memberIds.includes(userId) ? obstacleTo(members[userId], cause.alert, at) : 'left',
+      obstacleOf,
     };
   };
 }

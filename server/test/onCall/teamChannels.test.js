@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { range } from 'es-toolkit/math';
 import { ALLOWANCES } from '../../../rules/allowances.js';
-import { MINUTE } from '../../../rules/time.js';
+import { HOUR, MINUTE } from '../../../rules/time.js';
+import { EXTENSION_STACK } from '../noise/support.js';
 import { event, startPushTeam, startReceiver } from '../push/support.js';
 
 async function startChatTeam(t, fields) {
@@ -33,6 +34,44 @@ test('a chat hears each step of an alert in one line with a link, whatever membe
     `\`[Error] Disk full · Web · production · resolved by Olive Owner\` alerts/${id}`,
     `\`[Critical] Disk full · Web · production · came back\` alerts/${id}`,
   ]);
+});
+
+test('a chat hears nothing of what is muted, and a spike with its figures', async (t) => {
+  const { server, owner, ingest, ingestOnly, pass, lines } = await startChatTeam(t);
+  const noise = event('No wallet', 'error', { stack: EXTENSION_STACK });
+  await ingest(noise);
+  const flapping = event('Disk full');
+  await owner.post(`/alerts/${await ingest(flapping)}/mute`, { hours: 1 });
+  for (const status of ['resolved', undefined, 'resolved'])
+    await ingest({ ...flapping, severity: 'critical', status });
+  assert.equal(lines().length, 1);
+
+  await pass(HOUR);
+  await server.runJob('mute-expiry');
+  await pass(MINUTE);
+  await Promise.all(Array.from({ length: 50 }, () => ingestOnly(noise)));
+  await server.runJob('spikes');
+  await pass(MINUTE);
+
+  assert.deepEqual(
+    lines().map((line) => line.split('`')[1].split(' · ')[3]),
+    ['opened', 'recovered', 'spiking: 50 in 5 min, usually under 1'],
+  );
+});
+
+test('a summary of many projects fits in Discord’s 2,000 characters', async (t) => {
+  const { server, owner, path, pass, settle, chat } = await startChatTeam(t);
+  for (let n = 0; n < 70; n += 1) {
+    const { ingestKey } = await owner.post(`${path}/projects`, {
+      name: `Customer portal no. ${n}`,
+    });
+    await server.client(ingestKey).post('/ingest', event('Timeout '.repeat(10)));
+  }
+  await settle();
+  await pass(MINUTE);
+
+  assert.match(chat.taken.at(-1).content, /60 alerts/);
+  assert.ok(chat.taken.at(-1).content.length <= 2000);
 });
 
 test('an error’s text cannot ping a room or forge a link', async (t) => {
