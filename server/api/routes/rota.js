@@ -2,9 +2,10 @@ import * as z from 'zod';
 import { filter } from '../../../rules/fields.js';
 import { moment, newOverride, rotaSettings } from '../../../rules/rota.js';
 import { anyone, inWorkspace, onWorkspaceRecord } from '../../services/access/rules.js';
+import { endRota } from '../../services/paging/handovers.js';
 import { onCallView, readOnCall } from '../../services/paging/onCallNow.js';
 import { renewFeed, revokeFeed, writeFeed } from '../../services/rota/calendarFeed.js';
-import { deleteRota, saveRota } from '../../services/rota/changes.js';
+import { saveRota } from '../../services/rota/changes.js';
 import { addOverride, readOverride, removeOverride } from '../../services/rota/overrides.js';
 import { overrideView, readRota, rotaView } from '../../services/rota/records.js';
 import { transact } from '../../services/transact.js';
@@ -30,7 +31,7 @@ export default [
     route: 'DELETE /workspaces/:id/rota',
     summary: 'End the rota, so that every member is paged again',
     access: inWorkspace('manageMembers'),
-    write: deleteRota,
+    write: endRota,
   },
   {
     route: 'POST /workspaces/:id/rota/overrides',

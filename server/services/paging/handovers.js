@@ -6,7 +6,9 @@ import { isUrgent } from '../../../rules/pushPlan.js';
 import { rooms } from '../../core/rooms.js';
 import { addPushes, distinct } from '../delivery/outbox.js';
 import { readRecipients } from '../delivery/recipients.js';
+import { deleteRota } from '../rota/changes.js';
 import { readRotas } from '../rota/records.js';
+import { lockAsOwner } from '../scope/locks.js';
 import {
   isUnanswered,
   readEscalations,
@@ -82,6 +84,14 @@ async function announceHandover(tx, workspaceId, userId) {
   await addPushes(tx, [push]);
   await handOverUrgent(tx, push);
   tx.publish(rooms.workspace(workspaceId), 'rota:changed', { workspaceId });
+}
+
+/** What is on its way through the rota then goes to everyone. */
+export async function endRota(tx, { workspaceId, userId }) {
+  await lockAsOwner(tx, { workspaceId, userId });
+  // Before the deletion, since the planner too takes the outbox's lock before a rota's.
+  await recheckEscalations(tx, workspaceId);
+  await deleteRota(tx, workspaceId);
 }
 
 /** Tells whoever has come on call, with the outbox locked. Resolves to how many rotas it looked at. */

@@ -6,7 +6,6 @@ import { ROTA } from '../../../rules/rota.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { deleteRecord } from '../../db/deleteRecord.js';
 import { insertRows } from '../../db/insertRows.js';
-import { recheckEscalations } from '../paging/escalationRecords.js';
 import { lockAsOwner } from '../scope/locks.js';
 import { listMembers } from '../scope/members.js';
 import { findRota, noteRotaChange } from './records.js';
@@ -63,16 +62,9 @@ export async function saveRota(tx, { workspaceId, userId }, { version, ...edit }
   await noteRotaChange(tx, workspaceId);
 }
 
-/** What is on its way through the rota goes to everyone. */
-async function endRota(tx, workspaceId) {
-  // First, since the planner too takes the outbox's lock before a rota's.
-  await recheckEscalations(tx, workspaceId);
+/** The workspace must be locked. */
+export async function deleteRota(tx, workspaceId) {
   await deleteRecord(tx, 'rotas', { id: workspaceId });
-}
-
-export async function deleteRota(tx, { workspaceId, userId }) {
-  await lockAsOwner(tx, { workspaceId, userId });
-  await endRota(tx, workspaceId);
   await noteRotaChange(tx, workspaceId);
 }
 
@@ -92,7 +84,7 @@ export async function takeOffRota(tx, { workspaceId, userId }) {
   const current = fromCurrentTurn(before, tx.clock.now());
   const memberIds = current.memberIds.filter((id) => id !== userId);
   if (memberIds.length === 0 || (await listMembers(tx, workspaceId)).length === 1) {
-    await endRota(tx, workspaceId);
+    await deleteRecord(tx, 'rotas', before);
   } else if (memberIds.length < before.memberIds.length) {
     await storeTurns(tx, workspaceId, { ...current, memberIds });
   }

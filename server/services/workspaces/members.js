@@ -3,6 +3,7 @@ import { ROLES } from '../../../rules/permissions.js';
 import { conflict } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { forgetMemberPushes } from '../paging/cleanUp.js';
+import { recheckEscalations } from '../paging/escalationRecords.js';
 import { takeOffRota } from '../rota/changes.js';
 import { lockWorkspace } from '../scope/locks.js';
 import { listMembers, readMember } from '../scope/members.js';
@@ -96,6 +97,7 @@ export async function removeMember(tx, { workspaceId, userId }, actorId = userId
     .execute();
   await clearAssignments(tx, member, actorId);
   await forgetMemberPushes(tx, member);
+  await recheckEscalations(tx, workspaceId);
   // After the outbox's lock, which the planner also takes before a rota's.
   await takeOffRota(tx, member);
   await announceMembers(tx, workspaceId);
