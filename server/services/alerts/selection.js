@@ -1,4 +1,5 @@
 import { archived } from '../../core/errors.js';
+import { readIds } from '../../db/readIds.js';
 import { lockProject } from '../scope/locks.js';
 import { projectIdsInScope } from '../scope/projects.js';
 import { transact } from '../transact.js';
@@ -34,16 +35,10 @@ async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, e
   const { alerts: passing } = isNarrowed(filters)
     ? await narrow(ctx, filters)
     : { alerts: matching(ctx, filters) };
-  const rows = await passing
-    .select('id')
-    .$if(Boolean(ids), (alerts) => alerts.where('id', 'in', ids))
-    .execute();
+  const chosen = await readIds(ctx.db, ids ? passing.where('id', 'in', ids) : passing);
   const leftOut = new Set(except);
   // In the order of the indexes, so that each transaction rewrites few of their pages.
-  return rows
-    .map(({ id }) => id)
-    .filter((id) => !leftOut.has(id))
-    .sort();
+  return chosen.filter((id) => !leftOut.has(id));
 }
 
 /** The history's kinds that can bring an alert into a filter without making it worse. */

@@ -1,5 +1,6 @@
-import { chunk, groupBy } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array';
 import { childrenOf } from '../../db/catalog.js';
+import { readIds } from '../../db/readIds.js';
 import { wipeSoon } from '../../db/wipeSoon.js';
 
 // Nothing is kept in memory: after a crash, `deleted_alerts` says what is left to do.
@@ -64,10 +65,10 @@ function deleteRowsOf(ctx, table, projectId, alertIds, signal) {
 
 /** Removes the bulky rows that deleted alerts left behind, in turns with ingest. */
 export async function emptyDeletedAlerts(ctx, signal) {
-  const marks = await ctx.db.selectFrom('deleted_alerts').selectAll().orderBy('id').execute();
+  const marks = ctx.db.selectFrom('deleted_alerts');
   const bulky = childrenOf('alerts').filter(({ isBulky }) => isBulky);
-  for (const [projectId, own] of Object.entries(groupBy(marks, (mark) => mark.projectId))) {
-    const ids = own.map(({ id }) => id);
+  for (const { projectId } of await marks.select('projectId').distinct().execute()) {
+    const ids = await readIds(ctx.db, marks.where('projectId', '=', projectId));
     for (const table of bulky) await deleteRowsOf(ctx, table, projectId, ids, signal);
     if (signal.aborted) return;
     await wipeSoon(ctx);
