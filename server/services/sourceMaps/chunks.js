@@ -1,15 +1,18 @@
 import { createHash, hash } from 'node:crypto';
 import { SOURCE_MAPS } from '../../../rules/deploys.js';
-import { invalid, tooLarge } from '../../core/errors.js';
+import { MINUTE } from '../../../rules/time.js';
+import { invalid } from '../../core/errors.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { overLimit } from '../../sources/sizes.js';
 import { lockForBuild } from '../deploys/deploys.js';
 import { transact } from '../transact.js';
 
-// Chunks wait in the database, since each may reach another server.
+// Chunks wait in the database, since each may reach another server. They stay for an hour after
+// their last use, because a tool sends none that another build has sent, and fails if one then goes.
 
 export const CHUNKS_AN_ARCHIVE = SOURCE_MAPS.archiveBytes / SOURCE_MAPS.chunkBytes;
-const MAX_WAITING = 4 * CHUNKS_AN_ARCHIVE;
+export const KEPT_CHUNKS = 4 * CHUNKS_AN_ARCHIVE;
+const MARKED_EVERY = 10 * MINUTE;
 
 const chunksOf = (db, projectId) =>
   db.selectFrom('upload_chunks').where('projectId', '=', projectId);
@@ -24,10 +27,6 @@ export async function saveChunks(ctx, projectId, chunks) {
   const receivedAt = ctx.clock.now();
   await transact(ctx, async (tx) => {
     await lockForBuild(tx, projectId);
-    const waiting = await chunksOf(tx.db, projectId).select('checksum').execute();
-    if (waiting.length >= MAX_WAITING) {
-      throw tooLarge('Too many unfinished uploads are waiting. They are dropped after an hour');
-    }
     for (const { checksum, bytes } of chunks) {
       await tx.db
         .insertInto('upload_chunks')
@@ -35,10 +34,31 @@ export async function saveChunks(ctx, projectId, chunks) {
         .onConflict((clash) => clash.columns(['projectId', 'checksum']).doUpdateSet({ receivedAt }))
         .execute();
     }
+    const surplus = await chunksOf(tx.db, projectId)
+      .select('checksum')
+      .orderBy('receivedAt', 'desc')
+      .limit(KEPT_CHUNKS)
+      .offset(KEPT_CHUNKS)
+      .execute();
+    if (surplus.length > 0)
+      await removeChunks(
+        tx,
+        projectId,
+        surplus.map((one) => one.checksum),
+      );
   });
 }
 
-export async function findMissingChunks({ db }, projectId, checksums) {
+/** Those that are here count as used. */
+export async function findMissingChunks({ db, clock }, projectId, checksums) {
+  const receivedAt = clock.now();
+  await db
+    .updateTable('upload_chunks')
+    .set({ receivedAt })
+    .where('projectId', '=', projectId)
+    .where('checksum', 'in', checksums)
+    .where('receivedAt', '<', receivedAt - MARKED_EVERY)
+    .execute();
   const held = await rowsWhereIn(chunksOf(db, projectId).select('checksum'), 'checksum', checksums);
   return [...new Set(checksums)].filter((one) => !held.some(({ checksum }) => checksum === one));
 }

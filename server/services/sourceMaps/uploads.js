@@ -80,7 +80,7 @@ async function assemble(ctx, thread, { id, projectId, workspaceId }, { build, ..
     await saveKeys(tx, projectId, outcome.mapIds);
     await tx.db.deleteFrom('map_uploads').where('id', '=', id).execute();
     await tx.db.insertInto('map_uploads').values(row).execute();
-    await removeChunks(tx, projectId, sent.chunks);
+    if (outcome.refused) await removeChunks(tx, projectId, sent.chunks);
     tx.publish(rooms.workspace(workspaceId), 'project:changed', { id: projectId });
     return row;
   });
