@@ -71,6 +71,34 @@ test('a button that a teammate’s change puts under the finger takes no tap', a
   assert.equal((await owner.get(`/items/${id}`)).status, 'in_progress');
 });
 
+test('a button that a teammate’s change only moves takes no tap for a moment', async (t) => {
+  const { server, owner, ingest } = await startLiveTeam(t);
+  const id = await ingest({ message: 'Card refused', release: '2.4.0' });
+  const page = await openTouchPhone(t, server, { as: owner, path: `alerts/${id}` });
+  const button = page.getByRole('button', { name: 'Resolve in next release' });
+  await button.click({ trial: true });
+  const before = await button.boundingBox();
+
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 3000));
+  const title = 'Cards of every issuer are refused at the last step of the checkout';
+  await owner.post(`/alerts/${id}`, { changes: { title } });
+  for (let waited = 0; waited < 5000; waited += 50) {
+    await page.clock.runFor(50);
+    if ((await button.boundingBox()).y > before.y) break;
+  }
+  // The browser reports a new layout in its own time, and each measurement waits for a timer.
+  for (let step = 0; step < 5; step++) await page.screenshot().then(() => page.clock.runFor(20));
+  const { x, y } = await button.boundingBox();
+  assert.ok(y > before.y);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.clock.resume();
+
+  await button.click({ trial: true });
+  await seeNo(page, 'Undo');
+  await button.click();
+  await see(page, 'Undo');
+});
+
 test('two taps send one test event', async (t) => {
   const { server, owner, project, path } = await startLiveTeam(t);
   const page = await openTouchPhone(t, server, {

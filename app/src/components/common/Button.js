@@ -4,6 +4,7 @@ import { guarded } from '../../services/ui/lastTap';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { CHROME_SCALE } from '../../theme/type';
 import { useTheme } from '../../theme/useTheme';
+import { useMoves } from './ButtonArea';
 import { Icon } from './Icon';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
@@ -16,8 +17,8 @@ const KINDS = {
 };
 
 /**
- * Takes no tap for a moment after it appears or its label changes. `done` keeps it in its place
- * once its action is taken: ticked, tinted and inert.
+ * Takes no tap for a moment after it appears, moves or changes its label. `done` keeps it in its
+ * place once its action is taken: ticked, tinted and inert.
  */
 export function Button({
   label,
@@ -35,12 +36,13 @@ export function Button({
   const { fill, ink, border = fill } = KINDS[kind];
   const tone = done ? 'blue' : undefined;
   const shownIcon = done ? 'checkmark' : icon;
+  const { moves, ...measured } = useMoves();
   const scale = useSharedValue(1);
   const pressedLook = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const springTo = (value) => () => scale.set(withSpring(value, { duration: 150 }));
 
   return (
-    <Animated.View style={[pressedLook, style]}>
+    <Animated.View {...measured} style={[pressedLook, style]}>
       <Pressable
         role="button"
         aria-busy={busy}
@@ -73,7 +75,7 @@ export function Button({
           {label}
         </Text>
       </Pressable>
-      <TapGuard key={label} />
+      <TapGuard key={`${moves} ${label}`} />
     </Animated.View>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../hooks/ui/useIsWide';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
@@ -9,6 +10,7 @@ import { Touchable } from './Touchable';
 
 // How far from the left edge the chosen pill may be before the row scrolls to it.
 const PILL_LEAD = 160;
+const FEW_PILLS = 8;
 
 // All of these take `options` as `[{value, label, tone}]`, and a `label` for screen readers.
 
@@ -71,8 +73,7 @@ function Choices({ options, value, onChange, onPlaced, touchStyle, faceStyle }) 
   });
 }
 
-/** One choice in a row that scrolls, from edge to edge above a list. */
-export function Pills({ label, ...choices }) {
+function ScrollingPills({ label, ...choices }) {
   const scroller = useRef(null);
   const [offsets, setOffsets] = useState({});
   const chosenOffset = offsets[choices.value] ?? 0;
@@ -92,6 +93,17 @@ export function Pills({ label, ...choices }) {
         <Choices {...choices} onPlaced={place} faceStyle={styles.pill} />
       </Row>
     </ScrollView>
+  );
+}
+
+/** One choice in a row from edge to edge above a list. At a desk a few wrap, as a mouse cannot swipe. */
+export function Pills({ label, ...choices }) {
+  if (!useIsWide() || choices.options.length > FEW_PILLS)
+    return <ScrollingPills label={label} {...choices} />;
+  return (
+    <Row wrap gap={0} role="radiogroup" aria-label={label} style={styles.pillRow}>
+      <Choices {...choices} faceStyle={[styles.pill, styles.tightPill]} />
+    </Row>
   );
 }
 
@@ -153,6 +165,7 @@ const styles = StyleSheet.create({
   pills: { flexGrow: 0, flexShrink: 0 },
   pillRow: { paddingHorizontal: SPACE.gutter },
   pill: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: RADIUS.round, maxWidth: 220 },
+  tightPill: { paddingHorizontal: 8 },
   segmented: { borderRadius: RADIUS.row, paddingHorizontal: 4 },
   segmentTouch: { flexGrow: 1, flexShrink: 1 },
   segment: { padding: 9, borderRadius: RADIUS.field, alignItems: 'center' },

@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
     borderWidth: 1,
   },
-  multiline: { minHeight: 110, textAlignVertical: 'top' },
+  // A phone's field grows with its text by itself, and a browser's by `fieldSizing`.
+  multiline: { minHeight: 110, maxHeight: 260, textAlignVertical: 'top', fieldSizing: 'content' },
 });

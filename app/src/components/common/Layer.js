@@ -1,5 +1,6 @@
 import { Modal } from 'react-native';
 import { LayerContext, useLayer } from '../../services/ui/layers';
+import { ButtonAreaContext } from './ButtonArea';
 import { QuestionHost, ToastHost } from './Overlays';
 import { LastTapGuard } from './TapGuard';
 
@@ -9,9 +10,11 @@ export function Layer({ children, ...modal }) {
   if (!layer) return null;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent {...modal}>
-      <LayerContext value={layer}>{children}</LayerContext>
-      <ToastHost layer={layer} />
-      <QuestionHost layer={layer} />
+      <ButtonAreaContext value={null}>
+        <LayerContext value={layer}>{children}</LayerContext>
+        <ToastHost layer={layer} />
+        <QuestionHost layer={layer} />
+      </ButtonAreaContext>
       <LastTapGuard />
     </Modal>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProfile } from '../../hooks/data/workspaces';
@@ -9,6 +10,7 @@ import { COLUMN, SPACE, TOUCH_TARGET, TWO_COLUMNS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { Avatar } from './Avatar';
+import { ButtonArea } from './ButtonArea';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { PaneSteps } from './PaneSteps';
@@ -19,6 +21,7 @@ function Frame({ header, footer, wide, still = false, bottomInset = 0, scrollRef
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const isBesideList = usePane()?.isBeside;
+  const [contentTop, setContentTop] = useState(0);
   const width = wide && TWO_COLUMNS;
   const bar = { backgroundColor: colors.card, borderColor: colors.border };
   return (
@@ -37,18 +40,23 @@ function Frame({ header, footer, wide, still = false, bottomInset = 0, scrollRef
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            width,
-            !footer && { paddingBottom: SPACE.section + bottomInset },
-          ]}
+          onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}
         >
-          {children}
+          <ButtonArea
+            top={contentTop}
+            style={[
+              styles.content,
+              width,
+              !footer && { paddingBottom: SPACE.section + bottomInset },
+            ]}
+          >
+            {children}
+          </ButtonArea>
         </ScrollView>
       )}
       {footer && (
         <View style={[styles.footerBar, bar, { paddingBottom: bottomInset }]}>
-          <View style={[styles.footer, width]}>{footer}</View>
+          <ButtonArea style={[styles.footer, width]}>{footer}</ButtonArea>
         </View>
       )}
     </KeyboardAvoidingView>
