@@ -4,7 +4,7 @@ import { readPage } from '../../db/paging.js';
 
 // Trimming takes turns with ingest, and has two rows to delete for each event. With smaller turns
 // than this it would fall ever further behind a storm.
-export const TRIMMED_AT_ONCE = 4 * INGEST.batchEvents;
+export const TRIMMED_AT_ONCE = 8 * INGEST.batchEvents;
 // Events are stored in nearly the order of their receipt, and never further out of it than this.
 const DISORDER = MINUTE;
 const ORDER = [

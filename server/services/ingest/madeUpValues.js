@@ -3,7 +3,7 @@ import { ALLOWANCES } from '../../../rules/allowances.js';
 import { IMPACT } from '../../../rules/impact.js';
 import { TRIMMED_AT_ONCE } from './eventIds.js';
 
-const READ_AT_ONCE = 10 * TRIMMED_AT_ONCE;
+const READ_AT_ONCE = 5 * TRIMMED_AT_ONCE;
 
 /**
  * Tables in which any event may add a row to its alert, by naming a new value. Past the `most`,
