@@ -40,23 +40,30 @@ async function* readyStacks({ db }, projectId) {
 const readStack = ({ db }, id) =>
   db.selectFrom('stacks').selectAll().where('id', '=', id).executeTakeFirst();
 
+async function mapEarlierStack(ctx, projectId, mapStack, { id, build }) {
+  const sent = await readStack(ctx, id);
+  if (!sent) return;
+  const mapped = await mapStack(projectId, unpack(sent.body), build);
+  await transact(ctx, async (tx) => {
+    const project = await lockProject(tx, projectId);
+    const row = await readStack(tx, id);
+    // Another server, an erasure or a deletion came first.
+    if (row?.hash !== sent.hash) return;
+    await replaceStack(tx, id, mapped);
+    await renameCode(tx, row.alertId, unpack(sent.body), unpack(mapped.body));
+    await keepOneAlert(tx, row);
+    tx.publish(rooms.workspace(project.workspaceId), 'stack:changed', {});
+  });
+}
+
 /** Makes readable the stacks that came before their maps, with no new alert and no push. */
 export async function mapEarlierStacks(ctx, projectId, mapStack, signal) {
-  for await (const { id, build } of readyStacks(ctx, projectId)) {
+  for await (const stack of readyStacks(ctx, projectId)) {
     if (signal.aborted) return;
-    const sent = await readStack(ctx, id);
-    if (!sent) continue;
-    const mapped = await mapStack(projectId, unpack(sent.body), build);
-    await transact(ctx, async (tx) => {
-      const project = await lockProject(tx, projectId);
-      const row = await readStack(tx, id);
-      // Another server, an erasure or a deletion came first.
-      if (row?.hash !== sent.hash) return;
-      await replaceStack(tx, id, mapped);
-      await renameCode(tx, row.alertId, unpack(sent.body), unpack(mapped.body));
-      await keepOneAlert(tx, row);
-      tx.publish(rooms.workspace(project.workspaceId), 'stack:changed', {});
-    });
+    // One that always fails would otherwise hold up all those after it.
+    await mapEarlierStack(ctx, projectId, mapStack, stack).catch((err) =>
+      ctx.log.warn({ err }, 'an earlier stack was not mapped'),
+    );
   }
 }
 

@@ -20,15 +20,18 @@ export const pathOf = (url) =>
 export const addressKey = ({ release, dist }, url) =>
   sha256(JSON.stringify([release, dist ?? '', pathOf(url)])).slice(0, 32);
 
+/** A further key of a map with no debug id. One that has another id than a frame's is not its map. */
+export const withNoId = (key) => `${key} no id`;
+
 /** How Hermes prints a place in bytecode, whose columns count from 0. Sentry's SDK mends both. */
 export const IN_BYTECODE = /^address at /;
 
 /** The keys that may hold a frame's map, best first. `build` is its event's `{release, dist}`. */
 export function keysOfFrame({ debugId, url, file }, { release, dist }) {
   const address = release && (url ?? file)?.replace(IN_BYTECODE, '');
-  return [
-    debugId,
+  const byAddress = [
     address && dist && addressKey({ release, dist }, address),
     address && addressKey({ release }, address),
   ].filter(Boolean);
+  return debugId ? [debugId, ...byAddress.map(withNoId)] : byAddress;
 }

@@ -3,7 +3,7 @@ import { totalmem } from 'node:os';
 import { Refusal, tooLarge } from '../../core/errors.js';
 import { readArchive } from './archive.js';
 import { compileMap } from './compile.js';
-import { addressKey, readDebugId } from './keys.js';
+import { addressKey, readDebugId, withNoId } from './keys.js';
 
 /** A map may begin with a line that stops a browser from running it. */
 const parseMap = (bytes) => JSON.parse(bytes.toString().replace(/^\uFEFF?(?:\)\]\}.*)?/, ''));
@@ -32,7 +32,7 @@ async function compileFile(file, build) {
   const address = build.release && addressKey(build, script?.path ?? path.replace(/\.map$/, ''));
   return {
     checksum,
-    keys: [debugId, address].filter(Boolean),
+    keys: [debugId ?? (address && withNoId(address)), address].filter(Boolean),
     parts: await compileMap(json, script),
   };
 }
