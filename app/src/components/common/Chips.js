@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
   pills: { flexGrow: 0, flexShrink: 0 },
   pillRow: { paddingHorizontal: SPACE.gutter },
   pill: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: RADIUS.round, maxWidth: 220 },
-  tightPill: { paddingHorizontal: 8 },
+  tightPill: { paddingHorizontal: 8, minWidth: TOUCH_TARGET, alignItems: 'center' },
   segmented: { borderRadius: RADIUS.row, paddingHorizontal: 4 },
   segmentTouch: { flexGrow: 1, flexShrink: 1 },
   segment: { padding: 9, borderRadius: RADIUS.field, alignItems: 'center' },

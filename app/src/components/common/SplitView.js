@@ -67,7 +67,7 @@ export function SplitView({ list, renderDetail, placeholder }) {
 
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
-  list: { width: '29%', minWidth: 360, maxWidth: 460 },
+  list: { width: '32%', minWidth: 360, maxWidth: 460 },
   fill: { flex: 1, minWidth: 0 },
   placeholder: { margin: 'auto' },
   ruled: { borderLeftWidth: 1 },
