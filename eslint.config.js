@@ -141,6 +141,17 @@ export default [
   {
     files: ['app/src/**', 'rules/*.js'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^es-toolkit(/\\w+)?$',
+              message: 'Metro bundles all of it: import one function.',
+            },
+          ],
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...[

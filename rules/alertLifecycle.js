@@ -1,5 +1,6 @@
-import { maxBy, minBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { pick } from 'es-toolkit/object/pick';
 import { ACTIVE_STATUSES, ALERT_STATUSES } from './alerts.js';
 import { REGRESSION_WINDOW } from './limits.js';
 import { isWorse, oneStepWorse, severityRank } from './severity.js';

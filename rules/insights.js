@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import * as z from 'zod';
 import { clearable, id } from './fields.js';
 import { mean } from './numbers.js';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import * as z from 'zod';
 
 /** Spellings of a number, each with the marks to drop from it. A comma that is left is decimal. */

@@ -1,5 +1,5 @@
-import { sum } from 'es-toolkit/math';
-import { pick } from 'es-toolkit/object';
+import { sum } from 'es-toolkit/math/sum';
+import { pick } from 'es-toolkit/object/pick';
 import { DAY, floorTo, HOUR, MINUTE, SECOND } from './time.js';
 
 export const SPIKE = {

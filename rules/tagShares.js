@@ -1,4 +1,5 @@
-import { partition, sortBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 // These narrow a search for the cause even when every event has the same value.
 const TELLING = ['release', 'endpoint', 'browser', 'region', 'os', 'device', 'country'];

@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
-import { memoize } from 'es-toolkit/function';
-import { invert } from 'es-toolkit/object';
+import { memoize } from 'es-toolkit/function/memoize';
+import { invert } from 'es-toolkit/object/invert';
 import { MINUTE } from './time.js';
 
 /** JavaScript engines list these zones under names that their cities have since changed. */

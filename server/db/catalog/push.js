@@ -94,7 +94,7 @@ export default {
       'alertId',
       'cause',
       'causeAt',
-      'endedBy',
+      'endingId',
     ],
   },
 };

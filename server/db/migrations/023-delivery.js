@@ -6,7 +6,7 @@ const COLUMNS = {
   // The parked channel that a push tells of.
   pushes: { channelId: 'text' },
   // The one alert that it named, if any, and the push that has replaced its notification for good.
-  push_deliveries: { alertId: 'text', cause: 'text', causeAt: 'bigint', endedBy: 'text' },
+  push_deliveries: { alertId: 'text', cause: 'text', causeAt: 'bigint', endingId: 'text' },
 };
 
 async function up(db) {

@@ -49,7 +49,7 @@ async function notificationReader({ db }, endings) {
   const rows = await rowsWhereIn(
     db
       .selectFrom('push_deliveries')
-      .select(['id', 'alertId', 'destinationId', 'state', 'endedBy', 'createdAt'])
+      .select(['id', 'alertId', 'destinationId', 'state', 'endingId', 'createdAt'])
       .where('state', 'in', ['sent', 'sending'])
       .orderBy('createdAt', 'desc'),
     'alertId',
@@ -61,7 +61,8 @@ async function notificationReader({ db }, endings) {
   const shown = groupBy(rows, ({ alertId, destinationId }) => alertId + destinationId);
   return ({ content, destinationId, pushId }) =>
     (shown[content.alertId + destinationId] ?? []).filter(
-      ({ endedBy, createdAt }) => (endedBy ?? pushId) === pushId && createdAt <= content.createdAt,
+      ({ endingId, createdAt }) =>
+        (endingId ?? pushId) === pushId && createdAt <= content.createdAt,
     );
 }
 

@@ -3,7 +3,7 @@ import { groupBy, keyBy, uniqBy } from 'es-toolkit/array';
 import { PUSH } from '../../../rules/push.js';
 import { rowsWhereIn } from '../../db/rowsWhereIn.js';
 import { ENDINGS } from '../delivery/endingNews.js';
-import { addPushes, distinct } from '../delivery/outbox.js';
+import { addPushes, distinct, lockOutbox } from '../delivery/outbox.js';
 
 const REPLACING_KINDS = ['device', 'ntfy'];
 
@@ -19,7 +19,7 @@ const readNotifications = ({ db, clock }, alertIds) =>
       .select(['shown.id', 'shown.userId', 'alertId', 'destinationId'])
       .where('kind', 'in', REPLACING_KINDS)
       .where('state', 'in', ['sent', 'sending'])
-      .where('endedBy', 'is', null)
+      .where('endingId', 'is', null)
       .where('shown.createdAt', '>', clock.now() - PUSH.replaceableFor),
     'alertId',
     alertIds,
@@ -34,6 +34,8 @@ export async function recordEndings(tx, entries) {
   const outdated = (await readNotifications(tx, Object.keys(endings))).filter(
     ({ alertId, userId }) => endings[alertId].actorId !== userId,
   );
+  // The courier changes these deliveries too, in an order of its own.
+  if (outdated.length > 0) await lockOutbox(tx);
   const pushes = [];
   for (const own of Object.values(groupBy(outdated, (one) => one.alertId + one.userId))) {
     const [{ alertId, userId }] = own;
@@ -47,7 +49,7 @@ export async function recordEndings(tx, entries) {
     pushes.push({ id, kind: 'ending', bundle: kind, userId, destinations, ...about });
     // Otherwise an alert that flaps within its 10 minutes would rewrite a notification each time.
     if (ENDINGS[kind].status === 'resolved') {
-      const closing = tx.db.updateTable('push_deliveries').set({ endedBy: id });
+      const closing = tx.db.updateTable('push_deliveries').set({ endingId: id });
       await rowsWhereIn(closing, 'id', distinct(own, 'id'));
     }
   }

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState } from 'react';
 import { plural } from '../../../../rules/text';
 import { DAY } from '../../../../rules/time';

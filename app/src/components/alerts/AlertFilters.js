@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import { ACTIVE_STATUSES, ALERT_STATUSES, UNASSIGNED } from '../../../../rules/alerts';
 import { releaseLabel } from '../../../../rules/deploys';
 import { isWholeAddress } from '../../../../rules/impact';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import { StyleSheet, View } from 'react-native';
 import { plural } from '../../../../rules/text';
 import { useDeploys } from '../../hooks/data/deploys';

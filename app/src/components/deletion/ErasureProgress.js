@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { ActivityIndicator } from 'react-native';
 import { isErasureBusy, useConfirmErasure, useErasure } from '../../hooks/data/deletion';
 import { confirm } from '../../services/ui/confirm';

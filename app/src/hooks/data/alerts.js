@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { useShallow } from 'zustand/react/shallow';
 import { LIFECYCLE_TIMES, stepOf } from '../../../../rules/alertLifecycle';
 import { matchesFilters } from '../../../../rules/alerts';

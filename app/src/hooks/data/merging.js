@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { plural } from '../../../../rules/text';
 import { enqueueWrite, useWriteQueue } from '../../services/sync/writeQueue';
 import { isWaiting } from '../../services/sync/queue/plans';

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { modelName } from 'expo-device';
 
 // Left alone, NetInfo probes an address of Google's. Only our own server's answers count here.
 NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
@@ -17,3 +18,5 @@ export const onStoredElsewhere = () => () => {};
 
 /** A phone lets a call finish for some seconds after the app has left the screen. */
 export const OUTLIVE_THE_APP = {};
+
+export const deviceName = modelName ?? undefined;

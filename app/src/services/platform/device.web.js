@@ -15,3 +15,6 @@ export const onStoredElsewhere = (prefix, handler) =>
 
 /** Options that let a small call finish after its tab is closed. */
 export const OUTLIVE_THE_APP = { adapter: 'fetch', fetchOptions: { keepalive: true } };
+
+/** The server names a browser by its user agent. */
+export const deviceName = undefined;

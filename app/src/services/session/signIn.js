@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { modelName } from 'expo-device';
-import { Platform } from 'react-native';
+import { deviceName } from '../platform/device';
 import { googlePage } from '../platform/googlePage';
 import { api } from '../sync/http';
 import { newRepeatKeys } from '../sync/unanswered';
@@ -9,9 +8,6 @@ import { beginSession, useSession } from './session';
 import { signOut } from './signOut';
 
 const GOOGLE_ATTEMPT = 'watchpost:googleAttempt';
-
-// The server names a browser by its user agent.
-const deviceName = (Platform.OS !== 'web' && modelName) || undefined;
 
 /** Whoever was signed in is signed out only once the new session is certain. */
 export async function signInAt(route, proof, options) {

@@ -1,4 +1,4 @@
-import { uniqWith } from 'es-toolkit/array';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
 import { isSameValue } from '../../../../../rules/edits.js';
 
 // How stored writes bear on one another.
