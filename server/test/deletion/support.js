@@ -19,8 +19,10 @@ export async function dumpTables({ ctx }) {
   const dump = [];
   for (const table of await listTables(ctx.engine)) {
     const rows = await ctx.db.selectFrom(table.name).selectAll().execute();
+    // A chunk is a piece of an uploaded archive, stored as it came.
+    const read = (bytes) => (table.name === 'upload_chunks' ? bytes.toString('latin1') : bytes);
     const withBuffers = rows.map((row) =>
-      row.body instanceof Uint8Array ? { ...row, body: Buffer.from(row.body) } : row,
+      row.body instanceof Uint8Array ? { ...row, body: read(Buffer.from(row.body)) } : row,
     );
     dump.push({ ...table, rows, text: JSON.stringify(withBuffers, readable).toLowerCase() });
   }
