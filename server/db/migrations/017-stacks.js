@@ -12,4 +12,4 @@ async function up(db, { types }) {
   await defineIndex(db, 'events', ['stackId']).where('stackId', 'is not', null).execute();
 }
 
-export default { name: '018-stacks', up };
+export default { name: '017-stacks', up };

@@ -84,4 +84,4 @@ async function up(db, { types }) {
   await addMaps(db, types);
 }
 
-export default { name: '021-source-maps', up };
+export default { name: '020-source-maps', up };

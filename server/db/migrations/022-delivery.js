@@ -17,4 +17,4 @@ async function up(db) {
   await defineIndex(db, 'push_deliveries', ['alertId']).where('alertId', 'is not', null).execute();
 }
 
-export default { name: '023-delivery', up };
+export default { name: '022-delivery', up };

@@ -14,4 +14,4 @@ async function up(db) {
     .execute();
 }
 
-export default { name: '027-urgent-alerts', up };
+export default { name: '026-urgent-alerts', up };

@@ -66,4 +66,4 @@ async function up(db) {
   await defineDeletedAlerts(db);
 }
 
-export default { name: '019-limits', up };
+export default { name: '018-limits', up };

@@ -30,4 +30,4 @@ async function up(db) {
     await defineIndex(db, 'feed_lines', columns).execute();
 }
 
-export default { name: '025-team-channels', up };
+export default { name: '024-team-channels', up };

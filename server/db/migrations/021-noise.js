@@ -73,4 +73,4 @@ async function up(db) {
   await db.schema.alterTable('monitors').addColumn('excusedAt', 'bigint').execute();
 }
 
-export default { name: '022-noise', up };
+export default { name: '021-noise', up };

@@ -51,4 +51,4 @@ async function up(db) {
   await db.schema.alterTable('alerts').addColumn('mergedTitles', 'text').execute();
 }
 
-export default { name: '020-grouping', up };
+export default { name: '019-grouping', up };

@@ -58,4 +58,4 @@ async function up(db) {
   await defineIndex(db, 'calendar_feeds', ['tokenHash']).unique().execute();
 }
 
-export default { name: '024-rota', up };
+export default { name: '023-rota', up };

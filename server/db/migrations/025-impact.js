@@ -57,4 +57,4 @@ async function up(db) {
   await planBackfills(db);
 }
 
-export default { name: '026-impact', up };
+export default { name: '025-impact', up };
