@@ -16,13 +16,14 @@ import { ShiftList } from '../../components/onCall/ShiftList';
 import { UnknownZone } from '../../components/onCall/UnknownZone';
 import { TimeZoneSheet } from '../../components/workspaces/TimeZoneSheet';
 import { useDeleteRota, useOnCall, useSaveRota } from '../../hooks/data/onCall';
-import { useMembers, useWorkspace } from '../../hooks/data/workspaces';
+import { useIsSolo, useMembers, useWorkspace } from '../../hooks/data/workspaces';
 import { useGoBack } from '../../hooks/ui/useGoBack';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { useRulesForm } from '../../hooks/ui/useRulesForm';
 import { confirm } from '../../services/ui/confirm';
 import { deviceTimeZone } from '../../utils/format';
 import { nameOfZone } from '../../utils/timeZones';
+import { OnCallScreen } from './OnCallScreen';
 
 const TITLE = 'Rota';
 const HANDOVER_HOUR = 9;
@@ -148,9 +149,10 @@ function RotaForm({ stored, members, now }) {
   );
 }
 
-export function RotaEditScreen() {
+export function RotaEditScreen({ navigation }) {
   const onCall = useOnCall();
   const members = useMembers().data;
+  if (useIsSolo()) return <OnCallScreen navigation={navigation} />;
   return onCall.data?.isZoneKnown && members ? (
     <RotaForm stored={onCall.data.rota} members={members} now={onCall.now} />
   ) : (
