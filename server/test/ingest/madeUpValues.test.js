@@ -46,10 +46,11 @@ test('learned group keys level off, and those of a merge stay', async (t) => {
 
 test('the addresses of one customer level off, and the customer stays', async (t) => {
   const most = 2 * IMPACT.keptCustomers;
-  const { left } = await crowd(t, 'alert_customers', most + 50, (n) => ({
+  const { left } = await crowd(t, 'alert_customers', most + 50, (n, clock) => ({
     hash: n + 2,
     aliasOf: 1,
     cameAlone: 0,
+    countedAt: clock.now(),
   }));
 
   assert.deepEqual([left.length, left.filter(({ aliasOf }) => !aliasOf).length], [most, 1]);
