@@ -27,7 +27,10 @@ test('an address gets pages only once it is confirmed, as plain text', async (t)
   assert.deepEqual([page.recipients, page.html, more], [['olive@example.com'], false, []]);
   assert.equal(page.subject, '[Critical] <b>Zahlung</b> läuft nicht Bcc: other@example.com');
   assert.equal(page.from.value[0].address, 'alerts@example.com');
-  assert.equal(page.text, `Web · production\nNew alert\n\n${server.url}/app/alerts/${id}\n`);
+  assert.equal(
+    page.text,
+    `Web · production\ncharge\nNew alert\n\n${server.url}/app/alerts/${id}\n`,
+  );
 });
 
 test('a refused sign-in is named, and the code goes out once it is mended', async (t) => {
