@@ -50,6 +50,7 @@ export default {
       'severityRank',
       'firedInMuteUntil',
       'ownCode',
+      'placesChangedAt',
       'mergedTitles',
       'hasRecovered',
       'pace',

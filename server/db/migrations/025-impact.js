@@ -11,6 +11,7 @@ async function widenAlerts(db) {
     .execute();
   // The last two hold one entry a line.
   for (const column of ['culprit', 'places', 'ownCode']) await addText(db, 'alerts', column);
+  await db.schema.alterTable('alerts').addColumn('placesChangedAt', 'bigint').execute();
   await db.schema.dropIndex('alerts_listed').execute();
   await db.schema
     .createIndex('alerts_listed')

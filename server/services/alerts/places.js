@@ -38,7 +38,11 @@ export const differsInPlaces = (alert, { places, ownCode }) =>
 /** Stores some of an alert's `columns`, and makes search find it by them. */
 export const saveSearched = (tx, alert, columns) =>
   Promise.all([
-    tx.db.updateTable('alerts').set(columns).where('id', '=', alert.id).execute(),
+    tx.db
+      .updateTable('alerts')
+      .set({ ...columns, placesChangedAt: tx.clock.now() })
+      .where('id', '=', alert.id)
+      .execute(),
     replaceInSearch(tx, 'alert', searchEntryOf({ ...alert, ...columns })),
   ]);
 

@@ -25,6 +25,7 @@ const SELECTED_COLUMNS = [
   'muteReason',
   'inNextRelease',
   'hasRecovered',
+  'placesChangedAt',
   'version',
 ];
 
@@ -84,7 +85,11 @@ async function lockUnchanged(tx, call, projectIds, ids) {
     findJoinedIds(tx, call, projectIds, ids),
   ]);
   const seenUntil = call.body.asOf ? Date.parse(call.body.asOf) : Infinity;
-  return alerts.filter(({ id, escalatedAt }) => escalatedAt <= seenUntil && !joinedIds.has(id));
+  // A search may have come to find it by a new endpoint or function.
+  const hasNewWords = ({ placesChangedAt }) => call.body.filter?.q && placesChangedAt > seenUntil;
+  return alerts.filter(
+    (alert) => alert.escalatedAt <= seenUntil && !joinedIds.has(alert.id) && !hasNewWords(alert),
+  );
 }
 
 /**

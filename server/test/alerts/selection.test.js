@@ -65,6 +65,22 @@ test('a filter leaves an alert that a teammate has merged another into since', a
   assert.deepEqual(reply, { changed: 0, skipped: 1 });
 });
 
+test('a search leaves an alert that it finds only by an endpoint seen since', async (t) => {
+  const { owner, clock, ingest, path } = await startTeam(t);
+  const send = (message, transaction) => ingest({ message, tags: { transaction } });
+  await send('Queue stuck', 'GET /checkout');
+  await send('Cache cold', 'GET /cart');
+  const { asOf } = await owner.get(`${path}/alerts`);
+  clock.advance(MINUTE);
+  await send('Queue stuck', 'GET /checkout');
+  await send('Cache cold', 'GET /checkout');
+
+  const filter = { q: 'checkout' };
+  const reply = await owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter, asOf });
+
+  assert.deepEqual(reply, { changed: 1, skipped: 1 });
+});
+
 test('a list by ids has those of the workspace that pass its other filters', async (t) => {
   const { server, owner, ingest, path } = await startTeam(t);
   const [stuck, cold] = await Promise.all(
