@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { runReusing, sendWithoutWaiting } from './reuse.js';
 
 // Both engines take at most 32,766 parameters in a statement.
@@ -5,7 +6,13 @@ const MAX_PARAMETERS = 30_000;
 
 // Each number of rows is another prepared statement, whose memory is freed only long after its last
 // use. So a storm's batches, which come in every size, go in parts of few sizes.
-export const ROWS_IN_A_PART = 50;
+export const ROWS_IN_A_PART = 48;
+const SIZE_STEP = 8;
+
+function inFewSizes(rows) {
+  const even = rows.length - (rows.length % SIZE_STEP);
+  return [...chunk(rows.slice(0, even), ROWS_IN_A_PART), ...chunk(rows.slice(even), SIZE_STEP)];
+}
 
 // Plain loops: these two run for every event, and `flatMap` is several times slower.
 function columnsOf(rows) {
@@ -25,14 +32,14 @@ async function insertInParts(db, table, rows, { shape, finish = (insert) => inse
   const columns = columnsOf(rows);
   const filled = (row) =>
     Object.fromEntries(columns.map((column) => [column, row[column] ?? null]));
-  const perStatement =
-    run === sendWithoutWaiting ? ROWS_IN_A_PART : Math.floor(MAX_PARAMETERS / columns.length);
-  for (let start = 0; start < rows.length; start += perStatement) {
-    const part = rows.slice(start, start + perStatement);
-    const build = () => finish(db.insertInto(table).values(part.map(filled)));
-    if (shape) await run(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), build);
-    else await build().execute();
-  }
+  const build = (part) => finish(db.insertInto(table).values(part.map(filled)));
+  const reuse = (part) =>
+    run(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), () => build(part));
+  // Sent together, so that the parts cost one wait.
+  if (shape) await Promise.all(inFewSizes(rows).map(reuse));
+  else
+    for (const part of chunk(rows, Math.floor(MAX_PARAMETERS / columns.length)))
+      await build(part).execute();
 }
 
 /** Inserts any number of rows, none included. What a row lacks is null. `finish` may add `onConflict`. */
