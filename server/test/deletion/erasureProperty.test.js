@@ -39,7 +39,8 @@ function tracesOf({ id, email, name }) {
 
 function expectedWithout(customer, row) {
   const isThem = (user) => user?.id === customer.id;
-  const copy = structuredClone(row);
+  // Not structuredClone, which turns PostgreSQL's Buffers into arrays that print differently.
+  const copy = JSON.parse(JSON.stringify(row));
   if (isThem(copy.event?.user)) copy.event.user = null;
   if (isThem(copy.event?.payload.user)) copy.event.payload.user = '[erased]';
   return JSON.stringify(copy).replace(tracesOf(customer), '[erased]');
