@@ -156,7 +156,7 @@ export default [
         'error',
         ...[
           { property: 'toSorted' },
-          { property: 'toArray' },
+          { property: 'toArray', allowObjects: ['Children'] },
           { object: 'Object', property: 'groupBy' },
           { object: 'Map', property: 'groupBy' },
           { object: 'Array', property: 'fromAsync' },
