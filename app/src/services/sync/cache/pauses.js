@@ -1,18 +1,25 @@
-import { delay } from 'es-toolkit/promise/delay';
-
-let account = null;
+// What ends each pause that is running, or null while nobody is signed in.
+let ends = null;
 
 /** Lets the cache keep time for an account. Returns a stop, which cuts every pause short. */
 export function startPauses() {
-  const started = new AbortController();
-  account = started;
-  return () => started.abort();
+  ends = new Set();
+  return () => {
+    ends.forEach((end) => end(false));
+    ends = null;
+  };
 }
 
 /** Resolves to true after that long, or to false as soon as the account is signed out. */
-export const pause = async (milliseconds) =>
-  account !== null &&
-  delay(milliseconds, { signal: account.signal }).then(
-    () => true,
-    () => false,
-  );
+export async function pause(milliseconds) {
+  if (!ends) return false;
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => end(true), milliseconds);
+    function end(isOver) {
+      clearTimeout(timer);
+      ends.delete(end);
+      resolve(isOver);
+    }
+    ends.add(end);
+  });
+}
