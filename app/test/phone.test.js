@@ -6,6 +6,7 @@ import { forgetAllIncoming } from '../src/services/session/incomingLink';
 import { useWriteQueue } from '../src/services/sync/writeQueue';
 import { confirm } from '../src/services/ui/confirm';
 import { showToast } from '../src/services/ui/toast';
+import { systemSheet } from './support/iosModal';
 import { navigate, renderApp, startTeam } from './support/renderApp';
 
 jest.mock('expo-linking', () => {
@@ -57,6 +58,14 @@ test('a conflict waits for the answer to a question', async () => {
   await act(async () => void confirm({ title: 'Delete it?', action: 'Delete' }));
   await clash();
   await press('Cancel');
+  expect(await screen.findByText('Needs your decision')).toBeOnTheScreen();
+});
+
+test('a conflict that comes under the share sheet shows once that has closed', async () => {
+  const clash = await openChangedItem();
+  systemSheet.isOpen = true;
+  await clash();
+  systemSheet.isOpen = false;
   expect(await screen.findByText('Needs your decision')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useQuestion } from '../../services/ui/confirm';
 import { useIsTopLayer } from '../../services/ui/layers';
 import { useToast } from '../../services/ui/toast';
@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Row } from './Layout';
+import { PatientModal } from './PatientModal';
 import { LastTapGuard } from './TapGuard';
 import { Text } from './Text';
 import { Toast } from './Toast';
@@ -26,7 +27,12 @@ export function QuestionHost({ layer }) {
   if (!isOnTop || !question) return null;
   const { title, message, action, danger, answer } = question;
   return (
-    <Modal transparent statusBarTranslucent onRequestClose={() => answer(false)} aria-label={title}>
+    <PatientModal
+      transparent
+      statusBarTranslucent
+      onRequestClose={() => answer(false)}
+      aria-label={title}
+    >
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <Card style={styles.dialog}>
           <Text variant="heading" role="heading" aria-level={2}>
@@ -50,7 +56,7 @@ export function QuestionHost({ layer }) {
         </Card>
       </View>
       <LastTapGuard />
-    </Modal>
+    </PatientModal>
   );
 }
 
