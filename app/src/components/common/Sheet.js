@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { guarded } from '../../services/ui/lastTap';
 import { COLUMN, RADIUS, SPACE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { ButtonArea } from './ButtonArea';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
@@ -48,8 +49,8 @@ export function Sheet({ title, action, footer, onClose, children }) {
             {action}
             <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
           </Row>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <ButtonArea style={styles.content}>{children}</ButtonArea>
           </ScrollView>
           {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
         </View>
