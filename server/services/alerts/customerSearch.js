@@ -2,18 +2,63 @@ import { differenceBy } from 'es-toolkit/array';
 import { fold } from '../../sources/customer.js';
 import { hashOf } from './customers.js';
 
-// More than this share no customer's address, but a stand-in such as noreply@.
-const IDS_OF_AN_ADDRESS = 100;
+// More than this are no customer's, but those of a stand-in such as noreply@.
+const OTHER_NAMES = 100;
 
-const customerRows = (db) =>
-  db.selectFrom('alert_customers').innerJoin('alerts', 'alerts.id', 'alertId');
+// No index leads from an id to its address, as every new customer would cost a further write.
+// It is looked for among the customers of the id's alerts: in larger ones only as a last resort.
+const QUICKLY_READ = 1000;
+
+const anyOf = (wanted) => (eb) => eb.or(wanted.map((columns) => eb.and(columns)));
+
+/** The ids that came with the address of `rows`. User 2 of staging is not user 2 of production. */
+const findIds = (rows) =>
+  rows
+    .select(['aliasOf as hash', 'environment'])
+    .distinct()
+    .where('aliasOf', '<>', 0)
+    .limit(OTHER_NAMES)
+    .execute();
+
+const ofSameAlert = (eb) =>
+  eb
+    .selectFrom('alert_customers as other')
+    .whereRef('other.projectId', '=', 'alerts.projectId')
+    .whereRef('other.alertId', '=', 'alerts.id');
+
+/** The addresses that came with the id of `rows`, which stand for it where they came with no id. */
+async function findAddresses(rows, until) {
+  const findWhere = (size) =>
+    rows
+      .where('aliasOf', '=', 0)
+      .where('userCount', size, QUICKLY_READ)
+      // The index alone tells that an alert has no addresses beside its ids.
+      .where('userCount', '<', (eb) => ofSameAlert(eb).select(eb.fn.countAll().as('names')))
+      .select((eb) =>
+        ofSameAlert(eb)
+          .select('other.hash')
+          .whereRef('other.aliasOf', '=', 'alert_customers.hash')
+          .where('other.countedAt', '<=', until)
+          .limit(1)
+          .as('address'),
+      )
+      .distinct()
+      .limit(OTHER_NAMES)
+      .execute()
+      .then((found) => found.filter(({ address }) => address !== null));
+  const inSmall = await findWhere('<=');
+  const found = inSmall.length > 0 ? inSmall : await findWhere('>');
+  return found.map(({ address }) => ({ hash: address, aliasOf: 0 }));
+}
 
 /**
  * Selects from the rows of `alert_customers`, joined to their alerts, that stand for the id or
- * address `typed`, for the ids that came with that address unless they are `shared`, and for any
+ * address `typed`, for the ids or addresses that came with it unless they are `shared`, and for any
  * other `names`. A name is `{value, projectId, environment}`, where the last two may narrow it.
+ * What was learnt after the time `until` is left out.
  */
-export async function rowsOfCustomer({ db }, projectIds, typed, { names = [], shared = [] } = {}) {
+export async function rowsOfCustomer({ db }, projectIds, typed, options = {}) {
+  const { names = [], shared = [], until = Number.MAX_SAFE_INTEGER } = options;
   const projects = await db
     .selectFrom('projects')
     .select(['id', 'customerKey'])
@@ -25,20 +70,16 @@ export async function rowsOfCustomer({ db }, projectIds, typed, { names = [], sh
       .filter(({ id }) => id === (projectId ?? id))
       .map(({ customerKey }) => ({ hash: hashOf(customerKey, value), environment }));
   const matching = (wanted) =>
-    customerRows(db).where((eb) =>
-      eb.or(wanted.map(({ hash, environment }) => eb.and({ hash, environment }))),
-    );
+    db
+      .selectFrom('alert_customers')
+      .innerJoin('alerts', 'alerts.id', 'alertId')
+      .where(anyOf(wanted))
+      .where('countedAt', '<=', until);
 
   const asTyped = hashesOf({ value: fold(typed) });
-  // User 2 of staging is not user 2 of production.
-  const ids = await matching(asTyped)
-    .select(['aliasOf as hash', 'environment'])
-    .distinct()
-    .where('aliasOf', '<>', 0)
-    .limit(IDS_OF_AN_ADDRESS)
-    .execute();
+  const ids = await findIds(matching(asTyped));
   const own = differenceBy(
-    ids,
+    ids.length > 0 ? ids : await findAddresses(matching(asTyped), until),
     shared.flatMap((value) => hashesOf({ value })),
     ({ hash }) => hash,
   );
