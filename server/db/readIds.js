@@ -1,10 +1,24 @@
+import { intersection } from 'es-toolkit/array';
 import { sql } from 'kysely';
 
-/** The `id` of each of `rows`, sorted. As one text, since 100,000 rows would keep other reads waiting. */
-export async function readIds(db, rows) {
-  const { ids } = await db
-    .selectFrom(rows.select('id').as('chosen'))
-    .select(sql`string_agg(id, ' ')`.as('ids'))
+/** What `ids` selects as `id`. As one text, since 100,000 rows would keep other reads waiting. */
+async function readAll(db, ids) {
+  const { text } = await db
+    .selectFrom(ids.as('chosen'))
+    .select(sql`string_agg(id, ' ')`.as('text'))
     .executeTakeFirstOrThrow();
-  return ids?.split(' ').sort() ?? [];
+  return text?.split(' ') ?? [];
+}
+
+/** The `id` of each of `rows`, sorted. */
+export const readIds = async (db, rows) => (await readAll(db, rows.select('id'))).sort();
+
+/** The `id` of each of many `rows` that is in all of the large `sets`, which select an `id`. */
+export async function readIdsAmong({ db, engine }, rows, sets) {
+  const ids = rows.select('id');
+  const among = (kept, set) => kept.where('id', 'in', set);
+  if (engine.name === 'postgres') return readAll(db, sets.reduce(among, ids));
+  // SQLite has no hash join, and the tree that it builds instead takes twice as long as this.
+  const lists = await Promise.all([ids, ...sets].map((list) => readAll(db, list)));
+  return lists.reduce((kept, list) => intersection(kept, list));
 }

@@ -8,7 +8,7 @@ import { projectIdsInScope } from '../scope/projects.js';
 import { PAGES_SAMPLED, searchFor, searchNextRecords } from '../search/matching.js';
 import { readTrends } from './counts.js';
 import { alertsPassing, entriesPassing, passing, talliesPassing } from './filters.js';
-import { isNarrowed, narrow } from './narrowing.js';
+import { countWide, isNarrowed, LOOKED_UP, narrow } from './narrowing.js';
 import { readAlerts } from './records.js';
 
 // Every event rewrites the one index that has lastSeen, so no sort has its own. It is in order of
@@ -60,19 +60,29 @@ async function countMatches(ctx, query) {
   return { total: sum(Object.values(counts)), severity };
 }
 
+/** A page of the keys of `alerts`. */
+function readKeys(alerts, query) {
+  const order = ALERT_ORDERS[query.sort];
+  return readPage(alerts.select(keysOf(order)), order, query);
+}
+
+const withIds = ({ db }, ids) => db.selectFrom('alerts').where('id', 'in', ids);
+
+/** The page, if so many pass the `test` that the next few alerts of the list hold it. */
+async function findNear(ctx, runs, query, { test, total }) {
+  if (total * PAGES_SAMPLED < countOfGroups(runs)) return undefined;
+  const order = ALERT_ORDERS[query.sort];
+  const nextKeys = (limit) => nextInOrder(headsOf(ctx, runs, query, limit), order, { limit });
+  return searchNextRecords(ctx, { test }, nextKeys, order, query);
+}
+
 /** The keys of a page of matches, by the way that suits their `total`, which a later page lacks. */
 async function findMatches(ctx, runs, query, total) {
-  const order = ALERT_ORDERS[query.sort];
   const ids = entriesPassing(ctx, query).select('id');
-  const readKeys = (alerts) => readPage(alerts.select(keysOf(order)), order, query);
-  if (total <= FEW) return readKeys(ctx.db.selectFrom('alerts').where('id', 'in', ids));
-  if (total === undefined || total * PAGES_SAMPLED >= countOfGroups(runs)) {
-    const nextKeys = (limit) => nextInOrder(headsOf(ctx, runs, query, limit), order, { limit });
-    const search = searchFor(ctx, 'alert', query.q);
-    const near = await searchNextRecords(ctx, search, nextKeys, order, query);
-    if (near) return near;
-  }
-  return readKeys(alertsPassing(ctx, query).where(unindexed('id'), 'in', ids));
+  if (total <= FEW) return readKeys(withIds(ctx, ids), query);
+  const { test } = searchFor(ctx, 'alert', query.q);
+  const near = await findNear(ctx, runs, query, { test, total });
+  return near ?? readKeys(alertsPassing(ctx, query).where(unindexed('id'), 'in', ids), query);
 }
 
 const NOTHING = { data: [], nextCursor: null, total: 0 };
@@ -85,24 +95,18 @@ async function searchPage(ctx, runs, query) {
 }
 
 async function findByIds(ctx, query) {
-  const order = ALERT_ORDERS[query.sort];
   const matching = query.q
     ? entriesPassing(ctx, query)
     : passing(ctx.db.selectFrom('alerts'), query);
   const found = await matching.select('id').where('id', 'in', query.ids).execute();
   if (found.length === 0) return NOTHING;
-  const alerts = ctx.db.selectFrom('alerts').where(
-    'id',
-    'in',
-    found.map(({ id }) => id),
-  );
-  return { ...(await readPage(alerts.select(keysOf(order)), order, query)), total: found.length };
+  const ids = found.map(({ id }) => id);
+  return { ...(await readKeys(withIds(ctx, ids), query)), total: found.length };
 }
 
-/** One reading of the matches gives both the page and their `total`. */
-async function findNarrowed(ctx, query) {
+/** One reading of the `alerts` gives both the page and their `total`. */
+async function sortAll(ctx, alerts, query) {
   const order = ALERT_ORDERS[query.sort];
-  const { alerts } = await narrow(ctx, query);
   const matches = ctx.db
     .with(
       (table) => table('narrowed').materialized(),
@@ -118,11 +122,24 @@ async function findNarrowed(ctx, query) {
   return { ...page, total: page.data[0]?.total ?? 0 };
 }
 
+async function findNarrowed(ctx, runs, query) {
+  const narrowed = await narrow(ctx, query);
+  const { alerts, isWide, test } = narrowed;
+  if (!isWide || query.ids) return sortAll(ctx, alerts, query);
+  const { total, ids } = query.cursor ? {} : await countWide(ctx, query, narrowed);
+  if (total === 0) return NOTHING;
+  const page =
+    ids?.length <= LOOKED_UP
+      ? await readKeys(withIds(ctx, ids), query)
+      : await findNear(ctx, runs, query, { test, total });
+  return { ...(page ?? (await readKeys(alerts, query))), total };
+}
+
 /** The keys of a page. That of the first has the `total`. */
 async function findPage(ctx, query) {
   const runs = query.projectIds.length > 0 ? await findRuns(ctx, query) : [];
   if (runs.length === 0) return NOTHING;
-  if (isNarrowed(query)) return findNarrowed(ctx, query);
+  if (isNarrowed(query)) return findNarrowed(ctx, runs, query);
   if (query.ids) return findByIds(ctx, query);
   if (query.q) return searchPage(ctx, runs, query);
   const { limit, sort } = query;

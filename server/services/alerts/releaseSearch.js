@@ -35,16 +35,20 @@ async function spellingsOf(ctx, projectIds, key) {
     .select('release')
     .where('release', 'like', `%${version}%`)
     .execute();
-  return uniq([key, ...alike.map(({ release }) => release).filter(isMeant)]);
+  const known = uniq(alike.map(({ release }) => release));
+  const meant = known.filter((release) => release === key || isMeant(release));
+  // With only one, SQLite need not look for an alert that is in it twice.
+  return meant.length > 0 ? meant : [key];
 }
 
-/** The `rows` of `alert_releases` for a release, however it is spelt. */
-export async function rowsOfRelease(ctx, projectIds, release) {
+/** The `rows` of `alert_releases` for a release, however it is spelt, up to any time `until`. */
+export async function rowsOfRelease(ctx, projectIds, release, { until } = {}) {
   const spellings = await spellingsOf(ctx, projectIds, releaseKey(release));
   const rows = ctx.db
     .selectFrom('alert_releases')
     .where('projectId', 'in', projectIds)
-    .where('release', 'in', spellings);
+    .where('release', 'in', spellings)
+    .$if(until !== undefined, (all) => all.where('firstSeen', '<=', until));
   return { rows };
 }
 

@@ -4,7 +4,8 @@ import { lockProject } from '../scope/locks.js';
 import { projectIdsInScope } from '../scope/projects.js';
 import { transact } from '../transact.js';
 import { alertsPassing, entriesPassing } from './filters.js';
-import { findLateIds, isNarrowed, narrow } from './narrowing.js';
+import { isNarrowed, narrow } from './narrowing.js';
+import { wasSeen } from './seen.js';
 
 // Incoming events wait for each transaction.
 export const ALERTS_PER_TRANSACTION = 500;
@@ -25,7 +26,6 @@ const SELECTED_COLUMNS = [
   'muteReason',
   'inNextRelease',
   'hasRecovered',
-  'placesChangedAt',
   'version',
 ];
 
@@ -42,54 +42,16 @@ async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, e
   return chosen.filter((id) => !leftOut.has(id));
 }
 
-/** The history's kinds that can bring an alert into a filter without making it worse. */
-function kindsJoining({ status, severity, assigneeId, q }) {
-  const lacks = (...statuses) => status && statuses.some((name) => !status.includes(name));
-  return [
-    status && ['unmuted', 'mute_expired', 'reopened'],
-    lacks('open') && 'acknowledged',
-    lacks('open', 'acknowledged') && 'muted',
-    lacks('open', 'acknowledged', 'muted') && ['resolved', 'recovered'],
-    severity && 'lowered',
-    assigneeId && 'assigned',
-    q && 'retitled',
-    'merged',
-  ]
-    .flat()
-    .filter(Boolean);
-}
-
-/** A member's own changes do not count, as their queue may hold them just before this call. */
-async function findJoinedIds(tx, { userId, body: { filter, asOf } }, projectIds, ids) {
-  if (!filter || !asOf) return new Set();
-  const time = Date.parse(asOf);
-  const lateIds = await findLateIds(tx, { ...filter, projectIds }, ids, time);
-  const rows = await tx.db
-    .selectFrom('alert_history')
-    .select('alertId')
-    .where('alertId', 'in', ids)
-    .where('kind', 'in', kindsJoining(filter))
-    .where('at', '>', time)
-    .where((eb) => eb.or([eb('actorId', 'is', null), eb('actorId', '<>', userId)]))
-    .execute();
-  return new Set([...lateIds, ...rows.map(({ alertId }) => alertId)]);
-}
-
 /** Those of a batch that neither opened, got worse nor joined the filter after `asOf`. */
 async function lockUnchanged(tx, call, projectIds, ids) {
   for (const projectId of projectIds.toSorted()) {
     if ((await lockProject(tx, projectId)).archived) throw archived();
   }
-  const [alerts, joinedIds] = await Promise.all([
-    tx.db.selectFrom('alerts').select(SELECTED_COLUMNS).where('id', 'in', ids).execute(),
-    findJoinedIds(tx, call, projectIds, ids),
-  ]);
-  const seenUntil = call.body.asOf ? Date.parse(call.body.asOf) : Infinity;
-  // A search may have come to find it by a new endpoint or function.
-  const hasNewWords = ({ placesChangedAt }) => call.body.filter?.q && placesChangedAt > seenUntil;
-  return alerts.filter(
-    (alert) => alert.escalatedAt <= seenUntil && !joinedIds.has(alert.id) && !hasNewWords(alert),
-  );
+  const { filter, asOf } = call.body;
+  const batch = tx.db.selectFrom('alerts').select(SELECTED_COLUMNS).where('id', 'in', ids);
+  if (!asOf) return batch.execute();
+  const seen = { userId: call.userId, projectIds, filter, time: Date.parse(asOf) };
+  return batch.where(await wasSeen(tx, seen, ids)).execute();
 }
 
 /**

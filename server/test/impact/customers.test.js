@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { customersText } from '../../../rules/impact.js';
-import { DAY } from '../../../rules/time.js';
+import { DAY, MINUTE } from '../../../rules/time.js';
 import { storeEvents } from '../../services/alerts/storeEvents.js';
 import { transact } from '../../services/transact.js';
 import { dumpTables } from '../deletion/support.js';
@@ -97,6 +97,73 @@ test('an address finds the alerts of its id too, in its own environment and work
   assert.deepEqual(await titles({ status: 'resolved' }), ['Both', 'Only id']);
 });
 
+test('an id finds the alerts that know only its address, and not those of who shares that', async (t) => {
+  const { ingest, titles } = await startImpactTeam(t);
+  await ingest({ message: 'Only address', user: ANN.email });
+  await ingest({ message: 'Only id', user: { id: 7 } });
+  assert.deepEqual(await titles({ user: '7' }), ['Only id']);
+
+  await ingest({ message: 'Both', user: ANN });
+  await ingest({ message: 'Both', user: { id: 9, email: 'bo@shop.example' } });
+  await ingest({ message: 'Bo', user: 'bo@shop.example' });
+
+  for (const user of ['7', ANN.email])
+    assert.deepEqual(await titles({ user }), ['Both', 'Only address', 'Only id'], user);
+  await ingest({ message: 'Colleague', user: { id: 8, email: ANN.email } });
+  assert.deepEqual(await titles({ user: '7' }), ['Both', 'Only address', 'Only id']);
+});
+
+test('an id is tied to its address by a wide outage alone', async (t) => {
+  const { server, project, clock, ingest, titles } = await startImpactTeam(t);
+  const event = { ...prepare({ message: 'Outage' }), receivedAt: clock.now() };
+  const events = Array.from({ length: 1200 }, (_, at) => ({
+    ...event,
+    customer: { name: `c${at}`, address: `c${at}@shop.example` },
+  }));
+  await transact(server.ctx, (tx) => storeEvents(tx, project, events));
+  await ingest({ message: 'Only address', user: 'c5@shop.example' });
+
+  assert.deepEqual(await titles({ user: 'c5' }), ['Only address', 'Outage']);
+  assert.deepEqual(await titles({ user: 'c6' }), ['Outage']);
+});
+
+test('a selection leaves an alert that an event has tied to the customer since', async (t) => {
+  const { ingest, owner, path, clock, list, titles } = await startImpactTeam(t);
+  await ingest({ message: 'Only id', user: { id: 7 } });
+  await ingest({ message: 'Only address', user: ANN.email });
+  const filter = { user: '7' };
+  const { asOf } = await list(filter);
+  clock.advance(MINUTE);
+  await ingest({ message: 'Only id', user: ANN });
+
+  await owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter, asOf });
+
+  assert.deepEqual(await titles({ status: 'resolved' }), ['Only id']);
+});
+
+test('letter case matters neither in an id or an address, nor in the key that holds it', async (t) => {
+  const { ingest, read, titles } = await startImpactTeam(t);
+  const spellings = [
+    { user: { id: 'Cus_Ä7', email: 'Änn@Shop.example' } },
+    { user: { ID: 'CUS_Ä7' } },
+    { user: { Email: 'ÄNN@SHOP.EXAMPLE' } },
+    { user: { UserId: 'cus_ä7' } },
+    { tags: { Customer_ID: 'cus_Ä7' } },
+    { tags: { USER_EMAIL: 'änn@shop.example' } },
+    { payload: { User: { Id: 'CUS_ä7' } } },
+    { payload: { customerEmail: 'Änn@shop.EXAMPLE' } },
+  ];
+  let shared;
+  for (const [index, event] of spellings.entries()) {
+    shared = await ingest({ message: 'All', ...event });
+    await ingest({ message: 'One', fingerprint: `f${index}`, ...event });
+  }
+
+  assert.equal((await read(shared)).userCount, 1);
+  for (const user of ['cus_ä7', 'CUS_Ä7', 'änn@shop.example', 'ÄNN@Shop.Example'])
+    assert.deepEqual(await titles({ user }), ['All', ...spellings.map(() => 'One')], user);
+});
+
 test('alerts sort by customers, and a merge counts a shared one once', async (t) => {
   const { ingest, list, owner } = await startImpactTeam(t);
   const ids = {};
@@ -124,6 +191,7 @@ for (const identifier of ['ann@shop.example', '7']) {
     const id = await ingest({ message: 'Cart failed', user: ANN });
     await ingest({ message: 'Cart failed', user: { id: 8 } });
     const other = await ingest({ message: 'Mail failed', user: { id: 7 } });
+    const third = await ingest({ message: 'Search failed', user: ANN.email });
     await dropEvents(team, id);
 
     const erasure = await owner.post(`${path}/erasures`, { identifier });
@@ -132,7 +200,8 @@ for (const identifier of ['ann@shop.example', '7']) {
     const { records } = await owner.post(`/erasures/${erasure.id}/confirm`);
     await server.runJob('erasures');
 
-    assert.equal(records, 2);
+    assert.equal(records, 3);
+    assert.equal((await read(third)).userCount, 0);
     assert.deepEqual([(await read(id)).userCount, (await read(other)).userCount], [1, 0]);
     assert.deepEqual(await titles({ user: '8' }), ['Cart failed']);
     const left = await server.ctx.db.selectFrom('alert_customers').selectAll().execute();

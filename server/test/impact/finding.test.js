@@ -129,3 +129,48 @@ test('a release of thousands of alerts is counted, searched and paged', async (t
     ['f1599', 'f1597', 'f1595', 'f1593'],
   );
 });
+
+test('a wide release has the same alerts and total by every way to them', async (t) => {
+  const { server, project, clock, list, owner, path } = await startImpactTeam(t);
+  // The newest 700 are of another release, so that the first alerts of the list hold no page.
+  const problems = Array.from({ length: 4000 }, (_, n) => ({
+    message: n % 10 ? 'Usual' : 'Rare',
+    fingerprint: `f${n}`,
+    severity: n % 8 ? 'error' : 'warning',
+    release: n < 3300 ? 'web@2.0.0+1' : 'web@3.0.0',
+    user: { id: n % 5 ? 'ann' : 'bo' },
+  }));
+  const inSecondBuild = problems.slice(0, 9).map((one) => ({ ...one, release: 'web@2.0.0+2' }));
+  const events = [...inSecondBuild, ...problems].map((problem, n) => ({
+    ...prepare(problem),
+    receivedAt: clock.now() + n,
+  }));
+  const ids = await transact({ ...server.ctx, wake() {} }, (tx) =>
+    storeEvents(tx, project, events),
+  );
+  await owner.delete(`/alerts/${ids[inSecondBuild.length + 3299]}`);
+  const inRelease = problems.slice(0, 3299).toReversed();
+
+  const cases = [
+    [{}, () => true],
+    [{ severity: 'error' }, ({ severity }) => severity === 'error'],
+    [{ severity: 'warning' }, ({ severity }) => severity === 'warning'],
+    [{ q: 'usual' }, ({ message }) => message === 'Usual'],
+    [{ q: 'rare' }, ({ message }) => message === 'Rare'],
+    [{ user: 'ann' }, ({ user }) => user.id === 'ann'],
+    [{ q: 'absent' }, () => false],
+  ];
+  for (const [filter, passes] of cases) {
+    const expected = inRelease.filter(passes).map(({ fingerprint }) => fingerprint);
+    const query = { release: '2.0.0', sort: 'lastSeen', limit: 5, ...filter };
+    const first = await list(query);
+    const second = first.nextCursor && (await list({ ...query, cursor: first.nextCursor }));
+    const found = [...first.data, ...(second?.data ?? [])].map(({ fingerprint }) => fingerprint);
+    assert.deepEqual([first.total, found], [expected.length, expected.slice(0, 10)], `${passes}`);
+  }
+  const { changed } = await owner.post(`${path}/alerts/bulk`, {
+    action: 'resolve',
+    filter: { release: '2.0.0', q: 'rare' },
+  });
+  assert.equal(changed, 330);
+});
