@@ -76,3 +76,25 @@ test('a tap on a release or a customer lists their alerts, and so does the sheet
   await see(rowsOf(page).first(), 'Card could not be charged');
   await see(page, '1 alert', { exact: true });
 });
+
+test('a team’s actions on an alert take two rows on a small phone', async (t) => {
+  const { server, owner, ingest, addMember } = await startLiveTeam(t);
+  await addMember();
+  const path = `alerts/${await ingest({ message: 'Payment failed' })}`;
+  const viewport = { width: 320, height: 568 };
+  const page = await openPhone(t, server, { as: owner, path, viewport });
+  async function countRows(...others) {
+    const tops = new Set();
+    for (const name of ['Mute', 'Assign', 'Create bug from alert', 'Resolve', ...others])
+      tops.add(Math.round((await page.getByRole('button', { name, exact: true }).boundingBox()).y));
+    return tops.size;
+  }
+
+  assert.equal(await countRows('Acknowledge'), 2);
+  await tap(page, 'Acknowledge');
+  await see(page, 'Reopen');
+  assert.equal(await countRows('Reopen'), 2);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await see(page, 'Create bug', { exact: true });
+  assert.equal(await countRows('Reopen'), 2);
+});

@@ -5,16 +5,23 @@ import { isOffered } from '../../../../rules/alerts';
 import { ALERT_ACTION_LOOKS } from '../../config/alertLooks';
 import { editAlert, triageAlert, triageWithUndo } from '../../hooks/data/alerts';
 import { useIsSolo } from '../../hooks/data/workspaces';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { lightHaptic } from '../../services/platform/haptics';
 import { AssignSheet } from '../alerts/AssignSheet';
 import { MuteSheet } from '../alerts/MuteSheet';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 
+const CREATE_BUG = 'Create bug from alert';
+
+// By how many buttons share its row, where a narrow screen counts as one more.
+const SHORTER_LABELS = { 3: 'Create bug', 4: 'Bug' };
+
 /** Mute or unmute, take back an acknowledgement, assign, and the way to a bug. */
 export function LesserActions({ alert, hasBug }) {
   const navigation = useNavigation();
   const isSolo = useIsSolo();
+  const isNarrow = useIsNarrow();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const buttons = [
@@ -25,11 +32,14 @@ export function LesserActions({ alert, hasBug }) {
       onPress: () => triageAlert(alert, 'reopen'),
     },
     !isSolo && { label: 'Assign', onPress: () => setSheet('assign') },
-    !hasBug && {
-      label: 'Create bug from alert',
-      onPress: () => navigation.navigate('ItemEdit', { alertId: alert.id }),
-    },
   ].filter(Boolean);
+  if (!hasBug) {
+    buttons.push({
+      label: SHORTER_LABELS[buttons.length + Number(isNarrow)] ?? CREATE_BUG,
+      'aria-label': CREATE_BUG,
+      onPress: () => navigation.navigate('ItemEdit', { alertId: alert.id }),
+    });
+  }
   if (buttons.length === 0) return null;
   return (
     <Row wrap>
