@@ -80,6 +80,20 @@ test('the calm line needs fresh data, and events', async (t) => {
   await seeCards(page, []);
 });
 
+test('the line is not calm while a monitor is down', async (t) => {
+  const { server, owner, project, ingest } = await startLiveTeam(t);
+  const backup = { kind: 'heartbeat', name: 'Nightly backup', intervalMinutes: 60 };
+  const { pingUrl } = await owner.post(`/projects/${project.id}/monitors`, backup);
+  const ping = (ending = '') => server.client().send('POST', new URL(pingUrl).pathname + ending);
+  await ingest({ message: 'Slow query', severity: 'warning' });
+  await ping('/fail');
+  const page = await openPhone(t, server, { as: owner });
+
+  await see(headlineOf(page), '1 monitor down');
+  await ping();
+  await see(headlineOf(page), 'Nothing urgent');
+});
+
 test('a member on call whom nothing can reach is told so once', async (t) => {
   const { server, owner, path, addMember } = await startLiveTeam(t);
   const sam = await addMember('developer', 'Sam Okafor');

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { plural } from '../../../../rules/text';
 import { formatAgo } from '../../utils/format';
 
@@ -22,6 +23,9 @@ export function troubleHeadline({ total, isCurrent, hasFailed, dashboard, isCutO
   const { critical } = dashboard.openAlerts.bySeverity;
   if (critical > 0)
     return { title: `${critical} critical, being handled`, detail, icon: 'eye', tone: 'blue' };
+  const down = sumBy(dashboard.projects, ({ monitorsDown }) => monitorsDown);
+  if (down > 0)
+    return { title: `${plural(down, 'monitor')} down`, detail, icon: 'pulse', tone: 'amber' };
   if (!lastEventAt) return { title: 'No event has arrived', icon: 'ellipse-outline', tone: 'grey' };
   return { title: 'Nothing urgent', detail, icon: 'checkmark-circle', tone: 'green' };
 }
