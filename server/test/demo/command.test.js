@@ -51,6 +51,8 @@ test('the demo shows a full product, goes on live, and leaves no trace', async (
   assert.deepEqual(kindsOf(alerts, 'source'), ['alertmanager', 'monitor', 'sentry']);
   assert.ok(alerts.some(({ regressedAt }) => regressedAt));
   assert.ok(alerts.some(({ linkedItemId }) => linkedItemId));
+  assert.ok(alerts.some(({ places, userCount }) => places.length > 1 && userCount > 1));
+  assert.ok((await list('alerts?user=ada@example.com')).length > 1);
   assert.equal((await list('alerts/urgent'))[0].severity, 'critical');
   const minified = alerts.find(({ title }) => title.includes("'price'"));
   const [event] = (await owner.get(`/alerts/${minified.id}/events`)).data;
