@@ -65,7 +65,7 @@ export function Standing({ alert }) {
     ...describeStanding(alert, { nameOf, isSolo: useIsSolo(), paging }),
   };
   const spike = alert.spikingSince && `Spiking: ${spikeFigures(alert)}`;
-  const notes = [spike, more, alert.status !== 'open' && describeTimes(times)].filter(Boolean);
+  const notes = [more, spike, alert.status !== 'open' && describeTimes(times)].filter(Boolean);
   return (
     <Row gap={10} aria-live="polite" style={[styles.strip, { backgroundColor: tones[tone].fill }]}>
       <Icon name={icon} size={18} tone={tone} />

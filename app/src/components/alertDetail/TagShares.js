@@ -32,7 +32,7 @@ export function TagShares({ alert }) {
       )}
       {same.length > 0 && (
         <Text variant="meta" color="secondary" selectable>
-          {`Always ${same.map(({ key, values }) => `${key} ${values[0].value}`).join(' · ')}`}
+          {`The same in all: ${same.map(({ key, values }) => `${key} ${values[0].value}`).join(' · ')}`}
         </Text>
       )}
       {shown.length < shares.length && (

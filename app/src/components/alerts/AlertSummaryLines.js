@@ -44,6 +44,9 @@ const Customers = ({ count }) => (
   </Row>
 );
 
+// A longer project name is cut before the culprit is, which says more.
+const SHORT_NAME = 9;
+
 /** Where an alert happens. On a narrow phone, or if it is the only one, the project gives way to the culprit. */
 function Whereabouts({ alert }) {
   const project = useProject(alert.projectId);
@@ -60,9 +63,11 @@ function Whereabouts({ alert }) {
   ]
     .filter(Boolean)
     .join(' · ');
+  const mayBeCut = environment === 'production' && origin.length > SHORT_NAME;
+  const besideCulprit = mayBeCut ? styles.longOrigin : styles.origin;
   return (
     <Row gap={4} style={styles.source}>
-      {Boolean(origin) && <Quiet style={culprit ? styles.origin : styles.shrink}>{origin}</Quiet>}
+      {Boolean(origin) && <Quiet style={culprit ? besideCulprit : styles.shrink}>{origin}</Quiet>}
       {Boolean(culprit) && <Quiet style={styles.shrink}>{origin ? `· ${culprit}` : culprit}</Quiet>}
       {hasOthers && <Quiet style={styles.whole}>{`+${places.length - 1}`}</Quiet>}
     </Row>
@@ -131,6 +136,7 @@ const styles = StyleSheet.create({
   tick: { height: 20 },
   since: { flex: 1, minWidth: 0 },
   origin: { flexShrink: 0, maxWidth: '60%' },
+  longOrigin: { flexShrink: 10_000, minWidth: 48 },
   shrink: { flexShrink: 1 },
   whole: { flexShrink: 0 },
 });

@@ -15,6 +15,7 @@ export function SearchField({ label, value = '', onChange }) {
   const { colors } = useTheme();
   const [typed, setTyped] = useState({ over: value, text: value });
   if (typed.over !== value) setTyped({ over: value, text: value });
+  const [hasFocus, setHasFocus] = useState(false);
   const { text } = typed;
   const type = (next) => setTyped({ over: value, text: next });
 
@@ -24,8 +25,9 @@ export function SearchField({ label, value = '', onChange }) {
     return () => clearTimeout(timer);
   }, [text, value, onChange]);
 
+  const borderColor = hasFocus ? colors.link : colors.border;
   return (
-    <Row style={[styles.field, { backgroundColor: colors.inset, borderColor: colors.border }]}>
+    <Row style={[styles.field, { backgroundColor: colors.inset, borderColor }]}>
       <Icon name="search" size={18} />
       <TextInput
         role="searchbox"
@@ -34,6 +36,8 @@ export function SearchField({ label, value = '', onChange }) {
         placeholderTextColor={colors.secondary}
         value={text}
         onChangeText={type}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
         maxLength={LENGTHS.search.max}
         autoCapitalize="none"
         autoCorrect={false}
@@ -54,5 +58,14 @@ export function SearchField({ label, value = '', onChange }) {
 
 const styles = StyleSheet.create({
   field: { paddingLeft: 12, borderRadius: RADIUS.field, borderWidth: 1 },
-  input: { ...TYPE.body, fontSize: 16, flex: 1, minWidth: 0, minHeight: TOUCH_TARGET },
+  input: {
+    ...TYPE.body,
+    fontSize: 16,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    // The field's border shows the focus, where a browser's ring would touch the text.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });
