@@ -12,24 +12,19 @@ import { countWide, isNarrowed, LOOKED_UP, narrow } from './narrowing.js';
 import { readAlerts } from './records.js';
 
 // Every event rewrites the one index that has lastSeen, so no sort has its own. It is in order of
-// status, severity and lastSeen, and a sort merges the runs that are in its order: those within
-// which these columns are the same. None is in order of a count, so those sorts read all that pass.
-const RUNS = {
-  severity: ['status'],
-  lastSeen: ['status', 'severityRank'],
-  eventCount: [],
-  userCount: [],
-};
+// status, severity and lastSeen, and a sort merges the heads of its runs, within which these columns
+// are the same. A sort by a count reads each run whole, but in one go PostgreSQL would read the table.
+const runColumnsOf = (sort) => (sort === 'severity' ? ['status'] : ['status', 'severityRank']);
 
 // Looking up this many matches is as quick as picking them out of the index.
 const FEW = 300;
 
 /** The runs that have alerts which pass all but the search, each with their `count`. */
 async function findRuns(ctx, query) {
-  const columns = RUNS[query.sort];
+  const columns = runColumnsOf(query.sort);
   const runs = await talliesPassing(ctx, query)
     .select(({ fn }) => [...columns, fn.sum('count').as('count')])
-    .$if(columns.length > 0, (tallies) => tallies.groupBy(columns))
+    .groupBy(columns)
     .execute();
   return runs.filter(({ count }) => count > 0);
 }
@@ -40,7 +35,7 @@ function headsOf(ctx, runs, query, limit) {
   const heads = runs.map(({ status, severityRank }) => {
     const run = alertsPassing(ctx, {
       ...query,
-      ...(status && { status: [status] }),
+      status: [status],
       ...(severityRank !== undefined && { severity: [SEVERITIES[severityRank]] }),
     });
     const head = nextInOrder(run.select(keysOf(order)), order, { ...query, limit });
