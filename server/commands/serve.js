@@ -1,4 +1,3 @@
-import { letYoungGenerationGrow } from '../core/heap.js';
 import { readSettings } from '../core/settings.js';
 import { listAccounts } from '../services/accounts/profiles.js';
 import { createSignInLink } from '../services/accounts/signInLinks.js';
@@ -25,7 +24,6 @@ async function serve() {
     await server.listen();
     server.scheduler.start();
     await greet(server.ctx);
-    letYoungGenerationGrow();
     await stopSignal;
   } finally {
     await server.close();

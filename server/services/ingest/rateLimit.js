@@ -9,7 +9,7 @@ import { tooFast } from '../../core/errors.js';
  * Each `lane` has a bucket of its own, so that a flood of spans never costs an error its place.
  */
 export function createRateLimit({ settings: { ingestRate: rate }, clock }) {
-  const buckets = new LRUCache({ max: 50_000 });
+  const buckets = new LRUCache({ max: 10_000 });
   return function admit(sender, count = 1, lane = 'event') {
     if (rate === 0) return;
     const now = clock.now();
