@@ -1,23 +1,42 @@
-import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib';
+import zlib from 'node:zlib';
 import { sha256 } from '../core/tokens.js';
+import { COMMON_TEXT } from './commonText.js';
 import { cleanExceptions, fullBreadcrumb, fullException } from './details.js';
 import { parseStack } from './stacks/parseStack.js';
 import { joinStack, splitStack } from './stacks/splitting.js';
 
-// This more than halves a typical event, in little over half the time of deflate's fastest level.
-const FASTEST = { params: { [constants.BROTLI_PARAM_QUALITY]: 0 }, chunkSize: 4000 };
+// Only deflate can start from a dictionary. A stack is larger, and Brotli packs it in half the time.
+const FOR_EVENTS = {
+  dictionary: COMMON_TEXT,
+  level: 2,
+  memLevel: 6,
+  windowBits: 14,
+  chunkSize: 4000,
+};
+const FOR_STACKS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 0 }, chunkSize: 4000 };
 
-// A copy of its own: zlib returns a slice of a larger buffer, all of which a thread would be sent.
-const compress = (json) => new Uint8Array(brotliCompressSync(json, FASTEST));
+// zlib returns a slice of a larger buffer, all of which a thread would be sent.
+const ownCopy = (bytes) => new Uint8Array(bytes);
 
-export const pack = (value) => compress(JSON.stringify(value));
+/** By RFC 1950 its first four bits are 8. Stacks, and events from before 1.2.0, have Brotli's 11. */
+const isDeflated = (body) => body[0] % 16 === 8;
 
-export const unpack = (body) => JSON.parse(brotliDecompressSync(body).toString());
+export const pack = (value) => ownCopy(zlib.deflateSync(JSON.stringify(value), FOR_EVENTS));
+
+export function unpack(body) {
+  const json = isDeflated(body)
+    ? zlib.inflateSync(body, { dictionary: COMMON_TEXT })
+    : zlib.brotliDecompressSync(body);
+  return JSON.parse(json.toString());
+}
 
 /** A clean stack as `{hash, body}`. */
 export function packStack(stack) {
   const json = JSON.stringify(stack);
-  return { hash: sha256(json).slice(0, 32), body: compress(json) };
+  return {
+    hash: sha256(json).slice(0, 32),
+    body: ownCopy(zlib.brotliCompressSync(json, FOR_STACKS)),
+  };
 }
 
 /** A whole event as its `body` and its packed `stack`, which is null if it has none. */
