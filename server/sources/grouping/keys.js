@@ -1,6 +1,5 @@
 import { INGEST } from '../../../rules/limits.js';
 import { sha256 } from '../../core/tokens.js';
-import { remembering } from '../remembering.js';
 import { asText, cleanText, cleanTextAsAtFirst } from '../repair.js';
 import { FILTERED } from '../scrub/text.js';
 import { unreachableAddress } from './dependency.js';
@@ -12,8 +11,7 @@ const FINGERPRINT_VERSION = 2;
 
 const DEFAULT_MARKER = /^\{\{ ?default ?\}\}$/;
 
-/** Remembered, since a storm is the same few problems over and over. */
-export const shortHash = remembering((text) => sha256(text).slice(0, 32));
+export const shortHash = (text) => sha256(text).slice(0, 32);
 
 const hashOf = (...parts) => shortHash(parts.join('\n'));
 

@@ -58,13 +58,13 @@ function hideEncodedToken(encoded, hidden) {
 
 export function scrubLinks(original, hidden) {
   let text = original;
-  if (LINK_SIGN.test(text) && SPEAKS_OF_ACCESS.test(text))
+  if (text.includes('/') && LINK_SIGN.test(text) && SPEAKS_OF_ACCESS.test(text))
     text = text.replace(LINK, (link) => hideToken(link, hidden));
   if (text.includes('%2'))
     text = text.replace(ENCODED_PATH, (path) => hideEncodedToken(path, hidden));
-  if (QUERY_SIGN.test(text))
+  if (text.includes('=') && QUERY_SIGN.test(text))
     text = text.replace(CODE_OR_KEY, (all, name, value) => (isRandom(value) ? name + hidden : all));
-  if (!OPTION_SIGN.test(text)) return text;
+  if (!text.includes('-') || !OPTION_SIGN.test(text)) return text;
   for (const [command, option] of PASSWORD_OPTIONS)
     text = text.replace(command, (line) => line.replace(option, `$1${hidden}`));
   return text;
