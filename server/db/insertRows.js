@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit/array';
-import { runReusing, sendWithoutWaiting } from './reuse.js';
+import { sendWithoutWaiting } from './reuse.js';
 
 // Both engines take at most 32,766 parameters in a statement.
 const MAX_PARAMETERS = 30_000;
@@ -27,59 +27,44 @@ function parametersOf(rows, columns) {
   return parameters;
 }
 
-async function insertInParts(db, table, rows, { shape, finish = (insert) => insert, run }) {
+async function insertInParts(db, table, rows, { shape, finish = (insert) => insert }) {
   if (rows.length === 0) return;
   const columns = columnsOf(rows);
   const filled = (row) =>
     Object.fromEntries(columns.map((column) => [column, row[column] ?? null]));
   const build = (part) => finish(db.insertInto(table).values(part.map(filled)));
   const reuse = (part) =>
-    run(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), () => build(part));
-  // Sent together, so that the parts cost one wait.
+    sendWithoutWaiting(db, `${shape} ${table} ${columns}`, parametersOf(part, columns), () =>
+      build(part),
+    );
   if (shape) await Promise.all(inFewSizes(rows).map(reuse));
   else
     for (const part of chunk(rows, Math.floor(MAX_PARAMETERS / columns.length)))
       await build(part).execute();
 }
 
-/** Inserts any number of rows, none included. What a row lacks is null. `finish` may add `onConflict`. */
+/**
+ * Inserts any number of rows, none included. What a row lacks is null. `finish` may add `onConflict`.
+ * Inside `transact`, a failure may come only from a later statement: see `sendWithoutWaiting`.
+ */
 export const insertRows = (db, table, rows, finish) =>
-  insertInParts(db, table, rows, finish ? { finish } : { shape: 'insert', run: runReusing });
-
-/** For ingest's batches, which cannot afford a round trip: see `sendWithoutWaiting`. */
-export const insertRowsWithoutWaiting = (db, table, rows) =>
-  insertInParts(db, table, rows, { shape: 'insert', run: sendWithoutWaiting });
+  insertInParts(db, table, rows, finish ? { finish } : { shape: 'insert' });
 
 /** The same, leaving out those whose key is there already. */
-export const insertNewRowsWithoutWaiting = (db, table, rows) =>
+export const insertNewRows = (db, table, rows) =>
   insertInParts(db, table, rows, {
     shape: 'insert new',
-    run: sendWithoutWaiting,
     finish: (insert) => insert.onConflict((clash) => clash.doNothing()),
   });
 
-const totalsAdder =
-  (run) =>
-  (db, table, rows, { key, amounts }) =>
-    insertInParts(db, table, rows, {
-      run,
-      shape: `add ${amounts} by ${key}`,
-      finish: (insert) =>
-        insert.onConflict((clash) =>
-          clash
-            .columns(key)
-            .doUpdateSet((eb) =>
-              Object.fromEntries(
-                amounts.map((name) => [
-                  name,
-                  eb(`${table}.${name}`, '+', eb.ref(`excluded.${name}`)),
-                ]),
-              ),
-            ),
-        ),
-    });
-
 /** Inserts rows of totals, adding `amounts` to those of a row that has the same `key` already. */
-export const addToTotals = totalsAdder(runReusing);
-
-export const addToTotalsWithoutWaiting = totalsAdder(sendWithoutWaiting);
+export function addToTotals(db, table, rows, { key, amounts }) {
+  const sums = (eb) =>
+    Object.fromEntries(
+      amounts.map((name) => [name, eb(`${table}.${name}`, '+', eb.ref(`excluded.${name}`))]),
+    );
+  return insertInParts(db, table, rows, {
+    shape: `add ${amounts} by ${key}`,
+    finish: (insert) => insert.onConflict((clash) => clash.columns(key).doUpdateSet(sums)),
+  });
+}

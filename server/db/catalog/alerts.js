@@ -51,6 +51,7 @@ export default {
       'firedInMuteUntil',
       'ownCode',
       'placesChangedAt',
+      'unindexedSince',
       'mergedTitles',
       'hasRecovered',
       'pace',

@@ -11,6 +11,8 @@ const GROUPING_COLUMNS = [
   'eventCount',
   'userCount',
   'places',
+  'ownCode',
+  'unindexedSince',
   'lastSeen',
   'lastRelease',
   'resolvedAt',

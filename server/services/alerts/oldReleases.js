@@ -1,6 +1,6 @@
 import { difference, groupBy, uniq, uniqBy } from 'es-toolkit/array';
 import { isOldRelease, releaseKey } from '../../../rules/oldReleases.js';
-import { insertNewRowsWithoutWaiting } from '../../db/insertRows.js';
+import { insertNewRows } from '../../db/insertRows.js';
 import { bestMatches } from './grouping.js';
 
 // Of each, the latest. They bound what a sender that makes up a release for every event can cost.
@@ -76,5 +76,5 @@ export async function markOldReleases(tx, events, alerts) {
 export function saveSightings({ db }, projectId, sightings) {
   const rows = sightings.map((one) => ({ ...one, projectId, release: releaseKey(one.release) }));
   const distinct = uniqBy(rows, ({ alertId, release }) => alertId + release);
-  return insertNewRowsWithoutWaiting(db, 'alert_releases', distinct);
+  return insertNewRows(db, 'alert_releases', distinct);
 }

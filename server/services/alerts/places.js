@@ -47,44 +47,19 @@ export const saveSearched = (tx, alert, columns) =>
   ]);
 
 /**
- * Follows where a batch's events happen. Nearly all come from a known place with a known stack,
+ * Adds where an event happened to its alert. Nearly all come from a known place with a known stack,
  * and cost one comparison.
  */
-export function trackPlaces() {
-  const known = new Map();
-  const news = new Map();
-
-  function isNewPlace(alert, endpoint) {
-    if (!known.has(alert)) known.set(alert, linesOf(alert.places));
-    const places = known.get(alert);
-    if (places.length >= IMPACT.places || places.includes(endpoint)) return false;
-    places.push(endpoint);
-    return true;
-  }
-
-  return {
-    note(alert, { endpoint, stack }, isNewStack) {
-      if (!(endpoint && isNewPlace(alert, endpoint)) && !isNewStack) return;
-      if (!news.has(alert.id)) news.set(alert.id, []);
-      news
-        .get(alert.id)
-        .push({ endpoint, code: isNewStack ? ownCodeOf(unpack(stack.body)) : null });
-    },
-    /** For an alert that is about to be inserted. */
-    fill(alert) {
-      Object.assign(alert, placesWith(alert, news.get(alert.id) ?? []));
-      news.delete(alert.id);
-    },
-    /** For the rest, after their other changes. */
-    async save(tx) {
-      if (news.size === 0) return;
-      const saves = (await readAlerts(tx, [...news.keys()])).map((alert) => {
-        const columns = placesWith(alert, news.get(alert.id));
-        return differsInPlaces(alert, columns) && saveSearched(tx, alert, columns);
-      });
-      await Promise.all(saves);
-    },
-  };
+export function notePlace(grouping, alert, { endpoint, stack, receivedAt }, isNewStack) {
+  const places = linesOf(alert.places);
+  const isNewPlace = endpoint && places.length < IMPACT.places && !places.includes(endpoint);
+  if (!isNewPlace && !isNewStack) return;
+  const code = isNewStack ? ownCodeOf(unpack(stack.body)) : null;
+  const columns = placesWith(alert, [{ endpoint, code }]);
+  if (!differsInPlaces(alert, columns)) return;
+  const { isNew } = grouping.touched.get(alert.id);
+  const unindexedSince = isNew ? null : (alert.unindexedSince ?? receivedAt);
+  grouping.change(alert, { ...columns, unindexedSince });
 }
 
 /** Puts the names in a stack that was just mapped where those that were sent had been. */

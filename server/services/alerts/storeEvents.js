@@ -2,11 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import { addToPace, SPIKE } from '../../../rules/spikes.js';
 import { floorTo, HOUR, QUARTER_HOUR } from '../../../rules/time.js';
-import {
-  addToTotalsWithoutWaiting,
-  insertRowsWithoutWaiting,
-  ROWS_IN_A_PART,
-} from '../../db/insertRows.js';
+import { addToTotals, insertRows, ROWS_IN_A_PART } from '../../db/insertRows.js';
 import { lookUpReusing, sendWithoutWaiting } from '../../db/reuse.js';
 import { recordCauses } from '../paging/causes.js';
 import { addToSearch } from '../search/entries.js';
@@ -15,7 +11,7 @@ import { countCustomers } from './customers.js';
 import { createGrouping } from './grouping.js';
 import { trackOccurrences } from './occurrences.js';
 import { markOldReleases, saveSightings } from './oldReleases.js';
-import { trackPlaces } from './places.js';
+import { notePlace } from './places.js';
 import { addHistory, searchEntryOf } from './records.js';
 import { routeEvents } from './routing.js';
 import { findStacks, shareStacks } from './stacks.js';
@@ -64,22 +60,23 @@ function keepPace({ clock }, grouping) {
   }
 }
 
-async function saveAlerts(tx, touched, places) {
-  const opened = touched.filter(({ isNew }) => isNew).map(({ alert }) => alert);
-  opened.forEach(places.fill);
-  const joined = touched.filter(({ isNew }) => !isNew);
-  const changed = joined.filter(({ changes }) => changes);
-  // Changes first: a recovery may have made way for a new alert of the same group.
-  await Promise.all(
-    changed.map(({ alert, changes }) =>
-      tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute(),
-    ),
+function saveChanges({ db }, { alert, changes }) {
+  const columns = Object.keys(changes).filter((column) => changes[column] !== undefined);
+  const parameters = [...columns.map((column) => changes[column]), alert.id];
+  return sendWithoutWaiting(db, `change ${columns}`, parameters, () =>
+    db.updateTable('alerts').set(changes).where('id', '=', alert.id),
   );
-  await Promise.all([
-    insertRowsWithoutWaiting(tx.db, 'alerts', opened),
+}
+
+function saveAlerts(tx, touched) {
+  const opened = touched.filter(({ isNew }) => isNew).map(({ alert }) => alert);
+  const joined = touched.filter(({ isNew }) => !isNew);
+  return Promise.all([
+    // Changes first: a recovery may have made way for a new alert of the same group.
+    ...joined.filter(({ changes }) => changes).map((entry) => saveChanges(tx, entry)),
+    insertRows(tx.db, 'alerts', opened),
     addToSearch(tx, 'alert', opened.map(searchEntryOf)),
     joined.length > 0 && saveTallies(tx, joined),
-    places.save(tx),
   ]);
 }
 
@@ -97,11 +94,11 @@ async function saveCounts({ db }, projectId, rows) {
   }
   const amounts = ['count'];
   await Promise.all([
-    addToTotalsWithoutWaiting(db, 'alert_counts', [...byAlertHour.values()], {
+    addToTotals(db, 'alert_counts', [...byAlertHour.values()], {
       key: ['alertId', 'hour'],
       amounts,
     }),
-    addToTotalsWithoutWaiting(db, 'project_counts', [...byQuarter.values()], {
+    addToTotals(db, 'project_counts', [...byQuarter.values()], {
       key: ['projectId', 'quarter'],
       amounts,
     }),
@@ -128,7 +125,6 @@ export async function storeEvents(tx, project, prepared, stored) {
   const grouping = createGrouping(project, alerts);
   const occurrences = await trackOccurrences(tx, projectId, events, grouping);
   const stacks = shareStacks(projectId, knownStacks);
-  const places = trackPlaces();
   const hits = [];
   const eventRows = [];
   const idRows = [];
@@ -148,7 +144,7 @@ export async function storeEvents(tx, project, prepared, stored) {
     const alert = grouping.add(event);
     const alertId = alert.id;
     hits.push({ alert, event });
-    places.note(alert, event, stacks.isNew(alertId, event.stack));
+    notePlace(grouping, alert, event, stacks.isNew(alertId, event.stack));
     if (event.occurrence) occurrences.begin(event, alertId);
     eventRows.push({
       alertId,
@@ -164,12 +160,12 @@ export async function storeEvents(tx, project, prepared, stored) {
   const touched = [...grouping.touched.values()];
   await Promise.all([
     countCustomers(tx, project, hits)
-      .then(() => saveAlerts(tx, touched, places))
+      .then(() => saveAlerts(tx, touched))
       .then(() => occurrences?.save()),
-    insertRowsWithoutWaiting(tx.db, 'alert_origins', grouping.origins),
-    insertRowsWithoutWaiting(tx.db, 'stacks', stacks.added),
-    insertRowsWithoutWaiting(tx.db, 'events', eventRows),
-    insertRowsWithoutWaiting(tx.db, 'event_ids', idRows),
+    insertRows(tx.db, 'alert_origins', grouping.origins),
+    insertRows(tx.db, 'stacks', stacks.added),
+    insertRows(tx.db, 'events', eventRows),
+    insertRows(tx.db, 'event_ids', idRows),
     saveCounts(tx, projectId, eventRows),
     saveSightings(tx, projectId, grouping.sightings),
     grouping.history.length > 0 && addHistory(tx, grouping.history),

@@ -66,7 +66,7 @@ test('a filter leaves an alert that a teammate has merged another into since', a
 });
 
 test('a search leaves an alert that it finds only by an endpoint seen since', async (t) => {
-  const { owner, clock, ingest, path } = await startTeam(t);
+  const { server, owner, clock, ingest, path } = await startTeam(t);
   const send = (message, transaction) => ingest({ message, tags: { transaction } });
   await send('Queue stuck', 'GET /checkout');
   await send('Cache cold', 'GET /cart');
@@ -74,6 +74,7 @@ test('a search leaves an alert that it finds only by an endpoint seen since', as
   clock.advance(MINUTE);
   await send('Queue stuck', 'GET /checkout');
   await send('Cache cold', 'GET /checkout');
+  await server.runJob('new-places');
 
   const filter = { q: 'checkout' };
   const reply = await owner.post(`${path}/alerts/bulk`, { action: 'resolve', filter, asOf });

@@ -63,6 +63,28 @@ test('an alert lists its places up to a limit, through a new title and a merge',
   assert.equal((await read(id)).places.length, IMPACT.places);
 });
 
+test('search comes to know every later place and function, through a restart', async (t) => {
+  const { server, ingest, read, list } = await startImpactTeam(t);
+  const problems = Array.from({ length: 45 }, (_, n) => `problem ${n}`);
+  const hitAll = (transaction, stack) =>
+    Promise.all(
+      problems.map((fingerprint) =>
+        ingest({ message: 'Failed', fingerprint, stack, tags: { transaction } }),
+      ),
+    );
+  const [id] = await hitAll('GET /basket');
+  await hitAll('POST /invoices', STACK);
+  assert.deepEqual((await read(id)).places, ['GET /basket', 'POST /invoices']);
+
+  await server.restart();
+  await server.runJob('new-places');
+
+  for (const q of ['basket', 'invoices', 'applyCoupon'])
+    assert.equal((await list({ q })).data.length, problems.length, q);
+  const marked = server.ctx.db.selectFrom('alerts').where('unindexedSince', 'is not', null);
+  assert.deepEqual(await marked.select('id').execute(), []);
+});
+
 test('search finds own code and parts of names, without accents, in alerts and in work', async (t) => {
   const { ingest, titles, owner, path, project } = await startImpactTeam(t);
   const title = 'PaymentGatewayTimeoutError in Zürich café';

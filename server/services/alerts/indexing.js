@@ -1,0 +1,33 @@
+import { groupBy } from 'es-toolkit/array';
+import { lockProject } from '../scope/locks.js';
+import { transact } from '../transact.js';
+import { saveSearched } from './places.js';
+import { readAlerts } from './records.js';
+
+// Replacing an alert's words costs more than storing an event, and a storm may bring a new endpoint
+// with each one. So ingest only marks the alert, and its words are replaced here, once for many.
+
+const ALERTS_A_TURN = 20;
+
+async function reindex(tx, projectId, ids) {
+  const [, alerts] = await Promise.all([lockProject(tx, projectId), readAlerts(tx, ids)]);
+  await Promise.all(alerts.map((alert) => saveSearched(tx, alert, { unindexedSince: null })));
+}
+
+/** Makes search find alerts by their new places and code. While events wait, it takes one turn. */
+export async function indexNewPlaces(ctx, signal) {
+  const oldest = ctx.db
+    .selectFrom('alerts')
+    .select(['id', 'projectId'])
+    .where('unindexedSince', 'is not', null)
+    .orderBy('unindexedSince')
+    .limit(ALERTS_A_TURN);
+  let due;
+  do {
+    due = await oldest.execute();
+    for (const [projectId, own] of Object.entries(groupBy(due, (alert) => alert.projectId))) {
+      const ids = own.map(({ id }) => id);
+      await transact(ctx, (tx) => reindex(tx, projectId, ids));
+    }
+  } while (due.length === ALERTS_A_TURN && !ctx.ingest.isBusy() && !signal.aborted);
+}
