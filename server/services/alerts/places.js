@@ -4,7 +4,7 @@ import { ownCodeOf } from '../../sources/culprit.js';
 import { unpack } from '../../sources/packing.js';
 import { replaceInSearch } from '../search/entries.js';
 import { linesOf } from '../views.js';
-import { readAlert, readAlerts, searchEntryOf } from './records.js';
+import { readAlert, searchEntryOf } from './records.js';
 
 // Where an alert happens: its `places`, the first of which is its `culprit`, and its `ownCode`.
 
