@@ -7,7 +7,8 @@ import { readAlerts } from './records.js';
 // Replacing an alert's words costs more than storing an event, and a storm may bring a new endpoint
 // with each one. So ingest only marks the alert, and its words are replaced here, once for many.
 
-const ALERTS_A_TURN = 20;
+// Among 50,000 alerts, each takes SQLite about 4 ms, for which events must wait.
+const ALERTS_A_TURN = 5;
 
 async function reindex(tx, projectId, ids) {
   const [, alerts] = await Promise.all([lockProject(tx, projectId), readAlerts(tx, ids)]);

@@ -3,7 +3,7 @@ import { sha256 } from '../../core/tokens.js';
 import { asText, cleanText, cleanTextAsAtFirst } from '../repair.js';
 import { FILTERED } from '../scrub/text.js';
 import { unreachableAddress } from './dependency.js';
-import { maskMessage } from './mask.js';
+import { maskMessage, withZeros } from './mask.js';
 import { maskAsAtFirst, placeOf } from './place.js';
 
 /** Raise it with any change that would give an event another derived fingerprint. */
@@ -83,9 +83,8 @@ export function groupOf(record, draft) {
 
   const { type, frames } = place;
   const text = textAtFirst(template ?? record.message, template ? draft.template : draft.message);
-  const earlierKeys = [
-    { key: keyOf(hashOf(type, maskAsAtFirst(text), ...frames)), codes: codesOf(record.message) },
-  ].filter(({ key }) => key !== groupKey);
+  const key = keyOf(hashOf(type, maskAsAtFirst(withZeros(text)), ...frames));
+  const earlierKeys = key === groupKey ? [] : [{ key, codes: codesOf(record.message) }];
 
   // The guard compares only events that say the same in everything but plain words.
   const isGuarded = parts.length === 1 && !basis.address && !basis.hasArguments;

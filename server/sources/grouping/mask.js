@@ -22,12 +22,15 @@ const VALUE_RULES = Object.values(VALUES);
 const applyAll = (rules, text) =>
   rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 
-// A number that stands alone is masked whatever its digits are, and a storm's messages often differ
-// in nothing else. With zeros for those digits, the rules run only on the first.
 const LONE_NUMBER = /(?<![\w$.-])\d+(?![\w$.-])/g;
-const maskZeroed = remembering((text) => applyAll(VALUE_RULES, text));
-const maskValues = (text) =>
-  maskZeroed(text.replace(LONE_NUMBER, ({ length }) => '0'.repeat(length)));
+
+/**
+ * A number that stands alone is masked whatever its digits are, and a storm's messages often differ
+ * in nothing else. With zeros for those digits, what was made of the first is remembered for all.
+ */
+export const withZeros = (text) => text.replace(LONE_NUMBER, ({ length }) => '0'.repeat(length));
+
+const maskValues = remembering((text) => applyAll(VALUE_RULES, text));
 
 /** `address2` is a name. `user_1841` is not, though it stands where one would. */
 const isName = (text) =>
@@ -68,7 +71,7 @@ export const maskMessage = remembering((message) => {
   const shown = [];
   // Where a long message was cut depends on how long its values were.
   const length = INGEST.messageLength / (message.length < INGEST.messageLength ? 2 : 8);
-  const pattern = maskValues(text)
+  const pattern = maskValues(withZeros(text))
     .slice(0, length)
     .replace(STAND_IN, (standIn) => {
       shown.push(kept[standIn.charCodeAt(0) - FIRST_STAND_IN]);
