@@ -1,4 +1,4 @@
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy, uniq } from 'es-toolkit/array';
 import { fold } from '../../sources/customer.js';
 import { hashOf } from './customers.js';
 
@@ -26,10 +26,11 @@ const ofSameAlert = (eb) =>
     .whereRef('other.projectId', '=', 'alerts.projectId')
     .whereRef('other.alertId', '=', 'alerts.id');
 
-/** The addresses that came with the id of `rows`, which stand for it where they came with no id. */
+/** The addresses that came with the id of `rows`, each with its environment. */
 async function findAddresses(rows, until) {
-  const findWhere = (size) =>
+  const findWhere = (size, known = []) =>
     rows
+      .$if(known.length > 0, (all) => all.where('environment', 'not in', known))
       .where('aliasOf', '=', 0)
       .where('userCount', size, QUICKLY_READ)
       // The index alone tells that an alert has no addresses beside its ids.
@@ -42,13 +43,29 @@ async function findAddresses(rows, until) {
           .limit(1)
           .as('address'),
       )
+      .select('environment')
       .distinct()
       .limit(OTHER_NAMES)
       .execute()
       .then((found) => found.filter(({ address }) => address !== null));
   const inSmall = await findWhere('<=');
-  const found = inSmall.length > 0 ? inSmall : await findWhere('>');
-  return found.map(({ address }) => ({ hash: address, aliasOf: 0 }));
+  const inLarge = await findWhere('>', uniq(inSmall.map(({ environment }) => environment)));
+  return [...inSmall, ...inLarge].map(({ address, environment }) => ({
+    hash: address,
+    environment,
+  }));
+}
+
+/** Where it came alone, an address stands for an id only if it has come with no other. */
+async function standIns(matching, addresses) {
+  if (addresses.length === 0) return [];
+  const unshared = await matching(addresses)
+    .select(['hash', 'environment'])
+    .where('aliasOf', '<>', 0)
+    .groupBy(['hash', 'environment'])
+    .having(({ fn }) => fn.count('aliasOf').distinct(), '=', 1)
+    .execute();
+  return unshared.map((address) => ({ ...address, aliasOf: 0 }));
 }
 
 /**
@@ -79,7 +96,7 @@ export async function rowsOfCustomer({ db }, projectIds, typed, options = {}) {
   const asTyped = hashesOf({ value: fold(typed) });
   const ids = await findIds(matching(asTyped));
   const own = differenceBy(
-    ids.length > 0 ? ids : await findAddresses(matching(asTyped), until),
+    ids.length > 0 ? ids : await standIns(matching, await findAddresses(matching(asTyped), until)),
     shared.flatMap((value) => hashesOf({ value })),
     ({ hash }) => hash,
   );

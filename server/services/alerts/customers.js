@@ -27,7 +27,10 @@ const ON_CLASH = {
   // An address that was counted by itself turns out to belong to an id.
   aliases: (clash) =>
     clash
-      .doUpdateSet(({ ref }) => ({ aliasOf: ref('excluded.aliasOf') }))
+      .doUpdateSet(({ ref }) => ({
+        aliasOf: ref('excluded.aliasOf'),
+        countedAt: ref('excluded.countedAt'),
+      }))
       .where('alert_customers.aliasOf', '=', sql.lit(0)),
 };
 

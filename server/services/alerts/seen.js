@@ -27,21 +27,23 @@ const stepsInto = ({ db }, { userId, filter, time }) =>
     .where((eb) => eb.or([eb('actorId', 'is', null), eb('actorId', '<>', userId)]));
 
 /**
- * A test for those of the alerts `ids` that a member's list showed at `time`, and no milder than
- * they are now. The others have opened, got worse or joined its `filter` since.
+ * Resolves to `wasSeen(ids)`, a test for those of some alerts that a member's list showed at `time`,
+ * and no milder than they are now. The others have opened, got worse or joined its `filter` since.
+ * A customer's names are found only once, as deleting one batch may remove what ties them together.
  */
-export async function wasSeen(tx, seen, ids) {
+export async function recallList(ctx, seen) {
   const { projectIds, filter, time } = seen;
-  const idsOf = (rows) => rows.select('alertId').where('alertId', 'in', ids);
-  const setsThen = await rowsNarrowedTo(tx, { ...filter, projectIds }, time);
-  return (eb) =>
-    eb.and(
+  const setsThen = await rowsNarrowedTo(ctx, { ...filter, projectIds }, time);
+  return (ids) => (eb) => {
+    const idsOf = (rows) => rows.select('alertId').where('alertId', 'in', ids);
+    return eb.and(
       [
         eb('escalatedAt', '<=', time),
-        filter && eb('id', 'not in', idsOf(stepsInto(tx, seen))),
+        filter && eb('id', 'not in', idsOf(stepsInto(ctx, seen))),
         // A search may have come to find it by a new endpoint or function.
         filter?.q && eb('placesChangedAt', 'is', null).or('placesChangedAt', '<=', time),
         ...setsThen.map(({ rows }) => eb(unindexed('id'), 'in', idsOf(rows))),
       ].filter(Boolean),
     );
+  };
 }

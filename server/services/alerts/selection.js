@@ -5,7 +5,7 @@ import { projectIdsInScope } from '../scope/projects.js';
 import { transact } from '../transact.js';
 import { alertsPassing, entriesPassing } from './filters.js';
 import { isNarrowed, narrow } from './narrowing.js';
-import { wasSeen } from './seen.js';
+import { recallList } from './seen.js';
 
 // Incoming events wait for each transaction.
 export const ALERTS_PER_TRANSACTION = 500;
@@ -43,15 +43,12 @@ async function findChosenIds(ctx, workspaceId, projectIds, { ids, filter = {}, e
 }
 
 /** Those of a batch that neither opened, got worse nor joined the filter after `asOf`. */
-async function lockUnchanged(tx, call, projectIds, ids) {
+async function lockUnchanged(tx, projectIds, ids, wasSeen) {
   for (const projectId of projectIds.toSorted()) {
     if ((await lockProject(tx, projectId)).archived) throw archived();
   }
-  const { filter, asOf } = call.body;
   const batch = tx.db.selectFrom('alerts').select(SELECTED_COLUMNS).where('id', 'in', ids);
-  if (!asOf) return batch.execute();
-  const seen = { userId: call.userId, projectIds, filter, time: Date.parse(asOf) };
-  return batch.where(await wasSeen(tx, seen, ids)).execute();
+  return (wasSeen ? batch.where(wasSeen(ids)) : batch).execute();
 }
 
 /**
@@ -61,12 +58,14 @@ async function lockUnchanged(tx, call, projectIds, ids) {
  * Idempotency-Key: a request that was cut short can then be repeated.
  */
 export async function beginOnSelection(ctx, call, act, batchSize = ALERTS_PER_TRANSACTION) {
-  const { workspaceId, body } = call;
+  const { workspaceId, userId, body } = call;
   const projectIds = await projectIdsInScope(ctx, workspaceId, body.filter?.projectId);
   const ids = await findChosenIds(ctx, workspaceId, projectIds, body);
   const total = ids.length;
+  const seen = { userId, projectIds, filter: body.filter, time: Date.parse(body.asOf) };
+  const wasSeen = body.asOf && total > 0 && (await recallList(ctx, seen));
   const actOn = async (tx, batch) =>
-    batch.length === 0 ? 0 : act(tx, await lockUnchanged(tx, call, projectIds, batch));
+    batch.length === 0 ? 0 : act(tx, await lockUnchanged(tx, projectIds, batch, wasSeen));
   let changed = 0;
   while (ids.length > batchSize) {
     const batch = ids.splice(0, batchSize);
