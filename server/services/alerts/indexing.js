@@ -9,13 +9,14 @@ import { readAlerts } from './records.js';
 
 // Among 50,000 alerts, each takes SQLite about 4 ms, for which events must wait.
 const ALERTS_A_TURN = 5;
+const MILLISECONDS_IN_A_STORM = 25;
 
 async function reindex(tx, projectId, ids) {
   const [, alerts] = await Promise.all([lockProject(tx, projectId), readAlerts(tx, ids)]);
   await Promise.all(alerts.map((alert) => saveSearched(tx, alert, { unindexedSince: null })));
 }
 
-/** Makes search find alerts by their new places and code. While events wait, it takes one turn. */
+/** Makes search find alerts by their new places and code. It gives way to a storm. */
 export async function indexNewPlaces(ctx, signal) {
   const oldest = ctx.db
     .selectFrom('alerts')
@@ -23,6 +24,8 @@ export async function indexNewPlaces(ctx, signal) {
     .where('unindexedSince', 'is not', null)
     .orderBy('unindexedSince')
     .limit(ALERTS_A_TURN);
+  const end = performance.now() + MILLISECONDS_IN_A_STORM;
+  const hasTime = () => !ctx.ingest.isBusy() || performance.now() < end;
   let due;
   do {
     due = await oldest.execute();
@@ -30,5 +33,5 @@ export async function indexNewPlaces(ctx, signal) {
       const ids = own.map(({ id }) => id);
       await transact(ctx, (tx) => reindex(tx, projectId, ids));
     }
-  } while (due.length === ALERTS_A_TURN && !ctx.ingest.isBusy() && !signal.aborted);
+  } while (due.length === ALERTS_A_TURN && hasTime() && !signal.aborted);
 }
