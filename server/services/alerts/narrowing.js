@@ -91,8 +91,7 @@ export async function countWide(ctx, filters, { sets }) {
     return { total: await countAlertsOf(ctx, sets[0]) };
   const ids = await readIdsAmong(
     ctx,
-    // Entries are quicker to go through than alerts, being much smaller.
-    filters.q ? entriesPassing(ctx, filters) : passing(ctx.db.selectFrom('alert_entries'), filters),
+    (filters.q ? entriesPassing : alertsPassing)(ctx, filters),
     sets.map(({ rows }) => rows.select('alertId as id')),
   );
   return { total: ids.length, ids };

@@ -13,6 +13,8 @@ async function spellingsOf({ db }, { projectId, version }, column) {
     .select(column)
     .distinct()
     .where('projectId', '=', projectId)
+    // Or SQLite does not see that the column's partial index will do.
+    .where(column, 'is not', null)
     .where(column, 'like', `%${version.split('+')[0]}%`)
     .execute();
   return rows
