@@ -27,10 +27,13 @@ async function spellingsOf({ db }, { projectId, version }, column) {
 export async function listReleaseAlerts(ctx, id, paging) {
   const release = await readRelease(ctx, id);
   const spellings = await Promise.all(COLUMNS.map((column) => spellingsOf(ctx, release, column)));
+  // With the project named in each part, SQLite uses both indexes and not the project's.
   const inRelease = (eb) =>
     eb.or(
       COLUMNS.flatMap((column, at) =>
-        spellings[at].length > 0 ? [eb(column, 'in', spellings[at])] : [],
+        spellings[at].length > 0
+          ? [eb('projectId', '=', release.projectId).and(column, 'in', spellings[at])]
+          : [],
       ),
     );
   const alerts = ctx.db
@@ -45,7 +48,6 @@ export async function listReleaseAlerts(ctx, id, paging) {
         .end()
         .as('isActive'),
     )
-    .where('projectId', '=', release.projectId)
     .where(inRelease)
     .as('alerts');
   const order = ['isActive', 'severityRank', 'firstSeen', 'id'].map((column) => [column, 'desc']);
