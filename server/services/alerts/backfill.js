@@ -3,7 +3,7 @@ import { endpointOf, ownCodeOf } from '../../sources/culprit.js';
 import { customerOf } from '../../sources/customer.js';
 import { countCustomers } from './customers.js';
 import { saveSightings } from './oldReleases.js';
-import { differsInPlaces, placesWith, saveSearched } from './places.js';
+import { differsInPlaces, placesWith } from './places.js';
 import { readAlerts } from './records.js';
 import { withWholeEvents } from './wholeEvents.js';
 
@@ -12,7 +12,10 @@ const seenIn = ({ event }) => ({
   code: ownCodeOf({ frames: event.exceptions.map(({ frames }) => frames) }),
 });
 
-/** Gives alerts the customers, places and releases of some stored rows of `events`. A repeat adds nothing. */
+/**
+ * Gives alerts the customers, places and releases of some stored rows of `events`. A repeat adds
+ * nothing. Their words for search are left to the caller, to replace once at the end.
+ */
 export async function learnFromEvents(tx, project, rows) {
   const byAlert = groupBy(await withWholeEvents(tx, rows), ({ alertId }) => alertId);
   const stored = await readAlerts(tx, uniq(rows.map(({ alertId }) => alertId)));
@@ -35,7 +38,11 @@ export async function learnFromEvents(tx, project, rows) {
     const { id, userCount, version } = alert;
     const places = placesWith(alert, byAlert[id].map(seenIn));
     if (userCount === countBefore.get(id) && !differsInPlaces(alert, places)) continue;
-    await saveSearched(tx, alert, { ...places, userCount, version: version + 1 });
+    await tx.db
+      .updateTable('alerts')
+      .set({ ...places, userCount, version: version + 1 })
+      .where('id', '=', id)
+      .execute();
     tx.announceAlerts(project.workspaceId, [{ id }]);
   }
 }

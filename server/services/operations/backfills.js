@@ -1,10 +1,9 @@
 import { tableNamed } from '../../db/catalog.js';
 import { readPage } from '../../db/paging.js';
 import { learnFromEvents } from '../alerts/backfill.js';
-import { searchEntryOf } from '../alerts/records.js';
+import { saveSearched } from '../alerts/places.js';
 import { reindexItem } from '../items/search.js';
 import { lockProject } from '../scope/locks.js';
-import { replaceInSearch } from '../search/entries.js';
 import { transact } from '../transact.js';
 
 // What an upgrade left to do, which would have made its migration long. Each page is one
@@ -15,8 +14,7 @@ const ROWS_A_TURN = 100;
 /** In order, each table with what is done to a page of a project's rows. */
 const STAGES = {
   events: learnFromEvents,
-  alerts: (tx, _project, rows) =>
-    Promise.all(rows.map((alert) => replaceInSearch(tx, 'alert', searchEntryOf(alert)))),
+  alerts: (tx, _project, rows) => Promise.all(rows.map((alert) => saveSearched(tx, alert, {}))),
   items: (tx, _project, rows) => Promise.all(rows.map((item) => reindexItem(tx, item))),
 };
 
