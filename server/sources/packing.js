@@ -5,23 +5,22 @@ import { cleanExceptions, fullBreadcrumb, fullException } from './details.js';
 import { parseStack } from './stacks/parseStack.js';
 import { joinStack, splitStack } from './stacks/splitting.js';
 
-// Only deflate can start from a dictionary. A stack is larger, and Brotli packs it in half the time.
-const FOR_EVENTS = {
-  dictionary: COMMON_TEXT,
-  level: 2,
-  memLevel: 6,
-  windowBits: 14,
-  chunkSize: 4000,
-};
-const FOR_STACKS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 0 }, chunkSize: 4000 };
+// Only deflate can start from a dictionary, which is of no use past its window. Brotli is several
+// times quicker, so it takes the larger events, and stacks.
+const DEFLATE = { dictionary: COMMON_TEXT, level: 2, memLevel: 6, windowBits: 14, chunkSize: 4000 };
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 0 }, chunkSize: 4000 };
 
-// zlib returns a slice of a larger buffer, all of which a thread would be sent.
-const ownCopy = (bytes) => new Uint8Array(bytes);
+// Copies of their own: zlib returns a slice of a larger buffer, all of which a thread would be sent.
+const deflate = (json) => new Uint8Array(zlib.deflateSync(json, DEFLATE));
+const brotli = (json) => new Uint8Array(zlib.brotliCompressSync(json, BROTLI));
 
-/** By RFC 1950 its first four bits are 8. Stacks, and events from before 1.2.0, have Brotli's 11. */
+/** By RFC 1950 its first four bits are 8. With its default window, Brotli's are 11. */
 const isDeflated = (body) => body[0] % 16 === 8;
 
-export const pack = (value) => ownCopy(zlib.deflateSync(JSON.stringify(value), FOR_EVENTS));
+export function pack(value) {
+  const json = JSON.stringify(value);
+  return json.length < 2 ** DEFLATE.windowBits ? deflate(json) : brotli(json);
+}
 
 export function unpack(body) {
   const json = isDeflated(body)
@@ -35,7 +34,7 @@ export function packStack(stack) {
   const json = JSON.stringify(stack);
   return {
     hash: sha256(json).slice(0, 32),
-    body: ownCopy(zlib.brotliCompressSync(json, FOR_STACKS)),
+    body: brotli(json),
   };
 }
 
