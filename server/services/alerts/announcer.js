@@ -7,6 +7,12 @@ const WINDOW_MS = 250;
 const PACKETS_PER_WINDOW = 2000;
 const MAX_RECORDS_PER_WINDOW = 250;
 
+/** Counts get half of a window, and no wave of spikes gets the tenth that is kept for new alerts. */
+function hasRoom({ room, sent, keptForNew }, { isNew, urgent }) {
+  if (isNew) return room > 0;
+  return room > (urgent ? keptForNew : sent.size);
+}
+
 /**
  * Tells open screens of changed alerts. A first change goes at once and later ones once a window,
  * while urgent ones (new, escalated, or changed by a member) do not wait. What a window has no
@@ -28,8 +34,10 @@ export function createAnnouncer(ctx, audienceOf) {
 
   function openWindow(workspaceId) {
     const audience = audienceOf(rooms.workspace(workspaceId));
+    const room = Math.min(MAX_RECORDS_PER_WINDOW, Math.ceil(PACKETS_PER_WINDOW / audience));
     const window = {
-      room: Math.min(MAX_RECORDS_PER_WINDOW, Math.ceil(PACKETS_PER_WINDOW / audience)),
+      room,
+      keptForNew: Math.floor(room / 10),
       sent: new Set(),
       held: new Map(),
       overflowed: false,
@@ -52,11 +60,9 @@ export function createAnnouncer(ctx, audienceOf) {
     const window = windows.get(workspaceId) ?? openWindow(workspaceId);
     const due = new Map();
     for (const change of changes) {
-      // Half of a window is kept for urgent changes, so that counts cannot crowd them out.
-      const hasRoom = change.urgent ? window.room > 0 : window.room > window.sent.size;
       if (window.sent.has(change.id) && !change.urgent) {
         window.held.set(change.id, change);
-      } else if (hasRoom) {
+      } else if (hasRoom(window, change)) {
         window.room -= 1;
         window.sent.add(change.id);
         due.set(change.id, change);
