@@ -12,8 +12,8 @@ async function countRows({ ctx }, table) {
 
 async function databaseBytes({ ctx: { db, engine } }) {
   const isSqlite = engine.name === 'sqlite';
-  // What autovacuum does by itself, given time.
-  if (!isSqlite) await sql`vacuum`.execute(db);
+  // Only what is still stored. When PostgreSQL reuses freed space depends on its other work.
+  if (!isSqlite) await sql`vacuum full`.execute(db);
   const size = isSqlite
     ? sql`select page_count * page_size as bytes from pragma_page_count, pragma_page_size`
     : sql`select pg_database_size(current_database()) as bytes`;
