@@ -7,6 +7,8 @@ const WINDOW_MS = 250;
 const PACKETS_PER_WINDOW = 2000;
 const MAX_RECORDS_PER_WINDOW = 250;
 
+const isCount = ({ isNew, urgent }) => !isNew && !urgent;
+
 /** Counts get half of a window, and no wave of spikes gets the tenth that is kept for new alerts. */
 function hasRoom({ room, sent, keptForNew }, { isNew, urgent }) {
   if (isNew) return room > 0;
@@ -17,6 +19,7 @@ function hasRoom({ room, sent, keptForNew }, { isNew, urgent }) {
  * Tells open screens of changed alerts. A first change goes at once and later ones once a window,
  * while urgent ones (new, escalated, or changed by a member) do not wait. What a window has no
  * room for becomes one `alert:changed`, on which clients refetch, so a storm's cost is bounded.
+ * The window after that holds back all counts, as the next refetch is likely to bring them.
  */
 export function createAnnouncer(ctx, audienceOf) {
   const windows = new Map();
@@ -32,12 +35,13 @@ export function createAnnouncer(ctx, audienceOf) {
     }
   }
 
-  function openWindow(workspaceId) {
+  function openWindow(workspaceId, { holdsCounts = false } = {}) {
     const audience = audienceOf(rooms.workspace(workspaceId));
     const room = Math.min(MAX_RECORDS_PER_WINDOW, Math.ceil(PACKETS_PER_WINDOW / audience));
     const window = {
       room,
       keptForNew: Math.floor(room / 10),
+      holdsCounts,
       sent: new Set(),
       held: new Map(),
       overflowed: false,
@@ -48,10 +52,14 @@ export function createAnnouncer(ctx, audienceOf) {
   }
 
   function closeWindow(workspaceId) {
-    const { held, overflowed } = windows.get(workspaceId);
+    const { held, room, holdsCounts, overflowed } = windows.get(workspaceId);
     windows.delete(workspaceId);
-    if (overflowed) ctx.publish(rooms.workspace(workspaceId), 'alert:changed', { workspaceId });
-    if (held.size > 0) announce(workspaceId, held.values());
+    if (overflowed || (holdsCounts && held.size > room)) {
+      ctx.publish(rooms.workspace(workspaceId), 'alert:changed', { workspaceId });
+      openWindow(workspaceId, { holdsCounts: true });
+    } else if (held.size > 0) {
+      announce(workspaceId, held.values());
+    }
   }
 
   /** Each change is `{id, isNew, urgent}`. */
@@ -60,7 +68,7 @@ export function createAnnouncer(ctx, audienceOf) {
     const window = windows.get(workspaceId) ?? openWindow(workspaceId);
     const due = new Map();
     for (const change of changes) {
-      if (window.sent.has(change.id) && !change.urgent) {
+      if (isCount(change) && (window.holdsCounts || window.sent.has(change.id))) {
         window.held.set(change.id, change);
       } else if (hasRoom(window, change)) {
         window.room -= 1;
