@@ -6,6 +6,7 @@ import { HOUR } from '../../../rules/time.js';
 import { notFound, Refusal, unauthorized } from '../../core/errors.js';
 import { rooms } from '../../core/rooms.js';
 import { newToken, sha256 } from '../../core/tokens.js';
+import { runReusing } from '../../db/reuse.js';
 import { time } from '../views.js';
 import { profileView, readProfile } from './profiles.js';
 
@@ -50,15 +51,19 @@ async function whyRefused(db, token) {
     : unauthorized('Your session has expired. Sign in again');
 }
 
+const findSession = (db, tokenHash, usedAfter) =>
+  runReusing(db, 'session', [tokenHash, usedAfter], () =>
+    db
+      .selectFrom('sessions')
+      .select(['id', 'userId', 'lastUsedAt'])
+      .where('tokenHash', '=', tokenHash)
+      .where('lastUsedAt', '>', usedAfter),
+  );
+
 export async function authenticate({ db, clock, log }, token) {
   if (!token) throw unauthorized('Sign in, and send the session token as a bearer token');
   const now = clock.now();
-  const session = await db
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'lastUsedAt'])
-    .where('tokenHash', '=', sha256(token))
-    .where('lastUsedAt', '>', now - SESSION_LIFETIME)
-    .executeTakeFirst();
+  const [session] = await findSession(db, sha256(token), now - SESSION_LIFETIME);
   if (!session) throw await whyRefused(db, token);
 
   // Sliding at most hourly keeps reads from becoming writes, and a full disk from blocking them.

@@ -1,3 +1,5 @@
+import { runReusing } from '../../db/reuse.js';
+
 /** Memberships that give access now: those of a workspace that has not been deleted. */
 export const liveMemberships = (db) =>
   db
@@ -11,8 +13,12 @@ const membershipsOf = (db, userId) =>
     .where('memberships.userId', '=', userId);
 
 /** A user's `{workspaceId, role}` in a workspace, or undefined. */
-export const findMembership = ({ db }, userId, workspaceId) =>
-  membershipsOf(db, userId).where('memberships.workspaceId', '=', workspaceId).executeTakeFirst();
+export async function findMembership({ db }, userId, workspaceId) {
+  const [membership] = await runReusing(db, 'membership', [userId, workspaceId], () =>
+    membershipsOf(db, userId).where('memberships.workspaceId', '=', workspaceId),
+  );
+  return membership;
+}
 
 /** The same, by way of a row in a table that has a `workspaceId`. */
 export const findMembershipByRecord = ({ db }, userId, table, id) =>
