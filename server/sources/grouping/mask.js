@@ -12,6 +12,9 @@ const FIRST_STAND_IN = 0xe000;
 const STAND_IN = /[\uE000-\uF8FF]/g;
 const MAX_KEPT = 20;
 
+// A C string's closing NUL is stored as U+FFFD.
+const TERMINATOR = /(?<![ \uFFFD])[ \uFFFD]+$/;
+
 const withIndices = (rules) =>
   Object.values(rules).map((pattern) => new RegExp(pattern, `${pattern.flags}d`));
 const CODE_PATTERNS = withIndices(CODES);
@@ -63,7 +66,7 @@ function setAside(text, pattern, kept, isWanted = () => true) {
 export const maskMessage = remembering((message) => {
   const kept = [];
   let text = message.normalize().replace(STAND_IN, '').replace(/\s+/g, ' ');
-  text = applyAll(DUMP_RULES, text);
+  text = applyAll(DUMP_RULES, text.replace(TERMINATOR, ''));
   if (/\d/.test(text)) for (const pattern of CODE_PATTERNS) text = setAside(text, pattern, kept);
   if (/["'`‘“=]/.test(text))
     for (const pattern of NAME_PATTERNS) text = setAside(text, pattern, kept, isName);

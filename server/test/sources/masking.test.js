@@ -16,6 +16,11 @@ test('messages that differ in their values are one problem', () => {
     assert.equal(groupsOf(messages.map((text) => thrownIn('run', text))), 1, messages[0]);
 });
 
+test('the NUL that ends a C string makes no other problem', () => {
+  const endings = ['', '\0', '\0\0\0', '\n\0'];
+  assert.equal(groupsOf(endings.map((ending) => thrownIn('run', `Disk full${ending}`))), 1);
+});
+
 test('messages that differ in a code, a name from the code or their sentence are not', () => {
   for (const messages of messagesOf(SEVERAL_PROBLEMS)) {
     const groups = groupsOf(messages.map((text) => thrownIn('run', text)));
