@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BesideContext, PaneContext, useOpenRecord } from '../../hooks/ui/splitView';
+import { useBackButton } from '../../hooks/ui/useBackButton';
 import { useIsWide } from '../../hooks/ui/useIsWide';
 import { useKeys } from '../../hooks/ui/useKeys';
 import { dropFocus } from '../../services/platform/keys';
@@ -37,6 +38,7 @@ export function SplitView({ list, renderDetail, placeholder }) {
     close: () => open(isBeside ? (next ?? previous) : undefined),
   };
   useKeys({ j: pane.next, k: pane.previous });
+  useBackButton(!isBeside && openId ? pane.close : undefined);
 
   return (
     <View style={[styles.split, { backgroundColor: colors.page }]}>
