@@ -85,11 +85,13 @@ async function leavesNoneOut(ctx, filters) {
   return !filters.q && kept === all;
 }
 
-// SQLite reads the lists' index. PostgreSQL would read the table, and that of entries is smaller.
-const quickestPassing = (ctx, filters) =>
-  ctx.engine.name === 'sqlite'
-    ? alertsPassing(ctx, filters)
-    : passing(ctx.db.selectFrom('alert_entries'), filters);
+const allPassing = (ctx, filters) =>
+  filters.q
+    ? { rows: entriesPassing(ctx, filters) }
+    : {
+        rows: alertsPassing(ctx, filters),
+        narrowRows: passing(ctx.db.selectFrom('alert_entries'), filters),
+      };
 
 /** The `total` of the alerts that pass and are in wide `sets`, with any `ids` that it had to read. */
 export async function countWide(ctx, filters, { sets }) {
@@ -97,7 +99,7 @@ export async function countWide(ctx, filters, { sets }) {
     return { total: await countAlertsOf(ctx, sets[0]) };
   const ids = await readIdsAmong(
     ctx,
-    (filters.q ? entriesPassing : quickestPassing)(ctx, filters),
+    allPassing(ctx, filters),
     sets.map(({ rows }) => rows.select('alertId as id')),
   );
   return { total: ids.length, ids };
