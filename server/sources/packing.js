@@ -32,10 +32,7 @@ export function unpack(body) {
 /** A clean stack as `{hash, body}`. */
 export function packStack(stack) {
   const json = JSON.stringify(stack);
-  return {
-    hash: sha256(json).slice(0, 32),
-    body: brotli(json),
-  };
+  return { hash: sha256(json).slice(0, 32), body: brotli(json) };
 }
 
 /** A whole event as its `body` and its packed `stack`, which is null if it has none. */

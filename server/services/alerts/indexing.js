@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
-import { saveSearched } from './places.js';
+import { indexPlaces } from './places.js';
 import { readAlerts } from './records.js';
 
 // Replacing an alert's words costs more than storing an event, and a storm may bring a new endpoint
@@ -13,7 +13,7 @@ const MILLISECONDS_IN_A_STORM = 25;
 
 async function reindex(tx, projectId, ids) {
   const [, alerts] = await Promise.all([lockProject(tx, projectId), readAlerts(tx, ids)]);
-  await Promise.all(alerts.map((alert) => saveSearched(tx, alert, { unindexedSince: null })));
+  await Promise.all(alerts.map((alert) => indexPlaces(tx, alert, { unindexedSince: null })));
 }
 
 /** Makes search find alerts by their new places and code. It gives way to a storm. */

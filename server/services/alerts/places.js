@@ -35,8 +35,8 @@ export const placesOfAll = (alerts) =>
 export const differsInPlaces = (alert, { places, ownCode }) =>
   places !== alert.places || ownCode !== alert.ownCode;
 
-/** Stores some of an alert's `columns`, and makes search find it by them. */
-export const saveSearched = (tx, alert, columns) =>
+/** Makes search find an alert by its places, after storing any `columns` that change them. */
+export const indexPlaces = (tx, alert, columns) =>
   Promise.all([
     tx.db
       .updateTable('alerts')
@@ -46,14 +46,14 @@ export const saveSearched = (tx, alert, columns) =>
     replaceInSearch(tx, 'alert', searchEntryOf({ ...alert, ...columns })),
   ]);
 
+const canAdd = (places, place) => places.length < IMPACT.places && !places.includes(place);
+
 /**
  * Adds where an event happened to its alert. Nearly all come from a known place with a known stack,
- * and cost one comparison.
+ * and add nothing.
  */
 export function notePlace(grouping, alert, { endpoint, stack, receivedAt }, isNewStack) {
-  const places = linesOf(alert.places);
-  const isNewPlace = endpoint && places.length < IMPACT.places && !places.includes(endpoint);
-  if (!isNewPlace && !isNewStack) return;
+  if (!isNewStack && !(endpoint && canAdd(linesOf(alert.places), endpoint))) return;
   const code = isNewStack ? ownCodeOf(unpack(stack.body)) : null;
   const columns = placesWith(alert, [{ endpoint, code }]);
   if (!differsInPlaces(alert, columns)) return;
@@ -72,6 +72,6 @@ export async function renameCode(tx, alertId, sentStack, mappedStack) {
     ...mapped.names,
   ]);
   if (!differsInPlaces(alert, columns)) return;
-  await saveSearched(tx, alert, { ...columns, version: alert.version + 1 });
+  await indexPlaces(tx, alert, { ...columns, version: alert.version + 1 });
   tx.announceAlerts(alert.workspaceId, [{ id: alertId }]);
 }

@@ -7,7 +7,7 @@ import { insertRows } from '../../db/insertRows.js';
 import { mergeRecords } from '../../db/mergeRecords.js';
 import { recountedCustomers } from '../alerts/customers.js';
 import { sameProblems, survivorOf } from '../alerts/parts.js';
-import { placesOfAll, saveSearched } from '../alerts/places.js';
+import { placesOfAll, indexPlaces } from '../alerts/places.js';
 import { lockAlert, readAlerts } from '../alerts/records.js';
 import { stepAlerts } from '../alerts/steps.js';
 import { moveBug } from '../items/alertLink.js';
@@ -128,7 +128,7 @@ export async function mergeAlerts(tx, call, { ids }) {
   await moveBug(tx, partIds, alertId);
 
   const totals = totalsOf(all);
-  await saveSearched(tx, alert, {
+  await indexPlaces(tx, alert, {
     ...totals,
     ...placesOfAll(all),
     mergedTitles: mergedTitlesOf(alert, parts),

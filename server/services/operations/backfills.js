@@ -1,7 +1,7 @@
 import { tableNamed } from '../../db/catalog.js';
 import { readPage } from '../../db/paging.js';
 import { learnFromEvents } from '../alerts/backfill.js';
-import { saveSearched } from '../alerts/places.js';
+import { indexPlaces } from '../alerts/places.js';
 import { reindexItem } from '../items/search.js';
 import { lockProject } from '../scope/locks.js';
 import { transact } from '../transact.js';
@@ -14,7 +14,7 @@ const ROWS_A_TURN = 100;
 /** In order, each table with what is done to a page of a project's rows. */
 const STAGES = {
   events: learnFromEvents,
-  alerts: (tx, _project, rows) => Promise.all(rows.map((alert) => saveSearched(tx, alert, {}))),
+  alerts: (tx, _project, rows) => Promise.all(rows.map((alert) => indexPlaces(tx, alert))),
   items: (tx, _project, rows) => Promise.all(rows.map((item) => reindexItem(tx, item))),
 };
 
