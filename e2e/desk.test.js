@@ -13,6 +13,7 @@ import {
   tap,
   text,
 } from './support/browser.js';
+import { untilStored } from './support/offline.js';
 import { crash } from './support/sentryCrash.js';
 
 const viewport = { width: 1440, height: 900 };
@@ -59,6 +60,15 @@ test('a link opens an alert beside its list, with the failing line and one row o
   await see(paneOf(page), 'No comments yet.');
   await page.setViewportSize(viewport);
   await auditScreen(page, 'desk-work');
+});
+
+test('a return visit opens the first of the saved rows', async (t) => {
+  const { server, page, alerts } = await openShards(t, 2);
+  await untilStored(page, alerts[1].title);
+
+  await page.goto(`${server.url}/app/alerts`);
+
+  await seeOpen(page, alerts[0].title);
 });
 
 test('keys step through the list, and act on the open alert alone', async (t) => {

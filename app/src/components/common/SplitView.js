@@ -17,9 +17,10 @@ export function SplitView({ list, renderDetail, placeholder }) {
   const isBeside = useIsWide();
   const { openId, open, hold } = useOpenRecord();
   const [{ previous, next }, setNeighbours] = useState({});
+  const [width, setWidth] = useState();
   const beside = useMemo(
-    () => (isBeside ? { openId, open, setNeighbours } : null),
-    [isBeside, openId, open],
+    () => (isBeside ? { width, openId, open, setNeighbours } : null),
+    [isBeside, width, openId, open],
   );
 
   function stepTo(id) {
@@ -43,7 +44,10 @@ export function SplitView({ list, renderDetail, placeholder }) {
   return (
     <View style={[styles.split, { backgroundColor: colors.page }]}>
       {(isBeside || !openId) && (
-        <View style={isBeside ? styles.list : styles.fill}>
+        <View
+          style={isBeside ? styles.list : styles.fill}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
           <BesideContext value={beside}>{list}</BesideContext>
         </View>
       )}

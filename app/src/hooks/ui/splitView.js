@@ -3,7 +3,7 @@ import { createContext, useCallback, useContext, useEffect, useRef, useState } f
 import { askToDiscard } from '../../services/ui/confirm';
 import { useWorkspaceId } from '../data/workspaces';
 
-/** For a list with a detail beside it: `{openId, open, setNeighbours}`. Otherwise null. */
+/** For a list with a detail beside it: `{width, openId, open, setNeighbours}`. Otherwise null. */
 export const BesideContext = createContext(null);
 
 /** For a detail that is shown within its tab: `{isBeside, close, hold, previous, next}`. */
@@ -68,7 +68,10 @@ export function useOpenRow(rows, scroller, screen) {
 
   useEffect(() => setNeighbours?.({ previous, next }), [setNeighbours, previous, next]);
   useEffect(() => {
-    if (isFocused && !openId && next) openBeside(next);
+    if (!isFocused || openId || !next) return undefined;
+    // Saved rows mount with the navigator, whose own effect would then undo this.
+    const timer = setTimeout(() => openBeside(next));
+    return () => clearTimeout(timer);
   }, [isFocused, openId, next, openBeside]);
 
   const shownId = useRef(openId);

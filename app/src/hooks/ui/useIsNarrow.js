@@ -1,9 +1,12 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { BesideContext } from './splitView';
 
 const ROOMY_WIDTH = 375;
 
-/** Whether a line holds less text than on a usual phone, as on a small one or with large text. */
+/** Whether a line holds less text than on a usual phone, as on a small one, beside a detail or with large text. */
 export function useIsNarrow() {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < ROOMY_WIDTH;
+  const listWidth = useContext(BesideContext)?.width;
+  return (listWidth || width) / fontScale < ROOMY_WIDTH;
 }
