@@ -59,6 +59,10 @@ test('a tap on a release or a customer lists their alerts, and so does the sheet
   await see(page, 'Release 2.4.0');
   await see(page, '2 alerts');
   await tap(page, 'Remove filter Release 2.4.0');
+  await page.getByLabel('Search alerts').fill('2.4.0');
+  await tap(page, /Show this release’s alerts/);
+  await see(page, '2 alerts');
+  await tap(page, 'Remove filter Release 2.4.0');
 
   await rowsOf(page).filter({ hasText: 'Search is slow' }).click();
   await tap(page, /Alerts of this customer/);

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isWholeAddress } from '../../../../rules/impact';
 import {
   AlertFilterSheet,
   FiltersInUse,
@@ -8,7 +7,7 @@ import {
   useFiltersInUse,
 } from '../../components/alerts/AlertFilters';
 import { AlertList } from '../../components/alerts/AlertList';
-import { CustomerOffer } from '../../components/alerts/CustomerOffer';
+import { FilterOffer, offerFor } from '../../components/alerts/FilterOffer';
 import { IconButton } from '../../components/common/IconButton';
 import { TabScreen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
@@ -24,7 +23,7 @@ function NoAlerts({ status, isNarrowed, onClear }) {
       <EmptyState
         icon="search"
         title="No alerts match"
-        message="Try other words, another status or fewer filters."
+        message="Try other words or fewer filters. To find a customer by id, use Filters."
         action={{ label: 'Clear filters', onPress: onClear }}
       />
     );
@@ -77,7 +76,7 @@ export function AlertsScreen({ navigation }) {
       <View style={styles.search}>
         <SearchField label="Search alerts" value={filters.q} onChange={search} />
       </View>
-      <CustomerOffer q={filters.q} onChange={change} />
+      <FilterOffer q={filters.q} onChange={change} />
       <StatusPills status={filters.status} onChange={(status) => change({ status })} />
       <FiltersInUse inUse={inUse} onChange={change} />
       <AlertList
@@ -85,8 +84,8 @@ export function AlertsScreen({ navigation }) {
         filters={filters}
         onSort={(sort) => change({ sort })}
         empty={
-          // Under the offer, "No alerts match" would read as the customer's answer.
-          isWholeAddress(filters.q) ? null : (
+          // Under the offer, "No alerts match" would read as its answer.
+          offerFor(filters.q) ? null : (
             <NoAlerts
               status={filters.status}
               isNarrowed={inUse.length > 0 || Boolean(filters.q)}
