@@ -4,6 +4,9 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 // These narrow a search for the cause even when every event has the same value.
 const TELLING = ['release', 'endpoint', 'browser', 'region', 'os', 'device', 'country'];
 
+// Any other tag has nothing in common unless one value repeats, and has this share of the events.
+const LEAST_SHARE = 0.1;
+
 // What the summary's `endpoint` and `customer` say again.
 const REPEATED = { endpoint: ['endpoint', 'transaction'], customer: ['customer', 'user'] };
 
@@ -17,7 +20,11 @@ export function arrangeTags({ sampled, tags, endpoint, customer }) {
   const all = [...derived, ...tags.filter(({ key }) => !repeated.includes(key))];
   const isTelling = ({ key }) => TELLING.includes(key);
   const isSame = (tag) => tag.values[0].count === sampled && !isTelling(tag) && tag !== customer;
-  const [same, varied] = partition(all, isSame);
+  const repeats = ({ values: [{ count }] }) => count > 1 && count / sampled >= LEAST_SHARE;
+  const [same, varied] = partition(
+    all.filter((tag) => isTelling(tag) || repeats(tag)),
+    isSame,
+  );
 
   function rank(tag) {
     const share = tag.values[0].count / sampled;

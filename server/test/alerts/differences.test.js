@@ -31,16 +31,20 @@ test('the tags that say something lead, and those that never vary take no bar', 
 
   const { shares, same } = arrangeTags(await owner.get(`${url}/tags`));
 
-  assert.deepEqual(keysOf(shares), [
-    'release',
-    'endpoint',
-    'browser',
-    'region',
-    'plan',
-    'customer',
-  ]);
+  assert.deepEqual(keysOf(shares), ['release', 'endpoint', 'browser', 'region', 'plan']);
   assert.deepEqual(shares[1].values, [{ value: 'GET /orders/:id', count: 8 }]);
   assert.deepEqual(keysOf(same), ['runtime', 'server_name']);
+});
+
+test('customers are not in common where each has a few of the events', async (t) => {
+  const { owner, url } = await startWithOrders(t, 50, (n) => ({
+    user: { id: `customer-${n % 20}` },
+    tags: { shard: n % 5 },
+  }));
+
+  const { shares } = arrangeTags(await owner.get(`${url}/tags`));
+
+  assert.deepEqual(keysOf(shares), ['shard']);
 });
 
 test('a customer who has most of the events leads', async (t) => {
