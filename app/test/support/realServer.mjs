@@ -4,7 +4,7 @@ import { startTeam } from '../../../server/test/support/server.js';
 const cleanUps = [];
 const { server, owner, workspace, project, ingestKey } = await startTeam(
   { after: (cleanUp) => cleanUps.push(cleanUp) },
-  { now: null, jobs: true, inMemory: true },
+  { now: null, jobs: true, inMemory: true, env: JSON.parse(process.argv[2]) },
 );
 process.send({
   serverUrl: server.url,

@@ -35,8 +35,8 @@ export async function outside(work) {
 }
 
 /** The real server in a process of its own: its team, with `post` as the owner and `ingest`. */
-export async function startTeam() {
-  child = fork(join(__dirname, 'realServer.mjs'));
+export async function startTeam(env = {}) {
+  child = fork(join(__dirname, 'realServer.mjs'), [JSON.stringify(env)]);
   const [team] = await once(child, 'message');
   const poster = (token) => async (url, data) => {
     const headers = { Authorization: `Bearer ${token}` };
