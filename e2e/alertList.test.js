@@ -13,6 +13,7 @@ import {
   tap,
   text,
 } from './support/browser.js';
+import { goOffline, goOnline } from './support/offline.js';
 
 const EVENTS = [
   {
@@ -140,6 +141,18 @@ test('no row moves while the list is in use, and what arrives is offered', async
   await see(page, '2 alerts muted for 1 h');
   await eventually(async () => assert.equal(await statusOf(3), 'muted'));
   assert.deepEqual([await statusOf(2), await statusOf(4)], ['open', 'muted']);
+});
+
+test('a held row says that it was resolved, though the live news of it was missed', async (t) => {
+  const { page, member, ids } = await startWithAlerts(t);
+  await tap(page, 'Select');
+  await rowOf(page, 'Mail queue').click();
+
+  await goOffline(page);
+  await member.post(`/alerts/${ids[0]}/resolve`);
+  await goOnline(page);
+
+  await see(rowOf(page, 'PaymentError'), 'Resolved');
 });
 
 test('one member clears a storm of 200 alerts while another watches', async (t) => {

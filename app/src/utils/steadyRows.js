@@ -26,7 +26,7 @@ function refreshPlace(place, listed, { displaced, hasMore, ownIds, belongs }) {
     const hasLeft = place.hasLeft || !hasMore || lookedUp === null;
     return { ...place, hasLeft, isHidden: place.isHidden || ownIds.has(id) };
   }
-  const hasLeft = !belongs(alert);
+  const hasLeft = !belongs(alert) || (!listed && !hasMore);
   if (hasLeft && (place.isHidden || (!listed && ownIds.has(id))))
     return { ...place, isHidden: true };
   // The rows below have closed up, so one that has come back by itself waits like any new one.

@@ -7,15 +7,20 @@ import { useAlertsById } from '../data/alerts';
 // Rows are looked up a page at a time. The pages overlap by half, so one always covers the screen.
 const STRIDE = PAGE_SIZE.usual / 2;
 
-/** The ids of the page of rows at `start`, if newer alerts have pushed any out of the loaded list. */
-function displacedIds(arrangement, start, { data, hasMore }) {
-  if (!arrangement || !hasMore) return [];
-  const ids = arrangement.places
+/**
+ * The ids of the page of rows at `start`, if newer alerts have pushed any out of the loaded list,
+ * or a fetch took one off before the news of why.
+ */
+function displacedIds(arrangement, start, { alerts, hasMore, belongs, ownIds }, isHeld) {
+  if (!arrangement || !alerts) return [];
+  const shown = arrangement.places
     .filter(({ isHidden }) => !isHidden)
     .slice(start, start + PAGE_SIZE.usual)
-    .map(({ alert }) => alert.id);
-  const listedIds = new Set(data.map(({ id }) => id));
-  return ids.every((id) => listedIds.has(id)) ? [] : ids;
+    .map(({ alert }) => alert);
+  const listedIds = new Set(alerts.map(({ id }) => id));
+  const isUnexplained = (alert) =>
+    !listedIds.has(alert.id) && (hasMore || (isHeld && belongs(alert) && !ownIds.has(alert.id)));
+  return shown.some(isUnexplained) ? shown.map(({ id }) => id) : [];
 }
 
 function arrange(previous, live, isHeld) {
@@ -40,9 +45,9 @@ export function useSteadyRows(list, filters, isHeld) {
     alerts: list.data,
     belongs: (alert) => matchesFilters(alert, filters),
     keepsOrder: filters.sort === 'severity',
-    displaced: useAlertsById(displacedIds(shown.current, start, list), filters),
   };
-  const arrangement = list.data ? arrange(shown.current, live, isHeld) : null;
+  const displaced = useAlertsById(displacedIds(shown.current, start, live, isHeld), filters);
+  const arrangement = list.data ? arrange(shown.current, { ...live, displaced }, isHeld) : null;
   useLayoutEffect(() => {
     shown.current = arrangement;
   });
