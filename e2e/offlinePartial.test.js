@@ -18,12 +18,16 @@ const PARTIAL = 'This device holds only part of this list';
 
 test('the banner gives the time of the screen’s own data, and a report waits to be shared', async (t) => {
   const { server, owner, project } = await startLiveTeam(t);
-  await owner.post(`/projects/${project.id}/items`, { title: 'Checkout hangs' });
   const page = await openPhone(t, server, { as: owner, timezoneId: 'UTC' });
   await page.clock.setFixedTime('2027-03-10T09:00Z');
+  await owner.post(`/projects/${project.id}/items`, { title: 'Checkout hangs' });
   await openTab(page, 'Work');
   await see(page, 'Checkout hangs');
+  // Whenever the socket joins, Work is fetched again. From here on, no such fetch is answered.
+  await goOffline(page);
+  await page.route('**/items?*', () => {});
   await page.clock.setFixedTime('2027-03-10T14:30Z');
+  await goOnline(page);
   await openTab(page, 'Insights');
   await see(page, 'Error frequency');
   await goOffline(page);
