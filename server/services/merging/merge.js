@@ -7,7 +7,7 @@ import { insertRows } from '../../db/insertRows.js';
 import { mergeRecords } from '../../db/mergeRecords.js';
 import { recountedCustomers } from '../alerts/customers.js';
 import { sameProblems, survivorOf } from '../alerts/parts.js';
-import { placesOfAll, indexPlaces } from '../alerts/places.js';
+import { indexPlaces, placesOfAll } from '../alerts/places.js';
 import { lockAlert, readAlerts } from '../alerts/records.js';
 import { stepAlerts } from '../alerts/steps.js';
 import { moveBug } from '../items/alertLink.js';

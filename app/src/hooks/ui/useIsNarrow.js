@@ -4,7 +4,7 @@ import { BesideContext } from './splitView';
 
 const ROOMY_WIDTH = 375;
 
-/** Whether a line holds less text than on a usual phone, as on a small one, beside a detail or with large text. */
+/** Whether a line holds less than on a usual phone: on a small one, in a side list, in large text. */
 export function useIsNarrow() {
   const { width, fontScale } = useWindowDimensions();
   const listWidth = useContext(BesideContext)?.width;
